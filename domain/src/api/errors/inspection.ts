@@ -1,0 +1,1 @@
+export const inspectionErrors = { unreadable_code: [400, 'Unreadable code'] } as const;

@@ -1,0 +1,1 @@
+export const sellerErrors = {} as const;

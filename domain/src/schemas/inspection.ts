@@ -1,0 +1,45 @@
+import { type InferType, object } from 'yup';
+import { flag, id, listOf, oneOf, plain } from './fields.ts';
+import { licenseFacts } from './license.ts';
+import { productTerms } from './product.ts';
+
+export const inspectionResult = oneOf([
+  'valid',
+  'not_yet_valid',
+  'expired',
+  'not_found',
+  'wrong_org',
+  'revoked',
+]);
+export type InspectionResult = InferType<typeof inspectionResult>;
+
+/** What a record adds to the facts in a QR code. */
+const recordDetails = object({
+  id,
+  areaName: plain,
+  product: productTerms
+    .pick(['name', 'closedPeriods', 'condition', 'question', 'translations'])
+    .required(),
+  companions: listOf(plain),
+  answer: plain.nullable(),
+  hasReported: flag,
+});
+
+/** What a check needs of a license, and all that an inspector's phone keeps. */
+export const licenseRecord = licenseFacts.concat(recordDetails).shape({
+  /** Of every code ever issued for the license, in both forms. */
+  codeHashes: listOf(plain),
+});
+export type LicenseRecord = InferType<typeof licenseRecord>;
+
+/** The details are missing when only the code's own proof speaks for the license. */
+const checkedLicense = licenseFacts.concat(recordDetails.partial());
+export type CheckedLicense = InferType<typeof checkedLicense>;
+
+export const verdict = object({
+  result: inspectionResult,
+  /** Why a code is `not_found`: it was tampered with, or it cannot be confirmed offline. */
+  doubt: oneOf(['altered', 'unconfirmed']).optional(),
+  license: checkedLicense.default(undefined).optional(),
+}).required();
+export type Verdict = InferType<typeof verdict>;
