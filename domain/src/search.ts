@@ -1,0 +1,83 @@
+import { foldText } from './fold-text.ts';
+import { type AreaIndex, indexAreas, type SearchableArea } from './search/area-index.ts';
+import { type Match, matchWord, RANK } from './search/match-word.ts';
+
+export type { SearchableArea };
+
+const MIN_QUERY_LETTERS = 2;
+/** Words and letters past these are not read, which bounds the work of one query. */
+const MAX_QUERY = { words: 8, letters: 120 };
+
+/** "Lake Vänern", "gädda i Jämtlands län": beside other words these need not match. */
+const FILLER_WORDS = new Set('lake river see sjon kommun lan county i in im vid'.split(' '));
+const MISSING_FILLER_COST = 11 * RANK;
+
+function wordsOf(query: string): string[] {
+  return foldText(query.slice(0, MAX_QUERY.letters)).split(' ', MAX_QUERY.words);
+}
+
+/** Whether there is enough in a query to search for. */
+export function isSearchable(query: string): boolean {
+  return wordsOf(query).join('').length >= MIN_QUERY_LETTERS;
+}
+
+/**
+ * Indexes `areas`, and returns a search that gives those same records, best match first. Every
+ * word must match the name, municipality, county or a species. Equal matches keep their order.
+ */
+export function createAreaSearch<Area extends SearchableArea>(
+  areas: readonly Area[],
+): (query: string) => Area[] {
+  const index = indexAreas(areas);
+
+  return (query) => {
+    if (!isSearchable(query)) return [];
+    const costs = costsOf(index, wordsOf(query), areas.length);
+
+    // Grouping by cost is linear, where sorting every lake with pike would outlast a frame.
+    const byCost = new Map<number, Area[]>();
+    areas.forEach((area, position) => {
+      const cost = costs[position] ?? Infinity;
+      if (cost === Infinity) return;
+      const equals = byCost.get(cost);
+      if (equals) equals.push(area);
+      else byCost.set(cost, [area]);
+    });
+    const groups = [...byCost]
+      .sort(([a], [b]) => a - b)
+      .map(([cost, equals]) => (cost === 0 ? bySpelling(equals, query) : equals));
+    return ([] as Area[]).concat(...groups);
+  };
+}
+
+function costsOf(index: AreaIndex, words: string[], areaCount: number): Float32Array {
+  const hasOtherWords = words.some((word) => !FILLER_WORDS.has(word));
+  const costs = words
+    .map((word) => {
+      const unmatched = hasOtherWords && FILLER_WORDS.has(word) ? MISSING_FILLER_COST : Infinity;
+      return lower(new Float32Array(areaCount).fill(unmatched), matchWord(index, word));
+    })
+    .reduce((sums, next) => sums.map((sum, position) => sum + (next[position] ?? Infinity)));
+  return words.length > 1 ? lower(costs, matchWord(index, words.join(''), ['names'])) : costs;
+}
+
+function lower(costs: Float32Array, matches: Match[]): Float32Array {
+  for (const { cost, positions } of matches) {
+    for (const position of positions) {
+      if (cost < (costs[position] ?? 0)) costs[position] = cost;
+    }
+  }
+  return costs;
+}
+
+/** Skärsjön and Skårsjön fold alike. The one that was typed comes first, or else the commoner. */
+function bySpelling<Area extends SearchableArea>(namesakes: Area[], query: string): Area[] {
+  const spellingOf = (text: string): string => text.normalize('NFC').trim().toLowerCase();
+  const groups = new Map<string, Area[]>([[spellingOf(query), []]]);
+  for (const area of namesakes) {
+    const spelling = spellingOf(area.name);
+    groups.set(spelling, [...(groups.get(spelling) ?? []), area]);
+  }
+  const [asTyped = [], ...others] = groups.values();
+  return asTyped.concat(...others.sort((a, b) => b.length - a.length));
+}
