@@ -1,8 +1,8 @@
 /** Lakes to search among, and the measures of search quality. Shared by the tests and the benchmark. */
+import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parse } from 'csv-parse/sync';
-import { constantFrom, integer, record, sample, subarray, tuple } from 'fast-check';
 import type { SearchableArea } from '../src/search.ts';
 
 type Row = Record<'lakeId' | 'name' | 'county' | 'municipalityApprox' | 'speciesCaught', string>;
@@ -19,26 +19,27 @@ export function readLakes(sampleData: string): SearchableArea[] {
   }));
 }
 
-const oneOf = (words: string) => constantFrom(...words.split(','));
+/** Throws of a die with any number of sides, the same for the same seed. */
+function createDice(seed: number): (sides: number) => number {
+  let throws = 0;
+  return (sides) => hash('sha1', `${seed} ${throws++}`, 'buffer').readUInt32BE() % sides;
+}
 
 export function inventLakes(count: number, seed: number): SearchableArea[] {
-  const stem = oneOf(
-    'Björk,Gran,Häll,Sten,Myr,Älg,Räv,Ut,Bred,Lång,Djup,Svart,Röd,Kvarn,Fäbod,Norr,Öster,Väst,Hög,Tall,Orr,Säv,Kroke,Mjöl',
-  );
-  const lake = record({
-    name: tuple(
-      oneOf(',,,,,Stora ,Lilla ,Övre '),
-      stem,
-      oneOf(',,,berg,dal,hult,torp,näs,vik,by,mo,lid'),
-      oneOf('sjön,tjärnen,vattnet,träsket,gölen,jaure'),
-    ).map((parts) => parts.join('')),
-    municipality: tuple(stem, oneOf('stad,köping,fors,hamn,sele')).map((parts) => parts.join('')),
-    county: oneOf('Jämtland,Dalarna,Värmland,Skåne,Norrbotten,Kalmar'),
-    speciesNames: subarray('Abborre,Gädda,Mört,Gös,Öring,Röding,Sik,Lake,Harr'.split(',')),
-  });
-  return sample(lake, { seed, numRuns: count, unbiased: true }).map((invented, index) => ({
+  const roll = createDice(seed);
+  const pick = (list: string) => list.split(',')[roll(list.split(',').length)]!;
+  const stems =
+    'Björk,Gran,Häll,Sten,Myr,Älg,Räv,Ut,Bred,Lång,Djup,Svart,Röd,Kvarn,Fäbod,Norr,Hög,Tall,Orr,Säv';
+  return Array.from({ length: count }, (_, index) => ({
     id: String(index),
-    ...invented,
+    name:
+      pick(',,,,,Stora ,Lilla ,Övre ') +
+      pick(stems) +
+      pick(',,,berg,dal,hult,torp,näs,vik,by,mo,lid') +
+      pick('sjön,tjärnen,vattnet,träsket,gölen,jaure'),
+    municipality: pick(stems) + pick('stad,köping,fors,hamn,sele'),
+    county: pick('Jämtland,Dalarna,Värmland,Skåne,Norrbotten,Kalmar'),
+    speciesNames: 'Abborre Gädda Mört Gös Öring Röding Sik Lake'.split(' ').filter(() => roll(2)),
   }));
 }
 
@@ -54,7 +55,7 @@ export function withoutDiacritics(lakes: SearchableArea[]): Trial[] {
   }));
 }
 
-export const TYPOS = {
+const TYPOS = {
   wrong: (text: string, at: number, letter: string) =>
     text.slice(0, at) + letter + text.slice(at + 1),
   missing: (text: string, at: number) => text.slice(0, at) + text.slice(at + 1),
@@ -65,15 +66,10 @@ export const TYPOS = {
 
 /** Each name without diacritics and with one typo anywhere in it, the first letter included. */
 export function withTypo(lakes: SearchableArea[], typo: keyof typeof TYPOS, seed: number): Trial[] {
-  const dice = sample(tuple(integer({ min: 0, max: 9999 }), integer({ min: 97, max: 122 })), {
-    seed,
-    numRuns: lakes.length,
-    unbiased: true,
-  });
-  return withoutDiacritics(lakes).map(({ name, query }, index) => {
-    const [roll, letter] = dice[index]!;
-    const at = roll % (query.length - (typo === 'swapped' ? 1 : 0));
-    return { name, query: TYPOS[typo](query, at, String.fromCharCode(letter)) };
+  const roll = createDice(seed);
+  return withoutDiacritics(lakes).map(({ name, query }) => {
+    const at = roll(query.length - (typo === 'swapped' ? 1 : 0));
+    return { name, query: TYPOS[typo](query, at, String.fromCharCode(97 + roll(26))) };
   });
 }
 
