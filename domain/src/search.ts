@@ -10,7 +10,7 @@ const MAX_QUERY = { words: 8, letters: 120 };
 
 /** "Lake Vänern", "gädda i Jämtlands län": beside other words these need not match. */
 const FILLER_WORDS = new Set('lake river see sjon kommun lan county i in im vid'.split(' '));
-const MISSING_FILLER_COST = 11 * RANK;
+const MISSING_FILLER_COST = 12 * RANK;
 
 function wordsOf(query: string): string[] {
   return foldText(query.slice(0, MAX_QUERY.letters)).split(' ', MAX_QUERY.words);
@@ -70,14 +70,20 @@ function lower(costs: Float32Array, matches: Match[]): Float32Array {
   return costs;
 }
 
-/** Skärsjön and Skårsjön fold alike. The one that was typed comes first, or else the commoner. */
+/**
+ * Skärsjön and Skårsjön fold alike, and Vita sjö and Vitasjö nearly. The spelling that was typed
+ * comes first, then those with the same spaces, and among equals the commoner.
+ */
 function bySpelling<Area extends SearchableArea>(namesakes: Area[], query: string): Area[] {
   const spellingOf = (text: string): string => text.normalize('NFC').trim().toLowerCase();
-  const groups = new Map<string, Area[]>([[spellingOf(query), []]]);
+  const groups = new Map<string, Area[]>();
   for (const area of namesakes) {
     const spelling = spellingOf(area.name);
     groups.set(spelling, [...(groups.get(spelling) ?? []), area]);
   }
-  const [asTyped = [], ...others] = groups.values();
-  return asTyped.concat(...others.sort((a, b) => b.length - a.length));
+  const likeness = (spelling: string): number =>
+    Number(spelling === spellingOf(query)) + Number(foldText(spelling) === foldText(query));
+  return [...groups]
+    .sort(([a, ofA], [b, ofB]) => likeness(b) - likeness(a) || ofB.length - ofA.length)
+    .flatMap(([, areas]) => areas);
 }

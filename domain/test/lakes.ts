@@ -48,11 +48,10 @@ export interface Trial {
   name: string;
 }
 
+const plainLetters = (name: string) => name.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
 export function withoutDiacritics(lakes: SearchableArea[]): Trial[] {
-  return lakes.map(({ name }) => ({
-    name,
-    query: name.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase(),
-  }));
+  return lakes.map(({ name }) => ({ name, query: plainLetters(name) }));
 }
 
 const TYPOS = {
@@ -73,16 +72,21 @@ export function withTypo(lakes: SearchableArea[], typo: keyof typeof TYPOS, seed
   });
 }
 
-/** The share of trials in which a lake of the wanted name is among the first `places`. */
+/**
+ * The share of trials in which a lake of the wanted name is among the first `places`. No search can
+ * tell Skärsjön from Skårsjön by "skarsjon", so they are one name unless `isStrict`.
+ */
 export function shareFound(
   search: (query: string) => SearchableArea[],
   trials: Trial[],
   places: number,
+  isStrict = false,
 ): number {
+  const spell = isStrict ? String : plainLetters;
   const found = trials.filter(({ query, name }) =>
     search(query)
       .slice(0, places)
-      .some((lake) => lake.name === name),
+      .some((lake) => spell(lake.name) === spell(name)),
   );
   return found.length / trials.length;
 }

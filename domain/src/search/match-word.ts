@@ -11,17 +11,24 @@ export interface Match {
 export const RANK = 128;
 
 const RANKS = {
-  names: { exact: 0, start: 1, inside: 6, typo: 7 },
-  nameWords: { exact: 2, start: 4, inside: 6, typo: 9 },
-  tags: { exact: 3, start: 5, inside: 8, typo: 10 },
+  names: { exact: 0, start: 1, inside: 7, typo: 8 },
+  nameWords: { exact: 2, start: 4, inside: 7, typo: 10 },
+  tags: { exact: 3, start: 5, inside: 9, typo: 11 },
 };
+const DROPPED_LETTER_RANK = 6;
+/** Among typos a commoner name comes first, up to this many namesakes. */
+const COMMON = 8;
 
 /** Shorter words would be found inside, or one letter from, nearly anything. */
 const SHORTEST = {
+  // The inside of a name's word is the inside of the name, and is found there.
+  nameWords: { inside: Infinity, typo: 4 },
   names: { inside: 2, typo: 3 },
-  nameWords: { inside: 2, typo: 4 },
   tags: { inside: 4, typo: 4 },
 };
+
+/** From this length, a word is more often a whole name less a letter than the inside of another. */
+const WHOLE_NAME_LETTERS = 6;
 
 const FIELDS = ['names', 'nameWords', 'tags'] as const;
 type Field = (typeof FIELDS)[number];
@@ -37,14 +44,21 @@ function literalMatches(terms: TermIndex, field: Field, word: string): Match[] {
   });
 }
 
-function typoMatches(entries: Entry[], field: Field): Match[] {
+function typoMatches(entries: Entry[], field: Field, word: string): Match[] {
   const cost = RANKS[field].typo * RANK;
   if (field === 'tags') return entries.map(([, positions]) => ({ cost, positions }));
-  // One area of each name comes first, or sixty lakes called Långsjön would bury Lyngsjön.
-  return entries.flatMap(([, positions]) => [
-    { cost: cost + Math.max(0, 8 - positions.length), positions: positions.slice(0, 1) },
-    { cost: cost + 9, positions },
-  ]);
+
+  return entries.flatMap(([term, positions]) => {
+    // A letter can be dropped in one way and mistyped in 25, so a dropped one explains most.
+    const isLikely =
+      field === 'names' && term.length === word.length + 1 && word.length >= WHOLE_NAME_LETTERS;
+    const firstCost = isLikely ? DROPPED_LETTER_RANK * RANK : cost;
+    // One area of each name comes first, or sixty lakes called Långsjön would bury Lyngsjön.
+    return [
+      { cost: firstCost + Math.max(0, COMMON - positions.length), positions: positions.slice(0, 1) },
+      { cost: cost + COMMON, positions },
+    ];
+  });
 }
 
 export function matchWord(
@@ -58,8 +72,10 @@ export function matchWord(
 
   const forgiving = fields.filter((field) => word.length >= SHORTEST[field].typo);
   const matches = literal.concat(
-    forgiving.flatMap((field) => typoMatches(index[field].oneTypoFrom(word), field)),
+    forgiving.flatMap((field) => typoMatches(index[field].oneTypoFrom(word), field, word)),
   );
   if (matches.length > 0) return matches;
-  return forgiving.flatMap((field) => typoMatches(index[field].startingOneTypoFrom(word), field));
+  return forgiving.flatMap((field) =>
+    typoMatches(index[field].startingOneTypoFrom(word), field, word),
+  );
 }
