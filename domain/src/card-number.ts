@@ -7,6 +7,6 @@ export function formatCardNumber(cardNumber: string): string {
 
 /** A number however it is spaced, or null when the text is not nine digits. */
 export function readCardNumber(typed: string): string | null {
-  const digits = typed.normalize('NFKC').replace(/[\s.,\-\u2010-\u2015\u200b-\u200f]/g, '');
+  const digits = typed.normalize('NFKC').replace(/[\s.,\-\u2010-\u2015\p{Cf}]/gu, '');
   return /^\d{9}$/.test(digits) ? digits : null;
 }

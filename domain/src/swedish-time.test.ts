@@ -1,6 +1,13 @@
 import { assert, date, property } from 'fast-check';
 import { expect, test } from 'vitest';
-import { addDays, daysThrough, HOUR_MS, isDay, swedishDay, swedishInstant } from './swedish-time.ts';
+import {
+  addDays,
+  daysThrough,
+  HOUR_MS,
+  isDay,
+  swedishDay,
+  swedishInstant,
+} from './swedish-time.ts';
 
 const stockholm = new Intl.DateTimeFormat('sv-SE', {
   timeZone: 'Europe/Stockholm',

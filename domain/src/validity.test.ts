@@ -97,14 +97,17 @@ test.each([
   ['a season until 29 February, in a leap year', season('12-01', '02-29'), '2027-12-05', EARLY, ['2027-12-01 00:00', '2028-03-01 00:00']],
   ['a season from 29 February, in a year without it', season('02-29', '05-31'), '2027-02-01', EARLY, ['2027-03-01 00:00', '2027-06-01 00:00']],
   ['a season that ended before the money came', season('05-01', '09-30'), '2027-09-30', '2027-09-30T22:00:00Z', null],
-])('%s', (_, product, startDate, paid, expected) => {
+])('%s', (...[, product, startDate, paid, expected]) => {
   expect(onClocks(permitPeriod(product, { startDate }, new Date(paid)))).toEqual(expected);
 });
 
 test('a chosen hour holds unless the payment is later', () => {
   const start = (startHour) =>
-    permitPeriod(hours(24), { startDate: '2027-06-01', startHour }, new Date('2027-06-01T10:30:15.9Z'))
-      .validFrom;
+    permitPeriod(
+      hours(24),
+      { startDate: '2027-06-01', startHour },
+      new Date('2027-06-01T10:30:15.9Z'),
+    ).validFrom;
   expect(start(18)).toBe('2027-06-01T16:00:00.000Z');
   expect(start(6)).toBe('2027-06-01T10:30:15.000Z');
 });
@@ -112,7 +115,8 @@ test('a chosen hour holds unless the payment is later', () => {
 test('a license is active from the instant of validFrom until just before validTo', () => {
   const period = { validFrom: '2027-06-01T10:00:00Z', validTo: '2027-06-02T10:00:00Z' };
   const instants = Object.values(period).flatMap((iso) => [Date.parse(iso) - 1, Date.parse(iso)]);
-  const states = (status) => instants.map((ms) => licenseState({ ...period, status }, new Date(ms)));
+  const states = (status) =>
+    instants.map((ms) => licenseState({ ...period, status }, new Date(ms)));
   expect(states('paid')).toEqual(['upcoming', 'active', 'active', 'expired']);
   expect(states('revoked')).toEqual(Array(4).fill('revoked'));
 });

@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
-import * as fields from './fields.ts';
+import * as exported from './fields.ts';
+
+const fields = { ...exported };
 
 test.each([
   ['name', '  Åsa \t Öberg\n', 'Åsa Öberg'],
@@ -50,10 +52,21 @@ test.each([
 
 test('translations keep only the text that was given', () => {
   const schema = fields.translationsOf({ name: fields.name, rules: fields.text });
-  const typed = { en: { name: ' Day  permit', rules: ' ' }, de: { name: '' }, fr: { name: 'Jour' } };
+  const typed = {
+    en: { name: ' Day  permit', rules: ' ' },
+    de: { name: '' },
+    fr: { name: 'Jour' },
+  };
   expect(schema.validateSync(typed, { stripUnknown: true })).toEqual({
     en: { name: 'Day permit' },
     de: {},
   });
   expect(schema.validateSync(undefined)).toEqual({});
 });
+
+test.each(Object.keys(fields).filter((key) => fields[key].validateSync))(
+  '%s refuses an object or a list without crashing',
+  (field) => {
+    for (const value of [{}, [], [{}]]) expect(fields[field].isValidSync(value)).toBe(false);
+  },
+);

@@ -21,18 +21,33 @@ function tidyLine(value: unknown): unknown {
   if (typeof value !== 'string') return value;
   return value
     .normalize('NFC')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/[\u200b\u202a-\u202e\u2066-\u2069]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
 
+/** Line breaks become `\n`. Other control characters go, since Postgres refuses a NUL. */
+function tidyText(value: unknown): unknown {
+  if (typeof value !== 'string') return value;
+  return value
+    .normalize('NFC')
+    .replace(/\r\n?|\v/g, '\n')
+    .replace(/[^\P{Cc}\n\t]/gu, '')
+    .trim();
+}
+
+/** yup's own `lowercase()` and `trim()` throw a TypeError on what is not text. */
+function lowerCase(value: unknown): unknown {
+  return typeof value === 'string' ? value.toLowerCase() : value;
+}
+
 export function emptyAsNull(value: unknown, original: unknown): unknown {
-  return typeof original === 'string' && original.trim() === '' ? null : value;
+  return tidyLine(original) === '' ? null : value;
 }
 
 // Values that a program makes.
 export const id = string()
-  .lowercase()
+  .transform(lowerCase)
   .matches(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/)
   .required();
 export const plain = string().defined();
@@ -72,16 +87,17 @@ export const timestamp = string()
 export const line = string().transform(tidyLine).max(LIMITS.line).required();
 export const name = line.max(LIMITS.name);
 export const optionalLine = line.transform(emptyAsNull).nullable().default(null);
-export const text = string().trim().max(LIMITS.text).defined();
-export const email = line.lowercase().max(254).email();
+export const text = string().transform(tidyText).max(LIMITS.text).defined();
+export const email = line.transform(lowerCase).max(254).email();
 
 export const phone = string()
   .transform((value: unknown) =>
     typeof value === 'string'
       ? value
-          .replace(/^(\s*\+\s*\d+\s*)\(0\)/, '$1')
-          .replace(/[\s()./\-\u2010-\u2015\u202a-\u202e]/g, '')
-          .replace(/^00/, '+') || null
+          .replace(/[\s./\-\u2010-\u2015\p{Cf}]/gu, '')
+          .replace(/^00/, '+')
+          .replace(/^(\+\d+)\(0\)/, '$1')
+          .replace(/[()]/g, '') || null
       : value,
   )
   .matches(/^\+?\d{6,15}$/, { name: 'phone', message: '${path} must be a phone number' })

@@ -55,7 +55,10 @@ function typoMatches(entries: Entry[], field: Field, word: string): Match[] {
     const firstCost = isLikely ? DROPPED_LETTER_RANK * RANK : cost;
     // One area of each name comes first, or sixty lakes called Långsjön would bury Lyngsjön.
     return [
-      { cost: firstCost + Math.max(0, COMMON - positions.length), positions: positions.slice(0, 1) },
+      {
+        cost: firstCost + Math.max(0, COMMON - positions.length),
+        positions: positions.slice(0, 1),
+      },
       { cost: cost + COMMON, positions },
     ];
   });
