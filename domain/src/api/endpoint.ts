@@ -16,6 +16,8 @@ export interface Endpoint {
   params?: AnySchema;
   query?: AnySchema;
   body?: AnySchema;
+  /** For a body that may be larger than the usual 32 KB. */
+  maxBodyBytes?: number;
   /** The body is multipart form data with one `file`. */
   upload?: true;
   /** A schema for JSON, or the media type of a file. */

@@ -1,0 +1,22 @@
+import type { Logger } from 'pino';
+import type { Db } from './db/database.ts';
+import type { Jobs } from './jobs/jobs.ts';
+import type { Keys } from './keys.ts';
+
+export interface Settings {
+  mode: 'demo' | 'serve';
+  /** Where users reach the service, with no trailing slash. Links in mail and posters start with it. */
+  publicUrl: string;
+  mapStyleUrl: string;
+  rateLimits: boolean;
+}
+
+/** All that an action can reach outside itself. */
+export interface Context {
+  db: Db;
+  jobs: Jobs;
+  keys: Keys;
+  settings: Settings;
+  log: Logger;
+  now: () => Date;
+}

@@ -1,0 +1,32 @@
+import type { Generated } from 'kysely';
+import type { Timestamp } from '../columns.ts';
+
+export interface LicenseTables {
+  licenses: {
+    id: Generated<string>;
+    cardNumber: string;
+    userId: string | null;
+    orgId: string;
+    areaId: string;
+    productId: string;
+    snapshotId: string;
+    holderName: string;
+    holderPhone: string | null;
+    companions: Generated<string[]>;
+    answer: string | null;
+    validFrom: Timestamp;
+    validTo: Timestamp;
+    pricePaidOre: number;
+    refundedOre: Generated<number>;
+    paymentRef: string | null;
+    status: 'pending' | 'paid' | 'revoked';
+    revision: Generated<number>;
+    qrPayload: string | null;
+    qrCode: string | null;
+    codeHashes: Generated<string[]>;
+    hasReported: Generated<boolean>;
+    createdAt: Timestamp;
+  };
+  /** Kept by a trigger: each license's place in its organization's feed. */
+  licenseChanges: { licenseId: string; orgId: string; counter: number };
+}

@@ -1,0 +1,36 @@
+import type { VatRate } from '@fishing-permits/domain/money';
+import type { AuditAction } from '@fishing-permits/domain/schemas/audit';
+import type { LicenseSnapshot } from '@fishing-permits/domain/schemas/license';
+import type { Role } from '@fishing-permits/domain/schemas/profile';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Timestamp, TimestampWithDefault } from '../columns.ts';
+
+export interface SellerTables {
+  organizations: {
+    id: Generated<string>;
+    name: string;
+    orgNumber: string;
+    status: Generated<'applied' | 'active' | 'suspended'>;
+    active: GeneratedAlways<boolean>;
+    isSample: Generated<boolean>;
+    vatRate: Generated<VatRate>;
+    vatExemption: LicenseSnapshot['seller']['vatExemption'];
+    /** The seller's account at the payment provider. */
+    payoutAccount: string | null;
+    takesPayments: Generated<boolean>;
+    offersSwish: Generated<boolean>;
+    createdAt: TimestampWithDefault;
+  };
+  orgMemberships: { userId: string; orgId: string; role: Role };
+  auditEvents: {
+    id: GeneratedAlways<number>;
+    orgId: string;
+    /** Null for the payment provider, and once the account is deleted. */
+    actorId: string | null;
+    action: AuditAction;
+    /** What it was done to, such as an area's name or a card number. */
+    subject: string;
+    note: string | null;
+    happenedAt: Timestamp;
+  };
+}

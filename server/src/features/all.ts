@@ -1,0 +1,21 @@
+import type { Route } from '../http/route.ts';
+import type { Job } from '../jobs/jobs.ts';
+import { catalogueRoutes } from './catalogue/routes.ts';
+import { healthRoutes } from './health/routes.ts';
+import { licenseRoutes } from './licenses/routes.ts';
+import { pruneExpired } from './sessions/prune-expired.ts';
+import { sessionRoutes } from './sessions/routes.ts';
+import { syncRoutes } from './sync/routes.ts';
+
+export const allRoutes: Route[] = [
+  // The service itself
+  ...healthRoutes,
+  ...syncRoutes,
+
+  // Anglers
+  ...sessionRoutes,
+  ...catalogueRoutes,
+  ...licenseRoutes,
+];
+
+export const allJobs: Job[] = [pruneExpired];

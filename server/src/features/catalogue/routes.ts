@@ -1,0 +1,16 @@
+import * as api from '@fishing-permits/domain/api/catalogue';
+import { notFound } from '../../http/errors.ts';
+import { route } from '../../http/route.ts';
+import { listAreas } from './list-areas.ts';
+import { selectEntries } from './read-entries.ts';
+
+export const catalogueRoutes = [
+  route(api.listAreas, listAreas),
+  route(api.getArea, async ({ db }, { params }) => {
+    const entry = await selectEntries(db, 'area_details')
+      .where('id', '=', params.id)
+      .executeTakeFirst();
+    if (!entry?.document) throw notFound();
+    return entry.document;
+  }),
+];

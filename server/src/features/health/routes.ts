@@ -1,0 +1,9 @@
+import { getHealth } from '@fishing-permits/domain/api/health';
+import { route } from '../../http/route.ts';
+
+export const healthRoutes = [
+  route(getHealth, async ({ db }) => {
+    await db.selectFrom('installation').select('epoch').execute();
+    return {};
+  }),
+];

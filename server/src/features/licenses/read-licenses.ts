@@ -1,0 +1,68 @@
+import type { LicenseRecord } from '@fishing-permits/domain/schemas/inspection';
+import type { License, LicenseSnapshot } from '@fishing-permits/domain/schemas/license';
+import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+
+type LicenseQuery<Row> = SelectQueryBuilder<Tables, 'licenses' | 'snapshots', Row>;
+
+const SHARED_COLUMNS = [
+  'licenses.id',
+  'licenses.cardNumber',
+  'licenses.orgId',
+  'licenses.areaId',
+  'licenses.productId',
+  'licenses.holderName',
+  'licenses.companions',
+  'licenses.answer',
+  'licenses.validFrom',
+  'licenses.validTo',
+  'licenses.status',
+  'licenses.revision',
+] as const;
+
+/** Pending licenses are invisible to everything but the payment flow. */
+function selectIssued(
+  db: Db,
+): LicenseQuery<Pick<License & LicenseRecord, keyof License & keyof LicenseRecord>> {
+  return db
+    .selectFrom('licenses')
+    .innerJoin('snapshots', 'snapshots.id', 'licenses.snapshotId')
+    .select(SHARED_COLUMNS)
+    .where('licenses.status', '<>', sql.lit('pending'))
+    .$narrowType<{ status: License['status'] }>();
+}
+
+/** Licenses as their owner sees them. */
+export function selectLicenses(db: Db): LicenseQuery<License> {
+  return selectIssued(db)
+    .select([
+      'licenses.userId',
+      'holderPhone',
+      'pricePaidOre',
+      'refundedOre',
+      'paymentRef',
+      'qrPayload',
+      'qrCode',
+      'licenses.createdAt',
+    ])
+    .select(
+      sql<LicenseSnapshot>`json_build_object('seller', seller, 'area', area, 'product', product)`.as(
+        'snapshot',
+      ),
+    )
+    .$narrowType<{ qrPayload: NotNull; qrCode: NotNull }>();
+}
+
+/** Licenses as an inspector sees them. */
+export function selectLicenseRecords(db: Db): LicenseQuery<LicenseRecord> {
+  return selectIssued(db).select(['areaName', 'product', 'hasReported', 'codeHashes']);
+}
+
+export function readOwnLicenses(db: Db, userId: string): Promise<License[]> {
+  return selectLicenses(db)
+    .where('licenses.userId', '=', userId)
+    .orderBy('validFrom')
+    .orderBy('licenses.id')
+    .execute();
+}

@@ -1,0 +1,9 @@
+import * as api from '@fishing-permits/domain/api/licenses';
+import { route } from '../../http/route.ts';
+import { readOwnLicenses } from './read-licenses.ts';
+
+export const licenseRoutes = [
+  route(api.listLicenses, async ({ db }, { caller }) => ({
+    licenses: await readOwnLicenses(db, caller.userId),
+  })),
+];

@@ -1,0 +1,20 @@
+import type * as api from '@fishing-permits/domain/api/sync';
+import type { Db } from '../../db/database.ts';
+import { digestOf } from '../../digest.ts';
+import type { Answer } from '../../http/route.ts';
+import type { Caller } from '../../http/session.ts';
+import { readOwnReports } from '../catch-reports/read-own-reports.ts';
+import { readOwnLicenses } from '../licenses/read-licenses.ts';
+
+/** A user's records are few, so they travel whole and a digest tells when they have changed. */
+export async function readOwn(
+  db: Db,
+  { sessionId: _sessionId, ...profile }: Caller,
+): Promise<Omit<Answer<typeof api.syncOwn>, 'epoch'>> {
+  const [licenses, catchReports] = await Promise.all([
+    readOwnLicenses(db, profile.userId),
+    readOwnReports(db, profile.userId),
+  ]);
+  const records = { profile, licenses, catchReports };
+  return { ...records, digest: digestOf(records) };
+}

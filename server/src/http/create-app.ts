@@ -1,0 +1,50 @@
+import compress from '@fastify/compress';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
+import type { Context } from '../context.ts';
+import { sendError } from './errors.ts';
+import { publishOpenApi } from './openapi.ts';
+import type { Route } from './route.ts';
+import { serveWebApp } from './static-files.ts';
+
+export async function createApp(context: Context, routes: Route[]): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.log;
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: sendError,
+    requestTimeout: 120_000,
+  });
+  app.decorateRequest('caller');
+  app.setErrorHandler(sendError);
+  // Each route parses and checks its own input with yup. Its JSON schemas only describe.
+  app.setValidatorCompiler(() => () => true);
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (_request, text, done) =>
+    done(null, text),
+  );
+
+  // The route's pattern rather than its URL, which may hold a name, an address or a token.
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    request.log.info(
+      {
+        method,
+        route: routeOptions.url,
+        status: reply.statusCode,
+        ms: Math.round(reply.elapsedTime),
+      },
+      'request',
+    );
+    done();
+  });
+
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    threshold: 4096,
+    globalDecompression: false,
+  });
+  await publishOpenApi(app);
+  for (const { mount } of routes) mount(app, context);
+  await serveWebApp(app);
+  return app;
+}

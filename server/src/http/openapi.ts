@@ -1,0 +1,58 @@
+import type { Endpoint } from '@fishing-permits/domain/api/endpoint';
+import swagger from '@fastify/swagger';
+import type { FastifyInstance, FastifySchema } from 'fastify';
+import packageJson from '../../../package.json' with { type: 'json' };
+import { toJsonSchema } from './json-schema.ts';
+
+const TEXT = { type: 'string' };
+const FILE = { type: 'string', format: 'binary' };
+const REFUSAL = {
+  description:
+    'A refusal. `field` and `reason` name the input at fault and the rule that it broke.',
+  type: 'object',
+  properties: { code: TEXT, message: TEXT, field: TEXT, reason: TEXT },
+  required: ['code', 'message'],
+};
+
+/** Documents a route. Fastify also shapes replies by it, which drops any field not meant to leave. */
+export function routeSchema({
+  summary,
+  access,
+  params,
+  query,
+  body,
+  upload,
+  response,
+}: Endpoint): FastifySchema {
+  return {
+    summary,
+    description: `Access: ${access}`,
+    ...(access !== 'public' && { security: [{ session: [] }] }),
+    ...(params && { params: toJsonSchema(params.describe()) }),
+    ...(query && { querystring: toJsonSchema(query.describe()) }),
+    ...(body && { body: toJsonSchema(body.describe()) }),
+    ...(upload && {
+      consumes: ['multipart/form-data'],
+      body: { type: 'object', properties: { file: FILE }, required: ['file'] },
+    }),
+    response: {
+      200:
+        typeof response === 'string'
+          ? { content: { [response]: { schema: FILE } } }
+          : toJsonSchema(response.describe()),
+      '4xx': REFUSAL,
+    },
+  };
+}
+
+export async function publishOpenApi(app: FastifyInstance): Promise<void> {
+  await app.register(swagger, {
+    hideUntagged: false,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Fishing permits', version: packageJson.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
+}

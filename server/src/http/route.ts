@@ -1,0 +1,73 @@
+import type { Checked, Endpoint, Reply } from '@fishing-permits/domain/api/endpoint';
+import { type Language, LANGUAGES } from '@fishing-permits/domain/languages';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { Context } from '../context.ts';
+import { type Download, sendDownload } from './download.ts';
+import { checkInput, parseJson } from './input.ts';
+import { requireAccess } from './membership.ts';
+import { routeSchema } from './openapi.ts';
+import { authenticate, type Caller } from './session.ts';
+
+const MAX_BODY_BYTES = 32 * 1024;
+
+/** A request whose access and input have been checked against its endpoint. */
+export type Call<E extends Endpoint> = Checked<E> & {
+  caller: E['access'] extends 'public' ? undefined : Caller;
+  /** From `Accept-Language`. */
+  language: Language;
+  /** Its `body` is the text as it was sent. */
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+export type Answer<E extends Endpoint> = E['response'] extends string ? Download : Reply<E>;
+export type Action<E extends Endpoint> = (context: Context, call: Call<E>) => Promise<Answer<E>>;
+
+export interface Route {
+  endpoint: Endpoint;
+  mount: (app: FastifyInstance, context: Context) => void;
+}
+
+function languageOf({ headers }: FastifyRequest): Language {
+  const wanted = headers['accept-language']?.slice(0, 2).toLowerCase();
+  return LANGUAGES.find((language) => language === wanted) ?? 'sv';
+}
+
+export function route<E extends Endpoint>(endpoint: E, action: NoInfer<Action<E>>): Route {
+  const { method, path, access, params, query, body, response } = endpoint;
+
+  function mount(app: FastifyInstance, context: Context): void {
+    app.route<{ Params: { orgId?: string } }>({
+      method,
+      url: `/api${path}`,
+      schema: routeSchema(endpoint),
+      bodyLimit: endpoint.maxBodyBytes ?? MAX_BODY_BYTES,
+      // Before the body is read, so that a stranger cannot make us take an upload.
+      onRequest: async (request, reply) => {
+        reply.header('cache-control', 'no-store');
+        if (access === 'public') return;
+        const caller = await authenticate(context, request.headers.authorization);
+        requireAccess(caller, access, request.params.orgId?.toLowerCase());
+        request.setDecorator('caller', caller);
+      },
+      handler: async (request, reply) => {
+        const call: unknown = {
+          params: params && checkInput(params, request.params),
+          query: query && checkInput(query, request.query),
+          body: body && checkInput(body, parseJson(request.body)),
+          caller: request.getDecorator('caller'),
+          language: languageOf(request),
+          request,
+          reply,
+        };
+        /* oxlint-disable typescript/no-unsafe-type-assertion -- the endpoint's schemas made the call, and say which answer it gets */
+        const answer: unknown = await action(context, call as Call<E>);
+        return typeof response === 'string'
+          ? sendDownload(reply, response, answer as Download)
+          : answer;
+        /* oxlint-enable */
+      },
+    });
+  }
+  return { endpoint, mount };
+}

@@ -1,0 +1,61 @@
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import type { Profile } from '@fishing-permits/domain/schemas/profile';
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
+import { sql } from 'kysely';
+import type { Context } from '../context.ts';
+import { sessionIdOf, signSessionToken } from './session-token.ts';
+
+const SESSION_MS = 180 * DAY_MS;
+
+const MEMBERSHIPS = sql<Profile['memberships']>`to_json(array(
+  select json_build_object('orgId', org_id, 'orgName', name, 'role', role)
+  from org_memberships join organizations on organizations.id = org_id
+  where org_memberships.user_id = users.id
+  order by name, org_id
+))`;
+
+/** The signed-in user, read afresh for each request. */
+export interface Caller extends Profile {
+  sessionId: string;
+}
+
+export async function startSession({ db, keys, now }: Context, userId: string): Promise<string> {
+  const expiresAt = new Date(now().getTime() + SESSION_MS);
+  const session = await db
+    .insertInto('sessions')
+    .values({ userId, expiresAt })
+    .returning(['id', 'userId'])
+    .executeTakeFirstOrThrow();
+  return signSessionToken(keys, session);
+}
+
+export async function authenticate(
+  { db, keys, now }: Context,
+  authorization = '',
+): Promise<Caller> {
+  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+  const sessionId = token && (await sessionIdOf(keys, token));
+  if (!sessionId) throw new Refusal('unauthenticated');
+
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['userId', 'email', 'displayName', 'language', 'isOperator', 'createdAt', 'expiresAt'])
+    .select(MEMBERSHIPS.as('memberships'))
+    .where('sessions.id', '=', sessionId)
+    .where('expiresAt', '>', now().toISOString())
+    .executeTakeFirst();
+  if (!session) throw new Refusal('unauthenticated');
+
+  // Sliding at most once a day keeps ordinary requests free of writes.
+  const { expiresAt, ...profile } = session;
+  const slidTo = new Date(now().getTime() + SESSION_MS);
+  if (slidTo.getTime() - Date.parse(expiresAt) > DAY_MS) {
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt: slidTo })
+      .where('id', '=', sessionId)
+      .execute();
+  }
+  return { ...profile, sessionId };
+}

@@ -1,0 +1,22 @@
+import type { Context } from './context.ts';
+import type { Database } from './db/database.ts';
+import { stampMode } from './db/installation.ts';
+import { migrate } from './db/migrate.ts';
+import { allJobs } from './features/all.ts';
+import { openJobs } from './jobs/jobs.ts';
+
+/** Readies a database for either mode. The mode supplies the rest. */
+export async function openContext(
+  database: Database,
+  parts: Omit<Context, 'db' | 'jobs'>,
+): Promise<Context> {
+  const { db } = database;
+  await migrate(db);
+  await stampMode(db, parts.settings.mode);
+  return { ...parts, db, jobs: await openJobs(database, allJobs, parts.log) };
+}
+
+export async function closeContext({ jobs, db }: Context): Promise<void> {
+  await jobs.stop();
+  await db.destroy();
+}

@@ -1,0 +1,57 @@
+import { execFileSync } from 'node:child_process';
+import { chownSync, existsSync, globSync, mkdtempSync, rmSync } from 'node:fs';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { delimiter, join } from 'node:path';
+
+/** Debian keeps the server's programs off the PATH. */
+export const postgresBinDir = [
+  ...globSync('/usr/lib/postgresql/*/bin').toSorted().toReversed(),
+  ...process.env.PATH!.split(delimiter),
+].find((dir) => existsSync(join(dir, 'initdb')));
+
+export async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Postgres refuses to run as root. */
+function unprivilegedUser() {
+  if (process.getuid?.() !== 0) return undefined;
+  const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
+  return { uid: idOf('-u'), gid: idOf('-g') };
+}
+
+/** A Postgres of our own on loopback, in a temporary folder. */
+export async function startPostgres({ durable = false } = {}) {
+  const dir = mkdtempSync(join(tmpdir(), 'fishing-permits-postgres-'));
+  const user = unprivilegedUser();
+  if (user) chownSync(dir, user.uid, user.gid);
+  const run = (program: string, ...args: string[]) =>
+    execFileSync(join(postgresBinDir!, program), ['-D', dir, ...args], {
+      ...user,
+      cwd: dir,
+      stdio: 'ignore',
+    });
+
+  const port = await freePort();
+  const options = `-h 127.0.0.1 -p ${port} -k ${dir} -c max_connections=200 -c fsync=${durable}`;
+  const start = () => run('pg_ctl', 'start', '-l', join(dir, 'log'), '-o', options);
+  const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
+  run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  start();
+
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    crash,
+    remove() {
+      crash();
+      rmSync(dir, { recursive: true });
+    },
+  };
+}
