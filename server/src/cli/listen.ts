@@ -20,5 +20,8 @@ export function stopSignal(): Promise<void> {
     // Not `once`: Ctrl-C arrives both from the terminal and from npm, and the second must not kill us.
     process.on('SIGINT', () => resolve());
     process.on('SIGTERM', () => resolve());
+    // The launcher in `bin` was killed. Its channel alone must not keep us running.
+    process.on('disconnect', resolve);
+    process.channel?.unref();
   });
 }
