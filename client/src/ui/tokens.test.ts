@@ -12,7 +12,7 @@ function contrast(first, second) {
   return (lighter + 0.05) / (darker + 0.05);
 }
 
-const grounds = ['background', 'surface', 'fill'];
+const grounds = ['background', 'sheet', 'surface', 'fill'];
 const on = (colors, backs, least) =>
   colors.flatMap((color) => backs.map((ground) => [color, ground, least]));
 

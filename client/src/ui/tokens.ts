@@ -3,6 +3,8 @@
 const light = {
   background: '#F2F2F7',
   surface: '#FFFFFF',
+  /** The ground of a sheet, on which groups and fields must still stand out. */
+  sheet: '#F2F2F7',
   fill: '#E4E4EA',
   separator: '#CFCFD6',
   /** The edge of a field or an unchecked control. */
@@ -31,6 +33,7 @@ export type ColorRole = keyof Colors;
 const dark: Colors = {
   background: '#000000',
   surface: '#1C1C1E',
+  sheet: '#0E0E10',
   fill: '#303034',
   separator: '#3C3C41',
   outline: '#85858E',
@@ -83,5 +86,7 @@ export const typeScale = {
   body: { points: 17, leading: 1.4, weight: '400' },
   secondary: { points: 15, leading: 1.35, weight: '400' },
   caption: { points: 13, leading: 1.35, weight: '400' },
+  /** Only under a tab's icon or a calendar's date. */
+  micro: { points: 11, leading: 1.3, weight: '500' },
 } as const;
 export type TextVariant = keyof typeof typeScale;

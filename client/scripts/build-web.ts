@@ -1,0 +1,78 @@
+/** Builds the web app into `dist`. `--quick` leaves out the slow steps that only make it smaller. */
+import { copyFile, glob, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs, promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+import { clientDir, expo, resolveFile } from './expo.ts';
+
+const { quick } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
+
+// A build that fails or is stopped leaves the last good one in place.
+const draftDir = path.join(clientDir, '.cache/web');
+const distDir = path.join(clientDir, 'dist');
+
+/** Files that their libraries would otherwise look for beside a module, or on a CDN. */
+const SELF_HOSTED = [
+  'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'zxing-wasm/reader/zxing_reader.wasm',
+];
+
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+
+async function writeServiceWorker(): Promise<void> {
+  const { warnings } = await generateSW({
+    swDest: path.join(draftDir, 'sw.js'),
+    globDirectory: draftDir,
+    globPatterns: ['**/*'],
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 5_000_000,
+    dontCacheBustURLsMatching: /-[\da-f]{32}\./,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(api|media)\//],
+    // A new release waits for open pages to close, since they still need the old one's chunks.
+    skipWaiting: false,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: quick ? 'development' : 'production',
+    disableDevLogs: true,
+    runtimeCaching: [
+      {
+        urlPattern: /\/media\/.+\.(avif|jpe?g|png|svg|webp)(\?|$)/,
+        handler: 'StaleWhileRevalidate',
+        options: {
+          cacheName: 'pictures',
+          expiration: { maxEntries: 1000, purgeOnQuotaError: true },
+        },
+      },
+    ],
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function precompress(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+console.log('Bundling the web app…');
+expo(['export', '--platform', 'web', '--output-dir', draftDir], quick ? {} : TREE_SHAKING);
+for (const file of SELF_HOSTED) {
+  await copyFile(resolveFile(file), path.join(draftDir, path.basename(file)));
+}
+await writeServiceWorker();
+
+if (!quick) {
+  console.log('Compressing…');
+  const files = await Array.fromAsync(
+    glob('**/*.{js,mjs,css,html,svg,json,geojson,wasm}', { cwd: draftDir }),
+  );
+  await Promise.all(files.map((file) => precompress(path.join(draftDir, file))));
+}
+
+await rm(distDir, { recursive: true, force: true });
+await rename(draftDir, distDir);
+console.log(`Built ${distDir}`);

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { TextField, type TextFieldProps } from '../text-field';
+import { type Binding, useField } from './use-field';
+
+export type FormTextProps<Values extends FieldValues> = Binding<Values> &
+  Omit<TextFieldProps, 'value' | 'onChange' | 'error'> & {
+    /** Lets the return key send the form. Set it on the last field. */
+    submits?: boolean;
+  };
+
+export function FormText<Values extends FieldValues>({
+  form,
+  name,
+  messages,
+  submits,
+  ...field
+}: FormTextProps<Values>): ReactNode {
+  const { value, onChange, onBlur, ref, error } = useField({ form, name, messages });
+  return (
+    <TextField
+      {...(submits && { enterKeyHint: 'go', onSubmitEditing: form.submit })}
+      {...field}
+      {...{ onChange, onBlur, ref, error }}
+      value={value ?? ''}
+    />
+  );
+}

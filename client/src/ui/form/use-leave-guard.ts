@@ -1,0 +1,21 @@
+import { usePreventRemove } from 'expo-router';
+import { useState } from 'react';
+import { useStrings } from '@/i18n/use-strings';
+import { useConfirm } from '../confirm';
+import { strings } from '../strings';
+
+/** Asks before the reader leaves a screen with something typed and not saved. */
+export function useLeaveGuard(hasUnsavedChanges: boolean): void {
+  const t = useStrings(strings);
+  const confirm = useConfirm();
+  const [isDiscarded, setIsDiscarded] = useState(false);
+
+  async function ask(leave: () => void): Promise<void> {
+    const question = { title: t('discardTitle'), message: t('discardMessage') };
+    if (!(await confirm({ ...question, confirmLabel: t('discard'), destructive: true }))) return;
+    setIsDiscarded(true);
+    leave();
+  }
+
+  usePreventRemove(hasUnsavedChanges && !isDiscarded, ({ repeat }) => void ask(repeat));
+}
