@@ -2,3 +2,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+jest.mock('expo-sqlite', () => jest.requireActual('./phone').sqlite);
+jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
+jest.mock('expo-network', () => jest.requireActual('./phone').network);

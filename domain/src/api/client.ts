@@ -7,9 +7,11 @@ type Loose<Fields> = Partial<Fields> & {
 
 export type Input<E extends Endpoint> = { [P in keyof Checked<E>]: Loose<Checked<E>[P]> };
 
+export type InputArgs<E extends Endpoint> = keyof Input<E> extends never ? [] : [Input<E>];
+
 export type ApiClient = <E extends Endpoint>(
   endpoint: E,
-  ...input: keyof Input<E> extends never ? [] : [Input<E>]
+  ...input: InputArgs<E>
 ) => Promise<Reply<E>>;
 
 export interface ApiRequest {
@@ -19,15 +21,18 @@ export interface ApiRequest {
   body?: Record<string, unknown>;
 }
 
+type AnyInput = Pick<ApiRequest, 'query' | 'body'> & { params?: Record<string, string> };
+
+export function requestFor(endpoint: Endpoint, { params, query, body }: AnyInput = {}): ApiRequest {
+  return { method: endpoint.method, path: pathOf(endpoint, params), query, body };
+}
+
 /** Calls endpoints with checked types through `send`, which answers with parsed JSON or rejects. */
 export function createApiClient(
   send: (request: ApiRequest, endpoint: Endpoint) => Promise<unknown>,
 ): ApiClient {
-  const call = (
-    endpoint: Endpoint,
-    { params, query, body }: Partial<ApiRequest> & { params?: Record<string, string> } = {},
-  ): Promise<unknown> =>
-    send({ method: endpoint.method, path: pathOf(endpoint, params), query, body }, endpoint);
+  const call = (endpoint: Endpoint, input?: AnyInput): Promise<unknown> =>
+    send(requestFor(endpoint, input), endpoint);
   // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- the server shapes replies by the same schemas
   return call as ApiClient;
 }

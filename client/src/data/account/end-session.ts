@@ -1,0 +1,67 @@
+/** What leaves the device, and what stays, when a session or a membership ends. */
+import { noteUnsentCount } from '../outbox/lost-writes';
+import {
+  catchReports,
+  licenses,
+  orgCheckpoints,
+  orgLicenses,
+  outbox,
+  unreadCache,
+} from '../store/tables';
+import { ifStillSignedIn, ownCheckpoint, ownerId, profile, writeToken } from './session-state';
+
+/**
+ * - `refused`: the server answered 401. Permits stay readable.
+ * - `signed_out`: by choice, or someone else signs in. Unsent writes wait for their user.
+ * - `deleted`: the account is gone, and nothing of it stays.
+ */
+export type Ending = 'refused' | 'signed_out' | 'deleted';
+
+/** Call it with the session lock held. */
+export async function clearSession(ending: Ending): Promise<void> {
+  await writeToken(null);
+  await profile.reset();
+  await keepOnlyOrgCaches([]);
+  if (ending === 'refused') return;
+
+  await ownCheckpoint.reset();
+  await licenses.removeWhere({});
+  await catchReports.removeWhere({});
+  const userId = await ownerId.read();
+  if (userId) {
+    await outbox.removeWhere(ending === 'deleted' ? { userId } : { userId, state: 'sent' });
+    await noteUnsentCount();
+  }
+  // Last, so that the next sign-in finishes the job if the app is closed half-way.
+  await ownerId.reset();
+}
+
+export async function endSession(token: string, ending: Ending): Promise<void> {
+  await ifStillSignedIn(token, () => clearSession(ending));
+}
+
+export async function dropMembership(token: string, orgId: string): Promise<void> {
+  await ifStillSignedIn(token, async () => {
+    await profile.update(
+      (signedIn) =>
+        signedIn && {
+          ...signedIn,
+          memberships: signedIn.memberships.filter((membership) => membership.orgId !== orgId),
+        },
+    );
+    await clearOrgCache(orgId);
+  });
+}
+
+export async function keepOnlyOrgCaches(orgIds: string[]): Promise<void> {
+  for (const { id } of await orgCheckpoints.find()) {
+    if (!orgIds.includes(id)) await clearOrgCache(id);
+  }
+}
+
+/** The checkpoint is rewound first and removed last, so a clearing cut short is safe and resumed. */
+async function clearOrgCache(orgId: string): Promise<void> {
+  await orgCheckpoints.put([unreadCache(orgId)]);
+  await orgLicenses.removeWhere({ orgId });
+  await orgCheckpoints.remove([orgId]);
+}

@@ -1,0 +1,61 @@
+/** Calls to the server. Each rejects with a `Refusal` if it says no, and `Unreachable` if silent. */
+import {
+  type ApiClient,
+  createApiClient,
+  type InputArgs,
+  requestFor,
+} from '@fishing-permits/domain/api/client';
+import type { Endpoint, Reply } from '@fishing-permits/domain/api/endpoint';
+import { readToken } from './account/session-state';
+import { send } from './http/send';
+import { bytesOf, type HttpReply, type HttpRequest } from './http/transport';
+
+export { mediaUrl } from './http/server-address';
+
+export interface DownloadedFile {
+  bytes: Uint8Array<ArrayBuffer>;
+  mimeType: string;
+  /** The name that the server suggests, if any. */
+  fileName: string | undefined;
+}
+
+async function sendSignedIn(request: Omit<HttpRequest, 'token'>): Promise<HttpReply> {
+  return send({ ...request, token: await readToken() });
+}
+
+export const api: ApiClient = createApiClient(
+  async (request) => (await sendSignedIn(request)).data,
+);
+
+/** Sends a browser's `File`, or expo-file-system's, to an endpoint that takes an upload. */
+export function upload<E extends Endpoint & { upload: true }>(
+  file: Blob,
+  endpoint: E,
+  ...input: InputArgs<E>
+): Promise<Reply<E>> {
+  const body = new FormData();
+  body.append('file', file);
+  const call = createApiClient(
+    async (request) => (await sendSignedIn({ ...request, body, isBulk: true })).data,
+  );
+  return call(endpoint, ...input);
+}
+
+/** Fetches a file that needs the session, such as a receipt or an export. */
+export async function download<E extends Endpoint>(
+  endpoint: E,
+  ...input: InputArgs<E>
+): Promise<DownloadedFile> {
+  const request = requestFor(endpoint, input[0]);
+  const { data, headers } = await sendSignedIn({ ...request, isBulk: true, wantsFile: true });
+  return {
+    bytes: bytesOf(data),
+    mimeType: headers.get('content-type')?.split(';')[0] ?? 'application/octet-stream',
+    fileName: fileNameIn(headers.get('content-disposition') ?? ''),
+  };
+}
+
+function fileNameIn(disposition: string): string | undefined {
+  const encoded = /filename\*=UTF-8''([^;]+)/i.exec(disposition)?.[1];
+  return encoded ? decodeURIComponent(encoded) : /filename="?([^";]+)/i.exec(disposition)?.[1];
+}

@@ -1,0 +1,67 @@
+/** Each hook gives `undefined` while the store is read. Text is Swedish until it is localized. */
+import { getArea } from '@fishing-permits/domain/api/catalogue';
+import type { Area } from '@fishing-permits/domain/schemas/area';
+import { useEffect, useState } from 'react';
+import { map } from 'rxjs';
+import { apiAs } from './http/send';
+import { isOnline$ } from './http/transport';
+import { liveHook } from './store/live-hook';
+import * as tables from './store/tables';
+import { useIsOnline } from './sync-status';
+
+/** Every area's summary. The list grows page by page during the first sync. */
+export const useAreas = liveHook(() => tables.areaSummaries.watch().pipe(map(tables.valuesOf)));
+export const useSpecies = liveHook(() => tables.species.watch().pipe(map(tables.valuesOf)));
+export const useArticles = liveHook(() => tables.articles.watch().pipe(map(tables.valuesOf)));
+
+/** Null if the device lacks the area. It never asks the server. */
+export const useStoredArea = liveHook((id: string) =>
+  tables.areas.watchOne(id).pipe(map((row) => row?.value ?? null)),
+);
+
+/** Those of the areas that the device holds whole. */
+export async function readAreas(ids: string[]): Promise<Area[]> {
+  const rows = await Promise.all(ids.map((id) => tables.areas.get(id)));
+  return rows.flatMap((row) => row?.value ?? []);
+}
+
+/** Fetches and stores the area as it is now, as when Checkout learns that its price has changed. */
+export async function refreshArea(id: string): Promise<Area> {
+  const area = await apiAs(null)(getArea, { params: { id } });
+  await tables.areas.put(tables.copiesOf([area], tables.UNSYNCED), (fetched, stored) =>
+    stored.value.updatedAt > area.updatedAt ? stored : { ...fetched, epoch: stored.epoch },
+  );
+  return area;
+}
+
+export interface AreaState {
+  /** Undefined while it loads, or after a failure. */
+  area: Area | undefined;
+  /** Why it could not be fetched: `Unreachable`, or the refusal `not_found` once it is delisted. */
+  error: unknown;
+  retry: () => void;
+}
+
+/** The whole area: from the store, or fetched and stored if the sync has not brought it yet. */
+export function useArea(id: string): AreaState {
+  const area = useStoredArea(id);
+  const isOnline = useIsOnline();
+  const [failure, setFailure] = useState<{ id: string; error: unknown; isOnline: boolean }>();
+  const isMissing = area === null;
+  // A failure stands until the user tries again, or a lost connection comes back.
+  const error = isMissing && failure?.id === id ? failure.error : undefined;
+  const shouldFetch = isMissing && (!error || (isOnline && !failure?.isOnline));
+
+  useEffect(() => {
+    if (!shouldFetch) return;
+    refreshArea(id).catch((cause: unknown) =>
+      setFailure({ id, error: cause, isOnline: isOnline$.value }),
+    );
+  }, [id, shouldFetch]);
+
+  return {
+    area: area ?? undefined,
+    error: shouldFetch ? undefined : error,
+    retry: () => setFailure(undefined),
+  };
+}

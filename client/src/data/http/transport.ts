@@ -1,0 +1,87 @@
+/** Sends one request, and turns whatever comes back into a reply, a `Refusal` or `Unreachable`. */
+import type { ApiRequest } from '@fishing-permits/domain/api/client';
+import { isErrorCode, Refusal, type RefusalDetails } from '@fishing-permits/domain/api/refusal';
+import { Unreachable } from '@fishing-permits/domain/api/unreachable';
+import { type FetchResponse, ofetch } from 'ofetch';
+import { getI18n } from 'react-i18next';
+import { BehaviorSubject } from 'rxjs';
+import { SERVER_ADDRESS } from './server-address';
+
+const TIMEOUT_MS = 10_000;
+/** For files and pages of a sync, which are slow to move on a weak signal. */
+const BULK_TIMEOUT_MS = 120_000;
+
+export interface HttpRequest extends Omit<ApiRequest, 'body'> {
+  body?: ApiRequest['body'] | FormData;
+  token: string | null;
+  isBulk?: boolean;
+  wantsFile?: boolean;
+}
+
+export interface HttpReply {
+  data: unknown;
+  headers: Headers;
+}
+
+/** Whether the latest request got through, or the system has lost its network since. */
+export const isOnline$ = new BehaviorSubject(true);
+
+export async function transmit(request: HttpRequest): Promise<HttpReply> {
+  try {
+    const reply = interpret(await fetchInTime(request), request);
+    isOnline$.next(true);
+    return reply;
+  } catch (error) {
+    const failure = error instanceof Refusal ? error : new Unreachable(error);
+    isOnline$.next(failure instanceof Refusal && failure.code !== 'unavailable');
+    throw failure;
+  }
+}
+
+async function fetchInTime(request: HttpRequest): Promise<FetchResponse<unknown>> {
+  const { method, path, query, body, token, isBulk, wantsFile } = request;
+  const language = getI18n()?.language;
+  // ofetch's own timeout ends with the headers, and a body can hang too.
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), isBulk ? BULK_TIMEOUT_MS : TIMEOUT_MS);
+  try {
+    return await ofetch.raw<unknown, 'json' | 'arrayBuffer'>(SERVER_ADDRESS + path, {
+      method,
+      query,
+      body,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(language && { 'accept-language': language }),
+      },
+      responseType: wantsFile ? 'arrayBuffer' : 'json',
+      signal: controller.signal,
+      retry: false,
+      ignoreResponseError: true,
+    });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function interpret(response: FetchResponse<unknown>, { wantsFile }: HttpRequest): HttpReply {
+  const { ok, status, headers, _data: data } = response;
+  const isJson = headers.get('content-type')?.includes('json') ?? false;
+  if (ok && (isJson || wantsFile || status === 204)) return { data: data ?? {}, headers };
+
+  if (isJson && !ok) {
+    const { code, ...details }: RefusalDetails & { code?: unknown } = wantsFile
+      ? JSON.parse(new TextDecoder().decode(bytesOf(data)))
+      : Object(data);
+    // A code that only a newer server knows is treated as a failure that may pass.
+    if (typeof code === 'string') throw new Refusal(isErrorCode(code) ? code : 'internal', details);
+  }
+  if (status === 413) throw new Refusal('too_large');
+  // A hotel's sign-in page or a gateway's error. Its 401 must sign nobody out.
+  throw new Error(`Something other than our server answered ${status}`);
+}
+
+/** The data of a reply to a request that `wantsFile`. */
+export function bytesOf(data: unknown): Uint8Array<ArrayBuffer> {
+  const buffer: ArrayBuffer = Object(data);
+  return new Uint8Array(buffer);
+}

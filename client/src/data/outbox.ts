@@ -1,0 +1,84 @@
+/** Writes that work offline. Each is stored first and sent until the server has answered it. */
+import type { Input } from '@fishing-permits/domain/api/client';
+import type { Reply } from '@fishing-permits/domain/api/endpoint';
+import { type ErrorCode, Refusal } from '@fishing-permits/domain/api/refusal';
+import type { MangoQuerySelector } from 'rxdb';
+import { map, type Observable, of, switchMap } from 'rxjs';
+import { profile, userId$, withSessionLock } from './account/session-state';
+import { noteUnsentCount } from './outbox/lost-writes';
+import { addWrite, queueAgain, type WriteEndpoint, type WriteInput } from './outbox/rows';
+import { liveHook } from './store/live-hook';
+import { outbox, type OutboxRow } from './store/tables';
+import { requestSync } from './sync/sync-requests';
+
+export { lostWriteCount } from './outbox/lost-writes';
+
+/** The latest write to one record of the PUT endpoint `E`. */
+export interface QueuedWrite<E extends WriteEndpoint> {
+  /** For `retryWrite` and `discardWrite`. */
+  key: string;
+  id: string;
+  /** Null for a deletion. */
+  body: (Input<E> extends { body: infer Body } ? Body : never) | null;
+  state: OutboxRow['state'];
+  reply: Reply<E> | null;
+  refusal: ErrorCode | null;
+  queuedAt: string;
+}
+
+/** Resolves once the write is on the disk. Rejects if it could not be stored: show that. */
+export async function queueWrite<E extends WriteEndpoint>(
+  endpoint: E,
+  input: WriteInput<E>,
+): Promise<void> {
+  await withSessionLock(async () => {
+    const signedIn = await profile.read();
+    if (!signedIn) throw new Refusal('unauthenticated');
+    await addWrite(signedIn.userId, endpoint, input);
+  });
+  requestSync();
+}
+
+export async function retryWrite(key: string): Promise<void> {
+  await withSessionLock(() => queueAgain({ id: key, state: 'refused' }));
+  requestSync();
+}
+
+/** Gives up a write that the server has refused. */
+export function discardWrite(key: string): Promise<void> {
+  return withSessionLock(async () => {
+    await outbox.removeWhere({ id: key, state: 'refused' });
+    await noteUnsentCount();
+  });
+}
+
+function watchOwnRows(selector: MangoQuerySelector<OutboxRow>): Observable<OutboxRow[]> {
+  return userId$.pipe(
+    switchMap((userId) => (userId ? outbox.watch({ ...selector, userId }) : of([]))),
+  );
+}
+
+/** The signed-in user's writes to the endpoint's records, deletions included, newest first. */
+export function watchWrites<E extends WriteEndpoint>({ path }: E): Observable<QueuedWrite<E>[]> {
+  const toWrite = (row: OutboxRow): QueuedWrite<E> => {
+    const { id: key, recordId: id, request, state, reply, refusal, queuedAt } = row;
+    const write = { key, id, body: request.body ?? null, state, reply, refusal, queuedAt };
+    // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- `queueWrite` checked it against the endpoint
+    return write as QueuedWrite<E>;
+  };
+  return watchOwnRows({ route: path }).pipe(
+    map((rows) => rows.map(toWrite).sort((a, b) => b.queuedAt.localeCompare(a.queuedAt))),
+  );
+}
+
+/** Makes the hook for one kind of write: `const useLogs = writesHook(putInspectionLog)`. */
+export function writesHook<E extends WriteEndpoint>(
+  endpoint: E,
+): () => QueuedWrite<E>[] | undefined {
+  return liveHook(() => watchWrites(endpoint));
+}
+
+/** How many of the signed-in user's writes the server has not taken, of every kind. */
+export const useUnsentCount = liveHook(() =>
+  watchOwnRows({ state: { $ne: 'sent' } }).pipe(map((rows) => rows.length)),
+);

@@ -1,0 +1,58 @@
+import { type SyncHeads, syncHeads } from '@fishing-permits/domain/api/sync';
+import { sendRevocations } from '../account/revocations';
+import { readToken } from '../account/session-state';
+import { apiAs } from '../http/send';
+import { coalesce } from './coalesce';
+import { pullAreaDetails, pullCatalogue } from './pull-catalogue';
+import { ignoreEndedAccess, syncAccount } from './sync-account';
+import { type Contact, lastContact, lastSyncedAt, syncError$ } from './sync-state';
+
+/**
+ * Brings the device up to date, but for the areas' details, which follow behind.
+ * It never rejects: `useSyncStatus` tells how it went.
+ */
+export const syncNow = coalesce('sync', async () => {
+  try {
+    await syncOnce();
+    syncError$.next(null);
+    void syncAreaDetailsNow();
+  } catch (error) {
+    syncError$.next(error);
+  }
+});
+
+/** Apart from the rest, so that megabytes of outlines never hold up a permit or a log. */
+export const syncAreaDetailsNow = coalesce('sync details', async () => {
+  try {
+    const contact = await lastContact.read();
+    if (contact) await pullAreaDetails(contact);
+  } catch (error) {
+    syncError$.next(error);
+  }
+});
+
+async function syncOnce(): Promise<void> {
+  const token = await readToken();
+  const askedAtMs = Date.now();
+  const heads = await apiAs(token)(syncHeads).catch((error: unknown) => {
+    ignoreEndedAccess(error);
+    return apiAs(null)(syncHeads);
+  });
+  const contact = contactFrom(heads, (askedAtMs + Date.now()) / 2);
+  await lastContact.set(contact);
+
+  // Each part gets its chance, and has ended, before another's failure is reported.
+  const parts = [
+    pullCatalogue(contact),
+    sendRevocations(),
+    ...(token ? [syncAccount(token, heads).catch(ignoreEndedAccess)] : []),
+  ];
+  await Promise.allSettled(parts);
+  await Promise.all(parts);
+  await lastSyncedAt.set(new Date().toISOString());
+}
+
+function contactFrom(heads: SyncHeads, deviceTimeMs: number): Contact {
+  const { own: _own, orgs: _orgs, serverTime, ...shared } = heads;
+  return { ...shared, clockSkewMs: Math.round(deviceTimeMs - Date.parse(serverTime)) };
+}

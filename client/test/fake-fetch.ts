@@ -1,0 +1,72 @@
+/** A stand-in for `fetch` that routes by the domain's endpoints and checks input by their schemas. */
+import type { Checked, Endpoint, Reply } from '@fishing-permits/domain/api/endpoint';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { ValidationError } from 'yup';
+
+type Handler<E extends Endpoint> = (
+  input: Checked<E> & { token: string | undefined; request: RequestInit },
+) => Reply<E> | Response | Promise<Reply<E> | Response>;
+
+const handlers = new Map<Endpoint, Handler<Endpoint>>();
+
+export const fakeApi = {
+  /** `down` fails at once, `hanging` never answers, and `losing_replies` acts and then fails. */
+  network: 'up' as 'up' | 'down' | 'hanging' | 'losing_replies',
+  /** Every request that arrived, as `GET /api/sync`. */
+  requests: [] as string[],
+  /** Answers an endpoint for the rest of the test. Throw a `Refusal` to refuse. */
+  on<E extends Endpoint>(endpoint: E, handler: Handler<E>) {
+    const mock = jest.fn(handler);
+    handlers.set(endpoint, mock as never);
+    return mock;
+  },
+  reset() {
+    handlers.clear();
+    fakeApi.network = 'up';
+    fakeApi.requests = [];
+  },
+};
+
+export async function fakeFetch(address: string, request: RequestInit): Promise<Response> {
+  if (fakeApi.network === 'down') throw new TypeError('Network request failed');
+  if (fakeApi.network === 'hanging') {
+    await new Promise((_, reject) => request.signal?.addEventListener('abort', reject));
+  }
+  const response = await answer(new URL(address, 'http://localhost'), request).catch(refuse);
+  if (fakeApi.network === 'losing_replies' && request.method !== 'GET') {
+    throw new TypeError('Network request failed');
+  }
+  return response;
+}
+
+async function answer({ pathname, searchParams }: URL, request: RequestInit): Promise<Response> {
+  fakeApi.requests.push(`${request.method} ${pathname}`);
+  for (const [endpoint, handler] of handlers) {
+    const pattern = new RegExp(`^/api${endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
+    const match = endpoint.method === request.method && pattern.exec(pathname);
+    if (!match) continue;
+    const reply = await handler({
+      params: endpoint.params?.validateSync({ ...match.groups }),
+      query: endpoint.query?.validateSync(Object.fromEntries(searchParams)),
+      body: endpoint.body?.validateSync(JSON.parse((request.body as string | undefined) ?? '{}')),
+      token: new Headers(request.headers).get('authorization')?.replace('Bearer ', ''),
+      request,
+    });
+    return reply instanceof Response ? reply : json(reply, 200);
+  }
+  throw new Refusal('not_found');
+}
+
+function refuse(error: unknown): Response {
+  if (error instanceof ValidationError) {
+    return refuse(new Refusal('invalid_input', { field: error.path, reason: error.type }));
+  }
+  if (!(error instanceof Refusal)) throw error;
+  const { code, message, field, reason, status } = error;
+  return json({ code, message, field, reason }, status);
+}
+
+function json(body: unknown, status: number): Response {
+  const headers = { 'content-type': 'application/json' };
+  return new Response(JSON.stringify(body), { status, headers });
+}
