@@ -45,12 +45,16 @@ export function openShelf(shelf: Shelf): FileShelf {
 }
 
 /** Hands a file to the user: the share sheet on a phone, a download in a browser. */
-export async function saveFile({ name, mimeType, bytes }: NamedFile): Promise<void> {
+export async function saveFile({
+  fileName = 'download',
+  mimeType,
+  bytes,
+}: NamedFile): Promise<void> {
   // An export can hold holders' names, so only the latest stays behind.
   const directory = new Directory(Paths.cache, 'shared');
   if (directory.exists) directory.delete();
   directory.create();
-  const file = new File(directory, name.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
+  const file = new File(directory, fileName.replace(/[^\p{L}\p{N}._-]+/gu, '-'));
   await file.write(bytes);
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
 }

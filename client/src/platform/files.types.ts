@@ -26,8 +26,8 @@ export interface FileShelf {
 }
 
 export interface NamedFile {
-  /** With its extension. */
-  name: string;
+  /** With its extension. The server suggests one for each of its files. */
+  fileName: string | undefined;
   mimeType: string;
   bytes: Uint8Array<ArrayBuffer>;
 }

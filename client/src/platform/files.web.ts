@@ -63,8 +63,12 @@ export function openShelf(shelf: Shelf): FileShelf {
   };
 }
 
-export async function saveFile({ name, mimeType, bytes }: NamedFile): Promise<void> {
+export async function saveFile({
+  fileName = 'download',
+  mimeType,
+  bytes,
+}: NamedFile): Promise<void> {
   const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
-  followLink({ href, download: name });
+  followLink({ href, download: fileName });
   setTimeout(() => URL.revokeObjectURL(href), SAVE_LINK_MS);
 }

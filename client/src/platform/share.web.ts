@@ -1,10 +1,14 @@
-export async function shareLink(url: string, title: string): Promise<boolean> {
-  if (!('share' in navigator)) return false;
+import { setStringAsync } from 'expo-clipboard';
+
+export async function shareLink(path: string, title: string): Promise<'offered' | 'copied'> {
+  const url = new URL(path, window.location.href).href;
   try {
     await navigator.share({ url, title });
-    return true;
   } catch (error) {
-    // Closing the sheet is an answer. Any other refusal means that there was no sheet.
-    return error instanceof DOMException && error.name === 'AbortError';
+    // Closing the sheet is an answer. Any other failure means that there was no sheet.
+    if (error instanceof DOMException && error.name === 'AbortError') return 'offered';
+    if (!(await setStringAsync(url))) throw error;
+    return 'copied';
   }
+  return 'offered';
 }
