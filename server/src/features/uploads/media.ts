@@ -1,0 +1,42 @@
+/** Uploads as the rest of the server knows them: by their address. */
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context.ts';
+import type { Db } from '../../db/database.ts';
+import type { Job } from '../../jobs/jobs.ts';
+
+export const MEDIA_PATH = '/media/uploads/';
+
+/** All that is ever stored. None of these can hold a script that a page would run. */
+export const MEDIA_TYPES = {
+  webp: 'image/webp',
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  pdf: 'application/pdf',
+};
+
+export interface Media {
+  extension: keyof typeof MEDIA_TYPES;
+  content: Buffer;
+}
+
+/** Gives an address that is never used for anything else, so it can be cached for good. */
+export async function storeMedia({ files }: Context, media: Media): Promise<string> {
+  const key = `${randomUUID()}.${media.extension}`;
+  await files.put(key, media.content);
+  return MEDIA_PATH + key;
+}
+
+export const deleteMedia: Job<{ keys: string[] }> = {
+  name: 'delete-media',
+  async run({ files }, { keys }) {
+    for (const key of keys) await files.delete(key);
+  },
+};
+
+/** Deletes the uploads among `urls` if `db`'s transaction commits. Bundled pictures are left alone. */
+export async function discardMedia({ jobs }: Context, db: Db, urls: string[]): Promise<void> {
+  const keys = urls
+    .filter((url) => url.startsWith(MEDIA_PATH))
+    .map((url) => url.slice(MEDIA_PATH.length));
+  if (keys.length > 0) await jobs.enqueue(db, deleteMedia, { keys });
+}
