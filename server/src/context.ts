@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Db } from './db/database.ts';
 import type { Jobs } from './jobs/jobs.ts';
 import type { Keys } from './keys.ts';
+import type { FileStore } from './providers/files/file-store.ts';
 
 export interface Settings {
   mode: 'demo' | 'serve';
@@ -15,6 +16,7 @@ export interface Settings {
 export interface Context {
   db: Db;
   jobs: Jobs;
+  files: FileStore;
   keys: Keys;
   settings: Settings;
   log: Logger;

@@ -6,6 +6,7 @@ import { licenseRoutes } from './licenses/routes.ts';
 import { pruneExpired } from './sessions/prune-expired.ts';
 import { sessionRoutes } from './sessions/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
+import { deleteMedia } from './uploads/media.ts';
 
 export const allRoutes: Route[] = [
   // The service itself
@@ -18,4 +19,4 @@ export const allRoutes: Route[] = [
   ...licenseRoutes,
 ];
 
-export const allJobs: Job[] = [pruneExpired];
+export const allJobs: Job[] = [pruneExpired, deleteMedia];

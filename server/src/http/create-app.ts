@@ -1,9 +1,11 @@
 import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Context } from '../context.ts';
 import { sendError } from './errors.ts';
 import { publishOpenApi } from './openapi.ts';
 import type { Route } from './route.ts';
+import { serveUploads } from './serve-uploads.ts';
 import { serveWebApp } from './static-files.ts';
 
 export async function createApp(context: Context, routes: Route[]): Promise<FastifyInstance> {
@@ -43,8 +45,10 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     threshold: 4096,
     globalDecompression: false,
   });
+  await app.register(multipart);
   await publishOpenApi(app);
   for (const { mount } of routes) mount(app, context);
+  serveUploads(app, context);
   await serveWebApp(app);
   return app;
 }

@@ -17,7 +17,10 @@ export const uploadErrors = {
   no_shapes: [422, 'There is no shape that encloses an area.'],
   only_points: [422, 'The file holds only points, and no outline.'],
   open_line: [422, 'The line does not return to where it started.'],
-  projection_missing: [422, 'The file names no coordinate system, and its numbers fit no usual one.'],
+  projection_missing: [
+    422,
+    'The file names no coordinate system, and its numbers fit no usual one.',
+  ],
   projection_unknown: [422, 'The file’s coordinate system is not supported.'],
   outside_sweden: [422, 'The shape does not lie in or near Sweden.'],
   too_many_shapes: [413, 'The file holds more shapes or points than the limit.'],

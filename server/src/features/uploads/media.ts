@@ -2,17 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
+import { MEDIA_PATH, type MEDIA_TYPES } from '../../http/serve-uploads.ts';
 import type { Job } from '../../jobs/jobs.ts';
-
-export const MEDIA_PATH = '/media/uploads/';
-
-/** All that is ever stored. None of these can hold a script that a page would run. */
-export const MEDIA_TYPES = {
-  webp: 'image/webp',
-  jpg: 'image/jpeg',
-  png: 'image/png',
-  pdf: 'application/pdf',
-};
 
 export interface Media {
   extension: keyof typeof MEDIA_TYPES;

@@ -15,12 +15,12 @@ function isPastLimit(error: unknown): boolean {
  * Runs the task that the worker at `path` gave to `performTask`, in a thread of its own with limits
  * on time and memory. Name the task's type: `runWorker<typeof readShapes>(workerPath(…), input)`.
  */
-export function runWorker<Task extends (input: never) => unknown>(
+export async function runWorker<Task extends (input: never) => unknown>(
   path: string,
   input: Parameters<Task>[0],
   limits = LIMITS,
 ): Promise<Awaited<ReturnType<Task>>> {
-  return inTurn(async () => {
+  return await inTurn(async () => {
     await using worker = new Worker(path, {
       workerData: input,
       resourceLimits: { maxOldGenerationSizeMb: limits.heapMb },

@@ -1,7 +1,8 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { AreaFile } from '@fishing-permits/domain/schemas/area';
 import type { Context } from '../../context.ts';
-import { type Media, MEDIA_TYPES, storeMedia } from './media.ts';
+import { MEDIA_TYPES } from '../../http/serve-uploads.ts';
+import { type Media, storeMedia } from './media.ts';
 import { convertPicture, kindOf, requirePicture } from './pictures.ts';
 
 /** The largest picture that every phone draws. A scanned map's depth figures stay legible at it. */

@@ -34,11 +34,11 @@ async function receive(request: FastifyRequest, maxBytes: number): Promise<Uploa
   throw new Refusal('file_missing');
 }
 
-/** Receives the file of an endpoint with `upload: true`, within the limits, and hands it to `use`. */
+/** Receives the file of an endpoint with `upload: true`, within the limits, and hands it on. */
 export async function withUpload<Result>(
   context: Context,
   { request, caller }: { request: FastifyRequest; caller: Caller },
-  use: (upload: Upload) => Promise<Result>,
+  handle: (upload: Upload) => Promise<Result>,
   maxBytes = UPLOAD_LIMITS.bytes,
 ): Promise<Result> {
   const place = { userId: caller.userId };
@@ -49,7 +49,7 @@ export async function withUpload<Result>(
 
   underWay.add(place);
   try {
-    return await use(await receive(request, maxBytes));
+    return await handle(await receive(request, maxBytes));
   } finally {
     underWay.delete(place);
   }

@@ -2,8 +2,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { type ErrorCode, Refusal, type RefusalDetails } from '@fishing-permits/domain/api/refusal';
 
 export type WorkerAnswer<Result> =
-  | { result: Result }
-  | { refusal: RefusalDetails & { code: ErrorCode } };
+  { result: Result } | { refusal: RefusalDetails & { code: ErrorCode } };
 
 /**
  * The whole body of a `*.worker.ts`. A `Refusal` that the task throws reaches the caller of

@@ -1,9 +1,18 @@
 import { extname } from 'node:path';
 import type { FastifyInstance } from 'fastify';
-import type { Context } from '../../context.ts';
-import { notFound } from '../../http/errors.ts';
-import { isFileKey } from '../../providers/files/file-store.ts';
-import { MEDIA_PATH, MEDIA_TYPES } from './media.ts';
+import type { Context } from '../context.ts';
+import { isFileKey } from '../providers/files/file-store.ts';
+import { notFound } from './errors.ts';
+
+export const MEDIA_PATH = '/media/uploads/';
+
+/** All that is ever stored. None of these can hold a script that a page would run. */
+export const MEDIA_TYPES = {
+  webp: 'image/webp',
+  jpg: 'image/jpeg',
+  png: 'image/png',
+  pdf: 'application/pdf',
+};
 
 const mediaTypes = new Map(Object.entries(MEDIA_TYPES));
 
