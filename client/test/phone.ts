@@ -8,6 +8,7 @@ export const phone = {
   /** While true, every write to a database fails. */
   isDiskFull: false,
   secrets: new Map<string, string>(),
+  preferences: new Map<string, string>(),
   /** Where each database was asked to lie. Undefined is the default, backed-up directory. */
   directories: new Map<string, string | undefined>(),
   databases,
@@ -43,4 +44,9 @@ export const network = {
     networkListeners.add(listener);
     return { remove: () => networkListeners.delete(listener) };
   },
+};
+
+export const keyValueStore = {
+  getItemSync: (key: string) => phone.preferences.get(key) ?? null,
+  setItemSync: (key: string, value: string) => void phone.preferences.set(key, value),
 };

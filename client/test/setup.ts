@@ -6,3 +6,4 @@ jest.mock(
 jest.mock('expo-sqlite', () => jest.requireActual('./phone').sqlite);
 jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
 jest.mock('expo-network', () => jest.requireActual('./phone').network);
+jest.mock('expo-sqlite/kv-store', () => jest.requireActual('./phone').keyValueStore);

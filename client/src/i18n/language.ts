@@ -1,7 +1,7 @@
 import { type Language, LANGUAGES } from '@fishing-permits/domain/languages';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { initReactI18next, useTranslation } from 'react-i18next';
 import { setPageLanguage } from '@/platform/page';
 import { getPreference, setPreference } from '@/platform/preferences';
 
@@ -18,7 +18,7 @@ function firstSpoken(wanted: (string | null)[]): Language {
   return wanted.flatMap((code) => LANGUAGES.filter((language) => language === code))[0] ?? 'en';
 }
 
-export const i18n = createInstance();
+export const i18n = createInstance().use(initReactI18next);
 i18n.on('languageChanged', setPageLanguage);
 // Hermes lacks Intl.PluralRules. i18next then tells one from many, as all three languages do.
 void i18n.init({
@@ -33,7 +33,7 @@ void i18n.init({
 
 /** The reader's choice, or else the first of the device's languages that the app speaks. */
 export function useLanguage(): Language {
-  useTranslation(undefined, { i18n, useSuspense: false });
+  useTranslation(undefined, { useSuspense: false });
   return firstSpoken([i18n.language]);
 }
 

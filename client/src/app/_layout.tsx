@@ -1,0 +1,3 @@
+export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
+export { RootLayout as default } from '@/features/shell/root-layout';
+export { Loading as SuspenseFallback } from '@/ui/states';
