@@ -23,13 +23,16 @@ async function renderApp(routes: MockContextConfig, location: string) {
   await render(<ExpoRoot context={getMockContext(routes)} location={location} />);
   // The toast's live region appears once the store has opened.
   await waitFor(() =>
-    expect(screen.root.queryAll(({ props }) => props.role === 'status')).not.toEqual([]),
+    expect(screen.container.queryAll(({ props }) => props.role === 'status')).not.toEqual([]),
   );
 }
 
 /** The whole app, opened at `location`. */
 export function renderRoute(location: string) {
-  return renderApp({ appDir: 'src/app', overrides: { _layout: ObservedLayout } }, location);
+  return renderApp(
+    { appDir: `${__dirname}/../src/app`, overrides: { _layout: ObservedLayout } },
+    location,
+  );
 }
 
 /** Only these routes, as `{ 'licenses/[id]': LicenseScreen }`, which loads far less code. */
