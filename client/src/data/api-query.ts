@@ -22,7 +22,13 @@ import { requestSync } from './sync/sync-requests';
 // Offline, a call fails at once and the screen offers to try again. Nothing is paused or queued.
 const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, gcTime: 0 },
+    queries: {
+      networkMode: 'always',
+      retry: false,
+      gcTime: 0,
+      // Only those that failed, or one that succeeds beside one that fails would go on for ever.
+      refetchOnReconnect: ({ state }) => state.status === 'error',
+    },
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });

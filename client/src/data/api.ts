@@ -35,9 +35,7 @@ export function upload<E extends Endpoint & { upload: true }>(
 ): Promise<Reply<E>> {
   const body = new FormData();
   body.append('file', file);
-  const call = createApiClient(
-    async (request) => (await sendSignedIn({ ...request, body, isBulk: true })).data,
-  );
+  const call = createApiClient(async (request) => (await sendSignedIn({ ...request, body })).data);
   return call(endpoint, ...input);
 }
 
@@ -47,7 +45,7 @@ export async function download<E extends Endpoint>(
   ...input: InputArgs<E>
 ): Promise<DownloadedFile> {
   const request = requestFor(endpoint, input[0]);
-  const { data, headers } = await sendSignedIn({ ...request, isBulk: true, wantsFile: true });
+  const { data, headers } = await sendSignedIn({ ...request, wantsFile: true });
   return {
     bytes: bytesOf(data),
     mimeType: headers.get('content-type')?.split(';')[0] ?? 'application/octet-stream',

@@ -1,23 +1,29 @@
 import { type ReactNode, useEffect } from 'react';
-import { concatMap, EMPTY } from 'rxjs';
+import { concatMap } from 'rxjs';
 import { clearSession } from './account/end-session';
 import { profile, readToken, withSessionLock } from './account/session-state';
 import { deviceValuesLoaded$ } from './device-value';
 import { checkForLostWrites } from './outbox/lost-writes';
 import { liveHook } from './store/live-hook';
 import { keepSynced } from './sync/keep-synced';
+import { syncError$ } from './sync/sync-state';
 
 /** The database and the secure store can be wiped, or restored from a backup, one without the other. */
-async function reconcileStores(): Promise<true> {
-  await withSessionLock(async () => {
+function reconcileStores(): Promise<void> {
+  return withSessionLock(async () => {
     await checkForLostWrites();
     if (profile.current() && !(await readToken())) await clearSession('refused');
   });
-  return true;
 }
 
 const useIsOpen = liveHook(() =>
-  deviceValuesLoaded$.pipe(concatMap((_, index) => (index === 0 ? reconcileStores() : EMPTY))),
+  deviceValuesLoaded$.pipe(
+    concatMap(async () => {
+      // Neither a full disk nor a failing keychain may keep an angler from showing a permit.
+      await reconcileStores().catch((error: unknown) => syncError$.next(error));
+      return true;
+    }),
+  ),
 );
 
 /**

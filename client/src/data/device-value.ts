@@ -1,6 +1,15 @@
 /** Small values that belong to this device. All are in memory before the first screen renders. */
 import { useSyncExternalStore } from 'react';
-import { BehaviorSubject, distinctUntilChanged, map, type Observable, tap } from 'rxjs';
+import {
+  BehaviorSubject,
+  defer,
+  distinctUntilChanged,
+  ignoreElements,
+  map,
+  merge,
+  type Observable,
+  tap,
+} from 'rxjs';
 import { exclusively } from '@/platform/storage';
 import { deviceValues } from './store/tables';
 
@@ -17,10 +26,21 @@ export interface DeviceValue<Value> {
 
 const loaded$ = new BehaviorSubject<ReadonlyMap<string, unknown>>(new Map());
 
-/** Keeps the values in memory for as long as it is subscribed to, and emits once they are there. */
-export const deviceValuesLoaded$: Observable<unknown> = deviceValues
-  .watch()
-  .pipe(tap((rows) => loaded$.next(new Map(rows.map(({ id, value }) => [id, value])))));
+function remember(key: string, value: unknown): void {
+  loaded$.next(new Map(loaded$.value).set(key, value));
+}
+
+/** Emits once the values are in memory, and follows other tabs' writes while it is subscribed to. */
+export const deviceValuesLoaded$: Observable<unknown> = merge(
+  deviceValues.changes$.pipe(
+    tap(({ id, row }) => remember(id, row?.value)),
+    ignoreElements(),
+  ),
+  defer(async () => {
+    const rows = await deviceValues.find();
+    loaded$.next(new Map(rows.map(({ id, value }) => [id, value])));
+  }),
+);
 
 /** Declare each value once, at the top of a module. It must survive `JSON.stringify`. */
 export function deviceValue<Value>(key: string, fallback: Value): DeviceValue<Value> {
@@ -28,13 +48,12 @@ export function deviceValue<Value>(key: string, fallback: Value): DeviceValue<Va
   const orFallback = (stored: unknown): Value => (stored ?? fallback) as Value;
   const current = (): Value => orFallback(loaded$.value.get(key));
   const read = async (): Promise<Value> => orFallback((await deviceValues.get(key))?.value);
-  const remember = (value: Value): void => loaded$.next(new Map(loaded$.value).set(key, value));
 
   const update = (change: (value: Value) => Value): Promise<void> =>
     exclusively(`value ${key}`, async () => {
       const value = change(await read());
       await deviceValues.put([{ id: key, value }]);
-      remember(value);
+      remember(key, value);
     });
 
   return {
@@ -45,7 +64,7 @@ export function deviceValue<Value>(key: string, fallback: Value): DeviceValue<Va
     set: (value) => update(() => value),
     async reset() {
       await deviceValues.remove([key]);
-      remember(fallback);
+      remember(key, undefined);
     },
   };
 }

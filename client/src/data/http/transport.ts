@@ -2,7 +2,7 @@
 import type { ApiRequest } from '@fishing-permits/domain/api/client';
 import { isErrorCode, Refusal, type RefusalDetails } from '@fishing-permits/domain/api/refusal';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
-import { type FetchResponse, ofetch } from 'ofetch';
+import { createFetch, type FetchResponse } from 'ofetch';
 import { getI18n } from 'react-i18next';
 import { BehaviorSubject } from 'rxjs';
 import { SERVER_ADDRESS } from './server-address';
@@ -14,6 +14,7 @@ const BULK_TIMEOUT_MS = 120_000;
 export interface HttpRequest extends Omit<ApiRequest, 'body'> {
   body?: ApiRequest['body'] | FormData;
   token: string | null;
+  /** Once the server has begun to answer, the reply may take long to arrive. */
   isBulk?: boolean;
   wantsFile?: boolean;
 }
@@ -41,9 +42,23 @@ export async function transmit(request: HttpRequest): Promise<HttpReply> {
 async function fetchInTime(request: HttpRequest): Promise<FetchResponse<unknown>> {
   const { method, path, query, body, token, isBulk, wantsFile } = request;
   const language = getI18n()?.language;
+
   // ofetch's own timeout ends with the headers, and a body can hang too.
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), isBulk ? BULK_TIMEOUT_MS : TIMEOUT_MS);
+  const giveUp = (): void => controller.abort();
+  const movesFile = wantsFile || body instanceof FormData;
+  let timer = setTimeout(giveUp, movesFile ? BULK_TIMEOUT_MS : TIMEOUT_MS);
+  const ofetch = createFetch({
+    async fetch(address, init) {
+      const response = await fetch(address, init);
+      if (isBulk) {
+        clearTimeout(timer);
+        timer = setTimeout(giveUp, BULK_TIMEOUT_MS);
+      }
+      return response;
+    },
+  });
+
   try {
     return await ofetch.raw<unknown, 'json' | 'arrayBuffer'>(SERVER_ADDRESS + path, {
       method,

@@ -13,12 +13,14 @@ import { defer, map, type Observable, switchMap } from 'rxjs';
 import { exclusively } from '@/platform/storage';
 import { type DatabaseName, openCollection } from './database';
 
-/** An RxDB collection as plain rows. A write that fails rejects, and stores none of its rows. */
+/** An RxDB collection as plain rows. A write that fails rejects. */
 export interface Table<Row> {
   get(id: string): Promise<Row | undefined>;
   find(selector?: MangoQuerySelector<Row>): Promise<Row[]>;
   watch(selector?: MangoQuerySelector<Row>): Observable<Row[]>;
   watchOne(id: string): Observable<Row | null>;
+  /** Every write from now on, in this tab or another. The row is null once it is removed. */
+  changes$: Observable<{ id: string; row: Row | null }>;
   /** Stores the rows. Where one is there already, `merge` decides what to keep. */
   put(rows: Row[], merge?: (incoming: Row, stored: Row) => Row): Promise<void>;
   remove(ids: string[]): Promise<void>;
@@ -95,6 +97,13 @@ export function defineTable<Row extends { id: string }>(
         switchMap((collection) => collection.findOne(id).$),
         map((document) => document?._data ?? null),
       ),
+    changes$: defer(open).pipe(
+      switchMap((collection) => collection.$),
+      map(({ documentId, documentData }) => ({
+        id: documentId,
+        row: documentData._deleted ? null : documentData,
+      })),
+    ),
     put: (rows, merge = (incoming) => incoming) =>
       write(async () => {
         const incoming = new Map(rows.map((row) => [row.id, row]));

@@ -1,0 +1,205 @@
+import { deleteCatchReport, putCatchReport } from '@fishing-permits/domain/api/catch-reports';
+import { endpoint, idParams } from '@fishing-permits/domain/api/endpoint';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { plain } from '@fishing-permits/domain/schemas/fields';
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
+import { act, renderHook, waitFor } from '@testing-library/react-native';
+import {
+  fakeApi,
+  goOffline,
+  goOnline,
+  phone,
+  seedDevice,
+  server,
+  syncDevice,
+  wipeDatabases,
+} from '@test/device';
+import { IDS, sampleId, sampleLicense, sampleProfile, sampleReport } from '@test/samples';
+import { object } from 'yup';
+import { useCatchReports } from './catch-reports';
+import { DataProvider } from './data-provider';
+import { useDeviceValue } from './device-value';
+import {
+  discardWrite,
+  lostWriteCount,
+  queueWrite,
+  retryWrite,
+  useUnsentCount,
+  writesHook,
+} from './outbox';
+import { signOut } from './session';
+import { outbox } from './store/tables';
+
+const note = object({ text: plain }).required();
+const putNote = endpoint({
+  method: 'PUT',
+  path: '/notes/:id',
+  summary: '',
+  access: 'user',
+  params: idParams,
+  body: note,
+  response: note,
+});
+const useNotes = writesHook(putNote);
+
+const saveNote = (number: number, text = 'note') =>
+  act(() => queueWrite(putNote, { params: { id: sampleId(number) }, body: { text } }));
+const acceptNotes = () => fakeApi.on(putNote, ({ body }) => ({ text: `Got ${body.text}` }));
+const refuseNotes = (code: Refusal['code']) =>
+  fakeApi.on(putNote, () => Promise.reject(new Refusal(code)));
+const states = async () => (await outbox.find()).map(({ state }) => state);
+
+function saveReport(fields = {}) {
+  const { id, areaId: _areaId, ...body } = sampleReport(fields);
+  return act(() => queueWrite(putCatchReport, { params: { id }, body }));
+}
+
+beforeEach(() => seedDevice({ signedInAs: sampleProfile(), licenses: [sampleLicense()] }));
+
+test('a write waits offline, is sent once as last edited, and keeps the server’s reply', async () => {
+  const handler = acceptNotes();
+  const { result } = await renderHook(() => ({ notes: useNotes(), unsent: useUnsentCount() }));
+  await goOffline();
+  await saveNote(1, 'first');
+  await saveNote(1, 'second');
+  await waitFor(() =>
+    expect(result.current).toMatchObject({
+      notes: [{ body: { text: 'second' }, state: 'waiting' }],
+      unsent: 1,
+    }),
+  );
+
+  await goOnline();
+  await syncDevice();
+  expect(result.current).toMatchObject({
+    notes: [{ state: 'sent', reply: { text: 'Got second' } }],
+    unsent: 0,
+  });
+  expect(handler).toHaveBeenCalledTimes(1);
+});
+
+test('with the provider mounted, a write leaves by itself', async () => {
+  acceptNotes();
+  const { result } = await renderHook(useNotes, { wrapper: DataProvider });
+  await waitFor(() => expect(result.current).toEqual([]));
+  await syncDevice();
+  await saveNote(1);
+  await waitFor(() => expect(result.current).toMatchObject([{ state: 'sent' }]));
+});
+
+test('an edit made while the write is on its way is sent too', async () => {
+  const handler = fakeApi.on(putNote, async ({ params, body }) => {
+    if (body.text === 'first') await queueWrite(putNote, { params, body: { text: 'second' } });
+    return body;
+  });
+  await saveNote(1, 'first');
+  await syncDevice();
+  expect(await states()).toEqual(['waiting']);
+  await syncDevice();
+  expect(handler.mock.calls.map(([{ body }]) => body.text)).toEqual(['first', 'second']);
+});
+
+test.each([
+  ['rate_limited', 1],
+  ['unavailable', 1],
+  ['internal', 2],
+] as const)('%s leaves writes waiting, after %i tries for two writes', async (code, tries) => {
+  const handler = refuseNotes(code);
+  await saveNote(1);
+  await saveNote(2);
+  await syncDevice();
+  expect(handler).toHaveBeenCalledTimes(tries);
+  expect(await states()).toEqual(['waiting', 'waiting']);
+});
+
+test('a refused write is kept and shown until it is retried or discarded', async () => {
+  const handler = refuseNotes('invalid_input');
+  const { result } = await renderHook(useNotes);
+  await saveNote(1);
+  await saveNote(2);
+  await syncDevice();
+  await syncDevice();
+  expect(handler).toHaveBeenCalledTimes(2);
+  const [retried, discarded] = result.current!;
+  expect(retried).toMatchObject({ state: 'refused', refusal: 'invalid_input' });
+
+  acceptNotes();
+  await act(() => retryWrite(retried.key));
+  await act(() => discardWrite(discarded.key));
+  await syncDevice();
+  expect(result.current).toMatchObject([{ key: retried.key, state: 'sent', refusal: null }]);
+});
+
+test('a save fails visibly on a full disk, and when nobody is signed in', async () => {
+  const input = { params: { id: sampleId(1) }, body: { text: 'note' } };
+  phone.isDiskFull = true;
+  await expect(queueWrite(putNote, input)).rejects.toThrow('disk is full');
+  phone.isDiskFull = false;
+  await signOut();
+  await expect(queueWrite(putNote, input)).rejects.toMatchObject({ code: 'unauthenticated' });
+  expect(await states()).toEqual([]);
+});
+
+test('unsent writes that went with a wiped database are reported', async () => {
+  acceptNotes();
+  await saveNote(1);
+  await syncDevice();
+  await saveNote(2);
+  await saveNote(3);
+  await wipeDatabases();
+  const { result } = await renderHook(() => useDeviceValue(lostWriteCount), {
+    wrapper: DataProvider,
+  });
+  await waitFor(() => expect(result.current).toBe(2));
+  await syncDevice();
+});
+
+test('sent writes are forgotten after 90 days, and unsent ones never', async () => {
+  acceptNotes();
+  await saveNote(1);
+  await syncDevice();
+  refuseNotes('internal');
+  await saveNote(2);
+  const queuedAt = new Date(Date.now() - 91 * DAY_MS).toISOString();
+  await outbox.put((await outbox.find()).map((row) => ({ ...row, queuedAt })));
+  await syncDevice();
+  expect(await states()).toEqual(['waiting']);
+});
+
+test('a report shows at once, arrives once through a lost reply, and can be deleted offline', async () => {
+  const { result } = await renderHook(useCatchReports);
+  fakeApi.network = 'losing_replies';
+  await saveReport();
+  await syncDevice();
+  expect(result.current).toMatchObject([{ ...sampleReport(), unsent: { state: 'waiting' } }]);
+  await goOnline();
+  expect(server.catchReports).toEqual([sampleReport()]);
+  expect(result.current).toEqual([{ ...sampleReport(), unsent: null }]);
+
+  await seedDevice({ catchReports: [sampleReport({ method: 'fly' })] });
+  expect(result.current).toMatchObject([{ method: 'fly' }]);
+
+  fakeApi.network = 'losing_replies';
+  await act(() => queueWrite(deleteCatchReport, { params: { id: IDS.report } }));
+  await waitFor(() => expect(result.current).toEqual([]));
+  await syncDevice();
+  await goOnline();
+  expect(server.catchReports).toEqual([]);
+  expect(await states()).toEqual(['sent']);
+});
+
+test('a restored server gets every write again, a report once its license has been rebuilt', async () => {
+  const handler = acceptNotes();
+  const { result } = await renderHook(useCatchReports);
+  await saveNote(1);
+  await saveReport();
+  await syncDevice();
+
+  await seedDevice({ epoch: sampleId(901), licenses: [], catchReports: [] });
+  expect(handler).toHaveBeenCalledTimes(2);
+  expect(result.current).toMatchObject([{ id: IDS.report, unsent: { state: 'refused' } }]);
+
+  await seedDevice({ licenses: [sampleLicense()] });
+  expect(server.catchReports).toEqual([sampleReport()]);
+  expect(result.current).toMatchObject([{ unsent: null }]);
+});
