@@ -1,1 +1,17 @@
-export const paymentErrors = {} as const;
+export const paymentErrors = {
+  bad_signature: [400, 'The event’s signature does not match.'],
+  not_on_sale: [409, 'This permit is not on sale.'],
+  payments_paused: [409, 'The seller cannot take payments right now.'],
+  price_changed: [409, 'The price has changed.'],
+  terms_changed: [409, 'The rules or the permit’s terms have changed.'],
+  closed_period: [409, 'The water is closed for the whole of that time.'],
+  sold_out: [409, 'There is no place left for that time.'],
+  too_many_permits: [409, 'You hold as many of these free permits as one account may.'],
+  request_changed: [409, 'This requestId was used for another purchase.'],
+  checkout_lapsed: [409, 'This checkout has lapsed. Start another.'],
+  payment_in_progress: [409, 'An earlier payment for this permit is still in progress.'],
+  nothing_to_refund: [409, 'No money was paid for this license.'],
+  refund_too_large: [409, 'That is more than is left to refund.'],
+  refund_refused: [409, 'The payment provider refused the refund.'],
+  payment_unavailable: [503, 'The payment service cannot be reached. Try again.'],
+} as const;

@@ -1,6 +1,8 @@
 import type { VatRate } from '@fishing-permits/domain/money';
+import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
+import type { ProductLength, StartChoice } from '@fishing-permits/domain/validity';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { Timestamp } from '../columns.ts';
+import type { JsonWithDefault, NullableJson, Timestamp } from '../columns.ts';
 
 export interface PaymentTables {
   payments: {
@@ -8,9 +10,31 @@ export interface PaymentTables {
     licenseId: string;
     orgId: string;
     userId: string | null;
+    requestId: string | null;
+    requestDigest: string | null;
+    /** Set when the product has a daily quota. */
+    heldProductId: string | null;
+    /** With the moment of payment, this gives the license's validity. */
+    timing: NullableJson<ProductLength & StartChoice>;
     amountOre: number;
+    vatRate: Generated<VatRate>;
+    /** The seller's account at the provider. Null for a free permit. */
+    account: string | null;
+    /** Null for a free permit, and until the provider has answered. */
     providerRef: string | null;
-    status: 'open' | 'paid' | 'cancelled';
+    /** Money for which no license could be given is `returning`, and `returned` once refunded. */
+    status: 'open' | 'paid' | 'cancelled' | 'returning' | 'returned';
+    createdAt: Timestamp;
+  };
+  /** Refunds and disputes, as the provider last told of them. */
+  paymentReturns: {
+    reference: string;
+    paymentId: string;
+    orgId: string;
+    kind: 'refund' | 'dispute';
+    amountOre: number;
+    /** `completed`: the buyer has the money. `undone`: the refund failed or the seller won. */
+    status: 'pending' | 'completed' | 'undone';
     createdAt: Timestamp;
   };
   moneyRows: {
@@ -22,8 +46,25 @@ export interface PaymentTables {
     amountOre: number;
     vatOre: number;
     vatRate: VatRate;
+    /** Who took a fee. Null on other rows. */
+    feeTo: 'provider' | 'platform' | null;
     /** The provider's name for the movement, so that it is booked once. */
     reference: string;
     bookedAt: Timestamp;
+  };
+  localPayments: {
+    id: string;
+    account: string;
+    amountOre: number;
+    sealedOrder: string | null;
+    state: Generated<'open' | 'needs_approval' | 'succeeded' | 'cancelled'>;
+    declineReason: DeclineReason | null;
+    /** Only ever one of the test cards. */
+    cardNumber: string | null;
+    paidAt: Timestamp | null;
+    refunds: JsonWithDefault<
+      { key: string; amountOre: number; requestedBy: string | null; at: string }[]
+    >;
+    changedAt: Timestamp;
   };
 }

@@ -1,0 +1,46 @@
+import { type InferType, object, string } from 'yup';
+import { purchaseDetails } from '../schemas/checkout.ts';
+import { count, day, flag, id, listOf, oneOf, plain } from '../schemas/fields.ts';
+import { endpoint, idParams } from './endpoint.ts';
+
+/** What the app's payment sheet needs. */
+const paymentSheet = object({
+  provider: oneOf(['local', 'stripe']),
+  offersSwish: flag,
+  publishableKey: plain,
+  account: plain,
+  clientSecret: plain,
+});
+export type PaymentSheetSetup = InferType<typeof paymentSheet>;
+
+export const createCheckout = endpoint({
+  method: 'POST',
+  path: '/create-checkout',
+  summary: 'Start a purchase. The same requestId gives the same checkout again',
+  access: 'user',
+  body: purchaseDetails.shape({
+    requestId: id,
+    productId: id,
+    expectedPriceOre: count.nullable().default(null),
+    expectedSnapshotId: string().max(100).nullable().default(null),
+  }),
+  response: object({
+    licenseId: id,
+    paymentId: id,
+    amountOre: count,
+    /** Null when there is nothing to pay, or nothing more: go on to `confirm-payment`. */
+    sheet: paymentSheet.nullable(),
+  }),
+});
+
+export const getAvailability = endpoint({
+  method: 'GET',
+  path: '/products/:id/availability',
+  summary: 'Places left for the caller, on the days when some are taken',
+  access: 'user',
+  params: idParams,
+  response: object({
+    dailyQuota: count.nullable(),
+    days: listOf(object({ day, placesLeft: count }).required()),
+  }),
+});

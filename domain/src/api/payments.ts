@@ -1,0 +1,80 @@
+import { type InferType, object, string } from 'yup';
+import { MAX_PRICE_ORE } from '../money.ts';
+import { declineReason } from '../schemas/checkout.ts';
+import { count, flag, id, oneOf } from '../schemas/fields.ts';
+import { license } from '../schemas/license.ts';
+import { endpoint, idParams, nothing } from './endpoint.ts';
+
+const whichPayment = object({ paymentId: id }).required();
+
+const paymentOutcome = object({
+  status: oneOf(['paid', 'declined', 'pending']),
+  license: license.default(undefined).optional(),
+  reason: declineReason.optional(),
+});
+export type PaymentOutcome = InferType<typeof paymentOutcome>;
+
+export const confirmPayment = endpoint({
+  method: 'POST',
+  path: '/confirm-payment',
+  summary: 'Ask how a payment went, and get its license if it was paid',
+  access: 'user',
+  body: whichPayment,
+  response: paymentOutcome,
+});
+
+export const cancelPayment = endpoint({
+  method: 'POST',
+  path: '/cancel-payment',
+  summary: 'Give up a checkout. If it was paid after all, this gives the license',
+  access: 'user',
+  body: whichPayment,
+  response: paymentOutcome,
+});
+
+export const paymentWebhook = endpoint({
+  method: 'POST',
+  path: '/payment-webhook',
+  summary: 'Take a signed event from the payment provider',
+  access: 'public',
+  maxBodyBytes: 256 * 1024,
+  response: nothing,
+});
+
+export const refundLicense = endpoint({
+  method: 'POST',
+  path: '/licenses/:id/refund',
+  summary: 'Refund amountOre, or all that is left. A full refund revokes the license',
+  access: 'admin',
+  params: idParams,
+  body: object({
+    amountOre: count.min(1).max(MAX_PRICE_ORE).nullable().default(null),
+    /** Makes a partial refund safe to repeat. */
+    requestId: id.nullable().default(null),
+  }).required(),
+  response: object({ status: oneOf(['paid', 'revoked']), refundedOre: count }),
+});
+
+export const testCardNumber = string()
+  .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
+  .required()
+  .matches(/^\d{12,19}$/, { name: 'cardNumber', message: '${path} must be 12 to 19 digits' });
+
+// The demo's stand-ins for the provider's own pages. As there, knowing the payment is enough.
+export const testPayment = endpoint({
+  method: 'POST',
+  path: '/test-payment',
+  summary: 'Hand a test card to the local provider (demo only)',
+  access: 'public',
+  body: whichPayment.shape({ cardNumber: testCardNumber }),
+  response: object({ needsApproval: flag }),
+});
+
+export const testApproval = endpoint({
+  method: 'POST',
+  path: '/test-approval',
+  summary: 'Answer the local provider’s 3-D Secure step or Swish request (demo only)',
+  access: 'public',
+  body: whichPayment.shape({ method: oneOf(['card', 'swish']), approved: flag }),
+  response: nothing,
+});

@@ -1,0 +1,29 @@
+import { array, type InferType, object } from 'yup';
+import { count, day, name, oneOf, optionalLine, phone } from './fields.ts';
+
+/** What the buyer fills in. `purchaseFault` holds it against the chosen product. */
+export const purchaseDetails = object({
+  startDate: day,
+  startHour: count.max(23).nullable().default(null),
+  holderName: name,
+  holderPhone: phone,
+  companions: array(name).max(10).nullable().default(null),
+  answer: optionalLine,
+}).required();
+export type PurchaseDetails = InferType<typeof purchaseDetails>;
+
+export const declineReason = oneOf([
+  'card_declined',
+  'insufficient_funds',
+  'expired_card',
+  'incorrect_cvc',
+  'incorrect_number',
+  'processing_error',
+  'authentication_failed',
+  'swish_declined',
+  // The checkout was cancelled or ran out of time.
+  'lapsed',
+  // The money came when no permit could be given for it, and goes back.
+  'returned',
+]);
+export type DeclineReason = InferType<typeof declineReason>;

@@ -1,0 +1,101 @@
+import type * as api from '@fishing-permits/domain/api/checkout';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { formatCardNumber } from '@fishing-permits/domain/card-number';
+import type { Context } from '../../context.ts';
+import { digestOf } from '../../digest.ts';
+import { countTry } from '../../http/rate-limit.ts';
+import type { Action, Answer } from '../../http/route.ts';
+import { sealOrder } from '../payments/order.ts';
+import { hasLapsed, type PaymentRow } from '../payments/payment-row.ts';
+import type { Purchase } from './check-purchase.ts';
+import { type Checkout, openCheckout } from './open-checkout.ts';
+import { type Offer, readOffer } from './read-offer.ts';
+
+type Started = Answer<typeof api.createCheckout>;
+
+const CHECKOUTS = { name: 'checkout', tries: 200, perMinutes: 60 };
+
+function lapsed(): Refusal {
+  return new Refusal('checkout_lapsed');
+}
+
+function nothingToPay({ id, licenseId, amountOre }: PaymentRow): Started {
+  return { licenseId, paymentId: id, amountOre, sheet: null };
+}
+
+/** Safe to repeat: the provider gives a license one payment, and the buyer can pay only after this. */
+async function startPayment(
+  { db, keys, payments }: Context,
+  { payment, license }: Checkout,
+  { offersSwish }: Offer,
+): Promise<Started> {
+  const { account, providerRef } = payment;
+  if (!account) return nothingToPay(payment);
+
+  const provider = payments.forAccount(account);
+  const { id, state, clientSecret } = providerRef
+    ? await provider.confirm(providerRef)
+    : await provider.createPayment(license.id, payment.amountOre, {
+        description: `Fiskekort ${formatCardNumber(license.cardNumber)}`,
+        offersSwish,
+        sealedOrder: sealOrder(keys, payment, license),
+      });
+  if (state === 'cancelled') throw lapsed();
+  if (state === 'succeeded') return nothingToPay(payment);
+  await db
+    .updateTable('payments')
+    .set({ providerRef: id })
+    .where('id', '=', payment.id)
+    .where('status', 'in', ['open', 'paid'])
+    .returning('id')
+    .executeTakeFirstOrThrow(lapsed);
+
+  const { name, publishableKey } = payments;
+  const sheet = { provider: name, offersSwish, publishableKey, account, clientSecret };
+  return { ...nothingToPay(payment), sheet };
+}
+
+/** Answers a `requestId` that has been seen before, whatever has happened to the product since. */
+async function resume(
+  context: Context,
+  offer: Offer,
+  purchase: Purchase,
+  userId: string,
+): Promise<Started | null> {
+  const { db, now } = context;
+  const payment = await db
+    .selectFrom('payments')
+    .selectAll()
+    .where((eb) => eb.and({ userId, requestId: purchase.requestId }))
+    .executeTakeFirst();
+  if (!payment) return null;
+  if (payment.requestDigest !== digestOf(purchase)) throw new Refusal('request_changed');
+  if (payment.status === 'paid') return nothingToPay(payment);
+  if (payment.status !== 'open' || hasLapsed(payment, now())) throw lapsed();
+
+  const license = await db
+    .selectFrom('licenses')
+    .selectAll()
+    .where('id', '=', payment.licenseId)
+    .executeTakeFirstOrThrow(lapsed);
+  return startPayment(context, { payment, license }, offer);
+}
+
+export const createCheckout: Action<typeof api.createCheckout> = async (
+  context,
+  { body, caller: { userId } },
+) => {
+  await countTry(context, CHECKOUTS, userId);
+  const offer = await readOffer(context.db, body.productId);
+
+  // A repeat is rare, so it is looked for only once a new checkout has been refused.
+  const opened = await openCheckout(context, offer, body, userId).catch((error: unknown) => {
+    if (error instanceof Refusal) return error;
+    throw error;
+  });
+  if (opened && !(opened instanceof Refusal)) return startPayment(context, opened, offer);
+
+  const repeated = await resume(context, offer, body, userId);
+  if (repeated) return repeated;
+  throw opened ?? new Refusal('payment_in_progress');
+};

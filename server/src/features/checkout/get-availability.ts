@@ -1,0 +1,30 @@
+import type * as api from '@fishing-permits/domain/api/checkout';
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
+import type { Action } from '../../http/route.ts';
+import { placesTaken } from './places.ts';
+import { readOffer } from './read-offer.ts';
+
+/** A permit can start a year ahead and last a year more. */
+const HORIZON_MS = 2 * 367 * DAY_MS;
+
+export const getAvailability: Action<typeof api.getAvailability> = async (
+  { db, now },
+  { params, caller },
+) => {
+  const { dailyQuota, isListed } = await readOffer(db, params.id);
+  if (dailyQuota === null || !isListed) return { dailyQuota: null, days: [] };
+
+  const validTo = new Date(now().getTime() + HORIZON_MS).toISOString();
+  // The caller's own unpaid place counts as free: their next checkout takes it over.
+  const taken = await placesTaken(
+    db,
+    params.id,
+    { validFrom: now().toISOString(), validTo },
+    { pendingFor: caller.userId },
+  );
+  const days = [...taken.keys()].sort().map((day) => ({
+    day,
+    placesLeft: Math.max(0, dailyQuota - (taken.get(day) ?? 0)),
+  }));
+  return { dailyQuota, days };
+};

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import type { Period } from '@fishing-permits/domain/validity';
+import type { Context } from '../../context.ts';
+import { json } from '../../db/columns.ts';
+import type { Trx } from '../../db/database.ts';
+import { digestOf } from '../../digest.ts';
+import { insertLicense, type LicenseRow } from '../licenses/write-license.ts';
+import { cancelOpenPayments } from '../payments/cancel-payment.ts';
+import type { PaymentRow } from '../payments/payment-row.ts';
+import { checkPurchase, type Purchase } from './check-purchase.ts';
+import { isFull, placesTaken, requirePlace, soldOut } from './places.ts';
+import type { Offer } from './read-offer.ts';
+
+/** Enough for a family. Free places cost nothing to take, so nothing else stops a hoarder. */
+const MAX_FREE_PLACES = 5;
+
+export interface Checkout {
+  payment: PaymentRow;
+  license: LicenseRow;
+}
+
+async function requireFairShare(trx: Trx, license: LicenseRow): Promise<void> {
+  const held = await trx
+    .selectFrom('licenses')
+    .select('id')
+    .where((eb) => eb.and({ userId: license.userId, productId: license.productId }))
+    .where('status', '<>', 'revoked')
+    .where('validFrom', '<', license.validTo)
+    .where('validTo', '>', license.validFrom)
+    .execute();
+  if (held.length > MAX_FREE_PLACES) throw new Refusal('too_many_permits');
+}
+
+/** Frees the buyer's abandoned place, and turns latecomers away before they queue for the lock. */
+async function makeRoom(
+  context: Context,
+  offer: Offer,
+  period: Period,
+  buyer: { userId: string; requestId: string },
+): Promise<void> {
+  if (offer.dailyQuota === null) return;
+  const taken = await placesTaken(context.db, offer.id, period, { pendingFor: buyer.userId });
+  if (isFull(taken, offer.dailyQuota)) throw soldOut();
+  await cancelOpenPayments(context, buyer.userId, {
+    heldProductId: offer.id,
+    exceptRequestId: buyer.requestId,
+  });
+}
+
+/** Stores the payment and its pending license. Null when another call by the buyer got there first. */
+export async function openCheckout(
+  context: Context,
+  offer: Offer,
+  purchase: Purchase,
+  userId: string,
+): Promise<Checkout | null> {
+  const { requestId, startDate, startHour } = purchase;
+  const { orgId, areaId, snapshotId, priceOre } = offer;
+  const { kind, durationHours, durationDays, season, question } = offer.terms;
+  const hasQuota = offer.dailyQuota !== null;
+  const createdAt = context.now();
+  const period = checkPurchase(offer, purchase, createdAt);
+  await makeRoom(context, offer, period, { userId, requestId });
+
+  return context.db.transaction().execute(async (trx) => {
+    const payment = await trx
+      .insertInto('payments')
+      .values({
+        licenseId: randomUUID(),
+        orgId,
+        userId,
+        requestId,
+        requestDigest: digestOf(purchase),
+        heldProductId: hasQuota ? offer.id : null,
+        timing: json({ kind, durationHours, durationDays, season, startDate, startHour }),
+        amountOre: priceOre,
+        vatRate: offer.vatRate,
+        account: priceOre > 0 ? offer.payoutAccount : null,
+        status: 'open',
+        createdAt,
+      })
+      .onConflict((row) => row.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!payment) return null;
+
+    const license = await insertLicense(trx, context.keys.signer, {
+      id: payment.licenseId,
+      userId,
+      orgId,
+      areaId,
+      productId: offer.id,
+      snapshotId,
+      holderName: purchase.holderName,
+      holderPhone: purchase.holderPhone,
+      companions: purchase.companions ?? [],
+      answer: question && purchase.answer,
+      ...period,
+      pricePaidOre: priceOre,
+      paymentRef: payment.id,
+      status: 'pending',
+      createdAt,
+    });
+    if (hasQuota) await requirePlace(trx, license);
+    if (hasQuota && priceOre === 0) await requireFairShare(trx, license);
+    return { payment, license };
+  });
+}

@@ -1,0 +1,77 @@
+/**
+ * Daily quotas. A place is held by each pending or paid license on every Swedish day that it
+ * touches. Places are counted rather than stored, so removing, revoking or moving a license frees
+ * its place with no further step.
+ */
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
+import { daysCovered, type Period } from '@fishing-permits/domain/validity';
+import { sql } from 'kysely';
+import type { Db, Trx } from '../../db/database.ts';
+
+/** Whose places to leave out of the count. */
+interface Except {
+  licenseId?: string;
+  pendingFor?: string;
+}
+
+/** How many places are taken on each of the period's days. Days with none are left out. */
+export async function placesTaken(
+  db: Db,
+  productId: string,
+  { validFrom, validTo }: Period,
+  { licenseId, pendingFor }: Except = {},
+): Promise<Map<string, number>> {
+  const [first, last] = [swedishDay(validFrom), swedishDay(new Date(Date.parse(validTo) - 1))];
+  const groups = await db
+    .selectFrom('licenses')
+    .select(['validFrom', 'validTo', sql<number>`count(*)`.as('licenses')])
+    .where('productId', '=', productId)
+    .where('validTo', '>', swedishInstant(first).toISOString())
+    .where('validFrom', '<', swedishInstant(addDays(last, 1)).toISOString())
+    .where('status', '<>', 'revoked')
+    .where('id', 'is distinct from', licenseId ?? null)
+    .where(sql<boolean>`(status = 'pending' and user_id = ${pendingFor ?? null}) is not true`)
+    .groupBy(['validFrom', 'validTo'])
+    .execute();
+
+  const taken = new Map<string, number>();
+  for (const group of groups) {
+    for (const day of daysCovered(group)) {
+      if (day >= first && day <= last) taken.set(day, (taken.get(day) ?? 0) + group.licenses);
+    }
+  }
+  return taken;
+}
+
+export function isFull(taken: Map<string, number>, dailyQuota: number): boolean {
+  return [...taken.values()].some((places) => places >= dailyQuota);
+}
+
+type Claim = Period & { id: string; productId: string };
+
+/**
+ * Whether the others leave room for this license, stored or not, over this period. The answer
+ * holds until `trx` ends, since the product stays locked.
+ */
+export async function hasPlace(trx: Trx, license: Claim): Promise<boolean> {
+  const product = await trx
+    .selectFrom('permitProducts')
+    .select('dailyQuota')
+    .where('id', '=', license.productId)
+    .where('dailyQuota', 'is not', null)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!product?.dailyQuota) return true;
+  const taken = await placesTaken(trx, license.productId, license, { licenseId: license.id });
+  return !isFull(taken, product.dailyQuota);
+}
+
+export function soldOut(): Refusal {
+  return new Refusal('sold_out', { field: 'startDate' });
+}
+
+/** For the transaction that stores a license or moves its dates. */
+export async function requirePlace(trx: Trx, license: Claim): Promise<void> {
+  if (!(await hasPlace(trx, license))) throw soldOut();
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../../context.ts';
+import { nullableJson } from '../../db/columns.ts';
+import type { Db, Trx } from '../../db/database.ts';
+import type { CapturedPayment } from '../../providers/payment/provider.ts';
+import { paidPeriod, rebuildPending } from './issue-license.ts';
+import { openOrder, type Order } from './order.ts';
+import type { PaymentRow } from './payment-row.ts';
+
+interface AtProvider {
+  account: string;
+  providerRef: string;
+}
+
+export function findPayment(db: Db, at: AtProvider): Promise<PaymentRow | undefined> {
+  return db
+    .selectFrom('payments')
+    .selectAll()
+    .where((eb) => eb.and(at))
+    .executeTakeFirst();
+}
+
+/** A second charge for one order gets a record of its own, so that refunding it spares the license. */
+async function recordDuplicate(trx: Trx, { payment }: Order, at: AtProvider): Promise<void> {
+  const { orgId, amountOre, vatRate, createdAt } = payment;
+  const copied = { orgId, amountOre, vatRate, createdAt };
+  await trx
+    .insertInto('payments')
+    .values({ ...copied, ...at, licenseId: randomUUID(), status: 'returning' })
+    .execute();
+}
+
+async function rebuildCheckout(
+  trx: Trx,
+  { keys }: Context,
+  order: Order,
+  { paidAt, ...at }: AtProvider & { paidAt: string },
+): Promise<void> {
+  const { payment } = order;
+  const buyer = await trx
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', payment.userId)
+    .executeTakeFirst();
+  const userId = buyer?.id ?? null;
+  const period = paidPeriod(payment, paidAt);
+  // Its buyer may be fishing on it, so a sale whose product is missing is reported, not refunded.
+  if (period && !(await rebuildPending(trx, keys, order, { userId, period }))) return;
+  await trx
+    .insertInto('payments')
+    .values({ ...payment, ...at, userId, timing: nullableJson(payment.timing), status: 'open' })
+    .execute();
+}
+
+/**
+ * Makes a record, ready to be settled, for money that has none: a sale lost to a restore, or a
+ * second charge for one order. Gives nothing for money that was not taken through this service.
+ */
+export async function adoptPayment(
+  context: Context,
+  account: string,
+  captured: CapturedPayment,
+): Promise<PaymentRow | undefined> {
+  const order = openOrder(context.keys, captured.sealedOrder);
+  if (!order) return undefined;
+  const at = { account, providerRef: captured.id };
+
+  return context.db.transaction().execute(async (trx) => {
+    // The seller's row stands in as the lock for a record that does not exist yet.
+    const seller = await trx
+      .selectFrom('organizations')
+      .select('id')
+      .where((eb) => eb.and({ id: order.payment.orgId, payoutAccount: account }))
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    const adopted = await findPayment(trx, at);
+    if (!seller || adopted) return adopted;
+
+    const known = await trx
+      .updateTable('payments')
+      .set((eb) => ({ providerRef: eb.fn.coalesce('providerRef', eb.val(captured.id)) }))
+      .where('id', '=', order.payment.id)
+      .returning('providerRef')
+      .executeTakeFirst();
+    if (!known) await rebuildCheckout(trx, context, order, { ...at, paidAt: captured.paidAt });
+    else if (known.providerRef !== captured.id) await recordDuplicate(trx, order, at);
+    return findPayment(trx, at);
+  });
+}

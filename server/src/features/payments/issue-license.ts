@@ -1,0 +1,77 @@
+import { swedishDay } from '@fishing-permits/domain/swedish-time';
+import { type Period, permitPeriod } from '@fishing-permits/domain/validity';
+import type { Trx } from '../../db/database.ts';
+import type { Keys } from '../../keys.ts';
+import type { CapturedPayment } from '../../providers/payment/provider.ts';
+import { hasPlace } from '../checkout/places.ts';
+import { insertLicense, type LicenseRow, signedColumns } from '../licenses/write-license.ts';
+import { openOrder, type Order } from './order.ts';
+import type { PaymentRow } from './payment-row.ts';
+
+export function paidPeriod({ timing }: Pick<PaymentRow, 'timing'>, paidAt: string): Period | null {
+  return timing && permitPeriod(timing, timing, new Date(paidAt));
+}
+
+function lastDay({ validTo }: Period): string {
+  return swedishDay(new Date(Date.parse(validTo) - 1));
+}
+
+/** Makes the pending license again, under its old card number. Null when the product is gone. */
+export async function rebuildPending(
+  trx: Trx,
+  keys: Keys,
+  order: Order,
+  { userId, period }: { userId: string | null; period: Period },
+): Promise<LicenseRow | null> {
+  const { payment, license } = order;
+  const terms = await trx
+    .selectFrom('currentSnapshots')
+    .leftJoin('snapshots as sold', (join) => join.on('sold.id', '=', license.snapshotId))
+    .select((eb) => eb.fn.coalesce('sold.id', 'snapshotId').as('snapshotId'))
+    .where('productId', '=', license.productId)
+    .executeTakeFirst();
+  if (!terms) return null;
+
+  const { id: paymentRef, licenseId: id, orgId, amountOre: pricePaidOre, createdAt } = payment;
+  const sale = { id, orgId, userId, pricePaidOre, paymentRef, createdAt };
+  return insertLicense(
+    trx,
+    keys.signer,
+    { ...license, ...terms, ...sale, ...period, status: 'pending' },
+    license.cardNumber,
+  );
+}
+
+/**
+ * Makes the locked payment's license paid, from the moment of payment. False when that is no
+ * longer possible: the season is over, the place is taken or the buyer's account is gone.
+ */
+export async function issueLicense(
+  trx: Trx,
+  keys: Keys,
+  payment: PaymentRow,
+  { paidAt, sealedOrder }: Pick<CapturedPayment, 'paidAt' | 'sealedOrder'>,
+): Promise<boolean> {
+  const period = paidPeriod(payment, paidAt);
+  if (!period) return false;
+
+  const { userId, licenseId } = payment;
+  const isLate = payment.status === 'cancelled';
+  const order = isLate && userId ? openOrder(keys, sealedOrder) : null;
+  const pending = order
+    ? await rebuildPending(trx, keys, order, { userId, period })
+    : await trx.selectFrom('licenses').selectAll().where('id', '=', licenseId).executeTakeFirst();
+  if (!pending) return false;
+
+  // A payment that ends after midnight can reach a day for which no place was held.
+  const license = { ...pending, ...period };
+  const needsPlace = isLate || lastDay(period) > lastDay(pending);
+  if (needsPlace && !(await hasPlace(trx, license))) return false;
+
+  await trx
+    .updateTable('licenses')
+    .set({ status: 'paid', ...period, ...signedColumns(keys.signer, license) })
+    .where('id', '=', licenseId)
+    .execute();
+  return true;
+}

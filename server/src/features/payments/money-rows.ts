@@ -1,0 +1,45 @@
+import { includedVatOre } from '@fishing-permits/domain/money';
+import type { Selectable } from 'kysely';
+import type { Tables } from '../../db/tables.ts';
+import type { CapturedPayment } from '../../providers/payment/provider.ts';
+import type { PaymentRow } from './payment-row.ts';
+
+export type MoneyRow = Omit<Selectable<Tables['moneyRows']>, 'id'>;
+
+/** Every row that the books should hold for a payment, going by what the provider says of it. */
+export function moneyRowsFor(
+  { id: paymentId, orgId, vatRate }: Pick<PaymentRow, 'id' | 'orgId' | 'vatRate'>,
+  captured: CapturedPayment,
+  now: Date,
+): MoneyRow[] {
+  if (captured.currency !== 'SEK') return [];
+
+  function row(
+    kind: MoneyRow['kind'],
+    reference: string,
+    amountOre: number,
+    bookedAt: string,
+  ): MoneyRow {
+    const rate = kind === 'fee' ? 0 : vatRate;
+    const vat = { vatRate: rate, vatOre: includedVatOre(amountOre, rate) };
+    return { orgId, paymentId, kind, reference, amountOre, bookedAt, ...vat, feeTo: null };
+  }
+
+  const rows = [row('sale', captured.id, captured.amountOre, captured.paidAt)];
+  for (const { reference, amountOre, at, to } of captured.fees) {
+    rows.push({ ...row('fee', reference, -amountOre, at), feeTo: to });
+  }
+
+  // VAT is taken on the running total, so that partial refunds add up to the sale's VAT to the öre.
+  let returnedOre = 0;
+  for (const { kind, reference, amountOre, at, status } of captured.returns) {
+    const vatOre =
+      includedVatOre(returnedOre + amountOre, vatRate) - includedVatOre(returnedOre, vatRate);
+    rows.push({ ...row(kind, reference, -amountOre, at), vatOre: 0 - vatOre });
+    if (status === 'undone') {
+      rows.push({ ...row(kind, `${reference}:undone`, amountOre, now.toISOString()), vatOre });
+    }
+    returnedOre += amountOre;
+  }
+  return rows;
+}

@@ -1,0 +1,18 @@
+import * as api from '@fishing-permits/domain/api/payments';
+import { route } from '../../http/route.ts';
+import { cancelPayment } from './cancel-payment.ts';
+import { outcomeAfter } from './confirm-payment.ts';
+import { refundLicense } from './refund-license.ts';
+import { settlePayment } from './settle-payment.ts';
+import { takeWebhook } from './take-webhook.ts';
+
+export const paymentRoutes = [
+  route(api.confirmPayment, (context, { body, caller }) =>
+    outcomeAfter(settlePayment, context, { ...body, userId: caller.userId }),
+  ),
+  route(api.cancelPayment, (context, { body, caller }) =>
+    outcomeAfter(cancelPayment, context, { ...body, userId: caller.userId }),
+  ),
+  route(api.paymentWebhook, takeWebhook),
+  route(api.refundLicense, refundLicense),
+];

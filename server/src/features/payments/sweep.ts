@@ -1,0 +1,41 @@
+import type { Context } from '../../context.ts';
+import type { Job } from '../../jobs/jobs.ts';
+import { cancelPayment } from './cancel-payment.ts';
+import { hasLapsed, type PaymentRow } from './payment-row.ts';
+import { settlePayment } from './settle-payment.ts';
+
+/** The app's own confirmation gets this long to settle a payment first. */
+const HEAD_START_MS = 60_000;
+const AT_ONCE = 8;
+
+async function sweepOne(context: Context, payment: PaymentRow): Promise<void> {
+  try {
+    if (payment.status === 'open' && hasLapsed(payment, context.now())) {
+      await cancelPayment(context, payment);
+    } else if (payment.providerRef) {
+      await settlePayment(context, payment);
+    }
+  } catch (err) {
+    context.log.warn({ err, paymentId: payment.id }, 'payment left for the next sweep');
+  }
+}
+
+/** Finishes what neither the app nor a webhook did: issues, cancels after 30 minutes, returns. */
+export const sweepPayments: Job = {
+  name: 'sweep-payments',
+  schedule: '* * * * *',
+  async run(context) {
+    const unfinished = await context.db
+      .selectFrom('payments')
+      .selectAll()
+      .where('status', 'in', ['open', 'returning'])
+      .where('createdAt', '<', new Date(context.now().getTime() - HEAD_START_MS).toISOString())
+      .orderBy('createdAt')
+      .execute();
+    const queue = unfinished.values();
+    const workers = Array.from({ length: AT_ONCE }, async () => {
+      for (const payment of queue) await sweepOne(context, payment);
+    });
+    await Promise.all(workers);
+  },
+};

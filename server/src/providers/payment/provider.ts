@@ -1,0 +1,106 @@
+/** What the service needs from whoever moves the money. Amounts are öre and times are ISO strings. */
+import type { IncomingHttpHeaders } from 'node:http';
+import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
+
+export interface Fee {
+  reference: string;
+  /** Negative when a fee is given back. */
+  amountOre: number;
+  to: 'provider' | 'platform';
+  at: string;
+}
+
+/** Money on its way back to the buyer. */
+export interface Return {
+  reference: string;
+  kind: 'refund' | 'dispute';
+  amountOre: number;
+  /** `completed`: the buyer has the money. `undone`: the refund failed or the seller won. */
+  status: 'pending' | 'completed' | 'undone';
+  /** As given to `refund`. Null on disputes and on refunds made in the provider's dashboard. */
+  key: string | null;
+  requestedBy: string | null;
+  at: string;
+}
+
+interface PaymentFacts {
+  id: string;
+  amountOre: number;
+  currency: string;
+  clientSecret: string;
+  /** As given to `createPayment`. Null on a payment that the seller took some other way. */
+  sealedOrder: string | null;
+}
+
+export interface CapturedPayment extends PaymentFacts {
+  state: 'succeeded';
+  paidAt: string;
+  fees: Fee[];
+  returns: Return[];
+}
+
+export type ProviderPayment =
+  | CapturedPayment
+  | (PaymentFacts & { state: 'open' | 'cancelled' })
+  // It can still be paid, with another card for instance.
+  | (PaymentFacts & { state: 'declined'; reason: DeclineReason });
+
+export interface PaymentDetails {
+  description?: string;
+  offersSwish?: boolean;
+  sealedOrder?: string;
+}
+
+export interface RefundDetails {
+  /** All that is left, unless given. */
+  amountOre?: number;
+  /** The same key never refunds twice. */
+  key?: string;
+  requestedBy?: string;
+}
+
+/**
+ * Payments to one seller. Each method gives the payment as it then stands, and rejects with the
+ * refusal `payment_unavailable` when the provider is down or slow.
+ */
+export interface PaymentProvider {
+  /** The same license always gets the same payment. */
+  createPayment(
+    licenseId: string,
+    amountOre: number,
+    details?: PaymentDetails,
+  ): Promise<ProviderPayment>;
+  /** Asks how it went. Rejects with `not_found` for another seller's payment. */
+  confirm(paymentId: string): Promise<ProviderPayment>;
+  /** Rejects with `refund_refused`. */
+  refund(paymentId: string, details?: RefundDetails): Promise<ProviderPayment>;
+  /** A payment that is past cancelling comes back unchanged. */
+  cancel(paymentId: string): Promise<ProviderPayment>;
+  /** The ids of the payments that were paid, refunded or disputed since then. */
+  listChanged(since: Date): Promise<string[]>;
+}
+
+/** Only a hint about what to read again, since events come twice, late and out of order. */
+export interface ProviderEvent {
+  account: string;
+  /** Null when it is the account that changed. */
+  paymentId: string | null;
+}
+
+export interface NewAccount {
+  orgId: string;
+  name: string;
+  email: string;
+}
+
+export interface PaymentGateway {
+  name: 'local' | 'stripe';
+  publishableKey: string;
+  forAccount(account: string): PaymentProvider;
+  /** Null for an event of no interest. Throws the refusal `bad_signature`. */
+  readWebhook(rawBody: string, headers: IncomingHttpHeaders): ProviderEvent | null;
+  createAccount(seller: NewAccount): Promise<string>;
+  /** Where the seller completes its account. Null when there is nothing to complete. */
+  onboardingUrl(account: string, returnUrl: string): Promise<string | null>;
+  takesPayments(account: string): Promise<boolean>;
+}

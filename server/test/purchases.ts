@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { createCheckout } from '@fishing-permits/domain/api/checkout';
+import type { ApiClient, Input } from '@fishing-permits/domain/api/client';
+import { confirmPayment, testPayment } from '@fishing-permits/domain/api/payments';
+import { swedishDay } from '@fishing-permits/domain/swedish-time';
+import { TEST_CARDS } from '@fishing-permits/domain/test-cards';
+import type { TestServer } from './server.ts';
+
+type Details = Partial<Input<typeof createCheckout>['body']> & { productId: string };
+
+/** A body for `create-checkout` that starts today. */
+export function purchaseOf(server: TestServer, details: Details) {
+  const startDate = swedishDay(server.clock.now());
+  return { requestId: randomUUID(), startDate, holderName: 'Åsa Testsson', ...details };
+}
+
+/** A whole purchase through the API and the local provider. Gives the paid license. */
+export async function buy(
+  server: TestServer,
+  { api }: { api: ApiClient },
+  details: Details,
+  cardNumber: string = TEST_CARDS.approved,
+) {
+  const { paymentId } = await api(createCheckout, { body: purchaseOf(server, details) });
+  await api(testPayment, { body: { paymentId, cardNumber } });
+  const { license, reason } = await api(confirmPayment, { body: { paymentId } });
+  if (!license) throw new Error(`The purchase was declined: ${reason}`);
+  return { ...license, paymentId };
+}
