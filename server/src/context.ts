@@ -3,6 +3,7 @@ import type { Db } from './db/database.ts';
 import type { Jobs } from './jobs/jobs.ts';
 import type { Keys } from './keys.ts';
 import type { FileStore } from './providers/files/file-store.ts';
+import type { PaymentGateway } from './providers/payment/provider.ts';
 
 export interface Settings {
   mode: 'demo' | 'serve';
@@ -17,6 +18,7 @@ export interface Context {
   db: Db;
   jobs: Jobs;
   files: FileStore;
+  payments: PaymentGateway;
   keys: Keys;
   settings: Settings;
   log: Logger;

@@ -19,6 +19,8 @@ export interface Keys {
   session: [Uint8Array, ...Uint8Array[]];
   signer: LicenseSigner;
   publicKeys: string[];
+  /** Encrypts the order that travels with each payment. */
+  order: Uint8Array;
 }
 
 /** How PKCS #8 wraps a raw Ed25519 seed (RFC 8410). */
@@ -32,7 +34,7 @@ export function newSecrets(): Secrets {
   return { session: [newSecret()], hmac: newSecret(), proof: [newSecret(), newSecret()] };
 }
 
-function derive(secret: string, purpose: keyof Secrets): Buffer {
+function derive(secret: string, purpose: keyof Secrets | 'order'): Buffer {
   return Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
 }
 
@@ -58,6 +60,7 @@ export function deriveKeys({ session: [session, ...otherSessions], hmac, proof }
       sign: (message) => sign(null, message, signingKey),
       hmac: (text) => createHmac('sha256', hmacKey).update(text).digest(),
     },
+    order: derive(hmac, 'order'),
     publicKeys: proof.map((secret) => publicKeyOf(proofKey(secret))),
   };
 }

@@ -1,8 +1,12 @@
 import type { Route } from '../http/route.ts';
 import type { Job } from '../jobs/jobs.ts';
 import { catalogueRoutes } from './catalogue/routes.ts';
+import { checkoutRoutes } from './checkout/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
+import { paymentRoutes } from './payments/routes.ts';
+import { sweepPayments } from './payments/sweep.ts';
+import { payoutRoutes } from './payouts/routes.ts';
 import { pruneExpired } from './sessions/prune-expired.ts';
 import { sessionRoutes } from './sessions/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
@@ -17,6 +21,11 @@ export const allRoutes: Route[] = [
   ...sessionRoutes,
   ...catalogueRoutes,
   ...licenseRoutes,
+
+  // Money
+  ...checkoutRoutes,
+  ...paymentRoutes,
+  ...payoutRoutes,
 ];
 
-export const allJobs: Job[] = [pruneExpired, deleteMedia];
+export const allJobs: Job[] = [pruneExpired, sweepPayments, deleteMedia];

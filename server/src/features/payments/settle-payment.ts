@@ -12,8 +12,7 @@ import { moneyRowsFor } from './money-rows.ts';
 import type { PaymentRow } from './payment-row.ts';
 
 export type Settlement =
-  | { status: 'paid' | 'pending' }
-  | { status: 'declined'; reason: DeclineReason };
+  { status: 'paid' | 'pending' } | { status: 'declined'; reason: DeclineReason };
 
 const SETTLEMENTS: Record<PaymentRow['status'], Settlement> = {
   open: { status: 'pending' },
