@@ -3,33 +3,78 @@ import type { Messages } from './messages';
 
 export const paymentMessages: Messages<typeof paymentErrors> = {
   bad_signature: {
- en: 'The message from the payment service could not be verified.', sv: 'Meddelandet från betaltjänsten gick inte att verifiera.', de: 'Die Nachricht des Zahlungsdienstes ließ sich nicht prüfen.' },
+    en: 'The message from the payment service could not be verified.',
+    sv: 'Meddelandet från betaltjänsten gick inte att verifiera.',
+    de: 'Die Nachricht des Zahlungsdienstes ließ sich nicht prüfen.',
+  },
   not_on_sale: {
- en: 'This permit is no longer on sale.', sv: 'Det här fiskekortet säljs inte längre.', de: 'Diese Angelkarte wird nicht mehr verkauft.' },
+    en: 'This permit is no longer on sale.',
+    sv: 'Det här fiskekortet säljs inte längre.',
+    de: 'Diese Angelkarte wird nicht mehr verkauft.',
+  },
   payments_paused: {
- en: 'The seller cannot take payments right now. Try again later.', sv: 'Säljaren kan inte ta betalt just nu. Försök igen senare.', de: 'Der Verkäufer kann gerade keine Zahlungen annehmen. Versuche es später erneut.' },
+    en: 'The seller cannot take payments right now. Try again later.',
+    sv: 'Säljaren kan inte ta betalt just nu. Försök igen senare.',
+    de: 'Der Verkäufer kann gerade keine Zahlungen annehmen. Versuche es später erneut.',
+  },
   price_changed: {
- en: 'The price has changed. Check the new total before you pay.', sv: 'Priset har ändrats. Kontrollera det nya beloppet innan du betalar.', de: 'Der Preis hat sich geändert. Prüfe den neuen Betrag, bevor du zahlst.' },
+    en: 'The price has changed. Check the new total before you pay.',
+    sv: 'Priset har ändrats. Kontrollera det nya beloppet innan du betalar.',
+    de: 'Der Preis hat sich geändert. Prüfe den neuen Betrag, bevor du zahlst.',
+  },
   terms_changed: {
- en: 'The rules or terms have changed. Read them again before you pay.', sv: 'Reglerna eller villkoren har ändrats. Läs dem igen innan du betalar.', de: 'Die Regeln oder Bedingungen haben sich geändert. Lies sie erneut, bevor du zahlst.' },
+    en: 'The rules or terms have changed. Read them again before you pay.',
+    sv: 'Reglerna eller villkoren har ändrats. Läs dem igen innan du betalar.',
+    de: 'Die Regeln oder Bedingungen haben sich geändert. Lies sie erneut, bevor du zahlst.',
+  },
   closed_period: {
- en: 'The water is closed for all of that time. Choose another day.', sv: 'Vattnet är stängt hela den tiden. Välj en annan dag.', de: 'Das Gewässer ist in dieser ganzen Zeit gesperrt. Wähle einen anderen Tag.' },
+    en: 'The water is closed for all of that time. Choose another day.',
+    sv: 'Vattnet är stängt hela den tiden. Välj en annan dag.',
+    de: 'Das Gewässer ist in dieser ganzen Zeit gesperrt. Wähle einen anderen Tag.',
+  },
   sold_out: {
- en: 'Sold out for that time. Nothing was charged. Choose another day.', sv: 'Slutsålt den tiden. Inga pengar har dragits. Välj en annan dag.', de: 'Für diese Zeit ausverkauft. Es wurde nichts abgebucht. Wähle einen anderen Tag.' },
+    en: 'Sold out for that time. Nothing was charged. Choose another day.',
+    sv: 'Slutsålt den tiden. Inga pengar har dragits. Välj en annan dag.',
+    de: 'Für diese Zeit ausverkauft. Es wurde nichts abgebucht. Wähle einen anderen Tag.',
+  },
   too_many_permits: {
- en: 'You already hold five of these free permits for that time.', sv: 'Du har redan fem sådana gratiskort för den tiden.', de: 'Du hast für diese Zeit schon fünf dieser kostenlosen Karten.' },
+    en: 'You already hold five of these free permits for that time.',
+    sv: 'Du har redan fem sådana gratiskort för den tiden.',
+    de: 'Du hast für diese Zeit schon fünf dieser kostenlosen Karten.',
+  },
   request_changed: {
- en: 'The purchase changed on the way. Try again.', sv: 'Köpet ändrades på vägen. Försök igen.', de: 'Der Kauf hat sich unterwegs geändert. Versuche es erneut.' },
+    en: 'The purchase changed on the way. Try again.',
+    sv: 'Köpet ändrades på vägen. Försök igen.',
+    de: 'Der Kauf hat sich unterwegs geändert. Versuche es erneut.',
+  },
   checkout_lapsed: {
- en: 'The time to pay ran out. Nothing was charged. Try again.', sv: 'Tiden för att betala gick ut. Inga pengar har dragits. Försök igen.', de: 'Die Zeit zum Bezahlen ist abgelaufen. Es wurde nichts abgebucht. Versuche es erneut.' },
+    en: 'The time to pay ran out. Nothing was charged. Try again.',
+    sv: 'Tiden för att betala gick ut. Inga pengar har dragits. Försök igen.',
+    de: 'Die Zeit zum Bezahlen ist abgelaufen. Es wurde nichts abgebucht. Versuche es erneut.',
+  },
   payment_in_progress: {
- en: 'Your earlier payment for this permit is still in progress. Wait a moment.', sv: 'Din tidigare betalning för det här kortet pågår fortfarande. Vänta en stund.', de: 'Deine vorige Zahlung für diese Karte läuft noch. Warte einen Moment.' },
+    en: 'Your earlier payment for this permit is still in progress. Wait a moment.',
+    sv: 'Din tidigare betalning för det här kortet pågår fortfarande. Vänta en stund.',
+    de: 'Deine vorige Zahlung für diese Karte läuft noch. Warte einen Moment.',
+  },
   nothing_to_refund: {
- en: 'No money was paid for this license.', sv: 'Inget har betalats för det här fiskekortet.', de: 'Für diese Karte wurde nichts bezahlt.' },
+    en: 'No money was paid for this license.',
+    sv: 'Inget har betalats för det här fiskekortet.',
+    de: 'Für diese Karte wurde nichts bezahlt.',
+  },
   refund_too_large: {
- en: 'That is more than is left to refund.', sv: 'Det är mer än vad som finns kvar att återbetala.', de: 'Das ist mehr, als noch erstattet werden kann.' },
+    en: 'That is more than is left to refund.',
+    sv: 'Det är mer än vad som finns kvar att återbetala.',
+    de: 'Das ist mehr, als noch erstattet werden kann.',
+  },
   refund_refused: {
- en: 'The payment service refused the refund. The payment may be disputed or too old.', sv: 'Betaltjänsten nekade återbetalningen. Betalningen kan vara bestridd eller för gammal.', de: 'Der Zahlungsdienst hat die Erstattung abgelehnt. Die Zahlung ist vielleicht angefochten oder zu alt.' },
+    en: 'The payment service refused the refund. The payment may be disputed or too old.',
+    sv: 'Betaltjänsten nekade återbetalningen. Betalningen kan vara bestridd eller för gammal.',
+    de: 'Der Zahlungsdienst hat die Erstattung abgelehnt. Die Zahlung ist vielleicht angefochten oder zu alt.',
+  },
   payment_unavailable: {
- en: 'The payment service cannot be reached. Try again in a moment.', sv: 'Betaltjänsten går inte att nå. Försök igen om en stund.', de: 'Der Zahlungsdienst ist nicht erreichbar. Versuche es gleich noch einmal.' },
+    en: 'The payment service cannot be reached. Try again in a moment.',
+    sv: 'Betaltjänsten går inte att nå. Försök igen om en stund.',
+    de: 'Der Zahlungsdienst ist nicht erreichbar. Versuche es gleich noch einmal.',
+  },
 };
