@@ -3,6 +3,7 @@ import type { Database } from './db/database.ts';
 import { stampMode } from './db/installation.ts';
 import { migrate } from './db/migrate.ts';
 import { allJobs } from './features/all.ts';
+import { loadGuides } from './features/guides/load-guides.ts';
 import { openJobs } from './jobs/jobs.ts';
 
 /** Readies a database for either mode. The mode supplies the rest. */
@@ -13,6 +14,7 @@ export async function openContext(
   const { db } = database;
   await migrate(db);
   await stampMode(db, parts.settings.mode);
+  await loadGuides(db);
   return { ...parts, db, jobs: await openJobs(database, allJobs, parts.log) };
 }
 

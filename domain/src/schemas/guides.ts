@@ -1,6 +1,12 @@
 import { type InferType, object } from 'yup';
 import { count, id, line, listOf, name, plain, text, timestamp, translationsOf } from './fields.ts';
 
+/** A picture on our own server, so that reading a guide tells no one else. */
+const picture = plain.max(300).matches(/^\/media(\/[\w-]+)+\.\w+$/, {
+  name: 'picture',
+  message: '${path} must be a path under /media',
+});
+
 const speciesText = {
   description: text,
   identification: text,
@@ -21,20 +27,25 @@ export const species = object({
   otherNames: listOf(name).max(20),
   ...speciesText,
   translations: translationsOf(speciesText),
-  imageUrl: plain,
+  imageUrl: picture,
   /** Roughly the largest ever caught in Sweden. A report above these gets a question. */
-  maxLengthCm: count.max(1000),
-  maxWeightGrams: count.max(1_000_000),
+  maxLengthCm: count.min(1).max(1000),
+  maxWeightGrams: count.min(1).max(1_000_000),
 }).required();
 export type Species = InferType<typeof species>;
 
-const articleText = { title: name, summary: line, /** Markdown. */ body: text };
+/** What the operator may change. The scientific name and code say which species it is. */
+export const speciesFields = species.omit(['id', 'fishbaseSpecCode', 'latinName']);
+
+const articleText = { title: name, summary: line, /** Markdown. */ body: text.required() };
 
 export const article = object({
   id,
   ...articleText,
   translations: translationsOf(articleText),
-  imageUrl: plain.nullable(),
+  imageUrl: picture.nullable(),
   publishedAt: timestamp,
 }).required();
 export type Article = InferType<typeof article>;
+
+export const articleFields = article.omit(['id', 'publishedAt']);

@@ -2,6 +2,7 @@ import type { Route } from '../http/route.ts';
 import type { Job } from '../jobs/jobs.ts';
 import { catalogueRoutes } from './catalogue/routes.ts';
 import { checkoutRoutes } from './checkout/routes.ts';
+import { guideRoutes } from './guides/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
 import { paymentRoutes } from './payments/routes.ts';
@@ -20,6 +21,7 @@ export const allRoutes: Route[] = [
   // Anglers
   ...sessionRoutes,
   ...catalogueRoutes,
+  ...guideRoutes,
   ...licenseRoutes,
 
   // Money

@@ -1,0 +1,36 @@
+import { article, articleFields, species, speciesFields } from '../schemas/guides.ts';
+import { endpoint, idParams, nothing } from './endpoint.ts';
+
+/** Room for the longest texts in three languages. */
+const maxBodyBytes = 1024 * 1024;
+
+export const updateSpecies = endpoint({
+  method: 'PUT',
+  path: '/operator/species/:id',
+  summary: 'Change a species’ names, text or picture',
+  access: 'operator',
+  params: idParams,
+  body: speciesFields,
+  maxBodyBytes,
+  response: species,
+});
+
+export const saveArticle = endpoint({
+  method: 'PUT',
+  path: '/operator/articles/:id',
+  summary: 'Publish an article under a new id, or change one',
+  access: 'operator',
+  params: idParams,
+  body: articleFields,
+  maxBodyBytes,
+  response: article,
+});
+
+export const deleteArticle = endpoint({
+  method: 'DELETE',
+  path: '/operator/articles/:id',
+  summary: 'Delete an article',
+  access: 'operator',
+  params: idParams,
+  response: nothing,
+});

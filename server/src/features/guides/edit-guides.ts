@@ -1,0 +1,55 @@
+import type * as api from '@fishing-permits/domain/api/guides';
+import { json } from '../../db/columns.ts';
+import { notFound } from '../../http/errors.ts';
+import type { Action } from '../../http/route.ts';
+import { publishGuides } from '../catalogue/entries.ts';
+
+export const updateSpecies: Action<typeof api.updateSpecies> = ({ db }, { params: { id }, body }) =>
+  db.transaction().execute(async (trx) => {
+    const document = await trx
+      .updateTable('species')
+      .set({ ...body, translations: json(body.translations) })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(notFound);
+    await publishGuides(trx, 'species', [{ id, document }]);
+    return document;
+  });
+
+/** The caller chooses the id, so a repeated request never makes a second article. */
+export const saveArticle: Action<typeof api.saveArticle> = (
+  { db, now },
+  { params: { id }, body },
+) =>
+  db.transaction().execute(async (trx) => {
+    // Species, areas and articles share a feed, where one id can only stand for one of them.
+    const otherKind = await trx
+      .selectFrom('catalogueEntries')
+      .select('id')
+      .where('feed', '=', 'catalogue')
+      .where('id', '=', id)
+      .where('kind', '!=', 'article')
+      .executeTakeFirst();
+    if (otherKind) throw notFound();
+
+    const columns = { ...body, translations: json(body.translations) };
+    const document = await trx
+      .insertInto('articles')
+      .values({ ...columns, id, publishedAt: now() })
+      .onConflict((row) => row.column('id').doUpdateSet(columns))
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await publishGuides(trx, 'article', [{ id, document }]);
+    return document;
+  });
+
+export const deleteArticle: Action<typeof api.deleteArticle> = ({ db }, { params: { id } }) =>
+  db.transaction().execute(async (trx) => {
+    await trx
+      .deleteFrom('articles')
+      .where('id', '=', id)
+      .returning('id')
+      .executeTakeFirstOrThrow(notFound);
+    await publishGuides(trx, 'article', [{ id, document: null }]);
+    return {};
+  });

@@ -1,0 +1,9 @@
+import * as api from '@fishing-permits/domain/api/guides';
+import { route } from '../../http/route.ts';
+import { deleteArticle, saveArticle, updateSpecies } from './edit-guides.ts';
+
+export const guideRoutes = [
+  route(api.updateSpecies, updateSpecies),
+  route(api.saveArticle, saveArticle),
+  route(api.deleteArticle, deleteArticle),
+];
