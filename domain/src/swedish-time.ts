@@ -20,9 +20,14 @@ function offsetMs(instantMs: number): number {
   return (isSummer ? 2 : 1) * HOUR_MS;
 }
 
-export function swedishDay(instant: Date | string): string {
+/** "2027-07-01 14:05", which reads the same in every language. */
+export function swedishDayAndTime(instant: Date | string): string {
   const instantMs = new Date(instant).getTime();
-  return new Date(instantMs + offsetMs(instantMs)).toISOString().slice(0, 10);
+  return new Date(instantMs + offsetMs(instantMs)).toISOString().slice(0, 16).replace('T', ' ');
+}
+
+export function swedishDay(instant: Date | string): string {
+  return swedishDayAndTime(instant).slice(0, 10);
 }
 
 /** When Swedish clocks show `hour` on `day`. A skipped hour gives the next; a repeated one, its first. */

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Db } from './db/database.ts';
 import type { Jobs } from './jobs/jobs.ts';
 import type { Keys } from './keys.ts';
+import type { MailProvider } from './providers/mail/mail-provider.ts';
 import type { FileStore } from './providers/files/file-store.ts';
 import type { PaymentGateway } from './providers/payment/provider.ts';
 
@@ -20,6 +21,7 @@ export interface Context {
   files: FileStore;
   payments: PaymentGateway;
   keys: Keys;
+  mail: MailProvider;
   settings: Settings;
   log: Logger;
   now: () => Date;

@@ -1,5 +1,6 @@
-import { object, string } from 'yup';
-import { email, LIMITS, plain } from '../schemas/fields.ts';
+import { object } from 'yup';
+import { password } from '../schemas/credentials.ts';
+import { email, plain } from '../schemas/fields.ts';
 import { profile } from '../schemas/profile.ts';
 import { endpoint, nothing } from './endpoint.ts';
 
@@ -8,7 +9,7 @@ export const signIn = endpoint({
   path: '/sign-in',
   summary: 'Exchange an address and password for a session token',
   access: 'public',
-  body: object({ email, password: string().max(LIMITS.password).required() }),
+  body: object({ email, password }),
   response: object({ token: plain }),
 });
 

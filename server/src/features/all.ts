@@ -1,13 +1,17 @@
 import type { Route } from '../http/route.ts';
 import type { Job } from '../jobs/jobs.ts';
+import { accountRoutes } from './accounts/routes.ts';
 import { catalogueRoutes } from './catalogue/routes.ts';
 import { checkoutRoutes } from './checkout/routes.ts';
 import { guideRoutes } from './guides/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
+import { deliverMail } from './mail/queue-mail.ts';
 import { paymentRoutes } from './payments/routes.ts';
 import { sweepPayments } from './payments/sweep.ts';
 import { payoutRoutes } from './payouts/routes.ts';
+import { creditNoteMail, purchaseMail } from './receipts/mail-jobs.ts';
+import { receiptRoutes } from './receipts/routes.ts';
 import { pruneExpired } from './sessions/prune-expired.ts';
 import { sessionRoutes } from './sessions/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
@@ -20,6 +24,7 @@ export const allRoutes: Route[] = [
 
   // Anglers
   ...sessionRoutes,
+  ...accountRoutes,
   ...catalogueRoutes,
   ...guideRoutes,
   ...licenseRoutes,
@@ -28,6 +33,14 @@ export const allRoutes: Route[] = [
   ...checkoutRoutes,
   ...paymentRoutes,
   ...payoutRoutes,
+  ...receiptRoutes,
 ];
 
-export const allJobs: Job[] = [pruneExpired, sweepPayments, deleteMedia];
+export const allJobs: Job[] = [
+  pruneExpired,
+  deliverMail,
+  purchaseMail,
+  creditNoteMail,
+  sweepPayments,
+  deleteMedia,
+];

@@ -1,4 +1,6 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { digestOf } from '../digest.ts';
@@ -33,4 +35,22 @@ export async function countTry(
     .returning('count')
     .executeTakeFirstOrThrow();
   if (count > limit.tries) throw new Refusal('rate_limited');
+}
+
+export async function forgetTries(
+  { db, settings }: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  if (!settings.rateLimits) return;
+  await db
+    .deleteFrom('rateCounters')
+    .where('key', '=', digestOf([limit.name, subject]))
+    .execute();
+}
+
+/** The caller's IPv4 address, or the /64 within which an IPv6 caller picks addresses freely. */
+export function networkOf({ ip }: FastifyRequest): string {
+  if (!ipaddr.isValid(ip)) return 'unknown';
+  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }

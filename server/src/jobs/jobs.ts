@@ -14,7 +14,7 @@ export interface Job<Data extends object = object> {
 export interface Jobs {
   /** Queues the job if `db`'s transaction commits. */
   enqueue<Data extends object>(db: Db, job: Job<Data>, data: Data): Promise<void>;
-  /** Runs what is waiting now rather than at the workers' next poll. */
+  /** Runs what is waiting now rather than at the workers' next poll, and awaits what they took. */
   runWaiting(context: Context, job: Job): Promise<void>;
   startWorkers(context: Context): Promise<void>;
   stop(): Promise<void>;
@@ -61,6 +61,9 @@ export async function openJobs(database: Database, allJobs: Job[], log: Logger):
     );
   }
 
+  /** The batch that each job's worker took last. */
+  const working = new Map<string, Promise<JobResult[]>>();
+
   return {
     async enqueue(db, job, data) {
       await boss.send(job.name, data, { db: fromKysely(db) });
@@ -70,6 +73,7 @@ export async function openJobs(database: Database, allJobs: Job[], log: Logger):
       for (const { id, status } of await runBatch(context, job, batch)) {
         await (status === 'completed' ? boss.complete(job.name, id) : boss.fail(job.name, id));
       }
+      await working.get(job.name);
     },
     async startWorkers(context) {
       for (const job of allJobs) {
@@ -80,9 +84,11 @@ export async function openJobs(database: Database, allJobs: Job[], log: Logger):
           batchSize: BATCH_SIZE,
           burstWhenBatchFull: true,
         };
-        await boss.work<object>(job.name, { ...polling, perJobResults: true }, (batch) =>
-          runBatch(context, job, batch),
-        );
+        await boss.work<object>(job.name, { ...polling, perJobResults: true }, (batch) => {
+          const results = runBatch(context, job, batch);
+          working.set(job.name, results);
+          return results;
+        });
       }
     },
     stop: () => boss.stop({ graceful: true, timeout: 20_000 }),

@@ -16,4 +16,45 @@ export const accounts = [
     expires_at timestamptz not null
   )`,
   `create index on sessions (user_id)`,
+
+  // The password is dropped once sign-ups for the address have given different ones.
+  `create table sign_ups (
+    email text primary key,
+    password_hash text,
+    display_name text not null,
+    language text not null,
+    requested_at timestamptz not null
+  )`,
+
+  // The code is derived from the seed with a key that is not in the database.
+  `create table email_codes (
+    email text primary key,
+    seed text not null,
+    tries integer not null default 0,
+    expires_at timestamptz not null
+  )`,
+
+  // A row goes when it has been sent. Its job holds only the id.
+  `create table queued_mail (
+    id uuid primary key default gen_random_uuid(),
+    recipient text not null,
+    subject text not null,
+    text text not null,
+    language text not null,
+    permit_id uuid,
+    queued_at timestamptz not null
+  )`,
+  `create index on queued_mail (recipient)`,
+
+  // Empty outside the demo.
+  `create table demo_mail (
+    id text primary key,
+    position bigint generated always as identity,
+    recipient text not null,
+    subject text not null,
+    text text not null,
+    file_names text[] not null,
+    sent_at timestamptz not null
+  )`,
+  `create index on demo_mail (recipient, position)`,
 ];

@@ -1,5 +1,5 @@
 import type { Language } from '@fishing-permits/domain/languages';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp, TimestampWithDefault } from '../columns.ts';
 
 export interface AccountTables {
@@ -13,4 +13,31 @@ export interface AccountTables {
     createdAt: TimestampWithDefault;
   };
   sessions: { id: Generated<string>; userId: string; expiresAt: Timestamp };
+  signUps: {
+    email: string;
+    passwordHash: string | null;
+    displayName: string;
+    language: Language;
+    requestedAt: Timestamp;
+  };
+  emailCodes: { email: string; seed: string; tries: Generated<number>; expiresAt: Timestamp };
+  queuedMail: {
+    id: Generated<string>;
+    recipient: string;
+    subject: string;
+    text: string;
+    language: Language;
+    /** The license whose PDF is attached. */
+    permitId: string | null;
+    queuedAt: Timestamp;
+  };
+  demoMail: {
+    id: string;
+    position: GeneratedAlways<number>;
+    recipient: string;
+    subject: string;
+    text: string;
+    fileNames: string[];
+    sentAt: Timestamp;
+  };
 }

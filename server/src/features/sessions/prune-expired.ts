@@ -1,10 +1,17 @@
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import type { Job } from '../../jobs/jobs.ts';
 
 export const pruneExpired: Job = {
   name: 'prune-expired',
   schedule: '17 * * * *',
   async run({ db, now }) {
-    await db.deleteFrom('sessions').where('expiresAt', '<', now().toISOString()).execute();
-    await db.deleteFrom('rateCounters').where('resetsAt', '<', now().toISOString()).execute();
+    const daysAgo = (days: number): string =>
+      new Date(now().getTime() - days * DAY_MS).toISOString();
+    await db.deleteFrom('sessions').where('expiresAt', '<', daysAgo(0)).execute();
+    await db.deleteFrom('rateCounters').where('resetsAt', '<', daysAgo(0)).execute();
+    await db.deleteFrom('emailCodes').where('expiresAt', '<', daysAgo(0)).execute();
+    await db.deleteFrom('signUps').where('requestedAt', '<', daysAgo(1)).execute();
+    // Its job has given up by then.
+    await db.deleteFrom('queuedMail').where('queuedAt', '<', daysAgo(2)).execute();
   },
 };

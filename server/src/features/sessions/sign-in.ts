@@ -3,14 +3,29 @@ import type * as api from '@fishing-permits/domain/api/session';
 import type { Action } from '../../http/route.ts';
 import { startSession } from '../../http/session.ts';
 import { isPassword } from './passwords.ts';
+import { PASSWORD_TRIES, throttle, unthrottle } from './throttles.ts';
 
-export const signIn: Action<typeof api.signIn> = async (context, { body }) => {
+export const signIn: Action<typeof api.signIn> = async (context, { body, request }) => {
+  const { email, password } = body;
+  await throttle(context, PASSWORD_TRIES, { request, email });
   const user = await context.db
     .selectFrom('users')
     .select(['id', 'passwordHash'])
-    .where('email', '=', body.email)
+    .where('email', '=', email)
     .executeTakeFirst();
-  if (!(await isPassword(body.password, user?.passwordHash)) || !user)
+  if (!(await isPassword(password, user?.passwordHash)) || !user)
     throw new Refusal('wrong_credentials');
-  return { token: await startSession(context, user.id) };
+  await unthrottle(context, PASSWORD_TRIES, { request, email });
+
+  return context.db.transaction().execute(async (trx) => {
+    // A password that was changed while this one was being checked must not leave a session behind.
+    await trx
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', user.id)
+      .where('passwordHash', '=', user.passwordHash)
+      .forShare()
+      .executeTakeFirstOrThrow(() => new Refusal('wrong_credentials'));
+    return { token: await startSession({ ...context, db: trx }, user.id) };
+  });
 };

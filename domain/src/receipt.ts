@@ -1,0 +1,73 @@
+import { type Language, localize } from './languages.ts';
+import { formatOre, type VatRate } from './money.ts';
+import { RECEIPT_WORDS } from './receipt-words.ts';
+import type { LicenseSnapshot } from './schemas/license.ts';
+import { swedishDay } from './swedish-time.ts';
+
+/** A money row that the buyer took part in. A refund is negative, and positive if it later failed. */
+export interface Movement {
+  id: number;
+  kind: 'sale' | 'refund';
+  amountOre: number;
+  vatOre: number;
+  vatRate: VatRate;
+  bookedAt: string;
+}
+
+export interface Line {
+  label: string;
+  value: string;
+}
+
+/** Worded once, so that the app, the mail and the PDF say the same. The total is the last line. */
+export interface Receipt {
+  /** Its money row's id. */
+  number: string;
+  title: string;
+  lines: Line[];
+  note: string | null;
+}
+
+/** The lines that have something to say. */
+export function linesOf(pairs: [label: string, value: string | null | undefined][]): Line[] {
+  return pairs.flatMap(([label, value]) => (value ? [{ label, value }] : []));
+}
+
+function kindOf({ kind, amountOre }: Movement): 'receipt' | 'creditNote' | 'reversal' {
+  if (kind === 'sale') return 'receipt';
+  return amountOre < 0 ? 'creditNote' : 'reversal';
+}
+
+/**
+ * A simplified invoice for the sale and a credit note for each refund, with what mervärdesskattelagen
+ * 17 kap. asks for: the date, the seller, the service, and the VAT or the reason that there is none.
+ */
+export function receiptsOf(
+  { seller, area, product }: LicenseSnapshot,
+  movements: Movement[],
+  language: Language,
+): Receipt[] {
+  const words = RECEIPT_WORDS[language];
+  const sale = movements.find(({ kind }) => kind === 'sale');
+
+  return movements.map((movement) => {
+    const { id, amountOre, vatOre, vatRate, bookedAt } = movement;
+    const ifTaxed = (value: string): string | null => (vatRate > 0 ? value : null);
+    return {
+      number: String(id),
+      title: `${words[kindOf(movement)]} ${id}`,
+      lines: linesOf([
+        [words.date, swedishDay(bookedAt)],
+        [words.corrects, movement.kind === 'refund' ? sale?.id.toString() : null],
+        [words.seller, seller.name],
+        [words.orgNumber, seller.orgNumber],
+        [words.vatNumber, ifTaxed(`SE${seller.orgNumber.replace('-', '')}01`)],
+        [words.service, `${localize(product, language).name}, ${area.name}`],
+        [words.net, ifTaxed(formatOre(amountOre - vatOre))],
+        [`${words.vat} ${vatRate} %`, ifTaxed(formatOre(vatOre))],
+        [words.total, formatOre(amountOre)],
+      ]),
+      note: seller.vatExemption && words[seller.vatExemption],
+    };
+  });
+}

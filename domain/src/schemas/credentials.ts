@@ -1,0 +1,21 @@
+import { string } from 'yup';
+import { LIMITS } from './fields.ts';
+
+export const CODE_DIGITS = 6;
+export const CODE_MINUTES = 30;
+
+/** Never trimmed: a space is as good a character as any. */
+export const password = string().max(LIMITS.password).required();
+export const newPassword = password.min(8);
+
+/** A mailed code, however it is spaced. */
+export const code = string()
+  .transform((value: unknown) =>
+    typeof value === 'string' ? value.normalize('NFKC').replace(/[\s\-\p{Cf}]/gu, '') : value,
+  )
+  .required()
+  .matches(new RegExp(`^\\d{${CODE_DIGITS}}$`), {
+    name: 'code',
+    message: '${path} must be the six digits from the mail',
+    excludeEmptyString: true,
+  });

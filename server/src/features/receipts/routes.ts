@@ -1,0 +1,33 @@
+import * as api from '@fishing-permits/domain/api/receipts';
+import type { License } from '@fishing-permits/domain/schemas/license';
+import type { Db } from '../../db/database.ts';
+import { notFound } from '../../http/errors.ts';
+import { route } from '../../http/route.ts';
+import type { Caller } from '../../http/session.ts';
+import { selectLicenses } from '../licenses/read-licenses.ts';
+import { permitFile } from './permit-file.ts';
+import { readReceipts } from './read-receipts.ts';
+
+/** To anyone but its owner and its seller's admins, a license does not exist. */
+async function readLicenseFor(db: Db, caller: Caller, id: string): Promise<License> {
+  const license = await selectLicenses(db)
+    .where('licenses.id', '=', id)
+    .executeTakeFirstOrThrow(notFound);
+  const isSellersAdmin = caller.memberships.some(
+    ({ orgId, role }) => orgId === license.orgId && role === 'admin',
+  );
+  if (license.userId !== caller.userId && !isSellersAdmin) throw notFound();
+  return license;
+}
+
+export const receiptRoutes = [
+  route(api.listReceipts, async ({ db }, { caller, params, query, language }) => {
+    const license = await readLicenseFor(db, caller, params.id);
+    return { receipts: await readReceipts(db, license, query.language ?? language) };
+  }),
+  route(api.getPermitPdf, async (context, { caller, params, query, language }) => {
+    const license = await readLicenseFor(context.db, caller, params.id);
+    const { fileName, render } = permitFile(context, license, query.language ?? language);
+    return { fileName, content: await render() };
+  }),
+];
