@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createSmtp } from './smtp.ts';
@@ -22,11 +21,11 @@ const smtpServer = new SMTPServer({
     const refusal = REFUSALS[address];
     done(refusal && Object.assign(new Error(refusal[1]), { responseCode: refusal[0] }));
   },
-  onData: (stream, { envelope }, done) =>
-    void text(stream).then((source) => {
-      received.push({ recipients: envelope.rcptTo.map(({ address }) => address), source });
-      done();
-    }),
+  onData(stream, { envelope }, done) {
+    const message = { recipients: envelope.rcptTo.map(({ address }) => address), source: '' };
+    received.push(message);
+    stream.on('data', (chunk) => (message.source += chunk)).on('end', done);
+  },
 });
 await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
 afterAll(() => new Promise<void>((done) => smtpServer.close(done)));
