@@ -1,0 +1,8 @@
+import type { Language } from '@fishing-permits/domain/languages';
+import type { Species } from '@fishing-permits/domain/schemas/guides';
+
+export const NAME_FIELDS = { sv: 'commonNameSv', en: 'commonNameEn', de: 'commonNameDe' } as const;
+
+export function speciesName(species: Species, language: Language): string {
+  return species[NAME_FIELDS[language]];
+}
