@@ -1,0 +1,26 @@
+import type { Area } from '@fishing-permits/domain/schemas/area';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { mediaUrl } from '@/data/api';
+import { useDescribeError } from '@/i18n/describe-error';
+import { useStrings } from '@/i18n/use-strings';
+import { shareLink } from '@/platform/share';
+import { IconButton } from '@/ui/button';
+import { useToast } from '@/ui/toast';
+import { strings } from './strings';
+
+export function ShareButton({ area }: { area: Area }): ReactNode {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const describeError = useDescribeError();
+
+  function share(): void {
+    // The server serves the web app too, so the link opens with nothing installed.
+    shareLink(mediaUrl(`/areas/${area.id}`), area.name).then(
+      (outcome) => outcome === 'copied' && toast(t('linkCopied')),
+      (error: unknown) => toast(describeError(error)),
+    );
+  }
+
+  return <IconButton label={t('share')} icon={Share} onPress={share} />;
+}

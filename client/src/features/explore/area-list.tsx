@@ -1,0 +1,77 @@
+import type { Point } from '@fishing-permits/domain/schemas/fields';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { syncNow } from '@/data/sync-status';
+import { useTextScale } from '@/platform/text-size';
+import { space } from '@/ui/tokens';
+import { AreaCard } from './area-card';
+import type { ListedArea } from './catalogue-list';
+
+const MIN_CARD_WIDTH = 320;
+
+interface AreaListProps {
+  areas: ListedArea[];
+  position: Point | null;
+  isSearching: boolean;
+  /** When this changes the list answers another question, and starts again from its top. */
+  question: string;
+  header: ReactElement;
+  empty: ReactElement;
+}
+
+/** Cards in as many columns as fit, of which only those in sight are drawn. */
+export function AreaList({
+  areas,
+  position,
+  isSearching,
+  question,
+  header,
+  empty,
+}: AreaListProps): ReactNode {
+  const list = useRef<FlashListRef<ListedArea>>(null);
+  const [width, setWidth] = useState(0);
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const columnCount = Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * useTextScale())));
+  const compact = isSearching && columnCount === 1;
+
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    void syncNow().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    <View
+      style={styles.frame}
+      // A screen that another one covers measures as zero on the web.
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
+      <FlashList
+        ref={list}
+        data={areas}
+        numColumns={columnCount}
+        keyExtractor={({ id }) => id}
+        getItemType={() => (compact ? 'compact' : 'large')}
+        renderItem={({ item }) => <AreaCard area={item} position={position} compact={compact} />}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={empty}
+        // It would follow a card that a new query has moved, and hide the best match.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // Each card brings half a gap of its own.
+  content: { paddingHorizontal: space.lg - space.md / 2, paddingBottom: space.xl },
+  header: { paddingHorizontal: space.md / 2 },
+});
