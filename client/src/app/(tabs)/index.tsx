@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/dead-ends';
+export { ExploreScreen as default } from '@/features/explore/explore-screen';

@@ -1,4 +1,4 @@
-/** The first picture of each area that the user holds a license for, kept out of reach of any cache's clean-up. */
+/** The first picture of each area that the user holds a license for, kept where no cache evicts it. */
 import type { AreaPhoto } from '@fishing-permits/domain/schemas/area';
 import { useEffect, useState } from 'react';
 import { mediaUrl } from '@/data/api';
@@ -26,7 +26,7 @@ async function keepPicturesOf(areaIds: string[]): Promise<void> {
 let turn: Promise<unknown> = Promise.resolve();
 
 /** Mounted once, at the root. What fails is tried again after the next sync. */
-export function useKeepLicensePictures(): void {
+export function KeepLicensePictures(): null {
   const licenses = useLicenses();
   const { lastSyncedAt } = useSyncStatus();
   useEffect(() => {
@@ -34,6 +34,7 @@ export function useKeepLicensePictures(): void {
     const areaIds = [...new Set(licenses.map(({ areaId }) => areaId))];
     turn = turn.then(() => keepPicturesOf(areaIds)).catch(() => {});
   }, [licenses, lastSyncedAt]);
+  return null;
 }
 
 /** The kept copy of a picture if there is one, and otherwise its address. */

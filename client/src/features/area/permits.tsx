@@ -80,10 +80,7 @@ export function BuyBar({ area }: { area: Area }): ReactNode {
   const words = useProductWords();
   const isOnline = useIsOnline();
   const onSale = productsOnSale(area);
-  // A child's free permit would make a misleading "from" price.
-  const forAnyone = onSale.filter(({ condition }) => !condition);
-  const prices = (forAnyone.length > 0 ? forAnyone : onSale).map(({ priceOre }) => priceOre);
-  const lowestOre = Math.min(...prices);
+  const lowestOre = area.takesPayments ? (area.lowestPriceOre ?? 0) : 0;
 
   return (
     <HStack gap="lg" wrap>

@@ -59,7 +59,7 @@ export const strings = defineStrings({
   sv: {
     area: 'Fiskeområde',
     gone: 'Det här vattnet finns inte med',
-    goneHint: 'Säljaren kan ha tagit bort det. Fiskekort som du har finns under Mina fiskekort.',
+    goneHint: 'Säljaren kan ha tagit bort det. Fiskekort som du har finns under Mina kort.',
     explore: 'Utforska andra vatten',
     share: 'Dela',
     linkCopied: 'Länken har kopierats',

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { DataProvider } from '@/data/data-provider';
+import { KeepLicensePictures } from '@/features/area/kept-pictures';
 import { keepPageOffline } from '@/platform/page';
 import { ConfirmProvider } from '@/ui/confirm';
 import { ScreenNotice } from '@/ui/screen';
@@ -29,6 +30,7 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
       <StatusBar style="auto" />
       <DataProvider>
+        <KeepLicensePictures />
         <ToastProvider>
           <ConfirmProvider>
             <ScreenNotice value={NOTICE}>
