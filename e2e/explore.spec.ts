@@ -97,7 +97,10 @@ test('with large text and a position, the nearest water leads to its places and 
   await page.getByRole('button', { name: 'Share' }).click();
   await expect.poll(clipboard).toBe(page.url());
 
-  await page.getByRole('button', { name: place.name }).filter({ hasText: /\d\sk?m/ }).click();
+  await page
+    .getByRole('button', { name: place.name })
+    .filter({ hasText: /\d\sk?m/ })
+    .click();
   await page.getByRole('button', { name: 'Navigate' }).click();
   await expect.poll(clipboard).toBe(`${place.lat.toFixed(5)}, ${place.lon.toFixed(5)}`);
   await capture(page, 'area-places-large');

@@ -2,7 +2,7 @@ import type { Area, AreaPhoto } from '@fishing-permits/domain/schemas/area';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/i18n/use-strings';
 import { IconButton } from '@/ui/button';
 import { HStack } from '@/ui/layout';
@@ -16,7 +16,7 @@ import { strings } from './strings';
 export function Carousel({ area: { name, photos } }: { area: Area }): ReactNode {
   const t = useStrings(strings);
   const isWide = useIsWide();
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<ScrollViewInstance>(null);
   const [width, setWidth] = useState(0);
   const [scrolledTo, setScrolledTo] = useState(0);
   const total = photos.length;

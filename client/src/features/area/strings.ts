@@ -133,7 +133,8 @@ export const strings = defineStrings({
     companions_other: 'Gilt auch für bis zu {{count}} Begleitpersonen',
     reportRequired: 'Hier ist eine Fangmeldung Pflicht, auch ohne Fang.',
     rules: 'Regeln',
-    noRules: 'Der Anbieter hat keine Regeln veröffentlicht. Die landesweiten Regeln gelten dennoch.',
+    noRules:
+      'Der Anbieter hat keine Regeln veröffentlicht. Die landesweiten Regeln gelten dennoch.',
     species: 'Fischarten',
     common: 'Häufig',
     occasional: 'Gelegentlich',

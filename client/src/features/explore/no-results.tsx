@@ -28,7 +28,12 @@ export function NoResults({ hasAreas, onlyFavourites, onShowAll }: NoResultsProp
     return <Empty icon={Waves} title={t('noAreas')} message={t('noAreasHint')} action={action} />;
   }
   return onlyFavourites && !hasFavourites ? (
-    <Empty icon={Heart} title={t('noFavourites')} message={t('noFavouritesHint')} action={showAll} />
+    <Empty
+      icon={Heart}
+      title={t('noFavourites')}
+      message={t('noFavouritesHint')}
+      action={showAll}
+    />
   ) : (
     <Empty icon={SearchX} title={t('noMatches')} message={t('noMatchesHint')} action={showAll} />
   );

@@ -49,7 +49,8 @@ export const strings = defineStrings({
     show_other: 'Visa {{count}} vatten',
     allSpecies: 'Alla arter',
     locating: 'Söker din position…',
-    noLocation: 'För att sortera efter avstånd behövs din position. Tillåt plats i inställningarna.',
+    noLocation:
+      'För att sortera efter avstånd behövs din position. Tillåt plats i inställningarna.',
     noMatches: 'Inga vatten hittades',
     noMatchesHint: 'Pröva ett annat namn, en kommun eller en fisk, till exempel ”gädda jämtland”.',
     noFavourites: 'Inga favoriter än',
@@ -81,7 +82,8 @@ export const strings = defineStrings({
     noLocation:
       'Zum Sortieren nach Entfernung wird dein Standort gebraucht. Erlaube ihn in den Einstellungen.',
     noMatches: 'Keine Gewässer gefunden',
-    noMatchesHint: 'Versuche einen anderen Namen, eine Gemeinde oder einen Fisch, etwa „Hecht Jämtland“.',
+    noMatchesHint:
+      'Versuche einen anderen Namen, eine Gemeinde oder einen Fisch, etwa „Hecht Jämtland“.',
     noFavourites: 'Noch keine Favoriten',
     noFavouritesHint: 'Tippe bei einem Gewässer auf das Herz, um es hier zu merken.',
     showAll: 'Alle Gewässer zeigen',

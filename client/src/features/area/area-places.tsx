@@ -1,0 +1,91 @@
+import { distanceMeters } from '@fishing-permits/domain/geo';
+import type { Area, PointOfInterest } from '@fishing-permits/domain/schemas/area';
+import { setStringAsync } from 'expo-clipboard';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Sailboat from 'lucide-react-native/icons/sailboat';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import Tent from 'lucide-react-native/icons/tent';
+import { Fragment, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useNearest } from '@/features/explore/use-nearest';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { openInMapsApp } from '@/platform/navigation';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Group, Section } from '@/ui/group';
+import { VStack } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+import { space } from '@/ui/tokens';
+import { strings } from './strings';
+
+const ICONS = { parking: SquareParking, launch: Sailboat, shelter: Tent, other: MapPin };
+
+/** The area's map and its points of interest. Choosing one, in either, offers Navigate. */
+export function AreaPlaces({ area }: { area: Area }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { position, isOn, hasFailed, toggle } = useNearest();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const places = area.pointsOfInterest;
+
+  return (
+    <Section title={t('map')}>
+      {places.length > 0 && (
+        <Group>
+          {places.map((place) => (
+            <Fragment key={place.id}>
+              <Row
+                icon={ICONS[place.kind]}
+                title={place.name}
+                subtitle={t(place.kind)}
+                value={position ? format.distance(distanceMeters(position, place)) : undefined}
+                onPress={() => setChosenId(place.id === chosenId ? null : place.id)}
+              />
+              {place.id === chosenId && <Directions place={place} />}
+            </Fragment>
+          ))}
+          {!isOn && (
+            <Row icon={LocateFixed} title={t('showDistances')} color="accent" onPress={toggle} />
+          )}
+        </Group>
+      )}
+      {hasFailed && <Banner message={t('noLocation')} />}
+    </Section>
+  );
+}
+
+function Directions({ place }: { place: PointOfInterest }): ReactNode {
+  const t = useStrings(strings);
+  const toast = useToast();
+  // With points in every language, since that is what maps apps read.
+  const coordinates = `${place.lat.toFixed(5)}, ${place.lon.toFixed(5)}`;
+
+  async function navigate(): Promise<void> {
+    if (await openInMapsApp(place, place.name)) return;
+    const isCopied = await setStringAsync(coordinates).catch(() => false);
+    toast(isCopied ? t('coordinatesCopied') : coordinates);
+  }
+
+  return (
+    <VStack gap="xs" style={styles.directions}>
+      <Button
+        label={t('navigate')}
+        icon={Navigation}
+        variant="tinted"
+        onPress={() => void navigate()}
+      />
+      <Text variant="caption" centered tabular selectable>
+        {coordinates}
+      </Text>
+    </VStack>
+  );
+}
+
+const styles = StyleSheet.create({
+  directions: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});
