@@ -1,7 +1,7 @@
 import { type Language, localize } from './languages.ts';
 import { formatOre, type VatRate } from './money.ts';
 import { RECEIPT_WORDS } from './receipt-words.ts';
-import type { LicenseSnapshot } from './schemas/license.ts';
+import type { License } from './schemas/license.ts';
 import { swedishDay } from './swedish-time.ts';
 
 /** A money row that the buyer took part in. A refund is negative, and positive if it later failed. */
@@ -21,7 +21,8 @@ export interface Line {
 
 /** Worded once, so that the app, the mail and the PDF say the same. The total is the last line. */
 export interface Receipt {
-  /** Its money row's id. */
+  movementId: number;
+  /** The card number, and on a credit note a count after it. A restored database gives the same. */
   number: string;
   title: string;
   lines: Line[];
@@ -41,24 +42,28 @@ function kindOf({ kind, amountOre }: Movement): 'receipt' | 'creditNote' | 'reve
 /**
  * A simplified invoice for the sale and a credit note for each refund, with what mervärdesskattelagen
  * 17 kap. asks for: the date, the seller, the service, and the VAT or the reason that there is none.
+ * `movements` are in the order that they were booked.
  */
 export function receiptsOf(
-  { seller, area, product }: LicenseSnapshot,
+  { cardNumber, snapshot }: Pick<License, 'cardNumber' | 'snapshot'>,
   movements: Movement[],
   language: Language,
 ): Receipt[] {
   const words = RECEIPT_WORDS[language];
-  const sale = movements.find(({ kind }) => kind === 'sale');
+  const { seller, area, product } = snapshot;
 
-  return movements.map((movement) => {
+  return movements.map((movement, index) => {
+    const isSale = movement.kind === 'sale';
+    const number = isSale ? cardNumber : `${cardNumber}-${index}`;
     const { id, amountOre, vatOre, vatRate, bookedAt } = movement;
     const ifTaxed = (value: string): string | null => (vatRate > 0 ? value : null);
     return {
-      number: String(id),
-      title: `${words[kindOf(movement)]} ${id}`,
+      movementId: id,
+      number,
+      title: `${words[kindOf(movement)]} ${number}`,
       lines: linesOf([
         [words.date, swedishDay(bookedAt)],
-        [words.corrects, movement.kind === 'refund' ? sale?.id.toString() : null],
+        [words.corrects, isSale ? null : cardNumber],
         [words.seller, seller.name],
         [words.orgNumber, seller.orgNumber],
         [words.vatNumber, ifTaxed(`SE${seller.orgNumber.replace('-', '')}01`)],

@@ -3,7 +3,8 @@ import type { Profile } from '@fishing-permits/domain/schemas/profile';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
-import { sessionIdOf, signSessionToken } from './session-token.ts';
+import type { Db } from '../db/database.ts';
+import { readSessionToken, signSessionToken } from './session-token.ts';
 
 const SESSION_MS = 180 * DAY_MS;
 
@@ -29,13 +30,24 @@ export async function startSession({ db, keys, now }: Context, userId: string): 
   return signSessionToken(keys, session);
 }
 
+/** A device removes the user's permits only when it is told that the account was deleted. */
+async function whyEnded(db: Db, userId: string): Promise<Refusal> {
+  const deleted = await db
+    .selectFrom('deletedUsers')
+    .select('id')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return new Refusal('unauthenticated', { reason: deleted && 'account_deleted' });
+}
+
 export async function authenticate(
   { db, keys, now }: Context,
   authorization = '',
 ): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  const sessionId = token && (await sessionIdOf(keys, token));
-  if (!sessionId) throw new Refusal('unauthenticated');
+  const claimed = token && (await readSessionToken(keys, token));
+  if (!claimed) throw new Refusal('unauthenticated');
+  const sessionId = claimed.id;
 
   const session = await db
     .selectFrom('sessions')
@@ -45,7 +57,7 @@ export async function authenticate(
     .where('sessions.id', '=', sessionId)
     .where('expiresAt', '>', now().toISOString())
     .executeTakeFirst();
-  if (!session) throw new Refusal('unauthenticated');
+  if (!session) throw await whyEnded(db, claimed.userId);
 
   // Sliding at most once a day keeps ordinary requests free of writes.
   const { expiresAt, ...profile } = session;

@@ -17,6 +17,9 @@ export const accounts = [
   )`,
   `create index on sessions (user_id)`,
 
+  // Lets a user's other devices tell a deleted account from one that a restored backup lacks.
+  `create table deleted_users (id uuid primary key)`,
+
   // The password is dropped once sign-ups for the address have given different ones.
   `create table sign_ups (
     email text primary key,

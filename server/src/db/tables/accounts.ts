@@ -13,6 +13,7 @@ export interface AccountTables {
     createdAt: TimestampWithDefault;
   };
   sessions: { id: Generated<string>; userId: string; expiresAt: Timestamp };
+  deletedUsers: { id: string };
   signUps: {
     email: string;
     passwordHash: string | null;

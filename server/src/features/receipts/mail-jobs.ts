@@ -51,11 +51,11 @@ export const creditNoteMail: Job<{ moneyRowId: number }> = {
     const purchase = await readPurchase(context, licenseId);
     if (!purchase) return;
     const receipts = await readReceipts(context.db, purchase.license, purchase.language);
-    const creditNote = receipts.find(({ number }) => number === String(moneyRowId));
+    const creditNote = receipts.find(({ movementId }) => movementId === moneyRowId);
     if (!creditNote) return;
     const message = creditNoteMessage(purchase, creditNote);
     await sendMail(context, {
-      id: `credit-note-${moneyRowId}-${licenseId}`,
+      id: `credit-note-${creditNote.number}`,
       to: purchase.to,
       subject: message.subject,
       text: textOf(message),

@@ -26,5 +26,5 @@ export async function readReceipts(
     .orderBy('moneyRows.id')
     .$narrowType<{ kind: Movement['kind'] }>()
     .execute();
-  return receiptsOf(license.snapshot, movements, language);
+  return receiptsOf(license, movements, language);
 }

@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import { deleteAccount, forgotPassword } from '@fishing-permits/domain/api/accounts';
+import { createCheckout } from '@fishing-permits/domain/api/checkout';
+import { getMe } from '@fishing-permits/domain/api/session';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { createMember, createSeller, createUser } from '../../../test/factories.ts';
+import { mailTo } from '../../../test/mailbox.ts';
+import { buy, purchaseOf } from '../../../test/purchases.ts';
+import { onPostgres, startServer } from '../../../test/server.ts';
+import { json } from '../../db/columns.ts';
+
+const server = await startServer();
+const { db } = server;
+const seller = await createSeller(server, { product: { question: 'Regnummer', maxCompanions: 2 } });
+const details = {
+  productId: seller.productId,
+  holderPhone: '070-123 45 67',
+  companions: ['Lillebror Testsson'],
+  answer: 'REG 12X',
+};
+
+async function everythingStored() {
+  const { rows } = await sql<{ name: string }>`
+    select format('%I.%I', schemaname, tablename) as name from pg_tables
+    where schemaname in ('public', 'pgboss') and tablename <> 'deleted_users'`.execute(db);
+  const tables = [];
+  for (const { name } of rows)
+    tables.push((await sql`select * from ${sql.raw(name)}`.execute(db)).rows);
+  return JSON.stringify(tables);
+}
+
+/** An inspector who has bought a permit, been checked, made a check and reported a catch. */
+async function createBusyUser() {
+  const user = await createMember(server, seller.orgId, 'inspector');
+  const license = await buy(server, user, details);
+  const check = {
+    orgId: seller.orgId,
+    result: 'valid',
+    serverResult: 'valid',
+    wasOffline: false,
+    checkedAt: new Date(),
+    lat: 59.0123,
+    lon: 15.0456,
+  } as const;
+  await db
+    .insertInto('inspectionLogs')
+    .values([
+      {
+        ...check,
+        id: randomUUID(),
+        inspectorId: seller.inspector.userId,
+        cardNumber: license.cardNumber,
+      },
+      {
+        ...check,
+        id: randomUUID(),
+        inspectorId: user.userId,
+        cardNumber: '987654321',
+        note: 'Om någon annan',
+      },
+    ])
+    .execute();
+  await db
+    .insertInto('catchReports')
+    .values({
+      id: randomUUID(),
+      userId: user.userId,
+      licenseId: license.id,
+      areaId: seller.areaId,
+      date: '2027-01-02',
+      catches: json([]),
+    })
+    .execute();
+  return { user, license };
+}
+
+test('the export holds what is kept about the user, and deletion leaves only what the books need', async () => {
+  const { user, license } = await createBusyUser();
+  const exported = await user.send({ url: '/api/me/export' });
+  expect(exported.headers['content-disposition']).toMatch(
+    /^attachment; filename="my-data-.+\.json"/,
+  );
+  expect(exported.json()).toMatchObject({
+    profile: { email: user.email },
+    licenses: [{ cardNumber: license.cardNumber, holderPhone: '0701234567' }],
+    receipts: [{ number: license.cardNumber }],
+    catchReports: [{ licenseId: license.id }],
+    checksOfMyLicenses: [{ lat: 59.0123 }],
+    checksThatIMade: [{ lat: 59.0123 }],
+  });
+  expect(exported.body).not.toMatch(/987654321|någon annan|sessionId|argon2/);
+
+  const unpaid = await user.api(createCheckout, { body: purchaseOf(server, details) });
+  await server.guest.api(forgotPassword, { body: { email: user.email } });
+  const feed = db
+    .selectFrom('licenseChanges')
+    .select('counter')
+    .where('licenseId', '=', license.id);
+  const { counter } = await feed.executeTakeFirstOrThrow();
+
+  await user.api(deleteAccount);
+
+  await expect(user.api(getMe)).rejects.toMatchObject({ status: 401, reason: 'account_deleted' });
+  expect(await mailTo(server, user.email)).toEqual([]);
+  const stored = await everythingStored();
+  for (const trace of [user.email, user.userId, '0701234567', 'Lillebror', 'REG 12X', '59.0123'])
+    expect(stored.includes(trace), trace).toBe(false);
+  expect(await db.selectFrom('licenses').selectAll().execute()).toMatchObject([
+    { id: license.id, holderName: 'Åsa Testsson', status: 'paid', pricePaidOre: 12_500 },
+  ]);
+  expect(
+    await db.selectFrom('payments').select('status').where('id', '=', unpaid.paymentId).execute(),
+  ).toEqual([{ status: 'cancelled' }]);
+  expect(await db.selectFrom('catchReports').selectAll().execute()).toMatchObject([
+    { userId: null, licenseId: null },
+  ]);
+  expect((await feed.executeTakeFirstOrThrow()).counter, 'inspectors’ devices').toBeGreaterThan(
+    counter,
+  );
+});
+
+test('a user whom a restored backup lacks is not called deleted', async () => {
+  const user = await createUser(server);
+  await db.deleteFrom('users').where('id', '=', user.userId).execute();
+  await expect(user.api(getMe)).rejects.toMatchObject({ status: 401, reason: undefined });
+});
+
+test('the last admin must hand over first, and stays signed in', async () => {
+  const { admin, orgId } = await createSeller(server);
+  await expect(admin.api(deleteAccount)).rejects.toMatchObject({ code: 'last_admin', status: 409 });
+  expect(await admin.api(getMe)).toMatchObject({ userId: admin.userId });
+
+  await createMember(server, orgId, 'admin');
+  await expect(admin.api(deleteAccount)).resolves.toEqual({});
+});
+
+test('someone who has only applied to sell may leave', async () => {
+  const { admin } = await createSeller(server, { org: { status: 'applied' } });
+  await expect(admin.api(deleteAccount)).resolves.toEqual({});
+});
+
+test.runIf(onPostgres)('of two admins who leave at once, one stays', async () => {
+  const { admin, orgId } = await createSeller(server);
+  const admins = [admin, await createMember(server, orgId, 'admin')];
+  const replies = await Promise.all(
+    admins.map(({ send }) => send({ method: 'DELETE', url: '/api/me' })),
+  );
+  expect(new Set(replies.map(({ statusCode }) => statusCode))).toEqual(new Set([200, 409]));
+});

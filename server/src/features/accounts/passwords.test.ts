@@ -1,0 +1,126 @@
+import * as accounts from '@fishing-permits/domain/api/accounts';
+import { getMe, signIn, signOut } from '@fishing-permits/domain/api/session';
+import { describe, expect, test } from 'vitest';
+import { createUser } from '../../../test/factories.ts';
+import { latestCode, mailTo } from '../../../test/mailbox.ts';
+import { startServer } from '../../../test/server.ts';
+import { hashPassword } from '../sessions/passwords.ts';
+
+const server = await startServer();
+server.context.settings.rateLimits = true;
+const { api } = server.guest;
+
+const [OLD, NEW] = ['det gamla lösenordet', 'det nya lösenordet'];
+const passwordHash = await hashPassword(OLD);
+const createAccount = () => createUser(server, { passwordHash, language: 'en' });
+
+/** The address is only written on the injected request. Nothing is sent to it. */
+async function postFrom(remoteAddress: string, path: string, body: object) {
+  return (await server.guest.send({ method: 'POST', url: `/api${path}`, remoteAddress, body }))
+    .statusCode;
+}
+
+test('a mailed code sets a new password, once, and ends every session', async () => {
+  const user = await createAccount();
+  const { email } = user;
+  await api(accounts.forgotPassword, { body: { email } });
+  const body = { email, code: await latestCode(server, email), password: NEW };
+  const { token } = await api(accounts.resetPassword, { body });
+
+  expect(await server.as(token).api(getMe)).toMatchObject({ email });
+  await expect(user.api(getMe)).rejects.toMatchObject({ status: 401, reason: undefined });
+  await expect(api(signIn, { body: { email, password: OLD } })).rejects.toMatchObject({
+    status: 401,
+  });
+  await expect(api(signIn, { body: { email, password: NEW } })).resolves.toHaveProperty('token');
+  await expect(api(accounts.resetPassword, { body })).rejects.toMatchObject({ code: 'wrong_code' });
+});
+
+test('no reply tells an address with an account from one without', async () => {
+  async function repliesFor(email: string) {
+    const replies = [];
+    for (const path of [
+      'sign-in',
+      'sign-up',
+      'sign-in',
+      'confirm-email',
+      'forgot-password',
+      'reset-password',
+    ]) {
+      const body = { email, password: NEW, displayName: 'Någon', code: '000000' };
+      const reply = await server.guest.send({ method: 'POST', url: `/api/${path}`, body });
+      replies.push([reply.statusCode, reply.body]);
+    }
+    return replies;
+  }
+  expect(await repliesFor((await createAccount()).email)).toEqual(
+    await repliesFor('nobody@example.com'),
+  );
+  expect((await mailTo(server, 'nobody@example.com'))[0]?.subject).toBe('Adressen har inget konto');
+});
+
+test('changing the password needs the current one, and ends only the other sessions', async () => {
+  const user = await createAccount();
+  const { token } = await api(signIn, { body: { email: user.email, password: OLD } });
+  const change = (currentPassword: string) =>
+    user.api(accounts.changePassword, { body: { currentPassword, password: NEW } });
+
+  await expect(change('mistyped')).rejects.toMatchObject({ status: 400, field: 'currentPassword' });
+  await change(OLD);
+  await expect(server.as(token).api(getMe)).rejects.toMatchObject({ status: 401 });
+  await user.api(signOut);
+  await expect(user.api(getMe)).rejects.toMatchObject({ status: 401 });
+});
+
+test('the name and the language change separately, and mail follows the language', async () => {
+  const user = await createAccount();
+  await user.api(accounts.changeProfile, { body: { displayName: ' Áile  Šiljá ' } });
+  expect(await user.api(accounts.changeProfile, { body: { language: 'de' } })).toMatchObject({
+    displayName: 'Áile Šiljá',
+    language: 'de',
+  });
+  await expect(
+    user.api(accounts.changeProfile, { body: { displayName: ' ' } }),
+  ).rejects.toMatchObject({ field: 'displayName' });
+  await api(accounts.forgotPassword, { body: { email: user.email } });
+  expect((await mailTo(server, user.email))[0]?.subject).toContain('neues Passwort');
+});
+
+describe('throttles', () => {
+  test('stop a guesser, who cannot get round them within one IPv6 network or lock the owner out', async () => {
+    const { email } = await createAccount();
+    const statuses = [];
+    for (let guess = 1; guess <= 11; guess++)
+      statuses.push(
+        await postFrom(`2001:db8::${guess}`, '/sign-in', { email, password: `guess ${guess}` }),
+      );
+
+    expect(statuses).toEqual([...Array(10).fill(401), 429]);
+    expect(await postFrom('192.0.2.1', '/sign-in', { email, password: OLD })).toBe(200);
+    server.clock.advance(15 * 60_000);
+    expect(await postFrom('2001:db8::1', '/sign-in', { email, password: OLD })).toBe(200);
+  });
+
+  test('let a campsite sign in, though one guest there keeps failing', async () => {
+    const [clumsy, other] = [await createAccount(), await createAccount()];
+    for (let guess = 0; guess < 30; guess++)
+      await postFrom('192.0.2.2', '/sign-in', { email: clumsy.email, password: NEW });
+    for (let time = 0; time < 12; time++)
+      expect(await postFrom('192.0.2.2', '/sign-in', { email: other.email, password: OLD })).toBe(
+        200,
+      );
+  });
+
+  test('stop a flood of mail to an address, and leave its owner a code that works', async () => {
+    const { email } = await createAccount();
+    for (let time = 0; time < 30; time++)
+      await postFrom('192.0.2.3', '/forgot-password', { email });
+    expect(await mailTo(server, email)).toHaveLength(8);
+
+    expect(await postFrom('192.0.2.4', '/forgot-password', { email })).toBe(200);
+    const code = await latestCode(server, email);
+    expect(await postFrom('192.0.2.4', '/reset-password', { email, code, password: NEW })).toBe(
+      200,
+    );
+  });
+});
