@@ -65,8 +65,8 @@ export function TextField({
       <View
         style={[
           fieldStyles.box,
-          isFocused && fieldStyles.focused,
           Boolean(error) && fieldStyles.invalid,
+          isFocused && fieldStyles.focused,
         ]}
       >
         <TextInput
