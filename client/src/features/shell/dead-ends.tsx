@@ -1,4 +1,3 @@
-import type { ErrorCode } from '@fishing-permits/domain/api/refusal';
 import Compass from 'lucide-react-native/icons/compass';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -23,11 +22,7 @@ export function NotFoundScreen(): ReactNode {
   );
 }
 
-export function NoAccessScreen({
-  reason,
-}: {
-  reason: Extract<ErrorCode, `not_a${string}`>;
-}): ReactNode {
+export function NoAccessScreen({ reason }: { reason: keyof typeof generalMessages }): ReactNode {
   const t = useStrings(strings);
   const message = generalMessages[reason][useLanguage()];
   return (
