@@ -16,6 +16,8 @@ const UNCOMPILED = [
   'github-slugger',
   'marked',
   'ofetch',
+  'supercluster',
+  'kdbush',
   'uqr',
 ];
 

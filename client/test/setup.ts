@@ -7,3 +7,9 @@ jest.mock('expo-sqlite', () => jest.requireActual('./phone').sqlite);
 jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
 jest.mock('expo-network', () => jest.requireActual('./phone').network);
 jest.mock('expo-sqlite/kv-store', () => jest.requireActual('./phone').keyValueStore);
+
+jest.mock('@maplibre/maplibre-react-native', () => jest.requireActual('./maplibre'));
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  ...jest.requireActual('./location').location,
+}));
