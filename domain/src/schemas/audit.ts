@@ -14,6 +14,7 @@ export const auditAction = oneOf([
   'area_changed',
   'area_published',
   'area_unpublished',
+  'area_deleted',
   'product_created',
   'product_changed',
   'license_issued',

@@ -26,14 +26,18 @@ const dayOfYear = string()
 export const yearlyRange = object({ from: dayOfYear, to: dayOfYear }).required();
 export type YearlyRange = InferType<typeof yearlyRange>;
 
-/** What a product promises its buyer. A license keeps a copy. Only its kind's length is set. */
-export const productTerms = object({
-  name,
-  kind: oneOf(['hours', 'days', 'season']),
+export const productDates = {
   durationHours: integer.min(24).max(8760).nullable().default(null),
   durationDays: integer.min(1).max(366).nullable().default(null),
   season: yearlyRange.nullable().default(null),
   closedPeriods: listOf(yearlyRange).max(12),
+};
+
+/** What a product promises its buyer. A license keeps a copy. Only its kind's length is set. */
+export const productTerms = object({
+  name,
+  kind: oneOf(['hours', 'days', 'season']),
+  ...productDates,
   /** Who may use it, such as "Under 16". */
   condition: optionalLine,
   /** Asked of the buyer. Inspectors see the answer. */

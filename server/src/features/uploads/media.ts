@@ -1,5 +1,6 @@
 /** Uploads as the rest of the server knows them: by their address. */
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import { MEDIA_PATH, type MEDIA_TYPES } from '../../http/serve-uploads.ts';
@@ -30,4 +31,16 @@ export async function discardMedia({ jobs }: Context, db: Db, urls: string[]): P
     .filter((url) => url.startsWith(MEDIA_PATH))
     .map((url) => url.slice(MEDIA_PATH.length));
   if (keys.length > 0) await jobs.enqueue(db, deleteMedia, { keys });
+}
+
+/** For `catch`, when what was just stored did not get its row. */
+export function discardOnFailure(
+  context: Context,
+  urls: string[],
+): (error: unknown) => Promise<never> {
+  return async (error) => {
+    // After any other failure the commit may have gone through, and the row needs its file.
+    if (error instanceof Refusal) await discardMedia(context, context.db, urls);
+    throw error;
+  };
 }

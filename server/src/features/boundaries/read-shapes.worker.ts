@@ -1,0 +1,4 @@
+import { performTask } from '../uploads/worker-task.ts';
+import { readShapes } from './read-shapes.ts';
+
+await performTask(readShapes);
