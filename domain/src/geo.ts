@@ -1,5 +1,5 @@
 import type { Position } from 'geojson';
-import { getDistance, isPointInPolygon } from 'geolib';
+import { getAreaOfPolygon, getDistance, isPointInPolygon } from 'geolib';
 import { type Boundary, polygonsOf } from './schemas/boundary.ts';
 import type { Point } from './schemas/fields.ts';
 
@@ -74,4 +74,12 @@ function nearestOnSegment(start: Point, end: Point, point: Point): Point {
   const along = (point.lon - start.lon) * dLon * lonWeight + (point.lat - start.lat) * dLat;
   const share = Math.min(1, Math.max(0, along / (dLon ** 2 * lonWeight + dLat ** 2) || 0));
   return { lat: start.lat + share * dLat, lon: start.lon + share * dLon };
+}
+
+/** The water's surface, without its islands. */
+export function areaHectares(boundary: Boundary): number {
+  const squareMeters = polygonsOf(boundary).flatMap((rings) =>
+    rings.map((ring, index) => getAreaOfPolygon(ring.map(toPoint)) * (index === 0 ? 1 : -1)),
+  );
+  return squareMeters.reduce((sum, part) => sum + part, 0) / 10_000;
 }

@@ -1,6 +1,12 @@
 import { object } from 'yup';
 import { areaSpecies, pointOfInterest } from '../schemas/area.ts';
-import { areaDraft, areaNames, areaTexts, namedShape, productInput } from '../schemas/area-draft.ts';
+import {
+  areaDraft,
+  areaNames,
+  areaTexts,
+  namedShape,
+  productInput,
+} from '../schemas/area-draft.ts';
 import { boundary } from '../schemas/boundary.ts';
 import { id, line, listOf, name, optionalLine } from '../schemas/fields.ts';
 import { MEGABYTE, UPLOAD_LIMITS } from '../upload-limits.ts';

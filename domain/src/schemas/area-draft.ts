@@ -1,5 +1,5 @@
 /** An area as its seller edits it. */
-import { type InferType, object, type Schema } from 'yup';
+import { type AnySchema, type InferType, object } from 'yup';
 import { MAX_PRICE_ORE, MIN_PRICE_ORE } from '../money.ts';
 import { daysThrough } from '../swedish-time.ts';
 import { isClosed } from '../validity.ts';
@@ -35,8 +35,10 @@ export const namedShape = object({ name: plain, geometry: boundary }).required()
 export type NamedShape = InferType<typeof namedShape>;
 
 /** A product has the length of its own kind, and no other. */
-function lengthOf(kind: PermitProduct['kind']): (kinds: unknown[], schema: Schema) => Schema {
-  return ([given], schema) => (given === kind ? schema.required() : schema.transform(() => null));
+function lengthOf<Length extends AnySchema>(kind: PermitProduct['kind'], length: Length): Length {
+  return length.when('kind', ([given]) =>
+    given === kind ? length.required() : length.transform(() => null),
+  );
 }
 
 function hasOpenDay(season: YearlyRange | null, closedPeriods: YearlyRange[]): boolean {
@@ -48,9 +50,9 @@ function hasOpenDay(season: YearlyRange | null, closedPeriods: YearlyRange[]): b
 const { durationHours, durationDays, season, closedPeriods } = productDates;
 
 export const productInput = permitProduct.omit(['id', 'areaId', 'currency', 'snapshotId']).shape({
-  durationHours: durationHours.when('kind', lengthOf('hours')),
-  durationDays: durationDays.when('kind', lengthOf('days')),
-  season: season.when('kind', lengthOf('season')),
+  durationHours: lengthOf('hours', durationHours),
+  durationDays: lengthOf('days', durationDays),
+  season: lengthOf('season', season),
   closedPeriods: closedPeriods.default([]).test({
     name: 'alwaysClosed',
     message: '${path} must leave at least one day open',

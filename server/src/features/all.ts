@@ -1,6 +1,8 @@
 import type { Route } from '../http/route.ts';
 import type { Job } from '../jobs/jobs.ts';
 import { accountRoutes } from './accounts/routes.ts';
+import { areaEditorRoutes } from './area-editor/routes.ts';
+import { boundaryRoutes } from './boundaries/routes.ts';
 import { catalogueRoutes } from './catalogue/routes.ts';
 import { checkoutRoutes } from './checkout/routes.ts';
 import { guideRoutes } from './guides/routes.ts';
@@ -28,6 +30,10 @@ export const allRoutes: Route[] = [
   ...catalogueRoutes,
   ...guideRoutes,
   ...licenseRoutes,
+
+  // Sellers
+  ...areaEditorRoutes,
+  ...boundaryRoutes,
 
   // Money
   ...checkoutRoutes,

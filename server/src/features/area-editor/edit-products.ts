@@ -2,14 +2,16 @@ import type * as api from '@fishing-permits/domain/api/area-editor';
 import { formatOre } from '@fishing-permits/domain/money';
 import type { ProductInput } from '@fishing-permits/domain/schemas/area-draft';
 import { UPLOAD_LIMITS } from '@fishing-permits/domain/upload-limits';
-import type { InsertObject } from 'kysely';
+import type { InsertObject, UpdateObject } from 'kysely';
 import { json, nullableJson } from '../../db/columns.ts';
 import type { Tables } from '../../db/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action } from '../../http/route.ts';
 import { changeArea, requireRoom } from './change-area.ts';
 
-function toRow(areaId: string, product: ProductInput): InsertObject<Tables, 'permitProducts'> {
+type Row = InsertObject<Tables, 'permitProducts'> & UpdateObject<Tables, 'permitProducts'>;
+
+function toRow(areaId: string, product: ProductInput): Row {
   return {
     ...product,
     areaId,

@@ -39,9 +39,10 @@ const BY_EPSG_CODE = new Map([
 
 function fromWkt(wkt: string): string | undefined {
   try {
-    const { long0 = 0 }: { long0?: number } = new proj4.Proj(wkt);
+    const parsed = new proj4.Proj(wkt);
+    const meridian = 'long0' in parsed ? (Number(parsed.long0) * 180) / Math.PI : 0;
     // A .prj names RT90's datum, but seldom says how it is shifted.
-    return /bessel/i.test(wkt) ? rt90((long0 * 180) / Math.PI) : wkt;
+    return /bessel/i.test(wkt) ? rt90(meridian) : wkt;
   } catch {
     return undefined;
   }

@@ -10,7 +10,11 @@ export interface Figure {
   points: Position[];
 }
 
-const NAME_KEYS = [/^(name|namn)$/i, /nam[en]/i, /^(?!_|.*(style|stroke|fill|icon|desc|type|id$))/i];
+const NAME_KEYS = [
+  /^(name|namn)$/i,
+  /nam[en]/i,
+  /^(?!_|.*(style|stroke|fill|icon|desc|type|id$))/i,
+];
 
 /** A field called name, or else the first that holds words, such as a parcel's `trakt`. */
 function nameIn(properties: GeoJsonProperties): string | undefined {

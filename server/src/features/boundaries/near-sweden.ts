@@ -12,4 +12,3 @@ const NEAR_SWEDEN: Bounds = [
 export function isNearSweden(position: Position): boolean {
   return isInBounds(NEAR_SWEDEN, toPoint(position));
 }
-
