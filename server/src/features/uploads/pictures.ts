@@ -2,15 +2,17 @@ import { type ErrorCode, Refusal } from '@fishing-permits/domain/api/refusal';
 import { UPLOAD_LIMITS } from '@fishing-permits/domain/upload-limits';
 import type { Sharp } from 'sharp';
 import { inTurn, MAX_WORK_SECONDS } from './heavy-work.ts';
+import { isZip } from './unzip.ts';
 
 /** Only these reach the decoder. It would also take SVG, which can refer to other files. */
 const PICTURE_KINDS = new Set(['jpg', 'png', 'apng', 'webp', 'avif', 'gif', 'tif']);
 
-/** What a file is by its first bytes, as its usual extension. */
+/** What a file is by its bytes, as its usual extension. */
 export async function kindOf(content: Uint8Array): Promise<string | undefined> {
+  // The library would unpack an archive on this thread, to tell what is inside.
+  if (isZip(content)) return 'zip';
   const { fileTypeFromBuffer } = await import('file-type');
-  // No further, because it would unpack an archive on this thread to tell what is inside.
-  const found = await fileTypeFromBuffer(content.subarray(0, 256)).catch(() => undefined);
+  const found = await fileTypeFromBuffer(content).catch(() => undefined);
   return found?.ext;
 }
 
