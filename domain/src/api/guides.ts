@@ -7,7 +7,7 @@ const maxBodyBytes = 1024 * 1024;
 export const updateSpecies = endpoint({
   method: 'PUT',
   path: '/operator/species/:id',
-  summary: 'Change a species’ names, text or picture',
+  summary: 'Change a species’ names or text',
   access: 'operator',
   params: idParams,
   body: speciesFields,
@@ -33,4 +33,20 @@ export const deleteArticle = endpoint({
   access: 'operator',
   params: idParams,
   response: nothing,
+});
+
+export const setSpeciesPicture = endpoint({
+  method: 'PUT',
+  path: '/operator/species/:id/picture',
+  summary: 'Replace a species’ picture',
+  access: 'operator',
+  params: idParams,
+  upload: true,
+  response: nothing,
+});
+
+export const setArticlePicture = endpoint({
+  ...setSpeciesPicture,
+  path: '/operator/articles/:id/picture',
+  summary: 'Replace an article’s picture',
 });

@@ -1,11 +1,14 @@
 import { type InferType, object } from 'yup';
 import { count, id, line, listOf, name, plain, text, timestamp, translationsOf } from './fields.ts';
 
-/** A picture on our own server, so that reading a guide tells no one else. */
-const picture = plain.max(300).matches(/^\/media(\/[\w-]+)+\.\w+$/, {
-  name: 'picture',
-  message: '${path} must be a path under /media',
-});
+export const SPECIES_TOPICS = [
+  'description',
+  'identification',
+  'habitat',
+  'season',
+  'methods',
+  'protection',
+] as const;
 
 const speciesText = {
   description: text,
@@ -27,15 +30,15 @@ export const species = object({
   otherNames: listOf(name).max(20),
   ...speciesText,
   translations: translationsOf(speciesText),
-  imageUrl: picture,
+  imageUrl: plain,
   /** Roughly the largest ever caught in Sweden. A report above these gets a question. */
   maxLengthCm: count.min(1).max(1000),
   maxWeightGrams: count.min(1).max(1_000_000),
 }).required();
 export type Species = InferType<typeof species>;
 
-/** What the operator may change. The scientific name and code say which species it is. */
-export const speciesFields = species.omit(['id', 'fishbaseSpecCode', 'latinName']);
+/** What the operator's form changes. The scientific name and code say which species it is. */
+export const speciesFields = species.omit(['id', 'fishbaseSpecCode', 'latinName', 'imageUrl']);
 
 const articleText = { title: name, summary: line, /** Markdown. */ body: text.required() };
 
@@ -43,9 +46,9 @@ export const article = object({
   id,
   ...articleText,
   translations: translationsOf(articleText),
-  imageUrl: picture.nullable(),
+  imageUrl: plain.nullable(),
   publishedAt: timestamp,
 }).required();
 export type Article = InferType<typeof article>;
 
-export const articleFields = article.omit(['id', 'publishedAt']);
+export const articleFields = article.omit(['id', 'imageUrl', 'publishedAt']);

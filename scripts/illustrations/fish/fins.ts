@@ -153,8 +153,10 @@ export function paintFin(whole: Fin, finColours: string[], random: Random): stri
       { 'fill-opacity': 0.11 },
     );
   return [
+    // A pale ground keeps a dark fin visible on a dark page.
+    shape(outline, '#d8d4c4', { opacity: 0.8 }),
     group(
-      { opacity: 0.86 },
+      { opacity: 0.84 },
       ...steps(14, (t) => shape(patch(web, [0, 1], [t * 0.93, 1]), ramp(colours, t))),
     ),
     blotch ? shape(patch(web, [0.72, 0.97], [0.15, 0.88]), blotch, soft(0.3, 0.95)) : '',

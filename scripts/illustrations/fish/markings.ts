@@ -43,8 +43,12 @@ export function paintMarking(marking: Marking, body: Body, random: Random): stri
   const { colour, levels, along = TRUNK, opacity = 0.85 } = marking;
   const anywhere = (): Point => body.at(random(along), random(levels));
   switch (marking.kind) {
-    case 'wash':
-      return shape(body.band(levels, along), colour, soft(1.5, opacity));
+    case 'wash': {
+      const middle = body.contour(lerp(levels, 0.5), along);
+      const width = (levels[1] - levels[0]) * body.depth(Math.max(8, lerp(along, 0.5)));
+      const tapering = brush(middle, (t) => width * (1 - t ** 3 * 0.85));
+      return shape(tapering, colour, soft(1.5, opacity));
+    }
     case 'bars': {
       const bars = steps(marking.count, (t) => {
         const x = lerp(along, t) + random([-1, 1]);

@@ -79,7 +79,7 @@ function draw(fish: Anatomy): string {
     paintSpines(fish, body),
     group({ mask: 'url(#intoTail)' }, flank, rim),
     pelvic ? paint(pelvic) : '',
-    group({ opacity: 0.86 }, paint(pectoral)),
+    group({ opacity: 0.8 }, paint(pectoral)),
     paintBarbels(fish),
   );
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/dead-ends';
+export { GuidesScreen as default } from '@/features/guides/guides-screen';

@@ -1,12 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/data/session';
+import { useKeepGuidePictures } from '@/features/guides/use-keep-pictures';
 import { useIsWide } from '@/ui/use-is-wide';
 import { TabBar } from './tab-bar';
 
 export function TabsLayout(): ReactNode {
   const isWide = useIsWide();
   const isMember = Boolean(useProfile()?.memberships.length);
+  useKeepGuidePictures();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}

@@ -3,6 +3,7 @@ import { json } from '../../db/columns.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action } from '../../http/route.ts';
 import { publishGuides } from '../catalogue/entries.ts';
+import { discardMedia } from '../uploads/media.ts';
 
 export const updateSpecies: Action<typeof api.updateSpecies> = ({ db }, { params: { id }, body }) =>
   db.transaction().execute(async (trx) => {
@@ -43,13 +44,14 @@ export const saveArticle: Action<typeof api.saveArticle> = (
     return document;
   });
 
-export const deleteArticle: Action<typeof api.deleteArticle> = ({ db }, { params: { id } }) =>
-  db.transaction().execute(async (trx) => {
-    await trx
+export const deleteArticle: Action<typeof api.deleteArticle> = (context, { params: { id } }) =>
+  context.db.transaction().execute(async (trx) => {
+    const { imageUrl } = await trx
       .deleteFrom('articles')
       .where('id', '=', id)
-      .returning('id')
+      .returning('imageUrl')
       .executeTakeFirstOrThrow(notFound);
+    await discardMedia(context, trx, imageUrl ? [imageUrl] : []);
     await publishGuides(trx, 'article', [{ id, document: null }]);
     return {};
   });

@@ -1,0 +1,36 @@
+import BookX from 'lucide-react-native/icons/book-x';
+import type { ReactNode } from 'react';
+import { syncNow, useSyncStatus } from '@/data/sync-status';
+import { useStrings } from '@/i18n/use-strings';
+import { Screen } from '@/ui/screen';
+import { Empty, Failure, Loading } from '@/ui/states';
+import { strings } from './strings';
+
+/** Shows `children` once the store is read and the catalogue is whole, so that "none" is true. */
+export function WhenSynced({
+  isRead,
+  children,
+}: {
+  isRead: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const { isFirstSyncPending, error } = useSyncStatus();
+  if (isFirstSyncPending && error) return <Failure error={error} onRetry={() => void syncNow()} />;
+  return isFirstSyncPending || !isRead ? <Loading /> : children;
+}
+
+/** Stands in for a guide that the device does not hold, or not yet. */
+export function MissingGuideScreen({ isRead }: { isRead: boolean }): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Screen compact title={t('title')} backTo="/guides">
+      <WhenSynced isRead={isRead}>
+        <Empty
+          icon={BookX}
+          title={t('gone')}
+          action={{ label: t('toGuides'), href: '/guides', replace: true }}
+        />
+      </WhenSynced>
+    </Screen>
+  );
+}
