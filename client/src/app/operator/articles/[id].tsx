@@ -1,0 +1,1 @@
+export { ArticleEditorScreen as default } from '@/features/guides/editors/article-editor-screen';

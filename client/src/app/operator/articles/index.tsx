@@ -1,0 +1,1 @@
+export { EditArticleListScreen as default } from '@/features/guides/editors/list-screens';

@@ -1,0 +1,1 @@
+export { SpeciesEditorScreen as default } from '@/features/guides/editors/species-editor-screen';

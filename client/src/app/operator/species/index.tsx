@@ -1,0 +1,1 @@
+export { EditSpeciesListScreen as default } from '@/features/guides/editors/list-screens';

@@ -1,0 +1,47 @@
+import type { setArticlePicture, setSpeciesPicture } from '@fishing-permits/domain/api/guides';
+import ImageUp from 'lucide-react-native/icons/image-up';
+import type { ReactNode } from 'react';
+import { upload } from '@/data/api';
+import { useServerChange } from '@/data/api-query';
+import { useStrings } from '@/i18n/use-strings';
+import { pickFiles } from '@/platform/pick-files';
+import { ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Text } from '@/ui/text';
+import { useToast } from '@/ui/toast';
+import { strings } from './strings';
+
+interface PictureUploadProps {
+  endpoint: typeof setSpeciesPicture | typeof setArticlePicture;
+  id: string;
+  /** The present picture. */
+  children: ReactNode;
+}
+
+export function PictureUpload({ endpoint, id, children }: PictureUploadProps): ReactNode {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const replace = useServerChange<void, void>(async () => {
+    const [file] = await pickFiles(['image/*']);
+    if (!file) return;
+    await upload(file.content, endpoint, { params: { id } });
+    toast(t('pictureSaved'));
+  });
+  return (
+    <Card>
+      {children}
+      <ErrorBanner error={replace.error} />
+      <Button
+        variant="tinted"
+        label={t('choosePicture')}
+        icon={ImageUp}
+        busy={replace.isPending}
+        onPress={() => replace.mutate()}
+      />
+      <Text variant="caption" centered>
+        {t('pictureHint')}
+      </Text>
+    </Card>
+  );
+}
