@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/dead-ends';
+export { MapScreen as default } from '@/features/map/map-screen';
