@@ -23,12 +23,15 @@ const UNCOMPILED = [
 
 function project(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = transform['\\.[jt]sx?$'];
+  // Metro turns `import()` into a call of its own. Jest needs it turned into `require`.
+  const compile = [babel, { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] }];
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['src', 'test'],
     testMatch: ['**/*.test.ts?(x)'],
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.[jt]sx?$': compile, '\\.mjs$': compile },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED.join('|')})`,
       '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',

@@ -46,18 +46,18 @@ test('acceptance check 2: map to detail', async ({ page }) => {
   await capture(page, 'map-denied');
   await button(page, 'Got it').click();
 
-  await button(page, 'Torneträsk').click();
+  await button(page, 'Luleälven').click();
   await expectAccessible(page);
   await capture(page, 'map-pin');
   await page
     .getByRole('dialog')
-    .getByRole('link', { name: /Torneträsk/ })
+    .getByRole('link', { name: /Luleälven/ })
     .click();
 
-  await expect(page.getByRole('heading', { name: 'Torneträsk', level: 1 })).toBeVisible();
-  await expect(page.locator('img[src*="tornetrask-1"]').last()).toBeVisible();
-  await expect(page.getByText(/Char: at most three a day/)).toBeVisible();
-  await expect(page.getByRole('link', { name: /char/i }).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Luleälven', level: 1 })).toBeVisible();
+  await expect(page.locator('img[src*="lulealven-1"]').last()).toBeVisible();
+  await expect(page.getByText(/Salmon: at least 60 cm/)).toBeVisible();
+  await expect(page.getByRole('link', { name: /salmon/i }).first()).toBeVisible();
   await button(page, 'Båtramp (exempel)').first().scrollIntoViewIfNeeded();
   await capture(page, 'map-area');
 });
@@ -89,7 +89,7 @@ test.describe('at the water', () => {
     await expect(
       page.getByRole('heading', { name: 'You are not at a listed water' }),
     ).toBeVisible();
-    await expect(page.getByText(/The nearest is Siljan, \d+ km away/)).toBeVisible();
+    await expect(page.getByText(/The nearest is Väsman, \d+ km away/)).toBeVisible();
   });
 });
 

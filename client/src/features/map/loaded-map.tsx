@@ -86,8 +86,8 @@ export function LoadedMap({
           onPress: onPinPress && (() => onPinPress(item.id)),
         };
   const markers = [
-    ...(position ? [{ id: 'you', at: position, label: t('you'), view: <LocationDot /> }] : []),
     ...(region ? shownIn(region).map(markerOf) : []),
+    ...(position ? [{ id: 'you', at: position, label: t('you'), view: <LocationDot /> }] : []),
   ];
   const zoomBy = (steps: number): void =>
     region && camera.current?.moveTo(region.center, region.zoom + steps);

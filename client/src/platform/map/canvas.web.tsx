@@ -23,7 +23,8 @@ setWorkerUrl('/maplibre-gl-worker.mjs');
 
 /** The little that is needed of MapLibre's style sheet, which Metro would load with the first page. */
 const CSS = `
-  .maplibregl-map { position: absolute; inset: 0; overflow: hidden; }
+  .maplibregl-map { position: absolute; inset: 0; overflow: hidden; isolation: isolate; }
+  .maplibregl-marker:has(> [role=img]) { z-index: 1; pointer-events: none; }
   .maplibregl-canvas, .maplibregl-marker { position: absolute; top: 0; left: 0; }
   .maplibregl-canvas-container { cursor: grab; touch-action: none; user-select: none; }
   .maplibregl-canvas-container.maplibregl-cooperative-gestures { touch-action: pan-x pan-y; }
