@@ -35,7 +35,10 @@ export async function readBundledArticles(): Promise<Article[]> {
       article.validateSync({
         ...entry,
         ...(await readArticleText(slug, 'sv')),
-        translations: { en: await readArticleText(slug, 'en') },
+        translations: {
+          en: await readArticleText(slug, 'en'),
+          de: await readArticleText(slug, 'de'),
+        },
         imageUrl: `/media/articles/${slug}.webp`,
       }),
     ),

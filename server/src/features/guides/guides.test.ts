@@ -25,11 +25,11 @@ async function syncedAfter(change: () => Promise<unknown>) {
   return guest.api(syncCatalogue, { query: { since: catalogue } });
 }
 
-test('a new database has every guide in Swedish and English, with its pictures', async () => {
+test('a new database has every guide in three languages, with its pictures', async () => {
   expect(bundled.species).toHaveLength(35);
   expect(bundled.articles).toHaveLength(10);
   for (const species of bundled.species) {
-    for (const text of [species, species.translations.en]) {
+    for (const text of [species, species.translations.en, species.translations.de]) {
       expect(
         SPECIES_TOPICS.filter((topic) => !text?.[topic]),
         species.latinName,
@@ -38,7 +38,8 @@ test('a new database has every guide in Swedish and English, with its pictures',
     expect(await statusOf(species.imageUrl.replace('.webp', '-small.webp'))).toBe(200);
   }
   for (const article of bundled.articles) {
-    for (const text of [article, article.translations.en]) expect(text?.body).toMatch(/^## /);
+    for (const text of [article, article.translations.en, article.translations.de])
+      expect(text?.body).toMatch(/^## /);
   }
   for (const { imageUrl } of [...bundled.species, ...bundled.articles]) {
     expect(await statusOf(imageUrl!), imageUrl!).toBe(200);
