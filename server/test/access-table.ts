@@ -1,0 +1,71 @@
+export type Who = 'guest' | 'angler' | 'inspector' | 'admin' | 'otherAdmin' | 'operator';
+
+const SIGNED_IN: Who[] = ['angler', 'inspector', 'admin', 'otherAdmin', 'operator'];
+const ANYONE: Who[] = ['guest', ...SIGNED_IN];
+const MEMBERS: Who[] = ['inspector', 'admin'];
+const ADMIN: Who[] = ['admin'];
+const OPERATOR: Who[] = ['operator'];
+// Where the path names no organization. The route's own tests show that a stranger gets nothing.
+const ANY_ADMIN: Who[] = [...ADMIN, 'otherAdmin'];
+
+/** Who gets past each route's door. It is kept apart from the endpoints, so that it can catch them out. */
+export const ACCESS_TABLE: Record<string, Who[]> = {
+  'GET /areas': ANYONE,
+  'GET /areas/:id': ANYONE,
+  'POST /cancel-payment': SIGNED_IN,
+  'POST /confirm-email': ANYONE,
+  'POST /confirm-payment': SIGNED_IN,
+  'POST /create-checkout': SIGNED_IN,
+  'GET /demo/mail': ANYONE,
+  'POST /forgot-password': ANYONE,
+  'GET /health': ANYONE,
+  'GET /licenses': SIGNED_IN,
+  'GET /licenses/:id/pdf': SIGNED_IN,
+  'GET /licenses/:id/receipts': SIGNED_IN,
+  'POST /licenses/:id/refund': ANY_ADMIN,
+  'DELETE /me': SIGNED_IN,
+  'GET /me': SIGNED_IN,
+  'PATCH /me': SIGNED_IN,
+  'GET /me/export': SIGNED_IN,
+  'POST /me/password': SIGNED_IN,
+  'DELETE /operator/articles/:id': OPERATOR,
+  'PUT /operator/articles/:id': OPERATOR,
+  'PUT /operator/articles/:id/picture': OPERATOR,
+  'PUT /operator/species/:id': OPERATOR,
+  'PUT /operator/species/:id/picture': OPERATOR,
+  'GET /orgs/:orgId/areas': ADMIN,
+  'POST /orgs/:orgId/areas': ADMIN,
+  'DELETE /orgs/:orgId/areas/:id': ADMIN,
+  'GET /orgs/:orgId/areas/:id': ADMIN,
+  'PUT /orgs/:orgId/areas/:id': ADMIN,
+  'PUT /orgs/:orgId/areas/:id/boundary': ADMIN,
+  'POST /orgs/:orgId/areas/:id/files': ADMIN,
+  'DELETE /orgs/:orgId/areas/:id/files/:partId': ADMIN,
+  'PUT /orgs/:orgId/areas/:id/files/:partId': ADMIN,
+  'DELETE /orgs/:orgId/areas/:id/photos': ADMIN,
+  'POST /orgs/:orgId/areas/:id/photos': ADMIN,
+  'PUT /orgs/:orgId/areas/:id/photos': ADMIN,
+  'PUT /orgs/:orgId/areas/:id/points-of-interest': ADMIN,
+  'POST /orgs/:orgId/areas/:id/products': ADMIN,
+  'PUT /orgs/:orgId/areas/:id/products/:partId': ADMIN,
+  'POST /orgs/:orgId/areas/:id/publish': ADMIN,
+  'PUT /orgs/:orgId/areas/:id/species': ADMIN,
+  'POST /orgs/:orgId/areas/:id/unpublish': ADMIN,
+  'POST /orgs/:orgId/boundaries': ADMIN,
+  'GET /orgs/:orgId/payouts': ADMIN,
+  'PATCH /orgs/:orgId/payouts': ADMIN,
+  'POST /orgs/:orgId/payouts/onboarding': ADMIN,
+  'GET /orgs/:orgId/sync': MEMBERS,
+  'POST /payment-webhook': ANYONE,
+  'GET /products/:id/availability': SIGNED_IN,
+  'POST /reset-password': ANYONE,
+  'POST /sign-in': ANYONE,
+  'POST /sign-out': SIGNED_IN,
+  'POST /sign-up': ANYONE,
+  'GET /sync': ANYONE,
+  'GET /sync/area-details': ANYONE,
+  'GET /sync/catalogue': ANYONE,
+  'GET /sync/own': SIGNED_IN,
+  'POST /test-approval': ANYONE,
+  'POST /test-payment': ANYONE,
+};
