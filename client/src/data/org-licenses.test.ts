@@ -40,6 +40,16 @@ test('the caches of all memberships fill page by page, outside backups, and tell
   expect(phone.directories.get('fishing-permits-inspection.db')).toMatch(/cache|no_backup/i);
 });
 
+test('a page of several batches is stored whole, and cleared whole', async () => {
+  const records = Array.from({ length: 450 }, (_, index) =>
+    sampleRecord({ id: sampleId(1000 + index), cardNumber: String(100_000_000 + index) }),
+  );
+  await seedDevice({ signedInAs: inspector, records, pageSize: 1000 });
+  expect(await cachedDigits()).toHaveLength(450);
+  await seedDevice({ profiles: [{ ...inspector, memberships: [] }] });
+  expect(await cachedDigits()).toEqual([]);
+});
+
 test('a license leaves the cache 400 days after its end', async () => {
   const endedDaysAgo = (days: number) => ({ validTo: hoursFromNow(-24 * days) });
   await seedDevice({

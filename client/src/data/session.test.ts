@@ -162,6 +162,13 @@ test('signing out works offline, and the token is revoked later', async () => {
   expect(JSON.stringify([...phone.secrets.values()])).not.toContain('token-');
 });
 
+test('a cache that an interrupted sign-out left behind goes at the next sync', async () => {
+  await seedEverything();
+  phone.secrets.clear();
+  await syncDevice();
+  expect(await onDevice()).toMatchObject({ cached: 0 });
+});
+
 test('someone else’s sign-in removes the permits, and never sends the first user’s writes', async () => {
   await seedEverything();
   server.sessions.clear();

@@ -8,7 +8,15 @@ import {
   outbox,
   unreadCache,
 } from '../store/tables';
-import { ifStillSignedIn, ownCheckpoint, ownerId, profile, writeToken } from './session-state';
+import {
+  ifStillSignedIn,
+  ownCheckpoint,
+  ownerId,
+  profile,
+  readToken,
+  withSessionLock,
+  writeToken,
+} from './session-state';
 
 /**
  * - `refused`: the server answered 401. Permits stay readable.
@@ -21,9 +29,12 @@ export type Ending = 'refused' | 'signed_out' | 'deleted';
 export async function clearSession(ending: Ending): Promise<void> {
   await writeToken(null);
   await profile.reset();
+  if (ending !== 'refused') await removeOwnRecords(ending);
+  // Last, since a large cache takes seconds.
   await keepOnlyOrgCaches([]);
-  if (ending === 'refused') return;
+}
 
+async function removeOwnRecords(ending: Ending): Promise<void> {
   await ownCheckpoint.reset();
   await licenses.removeWhere({});
   await catchReports.removeWhere({});
@@ -32,12 +43,19 @@ export async function clearSession(ending: Ending): Promise<void> {
     await outbox.removeWhere(ending === 'deleted' ? { userId } : { userId, state: 'sent' });
     await noteUnsentCount();
   }
-  // Last, so that the next sign-in finishes the job if the app is closed half-way.
+  // Kept until now, so that someone else's sign-in finishes the job if the app is closed half-way.
   await ownerId.reset();
 }
 
 export async function endSession(token: string, ending: Ending): Promise<void> {
   await ifStillSignedIn(token, () => clearSession(ending));
+}
+
+/** Finishes a sign-out during which the app was closed. */
+export function clearLeftoverCaches(): Promise<void> {
+  return withSessionLock(async () => {
+    if (!(await readToken())) await keepOnlyOrgCaches([]);
+  });
 }
 
 export async function dropMembership(token: string, orgId: string): Promise<void> {

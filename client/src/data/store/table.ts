@@ -1,4 +1,5 @@
 import {
+  batchArray,
   type BulkWriteRow,
   deepEqual,
   getDefaultRxDocumentMeta,
@@ -12,6 +13,9 @@ import {
 import { defer, map, type Observable, switchMap } from 'rxjs';
 import { exclusively } from '@/platform/storage';
 import { type DatabaseName, openCollection } from './database';
+
+/** Few enough rows that a slow phone can draw between two batches. */
+const BATCH_SIZE = 200;
 
 /** An RxDB collection as plain rows. A write that fails rejects. */
 export interface Table<Row> {
@@ -31,7 +35,7 @@ interface TableOptions<Row> {
   database?: DatabaseName;
   /** Fields of text, up to 200 characters long. */
   indexes?: Extract<keyof Row, string>[][];
-  /** RxDB keeps a removed row's contents. Where they are personal, they are purged at once. */
+  /** RxDB keeps a trace of each removed row. Where that is personal, it is purged at once. */
   isPersonal?: boolean;
 }
 
@@ -53,6 +57,7 @@ export function defineTable<Row extends { id: string }>(
   { database = 'app', indexes = [], isPersonal = false }: TableOptions<Row> = {},
 ): Table<Row> {
   const schema = schemaFor(indexes);
+  const lockName = `write ${name}`;
   const open = (): Promise<RxCollection<Row>> => openCollection(database, name, schema);
 
   // Reads go past RxDB's query cache, which lags behind another tab's writes.
@@ -68,21 +73,35 @@ export function defineTable<Row extends { id: string }>(
     return (await storageInstance.query(prepareQuery(storageInstance.schema, query))).documents;
   }
 
-  function write(plan: () => Promise<BulkWriteRow<Row>[]>): Promise<void> {
-    return exclusively(`write ${name}`, async () => {
-      const writes = await plan();
-      if (writes.length === 0) return;
-      const { storageInstance } = await open();
-      const { error } = await storageInstance.bulkWrite(writes, name);
+  async function write(writes: BulkWriteRow<Row>[]): Promise<void> {
+    const { storageInstance } = await open();
+    for (const batch of batchArray(writes, BATCH_SIZE)) {
+      const { error } = await storageInstance.bulkWrite(batch, name);
       if (error.length > 0) throw new Error(`Could not write to ${name}: ${error[0]?.status}`);
-      if (isPersonal && writes[0]?.document._deleted) await storageInstance.cleanup(0);
-    });
+    }
   }
 
+  const put: Table<Row>['put'] = (rows, merge = (incoming) => incoming) =>
+    exclusively(lockName, async () => {
+      const incoming = new Map(rows.map((row) => [row.id, row]));
+      const stored = new Map((await findByIds([...incoming.keys()])).map((row) => [row.id, row]));
+      const writes = [...incoming.values()].flatMap((row): BulkWriteRow<Row>[] => {
+        const previous = stored.get(row.id);
+        if (!previous) return [{ document: { ...row, ...newDocument() } }];
+        const { _rev, _meta } = previous;
+        const document = { ...merge(row, previous), ...newDocument(), _rev, _meta };
+        return deepEqual(document, previous) ? [] : [{ previous, document }];
+      });
+      await write(writes);
+    });
+
   const removeAll = (lookUp: () => Promise<RxDocumentData<Row>[]>): Promise<void> =>
-    write(async () =>
-      (await lookUp()).map((previous) => ({ previous, document: { ...previous, _deleted: true } })),
-    );
+    exclusively(lockName, async () => {
+      const rows = await lookUp();
+      if (rows.length === 0) return;
+      await write(rows.map((previous) => ({ previous, document: tombstoneOf(previous) })));
+      if (isPersonal) await (await open()).storageInstance.cleanup(0);
+    });
 
   return {
     get: async (id) => (await findByIds([id]))[0],
@@ -104,18 +123,7 @@ export function defineTable<Row extends { id: string }>(
         row: documentData._deleted ? null : documentData,
       })),
     ),
-    put: (rows, merge = (incoming) => incoming) =>
-      write(async () => {
-        const incoming = new Map(rows.map((row) => [row.id, row]));
-        const stored = new Map((await findByIds([...incoming.keys()])).map((row) => [row.id, row]));
-        return [...incoming.values()].flatMap((row): BulkWriteRow<Row>[] => {
-          const previous = stored.get(row.id);
-          if (!previous) return [{ document: { ...row, ...newDocument() } }];
-          const { _rev, _meta } = previous;
-          const document = { ...merge(row, previous), ...newDocument(), _rev, _meta };
-          return deepEqual(document, previous) ? [] : [{ previous, document }];
-        });
-      }),
+    put,
     remove: (ids) => removeAll(() => findByIds(ids)),
     removeWhere: (selector) => removeAll(() => find(selector)),
   };
@@ -124,4 +132,9 @@ export function defineTable<Row extends { id: string }>(
 /** RxDB fills in the revision and the time as it writes. */
 function newDocument(): RxDocumentData<object> {
   return { _deleted: false, _attachments: {}, _rev: '', _meta: getDefaultRxDocumentMeta() };
+}
+
+/** Without its `value`, which is most of a row and would be written, copied and kept for nothing. */
+function tombstoneOf<Row>(row: RxDocumentData<Row>): RxDocumentData<Row> {
+  return { ...row, value: null, _deleted: true };
 }

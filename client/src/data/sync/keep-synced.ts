@@ -17,7 +17,7 @@ import { syncRequests$ } from './sync-requests';
 
 const ONLINE_INTERVAL_MS = 60_000;
 /** Coverage can return without the system saying so. */
-const OFFLINE_INTERVAL_MS = 15_000;
+const OFFLINE_INTERVAL_MS = 10_000;
 
 /** Syncs at once, and then on request, on reconnecting, on coming into view and by a timer. */
 export function keepSynced(): Subscription {

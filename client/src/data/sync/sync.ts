@@ -1,4 +1,5 @@
 import { type SyncHeads, syncHeads } from '@fishing-permits/domain/api/sync';
+import { clearLeftoverCaches } from '../account/end-session';
 import { sendRevocations } from '../account/revocations';
 import { readToken } from '../account/session-state';
 import { apiAs } from '../http/send';
@@ -45,7 +46,7 @@ async function syncOnce(): Promise<void> {
   const parts = [
     pullCatalogue(contact),
     sendRevocations(),
-    ...(token ? [syncAccount(token, heads).catch(ignoreEndedAccess)] : []),
+    token ? syncAccount(token, heads).catch(ignoreEndedAccess) : clearLeftoverCaches(),
   ];
   await Promise.allSettled(parts);
   await Promise.all(parts);
