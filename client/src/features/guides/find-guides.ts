@@ -1,7 +1,7 @@
 import { foldText } from '@fishing-permits/domain/fold-text';
 import { type Language, localize } from '@fishing-permits/domain/languages';
 import type { Article, Species } from '@fishing-permits/domain/schemas/guides';
-import { speciesName } from './species-name';
+import { everyNameOf, speciesName } from './species-name';
 
 /** Those that hold every word of the query. One with a text that is exactly the query comes first. */
 function matching<Guide>(
@@ -23,13 +23,7 @@ export function findSpecies(all: Species[], language: Language, query = ''): Spe
   const sorted = [...all].sort((a, b) =>
     collator.compare(speciesName(a, language), speciesName(b, language)),
   );
-  return matching(sorted, query, (species) => [
-    species.commonNameSv,
-    species.commonNameEn,
-    species.commonNameDe,
-    species.latinName,
-    ...species.otherNames,
-  ]);
+  return matching(sorted, query, everyNameOf);
 }
 
 /** A German reader is likelier to know English than Swedish, so English fills the gaps first. */

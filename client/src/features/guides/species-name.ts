@@ -6,3 +6,8 @@ export const NAME_FIELDS = { sv: 'commonNameSv', en: 'commonNameEn', de: 'common
 export function speciesName(species: Species, language: Language): string {
   return species[NAME_FIELDS[language]];
 }
+
+export function everyNameOf(species: Species): string[] {
+  const { commonNameSv, commonNameEn, commonNameDe, latinName, otherNames } = species;
+  return [commonNameSv, commonNameEn, commonNameDe, latinName, ...otherNames];
+}
