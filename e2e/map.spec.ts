@@ -58,8 +58,23 @@ test('acceptance check 2: map to detail', async ({ page }) => {
   await expect(page.locator('img[src*="lulealven-1"]').last()).toBeVisible();
   await expect(page.getByText(/Salmon: at least 60 cm/)).toBeVisible();
   await expect(page.getByRole('link', { name: /salmon/i }).first()).toBeVisible();
-  await button(page, 'Båtramp (exempel)').first().scrollIntoViewIfNeeded();
-  await capture(page, 'map-area');
+
+  // Back on the map, a cluster opens into its pins.
+  await page.goBack();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await button(page, '4 waters').click();
+  await expect(button(page, 'Luleälven')).not.toBeInViewport();
+  await expect(button(page, 'Storsjön')).toBeInViewport();
+  await page
+    .getByRole('link', { name: 'Guides' })
+    .or(page.getByRole('tab', { name: 'Guides' }))
+    .click();
+  await page
+    .getByRole('link', { name: 'Map' })
+    .or(page.getByRole('tab', { name: 'Map' }))
+    .click();
+  await expect(button(page, 'Storsjön')).toBeInViewport();
+  await capture(page, 'map-zoomed');
 });
 
 test.describe('at the water', () => {

@@ -1,5 +1,5 @@
-/** Draws the sample waters' illustrations and depth maps. Every run gives the same files. */
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+/** Draws the sample waters' illustrations and depth maps. Slugs as arguments redraw only those. */
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import {
@@ -33,7 +33,7 @@ const NORTHERN_MOODS: Mood[] = [
   ['sunset', 'autumn'],
   ['morning', 'summer'],
   ['dawn', 'winter'],
-  ['aurora', 'autumn'],
+  ['golden', 'autumn'],
 ];
 
 /** Waters next to each other in the list, and one water's pictures, never share a mood. */
@@ -42,9 +42,9 @@ function moodOf({ scenery }: SampleWater, waterIndex: number, pictureIndex: numb
   return moods[(waterIndex + pictureIndex * 4) % moods.length] ?? ['noon', 'summer'];
 }
 
-await rm(MEDIA_DIR, { recursive: true, force: true });
-await mkdir(MEDIA_DIR);
+const slugs = process.argv.slice(2);
 for (const [waterIndex, water] of (await readOutlinedWaters(DEMO_DIR)).entries()) {
+  if (slugs.length > 0 && !slugs.includes(water.slug)) continue;
   const media = mediaOf(water);
   if (media.depthMap) await writeFile(join(MEDIA_DIR, media.depthMap), await depthMap(water));
   await Promise.all(

@@ -1,4 +1,4 @@
-import { type GeoJSONSource, Map as WebMap, Marker, setWorkerUrl } from 'maplibre-gl';
+import { type GeoJSONSource, type LngLat, Map as WebMap, Marker, setWorkerUrl } from 'maplibre-gl';
 import {
   type ReactNode,
   useEffect,
@@ -44,6 +44,8 @@ export function Canvas({
 }: CanvasProps): ReactNode {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap>();
+  // A screen that is hidden loses its effects, and so its map. The next one opens where it left off.
+  const lastView = useRef<{ center: LngLat; zoom: number }>(null);
   useImperativeHandle(ref, () => ({
     fit: (bounds) => map?.fitBounds(bounds, { padding: FIT_PADDING, duration: MOVE_MS }),
     moveTo: (center, zoom) => map?.easeTo({ center, zoom, duration: MOVE_MS }),
@@ -67,7 +69,7 @@ export function Canvas({
     (element: HTMLElement) =>
       new WebMap({
         container: element,
-        bounds: initialBounds,
+        ...(lastView.current ?? { bounds: initialBounds }),
         fitBoundsOptions: { padding: FIT_PADDING },
         minZoom: ZOOM.least,
         maxZoom: ZOOM.most,
@@ -92,7 +94,11 @@ export function Canvas({
     });
     report(opened);
     setMap(opened);
-    return () => opened.remove();
+    return () => {
+      lastView.current = { center: opened.getCenter(), zoom: opened.getZoom() };
+      setMap(undefined);
+      opened.remove();
+    };
   }, []);
 
   useEffect(() => {
