@@ -104,7 +104,7 @@ test.describe('at the water', () => {
     await expect(
       page.getByRole('heading', { name: 'You are not at a listed water' }),
     ).toBeVisible();
-    await expect(page.getByText(/The nearest is Väsman, \d+ km away/)).toBeVisible();
+    await expect(page.getByText(/The nearest is Väsman, \d+\skm away/)).toBeVisible();
   });
 });
 
