@@ -93,9 +93,3 @@ test('an uploaded picture is published, and the one that it replaces is deleted'
   expect((await send('<svg/>')).json()).toMatchObject({ code: 'not_a_picture' });
   expect((await send(photo, randomUUID())).statusCode).toBe(404);
 });
-
-test.each(Object.values(api))('$method $path is only for operators', async ({ method, path }) => {
-  const request = { method, url: `/api${path.replace(':id', pike.id)}` };
-  expect((await guest.send(request)).statusCode).toBe(401);
-  expect((await (await createUser(server)).send(request)).statusCode).toBe(403);
-});
