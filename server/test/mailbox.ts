@@ -1,4 +1,4 @@
-import { readDemoMail } from '@fishing-permits/domain/api/demo-mail';
+import { readDemoMail } from '@fishing-permits/domain/api/demo';
 import type { TestServer } from './server.ts';
 
 /** Newest first. */

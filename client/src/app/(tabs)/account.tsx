@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/dead-ends';
+export { AccountScreen as default } from '@/features/account/account-screen';

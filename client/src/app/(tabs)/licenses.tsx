@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/dead-ends';
+export { LicensesScreen as default } from '@/features/licenses/licenses-screen';

@@ -1,0 +1,48 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Inbox from 'lucide-react-native/icons/inbox';
+import Info from 'lucide-react-native/icons/info';
+import Landmark from 'lucide-react-native/icons/landmark';
+import List from 'lucide-react-native/icons/list';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
+import { useProfile } from '@/data/session';
+import { useSyncStatus } from '@/data/sync-status';
+import { useStrings } from '@/i18n/use-strings';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { GuestCard, ProfileCard } from './account-card';
+import { Leaving } from './leaving';
+import { Settings } from './settings';
+import { strings } from './strings';
+
+export function AccountScreen(): ReactNode {
+  const t = useStrings(strings);
+  const profile = useProfile();
+  const { mode } = useSyncStatus();
+  return (
+    <Screen title={t('account')} tab>
+      {profile ? <ProfileCard profile={profile} /> : <GuestCard />}
+      {profile && (
+        <Group>
+          <Row icon={BookOpen} title={t('logbook')} href="/logbook" />
+          {profile.isOperator && <Row icon={ShieldCheck} title={t('operator')} href="/operator" />}
+        </Group>
+      )}
+      {profile?.memberships.map(({ orgId, orgName, role }) => (
+        <Group key={orgId} title={orgName}>
+          {role === 'admin' && <Row icon={Landmark} title={t('manage')} href={`/orgs/${orgId}`} />}
+          <Row icon={List} title={t('sales')} href={`/orgs/${orgId}/sales`} />
+        </Group>
+      ))}
+      <Settings isSignedIn={profile !== null} />
+      <Group>
+        <Row icon={Store} title={t('sell')} href="/sell" />
+        {mode === 'demo' && <Row icon={Inbox} title={t('mailbox')} href="/mailbox" />}
+        <Row icon={Info} title={t('about')} href="/about" />
+      </Group>
+      <Leaving isSignedIn={profile !== null} />
+    </Screen>
+  );
+}

@@ -1,0 +1,97 @@
+import { deleteAccount } from '@fishing-permits/domain/api/accounts';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { foldText } from '@fishing-permits/domain/fold-text';
+import type { Profile } from '@fishing-permits/domain/schemas/profile';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { api } from '@/data/api';
+import { useServerChange } from '@/data/api-query';
+import { useUnsentCount } from '@/data/outbox';
+import { forgetAccount, useProfile } from '@/data/session';
+import { useStrings } from '@/i18n/use-strings';
+import { Banner, ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Group } from '@/ui/group';
+import { VStack } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { TextField } from '@/ui/text-field';
+import { useToast } from '@/ui/toast';
+import { strings } from './strings';
+import { useUnexpiredCount } from './use-unexpired-count';
+
+/** Open to guests, since the app stores link here for those who no longer have the app. */
+export function DeleteAccountScreen(): ReactNode {
+  const t = useStrings(strings);
+  const profile = useProfile();
+  return (
+    <Screen title={t('deleteAccount')} subtitle={profile?.email} backTo="/account">
+      <Group>
+        <Row title={t('removedTitle')} subtitle={t('removed')} />
+        <Row title={t('keptTitle')} subtitle={t('kept')} />
+      </Group>
+      {profile ? (
+        <Confirmation profile={profile} />
+      ) : (
+        <Button label={t('signInToDelete')} href="/sign-in?next=/delete-account" />
+      )}
+    </Screen>
+  );
+}
+
+function Confirmation({ profile }: { profile: Profile }): ReactNode {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const unexpiredCount = useUnexpiredCount();
+  const unsentCount = useUnsentCount() ?? 0;
+  const [typed, setTyped] = useState('');
+  const word = t('word');
+  const deletion = useServerChange(async () => {
+    await api(deleteAccount);
+    await forgetAccount();
+    toast(t('deleted'));
+    router.dismissTo('/account');
+  });
+  const isLastAdmin = deletion.error instanceof Refusal && deletion.error.code === 'last_admin';
+  const toHandOver = profile.memberships.filter(({ role }) => isLastAdmin && role === 'admin');
+
+  return (
+    <VStack gap="lg">
+      {unexpiredCount > 0 && (
+        <Banner
+          tone="warning"
+          message={t('unexpired', { count: unexpiredCount })}
+          action={{ label: t('toLicenses'), href: '/licenses' }}
+        />
+      )}
+      {unsentCount > 0 && (
+        <Banner tone="warning" message={t('unsentLost', { count: unsentCount })} />
+      )}
+      <TextField
+        label={t('typeWord', { word })}
+        hint={t('deleteIntro')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        value={typed}
+        onChange={setTyped}
+      />
+      <ErrorBanner error={deletion.error} />
+      {toHandOver.map(({ orgId, orgName }) => (
+        <Button
+          key={orgId}
+          variant="tinted"
+          label={t('handOver', { orgName })}
+          href={`/orgs/${orgId}/members`}
+        />
+      ))}
+      <Button
+        variant="danger"
+        label={t('deleteAccount')}
+        disabled={foldText(typed) !== foldText(word)}
+        busy={deletion.isPending}
+        onPress={() => deletion.mutate(undefined)}
+      />
+    </VStack>
+  );
+}

@@ -1,0 +1,48 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useServerChange } from '@/data/api-query';
+import { useLicenses } from '@/data/licenses';
+import { useUnsentCount } from '@/data/outbox';
+import { signOut } from '@/data/session';
+import { useStrings } from '@/i18n/use-strings';
+import { ErrorBanner } from '@/ui/banner';
+import { useConfirm } from '@/ui/confirm';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { strings } from './strings';
+import { useUnexpiredCount } from './use-unexpired-count';
+
+/** Someone whose session the server has ended can still take their licenses off the device. */
+export function Leaving({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
+  const t = useStrings(strings);
+  const confirm = useConfirm();
+  const hasLicenses = Boolean(useLicenses()?.length);
+  const unexpiredCount = useUnexpiredCount();
+  const unsentCount = useUnsentCount() ?? 0;
+  const label = t(isSignedIn ? 'signOut' : 'removeLicenses');
+
+  const leaving = useServerChange(async () => {
+    const message = [
+      unsentCount > 0 && t('unsent', { count: unsentCount }),
+      unexpiredCount > 0 && t('licensesLeave'),
+    ]
+      .filter(Boolean)
+      .join('\n\n');
+    if (!message || (await confirm({ title: label, message, confirmLabel: label })))
+      await signOut();
+  });
+
+  if (!isSignedIn && !hasLicenses) return null;
+  return (
+    <>
+      <Group>
+        <Row icon={LogOut} title={label} color="accent" onPress={() => leaving.mutate(undefined)} />
+        {isSignedIn && (
+          <Row icon={Trash} title={t('deleteAccount')} color="danger" href="/delete-account" />
+        )}
+      </Group>
+      <ErrorBanner error={leaving.error} />
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { changePassword, changeProfile } from '@fishing-permits/domain/api/accounts';
+import { LANGUAGES } from '@fishing-permits/domain/languages';
+import { name } from '@fishing-permits/domain/schemas/fields';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { api } from '@/data/api';
+import { useProfile } from '@/data/session';
+import { syncNow } from '@/data/sync-status';
+import { LANGUAGE_NAMES, setLanguage, useLanguage } from '@/i18n/language';
+import { useStrings } from '@/i18n/use-strings';
+import { Button } from '@/ui/button';
+import { RadioList } from '@/ui/choices';
+import { FormText } from '@/ui/form/form-text';
+import { SubmitButton } from '@/ui/form/submit-button';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Sheet } from '@/ui/sheet';
+import { useToast } from '@/ui/toast';
+import { strings } from './strings';
+
+interface SheetProps {
+  onClose: () => void;
+}
+
+const nameChange = changeProfile.body.shape({ displayName: name });
+
+export function NameSheet({ onClose }: SheetProps): ReactNode {
+  const t = useStrings(strings);
+  const form = useSchemaForm(nameChange, {
+    defaultValues: { displayName: useProfile()?.displayName },
+    async onSubmit(body) {
+      await api(changeProfile, { body });
+      await syncNow();
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title={t('changeName')}
+      onClose={onClose}
+      actions={<SubmitButton form={form} label={t('save')} />}
+    >
+      <FormText
+        form={form}
+        name="displayName"
+        kind="name"
+        label={t('name')}
+        hint={t('nameHint')}
+        submits
+      />
+    </Sheet>
+  );
+}
+
+export function PasswordSheet({ onClose }: SheetProps): ReactNode {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const form = useSchemaForm(changePassword.body, {
+    defaultValues: { currentPassword: '', password: '' },
+    async onSubmit(body) {
+      await api(changePassword, { body });
+      toast(t('saved'));
+      onClose();
+    },
+  });
+  const resetInstead = (): void => {
+    onClose();
+    router.push('/reset-password');
+  };
+  return (
+    <Sheet
+      title={t('changePassword')}
+      onClose={onClose}
+      actions={<SubmitButton form={form} label={t('save')} />}
+    >
+      <FormText form={form} name="currentPassword" kind="password" label={t('currentPassword')} />
+      <FormText
+        form={form}
+        name="password"
+        kind="newPassword"
+        label={t('newPassword')}
+        hint={t('passwordHint')}
+        submits
+      />
+      <Button variant="plain" label={t('forgot')} onPress={resetInstead} />
+    </Sheet>
+  );
+}
+
+export function LanguageSheet({ onClose }: SheetProps): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Sheet title={t('language')} onClose={onClose}>
+      <RadioList
+        label={t('language')}
+        hideLabel
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        value={useLanguage()}
+        onChange={(language) => {
+          setLanguage(language);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,51 @@
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactNode } from 'react';
+import { useLicenses } from '@/data/licenses';
+import { useProfile } from '@/data/session';
+import { syncNow } from '@/data/sync-status';
+import { useStrings } from '@/i18n/use-strings';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { Empty, Loading } from '@/ui/states';
+import { LicenseTabs } from './license-tabs';
+import { strings } from './strings';
+
+const SIGN_IN = '/sign-in?next=/licenses';
+
+export function LicensesScreen(): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Screen title={t('myLicenses')} tab width="page" onRefresh={syncNow}>
+      <Licenses />
+    </Screen>
+  );
+}
+
+function Licenses(): ReactNode {
+  const t = useStrings(strings);
+  const licenses = useLicenses();
+  const isGuest = useProfile() === null;
+  if (!licenses) return <Loading />;
+  if (licenses.length === 0) {
+    return (
+      <>
+        <Empty
+          icon={Ticket}
+          title={t('noLicenses')}
+          message={t('noLicensesMessage')}
+          action={{ label: t('toExplore'), href: '/' }}
+        />
+        {isGuest && <Button variant="plain" label={t('haveLicenses')} href={SIGN_IN} />}
+      </>
+    );
+  }
+  return (
+    <>
+      {isGuest && (
+        <Banner message={t('signedOut')} action={{ label: t('signIn'), href: SIGN_IN }} />
+      )}
+      <LicenseTabs licenses={licenses} />
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { forgotPassword, resetPassword } from '@fishing-permits/domain/api/accounts';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { api } from '@/data/api';
+import { useProfile } from '@/data/session';
+import { useStrings } from '@/i18n/use-strings';
+import { Button } from '@/ui/button';
+import { FormText } from '@/ui/form/form-text';
+import { SubmitButton } from '@/ui/form/submit-button';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { VStack } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { useToast } from '@/ui/toast';
+import { CodeStep } from './code-step';
+import { useNext, useStepLink } from './next';
+import { strings } from './strings';
+import { useCodeSignIn } from './use-code-sign-in';
+
+/** Also for someone who is signed in, but has forgotten the password that a change would ask for. */
+export function ResetPasswordScreen(): ReactNode {
+  const t = useStrings(strings);
+  const linkTo = useStepLink();
+  const profile = useProfile();
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useSchemaForm(forgotPassword.body, {
+    defaultValues: { email: profile?.email ?? '' },
+    onSubmit: (body) => api(forgotPassword, { body }).then(() => setSentTo(body.email)),
+  });
+
+  if (sentTo) return <ChoosePassword email={sentTo} onOtherAddress={() => setSentTo(undefined)} />;
+  return (
+    <Screen title={t('reset')} subtitle={t('resetIntro')}>
+      <FormText form={form} name="email" kind="email" label={t('email')} submits />
+      <VStack gap="sm">
+        <SubmitButton form={form} label={t('sendCode')} />
+        {!profile && <Button variant="plain" label={t('backToSignIn')} {...linkTo('/sign-in')} />}
+      </VStack>
+    </Screen>
+  );
+}
+
+function ChoosePassword({
+  email,
+  onOtherAddress,
+}: {
+  email: string;
+  onOtherAddress: () => void;
+}): ReactNode {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const next = useNext();
+  const signInWith = useCodeSignIn();
+  const form = useSchemaForm(resetPassword.body, {
+    defaultValues: { email, code: '', password: '' },
+    async onSubmit(body) {
+      await signInWith(body, () => api(resetPassword, { body }));
+      toast(t('passwordSaved'));
+      router.dismissTo(next);
+    },
+  });
+  return (
+    <CodeStep
+      form={form}
+      name="code"
+      email={email}
+      submitLabel={t('savePassword')}
+      resend={() => api(forgotPassword, { body: { email } })}
+      onOtherAddress={onOtherAddress}
+    >
+      <FormText
+        form={form}
+        name="password"
+        kind="newPassword"
+        label={t('newPassword')}
+        hint={t('passwordHint')}
+        submits
+      />
+    </CodeStep>
+  );
+}
