@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { DataProvider } from '@/data/data-provider';
 import { KeepLicensePictures } from '@/features/area/kept-pictures';
+import { MailLanguage } from '@/features/account/mail-language';
 import { keepPageOffline } from '@/platform/page';
 import { ConfirmProvider } from '@/ui/confirm';
 import { ScreenNotice } from '@/ui/screen';
@@ -30,6 +31,7 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
       <StatusBar style="auto" />
       <DataProvider>
+        <MailLanguage />
         <KeepLicensePictures />
         <ToastProvider>
           <ConfirmProvider>
