@@ -4,6 +4,9 @@ import { accountRoutes } from './accounts/routes.ts';
 import { areaEditorRoutes } from './area-editor/routes.ts';
 import { boundaryRoutes } from './boundaries/routes.ts';
 import { catalogueRoutes } from './catalogue/routes.ts';
+import { publishCatchTotals } from './catch-reports/publish-totals.ts';
+import { remindOfReports } from './catch-reports/remind.ts';
+import { catchReportRoutes } from './catch-reports/routes.ts';
 import { checkoutRoutes } from './checkout/routes.ts';
 import { guideRoutes } from './guides/routes.ts';
 import { healthRoutes } from './health/routes.ts';
@@ -30,6 +33,7 @@ export const allRoutes: Route[] = [
   ...catalogueRoutes,
   ...guideRoutes,
   ...licenseRoutes,
+  ...catchReportRoutes,
 
   // Sellers
   ...areaEditorRoutes,
@@ -44,6 +48,8 @@ export const allRoutes: Route[] = [
 
 export const allJobs: Job[] = [
   pruneExpired,
+  remindOfReports,
+  publishCatchTotals,
   deliverMail,
   purchaseMail,
   creditNoteMail,

@@ -13,4 +13,7 @@ export const catchReports = [
   `create index on catch_reports (user_id)`,
   `create index on catch_reports (license_id)`,
   `create index on catch_reports (area_id, date)`,
+
+  `create table report_reminders (license_id uuid primary key references licenses)`,
+  `create index on licenses (valid_to) where status = 'paid' and not has_reported`,
 ];

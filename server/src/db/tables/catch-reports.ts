@@ -7,4 +7,5 @@ export interface CatchReportTables {
     licenseId: string | null;
     catches: Json<CatchReport['catches']>;
   };
+  reportReminders: { licenseId: string };
 }

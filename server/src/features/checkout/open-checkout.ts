@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import { digestOf } from '../../digest.ts';
+import { requireReports } from '../catch-reports/require-reports.ts';
 import { insertLicense, type LicenseRow } from '../licenses/write-license.ts';
 import { cancelOpenPayments } from '../payments/cancel-payment.ts';
 import type { PaymentRow } from '../payments/payment-row.ts';
@@ -61,6 +62,7 @@ export async function openCheckout(
   const hasQuota = offer.dailyQuota !== null;
   const createdAt = context.now();
   const period = checkPurchase(offer, purchase, createdAt);
+  if (offer.requiresReports) await requireReports(context, userId, areaId);
   await makeRoom(context, offer, period, { userId, requestId });
 
   return context.db.transaction().execute(async (trx) => {

@@ -16,13 +16,15 @@ export interface Offer extends Pick<
   payoutAccount: string | null;
   takesPayments: boolean;
   offersSwish: boolean;
+  requiresReports: boolean;
 }
 
 export async function readOffer(db: Db, productId: string): Promise<Offer> {
   const { rows } = await sql<Offer>`
     select p.id, p.area_id, p.price_ore, p.buyer_chooses_hour, p.daily_quota, p.max_companions,
       c.snapshot_id, s.product as terms, p.active and a.published and o.active as is_listed,
-      a.org_id, o.vat_rate, o.payout_account, o.takes_payments, o.offers_swish
+      a.org_id, o.vat_rate, o.payout_account, o.takes_payments, o.offers_swish,
+      a.catch_reporting = 'required' as requires_reports
     from permit_products p
     join current_snapshots c on c.product_id = p.id
     join snapshots s on s.id = c.snapshot_id

@@ -1,0 +1,80 @@
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Trx } from '../../db/database.ts';
+import type { Job } from '../../jobs/jobs.ts';
+import type { Letter } from '../mail/letter.ts';
+import { queueMail } from '../mail/queue-mail.ts';
+
+/** Long enough to catch up after an outage, and short enough not to mail about last season. */
+const LOOK_BACK_MS = 7 * DAY_MS;
+const BATCH_SIZE = 200;
+
+function reminder(areaName: string, isRequired: boolean, link: string): Letter {
+  return {
+    sv: {
+      subject: `Hur gick fisket i ${areaName}?`,
+      paragraphs: [
+        'Ditt fiskekort har gått ut. Rapportera din fångst, även om det inte nappade. Föreningen sköter fisken med hjälp av rapporterna.',
+        isRequired ? 'Rapporten krävs innan du köper ett nytt kort här.' : null,
+        link,
+      ],
+    },
+    en: {
+      subject: `How was the fishing in ${areaName}?`,
+      paragraphs: [
+        'Your permit has ended. Please report your catch, even if nothing bit. The association looks after the fish with the help of these reports.',
+        isRequired ? 'The report is required before you buy another permit here.' : null,
+        link,
+      ],
+    },
+    de: {
+      subject: `Wie lief es am Gewässer ${areaName}?`,
+      paragraphs: [
+        'Deine Angelkarte ist abgelaufen. Bitte melde deinen Fang, auch wenn nichts gebissen hat. Der Verein pflegt den Bestand mithilfe der Meldungen.',
+        isRequired ? 'Die Meldung ist nötig, bevor du hier eine neue Karte kaufst.' : null,
+        link,
+      ],
+    },
+  };
+}
+
+/** Resolves to how many were reminded. Noting a reminder and queueing its mail commit together. */
+async function remindBatch(context: Context, trx: Trx): Promise<number> {
+  const now = context.now();
+  const due = await trx
+    .selectFrom('licenses')
+    .innerJoin('areas', 'areas.id', 'licenses.areaId')
+    .innerJoin('users', 'users.id', 'licenses.userId')
+    .leftJoin('reportReminders', 'reportReminders.licenseId', 'licenses.id')
+    .select(['licenses.id', 'areas.name', 'catchReporting', 'email', 'language'])
+    .where(sql<boolean>`status = 'paid' and not has_reported`)
+    .where('validTo', '<=', now.toISOString())
+    .where('validTo', '>', new Date(now.getTime() - LOOK_BACK_MS).toISOString())
+    .where('catchReporting', '<>', 'off')
+    .where('reportReminders.licenseId', 'is', null)
+    .limit(BATCH_SIZE)
+    .execute();
+
+  for (const { id, name, catchReporting, email, language } of due) {
+    await trx.insertInto('reportReminders').values({ licenseId: id }).execute();
+    const link = `${context.settings.publicUrl}/licenses/${id}/report`;
+    await queueMail(context, trx, {
+      to: email,
+      language,
+      letter: reminder(name, catchReporting === 'required', link),
+    });
+  }
+  return due.length;
+}
+
+export const remindOfReports: Job = {
+  name: 'remind-of-reports',
+  // By day only, since most permits end at midnight.
+  schedule: '10 8-20 * * *',
+  async run(context) {
+    let reminded = BATCH_SIZE;
+    while (reminded === BATCH_SIZE)
+      reminded = await context.db.transaction().execute((trx) => remindBatch(context, trx));
+  },
+};
