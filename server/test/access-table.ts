@@ -19,6 +19,7 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'POST /confirm-email': ANYONE,
   'POST /confirm-payment': SIGNED_IN,
   'POST /create-checkout': SIGNED_IN,
+  'GET /demo/accounts': ANYONE,
   'GET /demo/mail': ANYONE,
   'POST /forgot-password': ANYONE,
   'GET /health': ANYONE,
