@@ -1,6 +1,7 @@
 import { type InferType, number, object } from 'yup';
 import { day, flag, id, integer, listOf, oneOf } from './fields.ts';
 
+export const MAX_CATCHES = 100;
 export const FISHING_METHODS = [
   'spinning',
   'jigging',
@@ -27,7 +28,7 @@ export const catchReportInput = object({
   date: day,
   method: oneOf(FISHING_METHODS).nullable().default(null),
   hoursFished: number().positive().max(24).nullable().default(null),
-  catches: listOf(reportedCatch).max(100),
+  catches: listOf(reportedCatch).max(MAX_CATCHES),
 }).required();
 
 export const catchReport = catchReportInput.shape({ id, areaId: id });

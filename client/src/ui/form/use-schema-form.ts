@@ -23,7 +23,10 @@ export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Va
 
 interface SchemaFormOptions<Values> {
   defaultValues: DefaultValues<Values>;
-  /** Gets the values as the schema cleaned them. What it throws is shown, and nothing typed is lost. */
+  /**
+   * Gets the values as the schema cleaned them. What it throws is shown, and nothing typed is lost.
+   * It returns false if the reader thought better of it.
+   */
   onSubmit: (values: Values) => unknown;
 }
 
@@ -47,7 +50,7 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
 
   const send = async (values: InferType<Schema>): Promise<void> => {
     try {
-      await onSubmit(values);
+      if ((await onSubmit(values)) === false) return;
       // What is in the form is now its saved state.
       form.reset(form.getValues(), { keepValues: true });
     } catch (error) {

@@ -1,0 +1,110 @@
+import { totalsBySpecies } from '@fishing-permits/domain/catch-reports';
+import Fish from 'lucide-react-native/icons/fish';
+import { type ReactNode, useState } from 'react';
+import { type OwnCatchReport, useCatchReports } from '@/data/catch-reports';
+import { useLicenses } from '@/data/licenses';
+import { syncNow } from '@/data/sync-status';
+import { SpeciesPicture } from '@/features/guides/species-picture';
+import { RequireSignIn } from '@/features/shell/guards';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { Group } from '@/ui/group';
+import { Columns } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Empty, Loading } from '@/ui/states';
+import { ReportRow } from './report-row';
+import { strings } from './strings';
+import { useCatchWords } from './use-catch-words';
+
+const SHOWN_AT_FIRST = 30;
+
+export function LogbookScreen(): ReactNode {
+  const t = useStrings(strings);
+  const reports = useCatchReports();
+  return (
+    <RequireSignIn>
+      <Screen
+        title={t('logbook')}
+        subtitle={t('logbookNote')}
+        width="page"
+        backTo="/account"
+        onRefresh={syncNow}
+      >
+        {!reports && <Loading />}
+        {reports?.length === 0 && (
+          <Empty
+            icon={Fish}
+            title={t('empty')}
+            message={t('emptyMessage')}
+            action={{ label: t('toLicenses'), href: '/licenses' }}
+          />
+        )}
+        {reports && reports.length > 0 && (
+          <Columns main={<Totals reports={reports} />} side={<Reports reports={reports} />} />
+        )}
+      </Screen>
+    </RequireSignIn>
+  );
+}
+
+function Totals({ reports }: { reports: OwnCatchReport[] }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { nameOf, sizeOf, speciesOf } = useCatchWords();
+  const totals = totalsBySpecies(reports);
+  return (
+    <>
+      <Group title={t('totals')}>
+        <Row
+          title={t('fish')}
+          value={format.number(totals.reduce((sum, { count }) => sum + count, 0))}
+        />
+        <Row
+          title={t('released')}
+          value={format.number(totals.reduce((sum, { released }) => sum + released, 0))}
+        />
+        <Row
+          title={t('hours')}
+          value={format.number(
+            reports.reduce((sum, { hoursFished }) => sum + (hoursFished ?? 0), 0),
+            1,
+          )}
+        />
+      </Group>
+      {totals.length > 0 && (
+        <Group title={t('bySpecies')}>
+          {totals.map(({ speciesId, count, longestCm, heaviestGrams }) => {
+            const species = speciesOf(speciesId);
+            const size = sizeOf(longestCm, heaviestGrams);
+            return (
+              <Row
+                key={speciesId}
+                leading={species && <SpeciesPicture species={species} width={64} />}
+                title={nameOf(speciesId)}
+                subtitle={size ? t('largest', { size }) : undefined}
+                value={format.number(count)}
+              />
+            );
+          })}
+        </Group>
+      )}
+    </>
+  );
+}
+
+function Reports({ reports }: { reports: OwnCatchReport[] }): ReactNode {
+  const t = useStrings(strings);
+  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
+  const areaNames = new Map(useLicenses()?.map(({ id, snapshot }) => [id, snapshot.area.name]));
+  return (
+    <Group title={t('reports')}>
+      {reports.slice(0, limit).map((report) => (
+        <ReportRow key={report.id} report={report} areaName={areaNames.get(report.licenseId)} />
+      ))}
+      {reports.length > limit && (
+        <Row color="accent" title={t('showAll')} onPress={() => setLimit(Infinity)} />
+      )}
+    </Group>
+  );
+}
