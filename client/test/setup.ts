@@ -13,3 +13,4 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   ...jest.requireActual('./location').location,
 }));
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useArea } from '@/data/catalogue';
 import { useLicense } from '@/data/licenses';
 import { syncNow } from '@/data/sync-status';
+import { LicenseReports } from '@/features/catches/license-reports';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useStrings } from '@/i18n/use-strings';
@@ -51,6 +52,7 @@ function LicenseView({ license }: { license: License }): ReactNode {
   return (
     <PassAndMore pass={<Pass license={license} />}>
       <DemoNotice message={t('demo')} />
+      <LicenseReports license={license} />
       <LicenseRules license={license} area={area} />
       <LicenseDetails license={license} isListed={area !== undefined} />
       <LicensePapers license={license} />

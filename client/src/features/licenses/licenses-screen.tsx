@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useLicenses } from '@/data/licenses';
 import { useProfile } from '@/data/session';
 import { syncNow } from '@/data/sync-status';
+import { DueReportBanner } from '@/features/catches/license-reports';
 import { useStrings } from '@/i18n/use-strings';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -45,6 +46,9 @@ function Licenses(): ReactNode {
       {isGuest && (
         <Banner message={t('signedOut')} action={{ label: t('signIn'), href: SIGN_IN }} />
       )}
+      {licenses.map((license) => (
+        <DueReportBanner key={license.id} license={license} />
+      ))}
       <LicenseTabs licenses={licenses} />
     </>
   );

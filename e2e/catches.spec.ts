@@ -1,0 +1,82 @@
+import { randomUUID } from 'node:crypto';
+import { listAreas, getArea } from '@fishing-permits/domain/api/catalogue';
+import { getCatchStatistics } from '@fishing-permits/domain/api/catch-reports';
+import { createCheckout } from '@fishing-permits/domain/api/checkout';
+import { confirmPayment, testPayment } from '@fishing-permits/domain/api/payments';
+import { swedishDay } from '@fishing-permits/domain/swedish-time';
+import { DEMO_ACCOUNTS } from './support/api.ts';
+import { expect, test } from './support/fixtures.ts';
+import { capture, expectAccessible, goOffline, goOnline, signIn } from './support/page.ts';
+
+test('a report made offline survives a restart and a lost reply, and counts once', async ({
+  page,
+  browser,
+  baseURL,
+  api,
+}) => {
+  const angler = await api.createUser();
+  const call = await api.as(angler);
+  const { areas } = await call(listAreas, { query: { q: 'vanern' } });
+  const area = await call(getArea, { params: { id: areas[0]!.id } });
+  const { paymentId, licenseId } = await call(createCheckout, {
+    body: {
+      requestId: randomUUID(),
+      productId: area.products[0]!.id,
+      startDate: swedishDay(new Date()),
+      holderName: 'Test Angler',
+    },
+  });
+  await call(testPayment, { body: { paymentId, cardNumber: '4242424242424242' } });
+  await call(confirmPayment, { body: { paymentId } });
+  const admin = await api.as(DEMO_ACCOUNTS.admin);
+  const input = { params: area, query: { year: Number(swedishDay(new Date()).slice(0, 4)) } };
+  const before = await admin(getCatchStatistics, input);
+
+  await signIn(page, angler, `/licenses/${licenseId}`);
+  await expect(page.getByText('Report catch')).toBeVisible();
+  await goOffline(page);
+  await page.getByText('Report catch').click();
+  await capture(page, 'report-empty');
+  // No sample report has a burbot.
+  await page.getByRole('button', { name: 'Burbot' }).click();
+  await page.getByRole('button', { name: 'One more' }).click();
+  await page.getByLabel('Weight of the largest').fill('2,5');
+  await page.getByLabel('Hours fished').fill('3.5');
+  await expectAccessible(page);
+  await capture(page, 'report');
+  await page.getByRole('button', { name: 'Save report' }).click();
+  await expect(page.getByText('Waiting to send')).toBeVisible();
+
+  await page.goto('/logbook');
+  await expect(page.getByText('Waiting to send')).toBeVisible();
+  await expect(page.getByText('Largest: 2.5 kg')).toBeVisible();
+  await expectAccessible(page);
+  await capture(page, 'logbook');
+
+  let arrivals = 0;
+  await page.context().route('**/api/catch-reports/*', async (route) => {
+    const response = await route.fetch();
+    arrivals += 1;
+    await (arrivals === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  await goOnline(page);
+  await page.reload();
+  await expect.poll(() => arrivals, { timeout: 40_000 }).toBeGreaterThan(1);
+  await expect(page.getByText('2 × Burbot')).toBeVisible();
+  await expect(page.getByText('Waiting to send')).toBeHidden();
+  expect((await admin(getCatchStatistics, input)).reports).toBe(before.reports + 1);
+
+  const sellersPage = await (
+    await browser.newContext({ baseURL, serviceWorkers: 'block' })
+  ).newPage();
+  await signIn(sellersPage, DEMO_ACCOUNTS.admin, `/orgs/${area.orgId}/catches`);
+  await expect(
+    sellersPage
+      .getByRole('list', { name: 'By species' })
+      .getByRole('listitem')
+      .filter({ hasText: 'Burbot' }),
+  ).toHaveText(/^Burbot\s*2$/);
+  await expectAccessible(sellersPage);
+  await capture(sellersPage, 'catches');
+  await sellersPage.context().close();
+});
