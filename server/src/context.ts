@@ -11,6 +11,10 @@ export interface Settings {
   /** Where users reach the service, with no trailing slash. Links in mail and posters start with it. */
   publicUrl: string;
   mapStyleUrl: string;
+  /** Where that style's tiles, fonts and sprites come from, if not from the style's own origin. */
+  mapOrigins: string[];
+  /** Addresses or ranges whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
   rateLimits: boolean;
 }
 

@@ -8,19 +8,17 @@ import {
 } from 'node:crypto';
 import type { LicenseSigner } from '@fishing-permits/domain/qr-code';
 
-/** Each list starts with the secret in use. The rest are past or future ones, which are still accepted. */
-export interface Secrets {
-  session: [string, ...string[]];
-  hmac: string;
-  proof: [string, ...string[]];
-}
+/** Starts with the one in use. The rest are past or future ones, which are still accepted. */
+type Ring<Key> = [Key, ...Key[]];
+
+export type Secrets = Record<'session' | 'hmac' | 'proof', Ring<string>>;
 
 export interface Keys {
-  session: [Uint8Array, ...Uint8Array[]];
+  session: Ring<Uint8Array>;
   signer: LicenseSigner;
   publicKeys: string[];
   /** Encrypts the order that travels with each payment. */
-  order: Uint8Array;
+  order: Ring<Uint8Array>;
 }
 
 /** How PKCS #8 wraps a raw Ed25519 seed (RFC 8410). */
@@ -31,11 +29,18 @@ export function newSecret(): string {
 }
 
 export function newSecrets(): Secrets {
-  return { session: [newSecret()], hmac: newSecret(), proof: [newSecret(), newSecret()] };
+  return { session: [newSecret()], hmac: [newSecret()], proof: [newSecret(), newSecret()] };
 }
 
 function derive(secret: string, purpose: keyof Secrets | 'order'): Buffer {
   return Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
+}
+
+function deriveRing(
+  [first, ...rest]: Ring<string>,
+  purpose: 'session' | 'order',
+): Ring<Uint8Array> {
+  return [derive(first, purpose), ...rest.map((secret) => derive(secret, purpose))];
 }
 
 function proofKey(secret: string): KeyObject {
@@ -47,20 +52,17 @@ function publicKeyOf(privateKey: KeyObject): string {
   return String(privateKey.export({ format: 'jwk' }).x);
 }
 
-export function deriveKeys({ session: [session, ...otherSessions], hmac, proof }: Secrets): Keys {
-  const hmacKey = derive(hmac, 'hmac');
+export function deriveKeys({ session, hmac, proof }: Secrets): Keys {
+  const hmacKey = derive(hmac[0], 'hmac');
   const signingKey = proofKey(proof[0]);
   return {
-    session: [
-      derive(session, 'session'),
-      ...otherSessions.map((secret) => derive(secret, 'session')),
-    ],
+    session: deriveRing(session, 'session'),
     signer: {
       publicKey: publicKeyOf(signingKey),
       sign: (message) => sign(null, message, signingKey),
       hmac: (text) => createHmac('sha256', hmacKey).update(text).digest(),
     },
-    order: derive(hmac, 'order'),
+    order: deriveRing(hmac, 'order'),
     publicKeys: proof.map((secret) => publicKeyOf(proofKey(secret))),
   };
 }

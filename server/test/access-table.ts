@@ -23,6 +23,7 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'GET /demo/mail': ANYONE,
   'POST /forgot-password': ANYONE,
   'GET /health': ANYONE,
+  'GET /live': ANYONE,
   'GET /licenses': SIGNED_IN,
   'GET /licenses/:id/pdf': SIGNED_IN,
   'GET /licenses/:id/receipts': SIGNED_IN,

@@ -50,7 +50,12 @@ export async function startServer(overrides: Partial<Context> = {}) {
     mapStyleUrl: 'http://127.0.0.1:8080/style.json',
     rateLimits: false,
   } as const;
-  const parts = { keys: deriveKeys(newSecrets()), settings: { ...settings }, log, now: clock.now };
+  const parts = {
+    keys: deriveKeys(newSecrets()),
+    settings: { ...settings, mapOrigins: [], trustedProxies: [] },
+    log,
+    now: clock.now,
+  };
   const context: Context = {
     ...(await openDemoContext(copy.database, dataDir, parts)),
     ...overrides,

@@ -7,3 +7,11 @@ export const getHealth = endpoint({
   access: 'public',
   response: nothing,
 });
+
+export const getLiveness = endpoint({
+  method: 'GET',
+  path: '/live',
+  summary: 'Succeeds while the process answers at all, even with the database down',
+  access: 'public',
+  response: nothing,
+});

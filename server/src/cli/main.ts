@@ -18,6 +18,26 @@ program
   )
   .action(async () => (await import('./demo.ts')).demo());
 
+program
+  .command('secrets')
+  .description('print new secrets for `serve`, as environment variables')
+  .action(async () => (await import('./secrets.ts')).printSecrets());
+
+program
+  .command('backup <folder>')
+  .description('copy the database and the uploaded files to a new folder')
+  .action(async (folder: string) => (await import('./backup.ts')).backup(folder));
+
+program
+  .command('restore <folder>')
+  .description('load a backup into an empty installation')
+  .action(async (folder: string) => (await import('./backup.ts')).restore(folder));
+
+program
+  .command('mark-restored')
+  .description('make devices sync afresh, after Postgres itself was rolled back')
+  .action(async () => (await import('./backup.ts')).markRestored());
+
 try {
   await program.parseAsync();
 } catch (error) {

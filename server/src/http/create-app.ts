@@ -5,6 +5,8 @@ import type { Context } from '../context.ts';
 import { sendError } from './errors.ts';
 import { publishOpenApi } from './openapi.ts';
 import type { Route } from './route.ts';
+import { limitFloods } from './limit-floods.ts';
+import { sendSecurityHeaders } from './security-headers.ts';
 import { serveUploads } from './serve-uploads.ts';
 import { serveWebApp } from './static-files.ts';
 
@@ -15,6 +17,9 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,
     requestTimeout: 120_000,
+    trustProxy: context.settings.trustedProxies.length > 0 && context.settings.trustedProxies,
+    // A request that reaches us during shutdown is still served, on a connection that then closes.
+    return503OnClosing: false,
   });
   app.decorateRequest('caller');
   app.setErrorHandler(sendError);
@@ -40,6 +45,8 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     done();
   });
 
+  await sendSecurityHeaders(app, context.settings);
+  if (context.settings.rateLimits) await limitFloods(app);
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     threshold: 4096,

@@ -22,7 +22,11 @@ export interface Order {
 }
 
 /** The same order always gives the same text, as a repeated request to the provider must. */
-export function sealOrder({ order: key }: Keys, payment: PaymentRow, license: LicenseRow): string {
+export function sealOrder(
+  { order: [key] }: Keys,
+  payment: PaymentRow,
+  license: LicenseRow,
+): string {
   const { id, licenseId, orgId, userId, amountOre, vatRate, timing, createdAt } = payment;
   const { cardNumber, areaId, productId, snapshotId, holderName, companions, answer } = license;
   const text = JSON.stringify({
@@ -36,9 +40,7 @@ export function sealOrder({ order: key }: Keys, payment: PaymentRow, license: Li
   return Buffer.concat(parts).toString('base64url');
 }
 
-/** Null when it is missing, altered or another installation's. */
-export function openOrder({ order: key }: Keys, sealedOrder: string | null): Order | null {
-  const bytes = Buffer.from(sealedOrder ?? '', 'base64url');
+function openWith(key: Uint8Array, bytes: Buffer): Order | null {
   try {
     const decipher = createDecipheriv(CIPHER, key, bytes.subarray(0, IV_BYTES));
     decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
@@ -47,4 +49,10 @@ export function openOrder({ order: key }: Keys, sealedOrder: string | null): Ord
   } catch {
     return null;
   }
+}
+
+/** Null when it is missing, altered or another installation's. */
+export function openOrder(keys: Keys, sealedOrder: string | null): Order | null {
+  const bytes = Buffer.from(sealedOrder ?? '', 'base64url');
+  return keys.order.map((key) => openWith(key, bytes)).find(Boolean) ?? null;
 }
