@@ -57,6 +57,9 @@ test('acceptance check 11: file download', async ({ page, context, api }) => {
   await page.getByText('Download failed – retry').click();
   await expect(page.getByText('Available offline')).toBeVisible();
   await capture(page, 'area-files');
+  await page.getByRole('button', { name: area.pointsOfInterest[0].name, exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Navigate' })).toBeVisible();
+  await capture(page, 'area-map');
 
   await goOffline(page);
   await page.reload();

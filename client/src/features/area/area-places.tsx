@@ -1,4 +1,4 @@
-import { distanceMeters } from '@fishing-permits/domain/geo';
+import { boundsOf, cornersOf, distanceMeters } from '@fishing-permits/domain/geo';
 import type { Area, PointOfInterest } from '@fishing-permits/domain/schemas/area';
 import { setStringAsync } from 'expo-clipboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
@@ -7,20 +7,21 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Tent from 'lucide-react-native/icons/tent';
-import { Fragment, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { useNearest } from '@/features/explore/use-nearest';
+import { Fragment, type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { LocationNotice } from '@/features/explore/location-notice';
+import { MapView } from '@/features/map/map-view';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
+import { askForLocation, useLocation } from '@/platform/location';
 import { openInMapsApp } from '@/platform/navigation';
-import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Group, Section } from '@/ui/group';
 import { VStack } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
-import { space } from '@/ui/tokens';
+import { radius, space } from '@/ui/tokens';
 import { strings } from './strings';
 
 const ICONS = { parking: SquareParking, launch: Sailboat, shelter: Tent, other: MapPin };
@@ -29,12 +30,42 @@ const ICONS = { parking: SquareParking, launch: Sailboat, shelter: Tent, other: 
 export function AreaPlaces({ area }: { area: Area }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { position, isOn, hasFailed, toggle } = useNearest();
+  const { status, position } = useLocation();
+  const [wantsDistances, setWantsDistances] = useState(false);
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const places = area.pointsOfInterest;
+  const { boundary, pointsOfInterest: places } = area;
+  const drawn = useMemo(
+    () => ({
+      bounds: boundsOf([...cornersOf(boundary), ...places]),
+      shapes: [{ geometry: boundary }],
+      pins: places.map(({ id, lat, lon, name, kind }) => ({
+        id,
+        lat,
+        lon,
+        label: name,
+        icon: ICONS[kind],
+      })),
+    }),
+    [boundary, places],
+  );
+
+  function showDistances(): void {
+    setWantsDistances(true);
+    askForLocation();
+  }
 
   return (
     <Section title={t('map')}>
+      <View style={styles.map}>
+        <MapView
+          {...drawn}
+          label={t('mapOf', { name: area.name })}
+          embedded
+          position={position}
+          selectedPinId={chosenId}
+          onPinPress={setChosenId}
+        />
+      </View>
       {places.length > 0 && (
         <Group>
           {places.map((place) => (
@@ -49,12 +80,17 @@ export function AreaPlaces({ area }: { area: Area }): ReactNode {
               {place.id === chosenId && <Directions place={place} />}
             </Fragment>
           ))}
-          {!isOn && (
-            <Row icon={LocateFixed} title={t('showDistances')} color="accent" onPress={toggle} />
+          {!position && (
+            <Row
+              icon={LocateFixed}
+              title={t('showDistances')}
+              color="accent"
+              onPress={showDistances}
+            />
           )}
         </Group>
       )}
-      {hasFailed && <Banner message={t('noLocation')} />}
+      {wantsDistances && <LocationNotice status={status} />}
     </Section>
   );
 }
@@ -87,5 +123,6 @@ function Directions({ place }: { place: PointOfInterest }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  map: { height: 300, borderRadius: radius.group, overflow: 'hidden' },
   directions: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -1,4 +1,5 @@
 import { goOffline, goOnline, seedDevice, server, syncDevice } from '@test/device';
+import { gps } from '@test/location';
 import { currentHref, renderScreens } from '@test/render';
 import {
   IDS,
@@ -167,7 +168,9 @@ test('Navigate opens the maps app, or copies the coordinates when there is none'
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce(true);
   const ramp = { id: sampleId(32), areaId: IDS.area, kind: 'launch', lat: 59.1, lon: 13.25 };
   await open({ pointsOfInterest: [{ ...ramp, name: 'Rampen (södra)' }] });
-  await press(/Rampen/);
+  gps.position = { lat: 59.11, lon: 13.25 };
+  await press('Show distances from me');
+  await press(/Rampen.*Boat launch.*1.1\skm/);
   await press('Navigate');
   expect(openUrl).toHaveBeenCalledWith(
     Platform.OS === 'ios'

@@ -54,8 +54,9 @@ function ProductRow({ product, href }: { product: PermitProduct; href?: Href }):
   const t = useStrings(strings);
   const words = useProductWords();
   const { name, condition, dailyQuota, maxCompanions } = localize(product, useLanguage());
+  const length = words.length(product);
   const terms = [
-    words.length(product),
+    !name.endsWith(` ${length}`) && length,
     condition,
     maxCompanions > 0 && t('companions', { count: maxCompanions }),
     dailyQuota !== null && t('quota', { count: dailyQuota }),

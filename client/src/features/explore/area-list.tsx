@@ -9,6 +9,8 @@ import { AreaCard } from './area-card';
 import type { ListedArea } from './catalogue-list';
 
 const MIN_CARD_WIDTH = 320;
+/** Large text widens a card only this much, or one picture would fill a wide window. */
+const MAX_CARD_SCALE = 1.4;
 
 interface AreaListProps {
   areas: ListedArea[];
@@ -32,7 +34,8 @@ export function AreaList({
   const list = useRef<FlashListRef<ListedArea>>(null);
   const [width, setWidth] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const columnCount = Math.max(1, Math.floor(width / (MIN_CARD_WIDTH * useTextScale())));
+  const cardWidth = MIN_CARD_WIDTH * Math.min(useTextScale(), MAX_CARD_SCALE);
+  const columnCount = Math.max(1, Math.floor(width / cardWidth));
   const compact = isSearching && columnCount === 1;
 
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [question]);
@@ -49,6 +52,8 @@ export function AreaList({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
       <FlashList
+        // Cells would otherwise keep the heights that their rows had in the old grid.
+        key={columnCount}
         ref={list}
         data={areas}
         numColumns={columnCount}

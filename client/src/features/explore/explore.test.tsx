@@ -1,5 +1,6 @@
 import { syncCatalogue } from '@fishing-permits/domain/api/sync';
 import { fakeApi, goOffline, seedDevice, server, syncDevice } from '@test/device';
+import { gps } from '@test/location';
 import { currentHref, renderScreens } from '@test/render';
 import { IDS, sampleArea, sampleId, sampleSpecies } from '@test/samples';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
@@ -91,6 +92,25 @@ test('filters by species and by favourites', async () => {
   await toggle('Favourite: Ånnsjön');
   await toggle('Favourites');
   await expectListed('Ånnsjön');
+});
+
+test('asks for the position only to sort by distance, and says when it is denied', async () => {
+  await seedDevice({ areas, species });
+  await open();
+  await expectListed('Storsjön', 'Vänern', 'Ånnsjön');
+  expect(gps.timesAsked).toBe(0);
+
+  gps.answer = 'denied';
+  await toggle('Nearest');
+  expect(await screen.findByText(/Allow location access/)).toBeVisible();
+  await toggle('Nearest');
+
+  Object.assign(gps, { permission: 'granted', position: { lat: 63.27, lon: 12.6 } });
+  await toggle('Nearest');
+  await expectListed('Ånnsjön', 'Storsjön', 'Vänern');
+  expect(screen.getByText(/Åre, Jämtland · 2.5\skm/)).toBeVisible();
+  await search('jämtland');
+  await expectListed('Ånnsjön', 'Storsjön');
 });
 
 test('a fresh install without a connection says so, and a delisted water disappears', async () => {

@@ -20,7 +20,8 @@ export const strings = defineStrings({
     show_other: 'Show {{count}} waters',
     allSpecies: 'All species',
     locating: 'Finding your position…',
-    noLocation: 'Sorting by distance needs your position. Allow location access in the settings.',
+    locationDenied: 'Distances need your position. Allow location access in the settings.',
+    locationUnavailable: 'No position yet. Check that location is switched on.',
     noMatches: 'No waters found',
     noMatchesHint: 'Try another name, a municipality or a fish, such as “pike jämtland”.',
     noFavourites: 'No favourites yet',
@@ -49,8 +50,8 @@ export const strings = defineStrings({
     show_other: 'Visa {{count}} vatten',
     allSpecies: 'Alla arter',
     locating: 'Söker din position…',
-    noLocation:
-      'För att sortera efter avstånd behövs din position. Tillåt plats i inställningarna.',
+    locationDenied: 'För avstånd behövs din position. Tillåt plats i inställningarna.',
+    locationUnavailable: 'Ingen position än. Kontrollera att platstjänster är på.',
     noMatches: 'Inga vatten hittades',
     noMatchesHint: 'Pröva ett annat namn, en kommun eller en fisk, till exempel ”gädda jämtland”.',
     noFavourites: 'Inga favoriter än',
@@ -79,8 +80,9 @@ export const strings = defineStrings({
     show_other: '{{count}} Gewässer zeigen',
     allSpecies: 'Alle Arten',
     locating: 'Dein Standort wird ermittelt…',
-    noLocation:
-      'Zum Sortieren nach Entfernung wird dein Standort gebraucht. Erlaube ihn in den Einstellungen.',
+    locationDenied:
+      'Für Entfernungen wird dein Standort gebraucht. Erlaube ihn in den Einstellungen.',
+    locationUnavailable: 'Noch kein Standort. Prüfe, ob die Ortung eingeschaltet ist.',
     noMatches: 'Keine Gewässer gefunden',
     noMatchesHint:
       'Versuche einen anderen Namen, eine Gemeinde oder einen Fisch, etwa „Hecht Jämtland“.',

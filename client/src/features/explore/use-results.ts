@@ -12,9 +12,11 @@ export interface Filters {
   /** An area must hold all of them. */
   speciesIds: string[];
   onlyFavourites: boolean;
+  /** Set while sorting by distance. Its position is null until the device has found one. */
+  nearest: { position: Point | null } | null;
 }
 
-export const NO_FILTERS: Filters = { speciesIds: [], onlyFavourites: false };
+export const NO_FILTERS: Filters = { speciesIds: [], onlyFavourites: false, nearest: null };
 
 interface Results {
   /** The whole catalogue, or undefined while it is read. */
@@ -22,8 +24,9 @@ interface Results {
   results: ListedArea[];
 }
 
-/** What Explore lists: best match first, or nearest first once there is a `position`. */
-export function useResults(query: string, filters: Filters, position: Point | null): Results {
+/** What Explore lists: best match first, or nearest first once there is a position. */
+export function useResults(query: string, filters: Filters): Results {
+  const position = filters.nearest?.position;
   const summaries = useAreas();
   const species = useSpecies();
   const favouriteIds = useFavouriteIds();

@@ -1,0 +1,16 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { saveFile } from './files';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+test('a saved file goes to the share sheet under a safe name, and replaces the last one', async () => {
+  const bytes = new TextEncoder().encode('kort;pris');
+  await saveFile({ fileName: 'Törn 1/2 #3.csv', mimeType: 'text/csv', bytes });
+  const shared = new File(jest.mocked(shareAsync).mock.calls[0][0]);
+  expect(shared.name).toBe('Törn-1-2-3.csv');
+  expect(await shared.text()).toBe('kort;pris');
+
+  await saveFile({ fileName: 'kvitto.pdf', mimeType: 'application/pdf', bytes });
+  expect(shared.exists).toBe(false);
+});
