@@ -1,12 +1,9 @@
-import { randomUUID } from 'node:crypto';
-import { listAreas, getArea } from '@fishing-permits/domain/api/catalogue';
 import { getCatchStatistics } from '@fishing-permits/domain/api/catch-reports';
-import { createCheckout } from '@fishing-permits/domain/api/checkout';
-import { confirmPayment, testPayment } from '@fishing-permits/domain/api/payments';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { DEMO_ACCOUNTS } from './support/api.ts';
 import { expect, test } from './support/fixtures.ts';
 import { capture, expectAccessible, goOffline, goOnline, signIn } from './support/page.ts';
+import { buyThroughApi } from './support/purchase.ts';
 
 test('a report made offline survives a restart and a lost reply, and counts once', async ({
   page,
@@ -15,21 +12,9 @@ test('a report made offline survives a restart and a lost reply, and counts once
   api,
 }) => {
   const angler = await api.createUser();
-  const call = await api.as(angler);
-  const { areas } = await call(listAreas, { query: { q: 'vanern' } });
-  const area = await call(getArea, { params: { id: areas[0]!.id } });
-  const { paymentId, licenseId } = await call(createCheckout, {
-    body: {
-      requestId: randomUUID(),
-      productId: area.products[0]!.id,
-      startDate: swedishDay(new Date()),
-      holderName: 'Test Angler',
-    },
-  });
-  await call(testPayment, { body: { paymentId, cardNumber: '4242424242424242' } });
-  await call(confirmPayment, { body: { paymentId } });
+  const { id: licenseId, orgId } = await buyThroughApi(await api.as(angler));
   const admin = await api.as(DEMO_ACCOUNTS.admin);
-  const input = { params: area, query: { year: Number(swedishDay(new Date()).slice(0, 4)) } };
+  const input = { params: { orgId }, query: { year: Number(swedishDay(new Date()).slice(0, 4)) } };
   const before = await admin(getCatchStatistics, input);
 
   await signIn(page, angler, `/licenses/${licenseId}`);
@@ -69,7 +54,7 @@ test('a report made offline survives a restart and a lost reply, and counts once
   const sellersPage = await (
     await browser.newContext({ baseURL, serviceWorkers: 'block' })
   ).newPage();
-  await signIn(sellersPage, DEMO_ACCOUNTS.admin, `/orgs/${area.orgId}/catches`);
+  await signIn(sellersPage, DEMO_ACCOUNTS.admin, `/orgs/${orgId}/catches`);
   await expect(
     sellersPage
       .getByRole('list', { name: 'By species' })

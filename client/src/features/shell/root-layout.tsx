@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from 'react';
 import { DataProvider } from '@/data/data-provider';
 import { KeepLicensePictures } from '@/features/area/kept-pictures';
 import { MailLanguage } from '@/features/account/mail-language';
+import { ResumePayment } from '@/features/payments/resume-payment';
 import { keepPageOffline } from '@/platform/page';
 import { ConfirmProvider } from '@/ui/confirm';
 import { ScreenNotice } from '@/ui/screen';
@@ -38,6 +39,7 @@ export function RootLayout(): ReactNode {
             <ScreenNotice value={NOTICE}>
               <Stack screenOptions={{ headerShown: false }} />
             </ScreenNotice>
+            <ResumePayment />
           </ConfirmProvider>
         </ToastProvider>
       </DataProvider>

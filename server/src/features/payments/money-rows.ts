@@ -1,7 +1,10 @@
 import { includedVatOre } from '@fishing-permits/domain/money';
 import type { Selectable } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { CapturedPayment } from '../../providers/payment/provider.ts';
+import { creditNoteMail } from '../receipts/mail-jobs.ts';
 import type { PaymentRow } from './payment-row.ts';
 
 export type MoneyRow = Omit<Selectable<Tables['moneyRows']>, 'id'>;
@@ -42,4 +45,26 @@ export function moneyRowsFor(
     returnedOre += amountOre;
   }
   return rows;
+}
+
+/** Adds the rows that are missing, and mails a credit note for each new refund of a license. */
+export async function addMoneyRows(
+  trx: Trx,
+  { jobs, now }: Context,
+  payment: PaymentRow,
+  captured: CapturedPayment,
+): Promise<void> {
+  const rows = moneyRowsFor(payment, captured, now());
+  if (rows.length === 0) return;
+  const added = await trx
+    .insertInto('moneyRows')
+    .values(rows)
+    .onConflict((row) => row.doNothing())
+    .returning(['id', 'kind', 'amountOre'])
+    .execute();
+  if (payment.status !== 'paid') return;
+  for (const { id, kind, amountOre } of added) {
+    if (kind === 'refund' && amountOre < 0)
+      await jobs.enqueue(trx, creditNoteMail, { moneyRowId: id });
+  }
 }

@@ -6,9 +6,10 @@ import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
+import { purchaseMail } from '../receipts/mail-jobs.ts';
 import { applyReturns } from './apply-returns.ts';
 import { issueLicense } from './issue-license.ts';
-import { moneyRowsFor } from './money-rows.ts';
+import { addMoneyRows } from './money-rows.ts';
 import type { PaymentRow } from './payment-row.ts';
 
 export type Settlement =
@@ -61,6 +62,7 @@ async function deliver(
   const isExact = money.currency === 'SEK' && money.amountOre === payment.amountOre;
   const isIssued = isExact && (await issueLicense(trx, context.keys, payment, money));
   if (!isIssued) return close(trx, payment, money.amountOre > 0 ? 'returning' : 'cancelled');
+  await context.jobs.enqueue(trx, purchaseMail, { licenseId: payment.licenseId });
   return close(trx, payment, 'paid');
 }
 
@@ -73,14 +75,7 @@ async function book(
   const isNew = locked.status === 'open' || locked.status === 'cancelled';
   const payment = isNew ? await deliver(trx, context, locked, captured) : locked;
 
-  const rows = moneyRowsFor(payment, captured, context.now());
-  if (rows.length > 0) {
-    await trx
-      .insertInto('moneyRows')
-      .values(rows)
-      .onConflict((row) => row.doNothing())
-      .execute();
-  }
+  await addMoneyRows(trx, context, payment, captured);
   if (captured.returns.length === 0) return payment;
 
   await applyReturns(trx, context, payment, captured.returns);

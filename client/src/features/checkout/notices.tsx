@@ -1,0 +1,42 @@
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import type { Quote } from '@fishing-permits/domain/purchase';
+import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
+import { isClosed } from '@fishing-permits/domain/validity';
+import type { ReactNode } from 'react';
+import { useProductWords } from '@/features/area/product-words';
+import { declineStrings } from '@/features/payments/strings';
+import { useStrings } from '@/i18n/use-strings';
+import { Banner, ErrorBanner } from '@/ui/banner';
+import { strings } from './strings';
+import type { Setback } from './use-purchase';
+
+/** Says which closed periods the permit runs into, if any. */
+export function ClosedNotice({
+  product,
+  quote,
+}: {
+  product: PermitProduct;
+  quote: Quote;
+}): ReactNode {
+  const t = useStrings(strings);
+  const words = useProductWords();
+  const { closedDays } = quote;
+  const met = product.closedPeriods.filter((range) =>
+    closedDays.some((day) => isClosed([range], day)),
+  );
+  const title = words.closed(met);
+  return (
+    title && (
+      <Banner tone="warning" title={title} message={t('overlap', { count: closedDays.length })} />
+    )
+  );
+}
+
+export function SetbackNotice({ setback }: { setback: Setback }): ReactNode {
+  const t = useStrings(strings);
+  const describeDecline = useStrings(declineStrings);
+  if (setback === 'unfinished') return <Banner message={t('unfinished')} />;
+  if (setback === 'provider_failed')
+    return <ErrorBanner error={new Refusal('payment_unavailable')} />;
+  return <Banner tone="danger" message={describeDecline(setback)} />;
+}

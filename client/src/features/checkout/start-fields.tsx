@@ -1,0 +1,102 @@
+import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
+import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
+import {
+  type Period,
+  permitPeriod,
+  type StartChoice,
+  startDateRange,
+} from '@fishing-permits/domain/validity';
+import type { ReactNode } from 'react';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { RadioList } from '@/ui/choices';
+import { DateField } from '@/ui/date-field';
+import { useField } from '@/ui/form/use-field';
+import { Select } from '@/ui/select';
+import type { CheckoutForm } from './checkout-values';
+import { strings } from './strings';
+import type { Offer } from './use-offers';
+
+const HOURS_AFTER_MIDNIGHT = Array.from({ length: 23 }, (_, index) => index + 1);
+
+interface StartFieldsProps {
+  form: CheckoutForm;
+  product: PermitProduct;
+  start: StartChoice;
+  offerFor: (start: StartChoice) => Offer;
+  now: Date;
+}
+
+/** The seasons that can be bought now, each with a start date that stands for it. */
+function seasonsOnSale(product: PermitProduct, now: Date): (Period & { startDate: string })[] {
+  const { first, last } = startDateRange(now);
+  const seasons = [];
+  for (let startDate = first; startDate <= last;) {
+    const period = permitPeriod(product, { startDate }, now);
+    if (!period || swedishDay(period.validFrom) > last) break;
+    seasons.push({ ...period, startDate });
+    startDate = swedishDay(period.validTo);
+  }
+  return seasons;
+}
+
+function HourField({ form, start, now }: StartFieldsProps): ReactNode {
+  const t = useStrings(strings);
+  const { onChange, error } = useField({ form, name: 'startHour' });
+  const hours = HOURS_AFTER_MIDNIGHT.filter((hour) => swedishInstant(start.startDate, hour) > now);
+  const options = [
+    { value: null, label: start.startDate === swedishDay(now) ? t('atOnce') : '00:00' },
+    ...hours.map((hour) => ({ value: hour, label: `${String(hour).padStart(2, '0')}:00` })),
+  ];
+  return (
+    <Select label={t('startHour')} value={start.startHour} {...{ options, onChange, error }} />
+  );
+}
+
+export function StartFields(props: StartFieldsProps): ReactNode {
+  const { form, product, start, offerFor, now } = props;
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { onChange, error } = useField({ form, name: 'startDate' });
+
+  const { quote, placesLeft } = offerFor(start);
+  const soldOut = placesLeft === 0 ? t('soldOutHere') : undefined;
+  const notes = {
+    error: error ?? (quote ? soldOut : t('closedHere')),
+    hint: placesLeft ? t('placesLeft', { count: placesLeft }) : undefined,
+    onChange,
+  };
+
+  if (product.kind === 'season') {
+    const seasons = seasonsOnSale(product, now);
+    const options = seasons.map(({ startDate, validFrom, validTo }) => ({
+      value: startDate,
+      label: `${format.date(validFrom)} – ${format.date(addDays(swedishDay(validTo), -1))}`,
+    }));
+    const chosen = seasons.find(({ validTo }) => validTo === quote?.period.validTo);
+    return <RadioList label={t('season')} options={options} value={chosen?.startDate} {...notes} />;
+  }
+
+  function describeDay(startDate: string): { disabled?: boolean; note?: string } {
+    const offer = offerFor({ ...start, startDate });
+    if (!offer.quote) return { disabled: true, note: t('closedDay') };
+    if (offer.placesLeft === null) return {};
+    if (offer.placesLeft === 0) return { disabled: true, note: t('fullDay') };
+    return { note: t('leftDay', { count: offer.placesLeft }) };
+  }
+
+  const { first, last } = startDateRange(now);
+  return (
+    <>
+      <DateField
+        label={t('startDate')}
+        value={start.startDate}
+        min={first}
+        max={last}
+        describeDay={describeDay}
+        {...notes}
+      />
+      {product.buyerChoosesHour && <HourField {...props} />}
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Quote } from '@fishing-permits/domain/purchase';
+import type { Area } from '@fishing-permits/domain/schemas/area';
+import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
+import { type ReactNode, useState } from 'react';
+import { useProductWords } from '@/features/area/product-words';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { strings } from './strings';
+
+interface SummaryProps {
+  area: Area;
+  product: PermitProduct;
+  quote: Quote | null;
+  now: Date;
+}
+
+/** What the buyer gets and agrees to, before paying. */
+export function Summary({ area, product, quote, now }: SummaryProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const words = useProductWords();
+  const [showsRules, setShowsRules] = useState(false);
+
+  return (
+    <>
+      <Group title={t('summary')} footer={t('terms', { seller: area.orgName })}>
+        {quote && (
+          <>
+            <Row
+              title={t('starts')}
+              subtitle={new Date(quote.period.validFrom) <= now ? t('atPayment') : undefined}
+              value={format.dateTime(quote.period.validFrom)}
+            />
+            <Row title={t('ends')} value={format.dateTime(quote.period.validTo)} />
+          </>
+        )}
+        <Row
+          title={t('total')}
+          trailing={
+            <Text variant="headline" tabular>
+              {words.price(product.priceOre)}
+            </Text>
+          }
+        />
+        <Row title={t('readRules')} color="accent" onPress={() => setShowsRules(true)} />
+      </Group>
+      {showsRules && (
+        <Sheet title={t('rules')} onClose={() => setShowsRules(false)}>
+          <Text>{area.rules}</Text>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
+import { formatOre } from '@fishing-permits/domain/money';
+import type { ReactNode } from 'react';
+import { useStrings } from '@/i18n/use-strings';
+import { VStack } from '@/ui/layout';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { strings } from './strings';
+
+export interface Bill {
+  paymentId: string;
+  amountOre: number;
+  sellerName: string;
+}
+
+export interface MethodProps {
+  bill: Bill;
+  setup: PaymentSheetSetup;
+  /** The buyer has done their part. Only the server can say how it went. */
+  onSubmitted: () => void;
+  onClose: () => void;
+}
+
+interface PaymentFrameProps extends Pick<MethodProps, 'bill' | 'onClose'> {
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** The sheet with the total and who gets it, whichever provider's fields it holds. */
+export function PaymentFrame({ bill, children, ...sheet }: PaymentFrameProps): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Sheet title={t('title')} {...sheet}>
+      <VStack gap="xs">
+        <Text variant="largeTitle" tabular centered>
+          {formatOre(bill.amountOre)}
+        </Text>
+        <Text variant="secondary" centered>
+          {t('paidTo', { seller: bill.sellerName })}
+        </Text>
+      </VStack>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { refundLicense } from '@fishing-permits/domain/api/payments';
+import { formatCardNumber } from '@fishing-permits/domain/card-number';
+import { formatOre } from '@fishing-permits/domain/money';
+import { count } from '@fishing-permits/domain/schemas/fields';
+import type { License } from '@fishing-permits/domain/schemas/license';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { object } from 'yup';
+import { useApiMutation } from '@/data/api-query';
+import { defineStrings, useStrings } from '@/i18n/use-strings';
+import { Banner } from '@/ui/banner';
+import { FormNumber } from '@/ui/form/form-number';
+import { SubmitButton } from '@/ui/form/submit-button';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Sheet } from '@/ui/sheet';
+import { useToast } from '@/ui/toast';
+
+const strings = defineStrings({
+  en: {
+    title: 'Refund {{cardNumber}}',
+    amount: 'Amount',
+    left: '{{left}} of {{paid}} can be refunded. Payment fees are not returned to you.',
+    full: 'A full refund revokes the license. This cannot be undone.',
+    partial: 'The license stays valid after a partial refund.',
+    refund: 'Refund {{amount}}',
+    done: '{{amount}} is on its way back to the buyer',
+  },
+  sv: {
+    title: 'Återbetala {{cardNumber}}',
+    amount: 'Belopp',
+    left: '{{left}} av {{paid}} kan återbetalas. Betalavgifterna får ni inte tillbaka.',
+    full: 'En full återbetalning spärrar fiskekortet. Det går inte att ångra.',
+    partial: 'Fiskekortet fortsätter att gälla efter en delvis återbetalning.',
+    refund: 'Återbetala {{amount}}',
+    done: '{{amount}} är på väg tillbaka till köparen',
+  },
+  de: {
+    title: '{{cardNumber}} erstatten',
+    amount: 'Betrag',
+    left: '{{left}} von {{paid}} können erstattet werden. Zahlungsgebühren erhaltet ihr nicht zurück.',
+    full: 'Eine volle Erstattung widerruft die Karte. Das lässt sich nicht rückgängig machen.',
+    partial: 'Nach einer Teilerstattung bleibt die Karte gültig.',
+    refund: '{{amount}} erstatten',
+    done: '{{amount}} gehen an den Käufer zurück',
+  },
+});
+
+interface RefundSheetProps {
+  license: Pick<License, 'id' | 'cardNumber' | 'pricePaidOre' | 'refundedOre'>;
+  onClose: () => void;
+}
+
+/** For the seller's admin. Render it to open it. */
+export function RefundSheet({ license, onClose }: RefundSheetProps): ReactNode {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const refund = useApiMutation(refundLicense);
+  // Kept over a lost reply, so that trying again cannot refund twice.
+  const [requestId, setRequestId] = useState(randomUUID);
+  const [leftOre] = useState(license.pricePaidOre - license.refundedOre);
+
+  const form = useSchemaForm(object({ amountOre: count.min(1).max(leftOre) }), {
+    defaultValues: { amountOre: leftOre },
+    async onSubmit({ amountOre }) {
+      try {
+        await refund.mutateAsync({ params: { id: license.id }, body: { amountOre, requestId } });
+      } catch (error) {
+        if (error instanceof Refusal && error.status < 500) setRequestId(randomUUID());
+        throw error;
+      }
+      toast(t('done', { amount: formatOre(amountOre) }));
+      onClose();
+    },
+  });
+  const typedOre = useWatch({ control: form.control, name: 'amountOre' }) || 0;
+  const isFull = typedOre >= leftOre;
+
+  return (
+    <Sheet
+      title={t('title', { cardNumber: formatCardNumber(license.cardNumber) })}
+      onClose={onClose}
+      actions={<SubmitButton form={form} label={t('refund', { amount: formatOre(typedOre) })} />}
+    >
+      <FormNumber
+        form={form}
+        name="amountOre"
+        kind="money"
+        label={t('amount')}
+        hint={t('left', { left: formatOre(leftOre), paid: formatOre(license.pricePaidOre) })}
+      />
+      <Banner tone={isFull ? 'warning' : 'neutral'} message={t(isFull ? 'full' : 'partial')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { formatOre } from '@fishing-permits/domain/money';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { useLanguage } from '@/i18n/language';
+import { useStrings } from '@/i18n/use-strings';
+import type { StripeFields } from '@/platform/payment.types';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Loading } from '@/ui/states';
+import { useColors, useScheme } from '@/ui/theme';
+import { type MethodProps, PaymentFrame } from './payment-frame';
+import { strings } from './strings';
+
+const StripePayment = lazy(() => import('@/platform/payment'));
+
+type Props = MethodProps & { onFailure: () => void };
+
+function FramedFields({
+  fields,
+  isReady,
+  submit,
+  payLabel,
+  onFailure,
+  ...frame
+}: StripeFields & Props & { payLabel: string }): ReactNode {
+  const [isPaying, setIsPaying] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const pay = (): void => {
+    setIsPaying(true);
+    void submit()
+      .then(setProblem, onFailure)
+      .finally(() => setIsPaying(false));
+  };
+  const actions = (
+    <>
+      {problem !== undefined && !isPaying && <Banner tone="danger" message={problem} />}
+      <Button label={payLabel} disabled={!isReady} busy={isPaying} onPress={pay} />
+    </>
+  );
+  return (
+    <PaymentFrame bill={frame.bill} onClose={frame.onClose} actions={actions}>
+      {!isReady && <Loading />}
+      {fields}
+    </PaymentFrame>
+  );
+}
+
+/** Card numbers go from Stripe's own fields to Stripe, and never reach our server. */
+export function StripePaymentSheet(props: Props): ReactNode {
+  const { bill, ...shared } = props;
+  const t = useStrings(strings);
+  const payLabel = t('pay', { amount: formatOre(bill.amountOre) });
+  const look = { language: useLanguage(), scheme: useScheme(), accentColor: useColors().accent };
+  return (
+    <Suspense>
+      <StripePayment {...shared} {...look} sellerName={bill.sellerName} payLabel={payLabel}>
+        {(stripe) => <FramedFields {...stripe} {...props} payLabel={payLabel} />}
+      </StripePayment>
+    </Suspense>
+  );
+}

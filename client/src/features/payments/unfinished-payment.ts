@@ -1,0 +1,82 @@
+/** The payment under way is kept on the device, so that it survives a redirect or a killed app. */
+import {
+  type cancelPayment,
+  confirmPayment,
+  type PaymentOutcome,
+} from '@fishing-permits/domain/api/payments';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import type { DeclineReason, PurchaseDetails } from '@fishing-permits/domain/schemas/checkout';
+import { api } from '@/data/api';
+import { deviceValue, useDeviceValue } from '@/data/device-value';
+import { storeLicense } from '@/data/licenses';
+import { useProfile } from '@/data/session';
+
+export interface UnfinishedPayment {
+  paymentId: string;
+  userId: string;
+  areaId: string;
+  /** What was in the form. */
+  purchase: PurchaseDetails & { productId: string };
+  /** Why the last try failed. */
+  reason?: DeclineReason;
+}
+
+export const unfinishedPayment = deviceValue<UnfinishedPayment | null>('unfinishedPayment', null);
+
+export function useUnfinishedPayment(): UnfinishedPayment | null {
+  const payment = useDeviceValue(unfinishedPayment);
+  return useProfile()?.userId === payment?.userId ? payment : null;
+}
+
+const LAPSED: PaymentOutcome = { status: 'declined', reason: 'lapsed' };
+
+/** Confirms or cancels, keeps the license if there is one, and forgets a payment that is over. */
+export async function askAbout(
+  endpoint: typeof confirmPayment | typeof cancelPayment,
+  paymentId: string,
+): Promise<PaymentOutcome> {
+  const outcome = await api(endpoint, { body: { paymentId } }).catch((error: unknown) => {
+    if (error instanceof Refusal && error.code === 'not_found') return LAPSED;
+    throw error;
+  });
+  const { license, reason } = outcome;
+  if (license) await storeLicense(license);
+  const isOver = license !== undefined || reason === 'lapsed' || reason === 'returned';
+  await unfinishedPayment.update((payment) => {
+    if (payment?.paymentId !== paymentId) return payment;
+    return isOver ? null : { ...payment, reason };
+  });
+  return outcome;
+}
+
+const FIRST_PAUSE_MS = 1000;
+const LONGEST_PAUSE_MS = 15_000;
+
+interface Watcher {
+  onOutcome: (outcome: PaymentOutcome) => void;
+  /** Told each time that there is no answer yet, with the error if asking failed. */
+  onWaiting?: (error: unknown) => void;
+}
+
+/** Asks until the payment is paid or declined. Gives a function that stops asking. */
+export function watchPayment(paymentId: string, { onOutcome, onWaiting }: Watcher): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+
+  async function ask(pauseMs: number): Promise<void> {
+    const { outcome, error } = await askAbout(confirmPayment, paymentId).then(
+      (answer) => ({ outcome: answer, error: undefined }),
+      (cause: unknown) => ({ outcome: undefined, error: cause }),
+    );
+    if (isStopped) return;
+    if (outcome && outcome.status !== 'pending') return onOutcome(outcome);
+    onWaiting?.(error);
+    timer = setTimeout(() => void ask(Math.min(pauseMs * 1.3, LONGEST_PAUSE_MS)), pauseMs);
+  }
+
+  void ask(FIRST_PAUSE_MS);
+  return () => {
+    isStopped = true;
+    clearTimeout(timer);
+  };
+}

@@ -1,0 +1,109 @@
+import {
+  getPayouts,
+  type Payouts,
+  setSwish,
+  startOnboarding,
+} from '@fishing-permits/domain/api/payouts';
+import { openURL } from 'expo-linking';
+import { useLocalSearchParams } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactNode } from 'react';
+import { api } from '@/data/api';
+import { useApiMutation, useApiQuery, useServerChange } from '@/data/api-query';
+import { DemoNotice } from '@/features/shell/demo-notice';
+import { RequireAdmin } from '@/features/shell/guards';
+import { useStrings } from '@/i18n/use-strings';
+import { Banner, ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Switch } from '@/ui/choices';
+import { Group } from '@/ui/group';
+import { VStack } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { QueryState } from '@/ui/states';
+import { Problems } from './problems';
+import { strings } from './strings';
+
+const TONES = { not_connected: 'info', incomplete: 'warning', active: 'valid' } as const;
+const STRIPE_DASHBOARD = 'https://dashboard.stripe.com';
+const APPROVAL_POLL_MS = 15_000;
+
+function Account({ orgId, status, provider }: Payouts & { orgId: string }): ReactNode {
+  const t = useStrings(strings);
+  const onboard = useServerChange(async () => {
+    const { url } = await api(startOnboarding, { params: { orgId } });
+    if (url) await openURL(url);
+  });
+  return (
+    <VStack>
+      <Banner tone={TONES[status]} title={t(status)} message={t(`${status}_message`)} />
+      <ErrorBanner error={onboard.error} />
+      {status !== 'active' && (
+        <Button
+          label={t(status === 'incomplete' ? 'continue' : 'connect')}
+          busy={onboard.isPending}
+          onPress={() => onboard.mutate(undefined)}
+        />
+      )}
+      {status === 'active' && provider === 'stripe' && (
+        <Button
+          label={t('dashboard')}
+          variant="tinted"
+          icon={ExternalLink}
+          onPress={() => void openURL(STRIPE_DASHBOARD)}
+        />
+      )}
+    </VStack>
+  );
+}
+
+function Methods({ orgId, offersSwish }: { orgId: string; offersSwish: boolean }): ReactNode {
+  const t = useStrings(strings);
+  const change = useApiMutation(setSwish);
+  return (
+    <VStack>
+      <Group title={t('methods')}>
+        <Row title={t('card')} value={t('always')} />
+        <Switch
+          label="Swish"
+          value={change.isPending ? !offersSwish : offersSwish}
+          disabled={change.isPending}
+          onChange={(value) => change.mutate({ params: { orgId }, body: { offersSwish: value } })}
+        />
+      </Group>
+      <ErrorBanner error={change.error} />
+    </VStack>
+  );
+}
+
+function PayoutsPage(): ReactNode {
+  const t = useStrings(strings);
+  const { orgId } = useLocalSearchParams<{ orgId: string }>();
+  const query = useApiQuery(
+    getPayouts,
+    { params: { orgId } },
+    { refetchInterval: ({ state }) => state.data?.status === 'incomplete' && APPROVAL_POLL_MS },
+  );
+  return (
+    <Screen title={t('title')} backTo={`/orgs/${orgId}`} onRefresh={query.refetch}>
+      <QueryState query={query}>
+        {(payouts) => (
+          <>
+            <Account {...payouts} orgId={orgId} />
+            <Methods orgId={orgId} offersSwish={payouts.offersSwish} />
+            <Problems orgId={orgId} problems={payouts.problems} />
+            <DemoNotice message={t('demo')} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+export function PayoutsScreen(): ReactNode {
+  return (
+    <RequireAdmin>
+      <PayoutsPage />
+    </RequireAdmin>
+  );
+}

@@ -1,0 +1,40 @@
+import type { PayoutProblem } from '@fishing-permits/domain/api/payouts';
+import { formatCardNumber } from '@fishing-permits/domain/card-number';
+import { formatOre } from '@fishing-permits/domain/money';
+import type { ReactNode } from 'react';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { strings } from './strings';
+
+export function Problems({
+  orgId,
+  problems,
+}: {
+  orgId: string;
+  problems: PayoutProblem[];
+}): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const isEmpty = problems.length === 0;
+  return (
+    <Group title={t('problems')} footer={isEmpty ? undefined : t('problemsHint')}>
+      {isEmpty && <Row title={t('noProblems')} color="secondaryText" />}
+      {problems.map(({ reference, kind, amountOre, happenedAt, licenseId, ...license }) => {
+        const which = license.cardNumber ? formatCardNumber(license.cardNumber) : reference;
+        return (
+          <Row
+            key={reference}
+            title={t(kind)}
+            subtitle={[license.holderName, which, format.date(happenedAt)]
+              .filter(Boolean)
+              .join(' · ')}
+            value={formatOre(amountOre)}
+            href={licenseId ? `/orgs/${orgId}/licenses/${licenseId}` : undefined}
+          />
+        );
+      })}
+    </Group>
+  );
+}

@@ -1,0 +1,26 @@
+import type { PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
+import type { Language } from '@fishing-permits/domain/languages';
+import type { ReactNode } from 'react';
+
+export interface StripeFields {
+  fields: ReactNode;
+  isReady: boolean;
+  /** Gives Stripe's words for what the buyer must mend, or nothing once it has gone to the bank. */
+  submit: () => Promise<string | undefined>;
+}
+
+export interface StripePaymentProps {
+  setup: PaymentSheetSetup;
+  sellerName: string;
+  payLabel: string;
+  language: Language;
+  scheme: 'light' | 'dark';
+  accentColor: string;
+  /** The buyer has done their part. Only the server can say how it went. */
+  onSubmitted: () => void;
+  onClose: () => void;
+  /** Stripe could not be loaded or reached. */
+  onFailure: () => void;
+  /** Puts Stripe's fields in the app's sheet. On phones Stripe brings a sheet of its own. */
+  children: (stripe: StripeFields) => ReactNode;
+}

@@ -1,0 +1,46 @@
+import { Elements, PaymentElement, useElements, useStripe } from '@stripe/react-stripe-js';
+import { loadStripe } from '@stripe/stripe-js/pure';
+import { type ReactNode, useState } from 'react';
+import type { StripePaymentProps } from './payment.types';
+
+function Fields({ onSubmitted, onFailure, children }: StripePaymentProps): ReactNode {
+  const stripe = useStripe();
+  const elements = useElements();
+  const [isReady, setIsReady] = useState(false);
+
+  async function submit(): Promise<string | undefined> {
+    if (!stripe || !elements) return undefined;
+    const { error } = await stripe.confirmPayment({
+      elements,
+      confirmParams: { return_url: window.location.href },
+      redirect: 'if_required',
+    });
+    if (error) return error.message;
+    onSubmitted();
+    return undefined;
+  }
+
+  const fields = <PaymentElement onReady={() => setIsReady(true)} onLoadError={onFailure} />;
+  return children({ fields, isReady, submit });
+}
+
+/** Stripe's script is fetched only now, so that no other page talks to Stripe. */
+export default function StripePayment(props: StripePaymentProps): ReactNode {
+  const { setup, language, scheme, accentColor, onFailure } = props;
+  const [stripe] = useState(() =>
+    loadStripe(setup.publishableKey, { stripeAccount: setup.account }).catch(() => {
+      onFailure();
+      return null;
+    }),
+  );
+  const theme = scheme === 'dark' ? 'night' : 'stripe';
+  const appearance = { theme, variables: { colorPrimary: accentColor } } as const;
+  return (
+    <Elements
+      stripe={stripe}
+      options={{ clientSecret: setup.clientSecret, locale: language, appearance }}
+    >
+      <Fields {...props} />
+    </Elements>
+  );
+}
