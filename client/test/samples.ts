@@ -206,6 +206,7 @@ export function sampleRecord(fields: Partial<LicenseRecord> = {}): LicenseRecord
     areaName: 'Vänern',
     product: sampleProduct(),
     hasReported: false,
+    recentChecks: [],
     codeHashes: [],
     ...fields,
   };

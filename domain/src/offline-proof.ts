@@ -111,3 +111,8 @@ export function checkProof(
     ? 'genuine'
     : 'forged';
 }
+
+/** A phone's first check is ten times slower than the rest, unless the curve's tables are built. */
+export function warmUpProofs(): void {
+  ed25519.Point.BASE.multiplyUnsafe(BigInt(2));
+}

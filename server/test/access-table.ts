@@ -6,6 +6,7 @@ const MEMBERS: Who[] = ['inspector', 'admin'];
 const ADMIN: Who[] = ['admin'];
 const OPERATOR: Who[] = ['operator'];
 // Where the path names no organization. The route's own tests show that a stranger gets nothing.
+const ANY_MEMBER: Who[] = [...MEMBERS, 'otherAdmin'];
 const ANY_ADMIN: Who[] = [...ADMIN, 'otherAdmin'];
 
 /** Who gets past each route's door. It is kept apart from the endpoints, so that it can catch them out. */
@@ -24,6 +25,7 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'POST /forgot-password': ANYONE,
   'GET /health': ANYONE,
   'GET /live': ANYONE,
+  'PUT /inspection-logs/:id': ANY_MEMBER,
   'GET /licenses': SIGNED_IN,
   'GET /licenses/:id/pdf': SIGNED_IN,
   'GET /licenses/:id/receipts': SIGNED_IN,
@@ -58,9 +60,11 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'POST /orgs/:orgId/areas/:id/unpublish': ADMIN,
   'POST /orgs/:orgId/boundaries': ADMIN,
   'GET /orgs/:orgId/catches': ADMIN,
+  'GET /orgs/:orgId/inspection-logs': MEMBERS,
   'GET /orgs/:orgId/payouts': ADMIN,
   'PATCH /orgs/:orgId/payouts': ADMIN,
   'POST /orgs/:orgId/payouts/onboarding': ADMIN,
+  'GET /orgs/:orgId/sales': MEMBERS,
   'GET /orgs/:orgId/sync': MEMBERS,
   'POST /payment-webhook': ANYONE,
   'GET /products/:id/availability': SIGNED_IN,
@@ -74,4 +78,5 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'GET /sync/own': SIGNED_IN,
   'POST /test-approval': ANYONE,
   'POST /test-payment': ANYONE,
+  'POST /verify-card': ANY_MEMBER,
 };

@@ -2,6 +2,7 @@ import { defineStrings } from '@/i18n/use-strings';
 
 export const strings = defineStrings({
   en: {
+    showMore: 'Show more',
     appName: 'Fishing Permits',
     back: 'Back',
     cancel: 'Cancel',
@@ -22,6 +23,7 @@ export const strings = defineStrings({
     discard: 'Discard',
   },
   sv: {
+    showMore: 'Visa fler',
     appName: 'Fiskekort',
     back: 'Tillbaka',
     cancel: 'Avbryt',
@@ -42,6 +44,7 @@ export const strings = defineStrings({
     discard: 'Släng',
   },
   de: {
+    showMore: 'Mehr zeigen',
     appName: 'Angelkarten',
     back: 'Zurück',
     cancel: 'Abbrechen',

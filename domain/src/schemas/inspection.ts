@@ -1,5 +1,5 @@
 import { type InferType, object } from 'yup';
-import { flag, id, listOf, oneOf, plain } from './fields.ts';
+import { flag, id, listOf, oneOf, plain, timestamp } from './fields.ts';
 import { licenseFacts } from './license.ts';
 import { productTerms } from './product.ts';
 
@@ -13,6 +13,18 @@ export const inspectionResult = oneOf([
 ]);
 export type InspectionResult = InferType<typeof inspectionResult>;
 
+const earlierCheck = object({ checkedAt: timestamp, result: inspectionResult }).required();
+export type EarlierCheck = InferType<typeof earlierCheck>;
+
+/** The three latest, the latest first and each once. */
+export function latestChecks(checks: EarlierCheck[]): EarlierCheck[] {
+  const byTime = new Map(checks.map((check) => [Date.parse(check.checkedAt), check]));
+  return [...byTime]
+    .sort(([a], [b]) => b - a)
+    .slice(0, 3)
+    .map(([, check]) => check);
+}
+
 /** What a record adds to the facts in a QR code. */
 const recordDetails = object({
   id,
@@ -23,6 +35,7 @@ const recordDetails = object({
   companions: listOf(plain),
   answer: plain.nullable(),
   hasReported: flag,
+  recentChecks: listOf(earlierCheck),
 });
 
 /** What a check needs of a license, and all that an inspector's phone keeps. */

@@ -10,6 +10,7 @@ import { catchReportRoutes } from './catch-reports/routes.ts';
 import { checkoutRoutes } from './checkout/routes.ts';
 import { guideRoutes } from './guides/routes.ts';
 import { healthRoutes } from './health/routes.ts';
+import { inspectionRoutes } from './inspection/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
 import { deliverMail } from './mail/queue-mail.ts';
 import { paymentRoutes } from './payments/routes.ts';
@@ -17,6 +18,7 @@ import { sweepPayments } from './payments/sweep.ts';
 import { payoutRoutes } from './payouts/routes.ts';
 import { creditNoteMail, purchaseMail } from './receipts/mail-jobs.ts';
 import { receiptRoutes } from './receipts/routes.ts';
+import { salesRoutes } from './sales/routes.ts';
 import { pruneExpired } from './sessions/prune-expired.ts';
 import { sessionRoutes } from './sessions/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
@@ -34,6 +36,10 @@ export const allRoutes: Route[] = [
   ...guideRoutes,
   ...licenseRoutes,
   ...catchReportRoutes,
+
+  // Inspectors
+  ...inspectionRoutes,
+  ...salesRoutes,
 
   // Sellers
   ...areaEditorRoutes,

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/shell/dead-ends';
+export { InspectScreen as default } from '@/features/inspection/inspect-screen';

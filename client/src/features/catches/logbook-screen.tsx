@@ -1,6 +1,6 @@
 import { totalsBySpecies } from '@fishing-permits/domain/catch-reports';
 import Fish from 'lucide-react-native/icons/fish';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { type OwnCatchReport, useCatchReports } from '@/data/catch-reports';
 import { useLicenses } from '@/data/licenses';
 import { syncNow } from '@/data/sync-status';
@@ -10,14 +10,13 @@ import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { Group } from '@/ui/group';
 import { Columns } from '@/ui/layout';
+import { LongGroup } from '@/ui/long-group';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Empty, Loading } from '@/ui/states';
 import { ReportRow } from './report-row';
 import { strings } from './strings';
 import { useCatchWords } from './use-catch-words';
-
-const SHOWN_AT_FIRST = 30;
 
 export function LogbookScreen(): ReactNode {
   const t = useStrings(strings);
@@ -95,16 +94,12 @@ function Totals({ reports }: { reports: OwnCatchReport[] }): ReactNode {
 
 function Reports({ reports }: { reports: OwnCatchReport[] }): ReactNode {
   const t = useStrings(strings);
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const areaNames = new Map(useLicenses()?.map(({ id, snapshot }) => [id, snapshot.area.name]));
   return (
-    <Group title={t('reports')}>
-      {reports.slice(0, limit).map((report) => (
+    <LongGroup title={t('reports')} items={reports}>
+      {(report) => (
         <ReportRow key={report.id} report={report} areaName={areaNames.get(report.licenseId)} />
-      ))}
-      {reports.length > limit && (
-        <Row color="accent" title={t('showAll')} onPress={() => setLimit(Infinity)} />
       )}
-    </Group>
+    </LongGroup>
   );
 }

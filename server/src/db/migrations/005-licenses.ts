@@ -9,6 +9,7 @@ export const licenses = [
     product_id uuid not null,
     snapshot_id text not null references snapshots,
     holder_name text not null check (holder_name <> ''),
+    holder_search text not null,
     holder_phone text,
     companions text[] not null default '{}',
     answer text,
@@ -23,6 +24,7 @@ export const licenses = [
     qr_code text,
     code_hashes text[] not null default '{}',
     has_reported boolean not null default false,
+    recent_checks jsonb not null default '[]',
     created_at timestamptz not null,
     foreign key (org_id, area_id) references areas (org_id, id),
     foreign key (area_id, product_id) references permit_products (area_id, id),
@@ -51,7 +53,7 @@ export const licenses = [
   // Deferred, so that the organization's counter is the last lock taken and is held only while
   // committing. A transaction that changes several organizations' licenses does so in id order.
   `create constraint trigger sync_to_inspectors
-    after insert or update of status, revision, companions, answer, has_reported on licenses
+    after insert or update of status, revision, companions, answer, has_reported, recent_checks on licenses
     deferrable initially deferred
     for each row when (new.status <> 'pending')
     execute function note_license_change()`,

@@ -1,5 +1,6 @@
+import type { EarlierCheck } from '@fishing-permits/domain/schemas/inspection';
 import type { Generated } from 'kysely';
-import type { Timestamp } from '../columns.ts';
+import type { JsonWithDefault, Timestamp } from '../columns.ts';
 
 export interface LicenseTables {
   licenses: {
@@ -11,6 +12,8 @@ export interface LicenseTables {
     productId: string;
     snapshotId: string;
     holderName: string;
+    /** The name, folded for searching. */
+    holderSearch: string;
     holderPhone: string | null;
     companions: Generated<string[]>;
     answer: string | null;
@@ -25,6 +28,7 @@ export interface LicenseTables {
     qrCode: string | null;
     codeHashes: Generated<string[]>;
     hasReported: Generated<boolean>;
+    recentChecks: JsonWithDefault<EarlierCheck[]>;
     createdAt: Timestamp;
   };
   /** Kept by a trigger: each license's place in its organization's feed. */

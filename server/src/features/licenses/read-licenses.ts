@@ -56,7 +56,13 @@ export function selectLicenses(db: Db): LicenseQuery<License> {
 
 /** Licenses as an inspector sees them. */
 export function selectLicenseRecords(db: Db): LicenseQuery<LicenseRecord> {
-  return selectIssued(db).select(['areaName', 'product', 'hasReported', 'codeHashes']);
+  return selectIssued(db).select([
+    'areaName',
+    'product',
+    'hasReported',
+    'recentChecks',
+    'codeHashes',
+  ]);
 }
 
 export function readOwnLicenses(db: Db, userId: string): Promise<License[]> {

@@ -1,6 +1,7 @@
 /** Every change to what a QR code says goes through here. A trigger passes it on to inspectors. */
 import { randomInt } from 'node:crypto';
 import { CARD_NUMBERS } from '@fishing-permits/domain/card-number';
+import { foldText } from '@fishing-permits/domain/fold-text';
 import { codeHash, type LicenseSigner, signCodes } from '@fishing-permits/domain/qr-code';
 import type { Period } from '@fishing-permits/domain/validity';
 import type { Insertable, Selectable } from 'kysely';
@@ -13,7 +14,7 @@ type Codes = Pick<LicenseRow, 'qrPayload' | 'qrCode' | 'codeHashes'>;
 type SignedFacts = Parameters<typeof signCodes>[0];
 export type NewLicense = Omit<
   Insertable<Tables['licenses']>,
-  keyof Codes | keyof Period | 'cardNumber' | 'revision' | 'status'
+  keyof Codes | keyof Period | 'cardNumber' | 'holderSearch' | 'revision' | 'status'
 > &
   Period & { status: 'pending' | 'paid' };
 
@@ -35,7 +36,12 @@ export async function insertLicense(
   license: NewLicense,
   cardNumber = randomCardNumber(),
 ): Promise<LicenseRow> {
-  const numbered = { ...license, cardNumber, revision: 0 };
+  const numbered = {
+    ...license,
+    cardNumber,
+    revision: 0,
+    holderSearch: foldText(license.holderName),
+  };
   const row = await db
     .insertInto('licenses')
     .values({ ...numbered, ...(license.status === 'paid' && signedColumns(signer, numbered)) })
@@ -52,7 +58,11 @@ export async function reviseLicense(
   license: LicenseRow,
   changes: Partial<Period & { holderName: string }>,
 ): Promise<void> {
-  const revised = { ...changes, revision: license.revision + 1 };
+  const revised = {
+    ...changes,
+    revision: license.revision + 1,
+    holderSearch: foldText(changes.holderName ?? license.holderName),
+  };
   await trx
     .updateTable('licenses')
     .set({ ...revised, ...signedColumns(signer, { ...license, ...revised }) })

@@ -1,0 +1,1 @@
+export { HoldersScreen as default } from '@/features/inspection/holders-screen';

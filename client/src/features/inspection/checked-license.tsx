@@ -1,0 +1,74 @@
+import { localize } from '@fishing-permits/domain/languages';
+import type { Area } from '@fishing-permits/domain/schemas/area';
+import { type CheckedLicense, latestChecks } from '@fishing-permits/domain/schemas/inspection';
+import type { ReactNode } from 'react';
+import { useFormat } from '@/i18n/format';
+import { useLanguage } from '@/i18n/language';
+import { useStrings } from '@/i18n/use-strings';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { useOwnLogs } from './logs';
+import { strings } from './strings';
+
+/** A license known only by its proof borrows the names of its area and product from the catalogue. */
+export function LicenseFacts({
+  license,
+  area,
+}: {
+  license: CheckedLicense;
+  area: Area | undefined;
+}): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const language = useLanguage();
+  const terms = license.product ?? area?.products.find(({ id }) => id === license.productId);
+  const product = terms && localize(terms, language);
+  const asksForReports = license.hasReported !== undefined && area?.catchReporting !== 'off';
+
+  const facts = [
+    [t('area'), license.areaName ?? area?.name],
+    [t('product'), product?.name],
+    [t('from'), format.dateTime(license.validFrom)],
+    [t('until'), format.dateTime(license.validTo)],
+    [t('condition'), product?.condition],
+    [t('companions'), license.companions?.join(', ')],
+    [product?.question, license.answer],
+    [t('hasReported'), asksForReports ? t(license.hasReported ? 'yes' : 'no') : null],
+  ];
+  return (
+    <Group>
+      {facts.map(([title, value]) =>
+        title && value ? <Row key={title} title={title} value={value} /> : null,
+      )}
+    </Group>
+  );
+}
+
+/** The organization's latest, and this device's own that the server has not passed on yet. */
+export function EarlierChecks({
+  license,
+  before,
+}: {
+  license: CheckedLicense;
+  before: string;
+}): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const own = (useOwnLogs() ?? []).flatMap(({ body }) =>
+    body &&
+    body.result !== 'not_found' &&
+    body.checkedAt !== before &&
+    body.code.startsWith(license.cardNumber)
+      ? [body]
+      : [],
+  );
+  const checks = latestChecks([...(license.recentChecks ?? []), ...own]);
+  return (
+    <Group title={t('earlier')}>
+      {checks.length === 0 && <Row title={t('noEarlier')} color="secondaryText" />}
+      {checks.map(({ checkedAt, result }) => (
+        <Row key={checkedAt} title={format.dateTime(checkedAt)} value={t(result)} />
+      ))}
+    </Group>
+  );
+}

@@ -1,0 +1,152 @@
+import { putInspectionLog } from '@fishing-permits/domain/api/inspection';
+import { formatCardNumber } from '@fishing-permits/domain/card-number';
+import { LIMITS } from '@fishing-permits/domain/schemas/fields';
+import { verdictWarnings } from '@fishing-permits/domain/verdict-warnings';
+import { randomUUID } from 'expo-crypto';
+import { useLocalSearchParams } from 'expo-router';
+import CheckIcon from 'lucide-react-native/icons/check';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useStoredArea } from '@/data/catalogue';
+import { deviceValue, useDeviceValue } from '@/data/device-value';
+import { queueWrite } from '@/data/outbox';
+import { useProfile } from '@/data/session';
+import { useSyncStatus } from '@/data/sync-status';
+import { RequireMember } from '@/features/shell/guards';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { askForLocation, useLocation } from '@/platform/location';
+import { Banner, ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Switch } from '@/ui/choices';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { goBack } from '@/ui/screen-bar';
+import { Loading } from '@/ui/states';
+import { TextField } from '@/ui/text-field';
+import { type Check, checkCode } from './check-code';
+import { EarlierChecks, LicenseFacts } from './checked-license';
+import { useChosenOrg } from './chosen-org';
+import { useCacheAge } from './inspectors-lists';
+import { strings } from './strings';
+import { VerdictPanel } from './verdict-panel';
+
+const TOLERATED_SKEW_MINUTES = 5;
+const logsPosition = deviceValue('log-position', false);
+
+export function ResultScreen(): ReactNode {
+  const { code = '' } = useLocalSearchParams<{ code?: string }>();
+  return (
+    <RequireMember>
+      <Checking key={code} code={code} />
+    </RequireMember>
+  );
+}
+
+/** Judges once, so that what is logged is what the inspector saw. */
+function Checking({ code }: { code: string }): ReactNode {
+  const t = useStrings(strings);
+  const { isOnline, publicKeys } = useSyncStatus();
+  const orgIds = useProfile()?.memberships.map(({ orgId }) => orgId) ?? [];
+  const org = useChosenOrg();
+  const [check, setCheck] = useState<Check>();
+  const [failure, setFailure] = useState<unknown>(null);
+
+  const start = useEffectEvent(() => checkCode(code, { isOnline, orgIds, publicKeys }));
+  useEffect(() => void start().then(setCheck, setFailure), []);
+
+  if (check && org) return <Result check={check} orgId={check.license?.orgId ?? org.orgId} />;
+  return (
+    <Screen compact title={t('result')} backTo="/inspect" actions={<ScanNextButton />}>
+      {failure ? <ErrorBanner error={failure} /> : <Loading />}
+    </Screen>
+  );
+}
+
+function ScanNextButton(): ReactNode {
+  const t = useStrings(strings);
+  return <Button icon={ScanLine} label={t('scanNext')} onPress={() => goBack('/inspect')} />;
+}
+
+function Result({ check, orgId }: { check: Check; orgId: string }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { code, cardNumber, result, license, judgedAt, wasOffline } = check;
+  const area = useStoredArea(license?.areaId ?? '') ?? undefined;
+  const cacheAge = useCacheAge(orgId);
+  const minutes = Math.round(Math.abs(useSyncStatus().clockSkewMs) / 60_000);
+  const { position } = useLocation();
+  const withPosition = useDeviceValue(logsPosition);
+  const [id] = useState(randomUUID);
+  const [note, setNote] = useState('');
+  const [isLogged, setIsLogged] = useState(false);
+  const [failure, setFailure] = useState<unknown>(null);
+
+  function log(): void {
+    const body = {
+      orgId,
+      code,
+      result,
+      wasOffline,
+      checkedAt: judgedAt,
+      note,
+      ...(withPosition && position),
+    };
+    setFailure(null);
+    queueWrite(putInspectionLog, { params: { id }, body }).then(
+      () => setIsLogged(true),
+      setFailure,
+    );
+  }
+
+  function choosePosition(isWanted: boolean): void {
+    if (isWanted) askForLocation();
+    logsPosition.set(isWanted).catch(setFailure);
+  }
+
+  const actions = (
+    <>
+      <ErrorBanner error={failure} />
+      <Button
+        variant="tinted"
+        icon={isLogged ? CheckIcon : undefined}
+        label={t(isLogged ? 'logged' : 'logCheck')}
+        disabled={isLogged}
+        onPress={log}
+      />
+      <ScanNextButton />
+    </>
+  );
+  return (
+    <Screen compact title={t('result')} backTo="/inspect" actions={actions}>
+      <VerdictPanel check={check} />
+      {verdictWarnings(check, { area, position, now: new Date(judgedAt) }).map((warning) => (
+        <Banner key={warning} tone="warning" message={t(warning)} />
+      ))}
+      {wasOffline && minutes >= TOLERATED_SKEW_MINUTES && (
+        <Banner tone="warning" message={t('clockWrong', { minutes })} />
+      )}
+      {license && <LicenseFacts license={license} area={area} />}
+      <Group>
+        <Row title={t('cardNumber')} value={formatCardNumber(cardNumber)} />
+        <Row title={t('judgedAt')} value={format.dateTime(judgedAt)} />
+        {wasOffline && <Row title={t('offlineList')} value={cacheAge} />}
+      </Group>
+      {license && <EarlierChecks license={license} before={judgedAt} />}
+      {!isLogged && (
+        <>
+          <Group title={t('forTheLog')}>
+            <Switch
+              label={t('withPosition')}
+              description={withPosition && !position ? t('noPosition') : undefined}
+              value={withPosition}
+              onChange={choosePosition}
+            />
+          </Group>
+          <TextField label={t('note')} value={note} onChange={setNote} maxLength={LIMITS.line} />
+        </>
+      )}
+    </Screen>
+  );
+}

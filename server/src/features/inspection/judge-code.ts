@@ -1,0 +1,39 @@
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { readCode } from '@fishing-permits/domain/qr-code';
+import type { Verdict } from '@fishing-permits/domain/schemas/inspection';
+import { judge } from '@fishing-permits/domain/verdict';
+import type { Context } from '../../context.ts';
+import { countTry } from '../../http/rate-limit.ts';
+import type { Caller } from '../../http/session.ts';
+import { selectLicenseRecords } from '../licenses/read-licenses.ts';
+
+/**
+ * Only answers about numbers that are not the caller's own sellers' count, since only those could
+ * be harvested. A busy inspector is therefore never held up.
+ */
+const MISSES = { name: 'verify-card', tries: 100, perMinutes: 60 };
+
+export async function judgeCode(
+  context: Context,
+  caller: Caller,
+  text: string,
+  now: Date,
+): Promise<Verdict & { cardNumber: string }> {
+  const code = readCode(text);
+  if (!code) throw new Refusal('unreadable_code', { field: 'code' });
+  const { cardNumber } = code;
+
+  const record = await selectLicenseRecords(context.db)
+    .where('cardNumber', '=', cardNumber)
+    .executeTakeFirst();
+  const orgIds = caller.memberships.map(({ orgId }) => orgId);
+  const verdict = judge(code, {
+    record,
+    source: 'server',
+    orgIds,
+    publicKeys: context.keys.publicKeys,
+    now,
+  });
+  if (!verdict.license) await countTry(context, MISSES, caller.userId);
+  return { ...verdict, cardNumber };
+}

@@ -1,0 +1,14 @@
+import * as api from '@fishing-permits/domain/api/inspection';
+import { route } from '../../http/route.ts';
+import { judgeCode } from './judge-code.ts';
+import { listInspectionLogs } from './list-logs.ts';
+import { putInspectionLog } from './put-log.ts';
+
+export const inspectionRoutes = [
+  route(api.verifyCard, async (context, { body, caller }) => {
+    const now = context.now();
+    return { ...(await judgeCode(context, caller, body.code, now)), judgedAt: now.toISOString() };
+  }),
+  route(api.putInspectionLog, putInspectionLog),
+  route(api.listInspectionLogs, listInspectionLogs),
+];

@@ -1,0 +1,85 @@
+import type { Sale, SalesFilter } from '@fishing-permits/domain/api/sales';
+import { foldText } from '@fishing-permits/domain/fold-text';
+import { addDays, swedishInstant } from '@fishing-permits/domain/swedish-time';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+
+type Condition = RawBuilder<boolean>;
+
+/** The domain's `licenseState` as SQL. A test holds the two together. */
+function hasStatus(status: SalesFilter['status'], now: Date): Condition {
+  const conditions: Record<NonNullable<typeof status>, Condition> = {
+    paid: sql`status = 'paid'`,
+    revoked: sql`status = 'revoked'`,
+    upcoming: sql`status = 'paid' and valid_from > ${now}`,
+    active: sql`status = 'paid' and valid_from <= ${now} and valid_to > ${now}`,
+    expired: sql`status = 'paid' and valid_to <= ${now}`,
+  };
+  return status ? conditions[status] : sql`status <> 'pending'`;
+}
+
+/** Folding leaves only letters, digits and spaces, so no wildcard gets through. */
+function matches(text: string): Condition[] {
+  const words = foldText(text).split(' ', 8);
+  const digits = words.join('');
+  if (digits === '') return [sql`false`];
+  if (/^\d{9}$/.test(digits)) return [sql`card_number = ${digits}`];
+  if (/^\d+$/.test(digits)) return [sql`card_number like ${`%${digits}%`}`];
+  return words.map((word) => sql`holder_search like ${`%${word}%`}`);
+}
+
+/** Picks an organization's rows of `licenses`. */
+export function isSaleOf(
+  orgId: string,
+  { from, to, areaId, status, q }: SalesFilter,
+  now: Date,
+): Condition {
+  const conditions = [
+    sql`org_id = ${orgId}`,
+    hasStatus(status, now),
+    ...(from ? [sql`created_at >= ${swedishInstant(from)}`] : []),
+    ...(to ? [sql`created_at < ${swedishInstant(addDays(to, 1))}`] : []),
+    ...(areaId ? [sql`area_id = ${areaId}`] : []),
+    ...(q ? matches(q) : []),
+  ];
+  return sql`${sql.join(conditions, sql` and `)}`;
+}
+
+/** The latest sold first, from just after the license `after`. */
+export function selectSales(
+  db: Db,
+  isChosen: Condition,
+  after?: string,
+): SelectQueryBuilder<Tables, 'licenses' | 'snapshots', Sale> {
+  return db
+    .selectFrom('licenses')
+    .innerJoin('snapshots', 'snapshots.id', 'licenses.snapshotId')
+    .select([
+      'licenses.id',
+      'cardNumber',
+      'orgId',
+      'areaId',
+      'productId',
+      'holderName',
+      'holderPhone',
+      'validFrom',
+      'validTo',
+      'status',
+      'revision',
+      'pricePaidOre',
+      'refundedOre',
+      'createdAt',
+      'areaName',
+    ])
+    .select(sql<string>`product ->> 'name'`.as('productName'))
+    .where(isChosen)
+    .where(
+      after
+        ? sql<boolean>`(created_at, licenses.id) < (select created_at, id from licenses where id = ${after})`
+        : sql.lit(true),
+    )
+    .orderBy('createdAt', 'desc')
+    .orderBy('licenses.id', 'desc')
+    .$narrowType<{ status: Sale['status'] }>();
+}
