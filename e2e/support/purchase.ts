@@ -32,7 +32,7 @@ export async function buyThroughApi(
 /** From Checkout: opens the payment sheet and hands it a card. */
 export async function payWith(page: Page, cardNumber: string) {
   await page.getByRole('button', { name: /^Buy for / }).click();
-  await page.getByLabel('Card number').fill(cardNumber);
+  await page.getByRole('textbox', { name: 'Card number' }).fill(cardNumber);
   await page.getByRole('button', { name: /^Pay / }).click();
 }
 

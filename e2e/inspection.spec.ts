@@ -1,0 +1,142 @@
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { listSales } from '@fishing-permits/domain/api/sales';
+import { getMe } from '@fishing-permits/domain/api/session';
+import type { Browser, Page } from '@playwright/test';
+import config from '../playwright.config.ts';
+import { type Account, DEMO_ACCOUNTS } from './support/api.ts';
+import { fakeCameraFlags, holdUpToCamera } from './support/camera.ts';
+import { expect, test } from './support/fixtures.ts';
+import { capture, expectAccessible, goOffline, goOnline, signIn } from './support/page.ts';
+import { buyThroughApi } from './support/purchase.ts';
+
+const VIDEO = join(tmpdir(), `fishing-permits-camera-${process.pid}.y4m`);
+const { launchOptions } = config.use!;
+test.use({
+  launchOptions: { ...launchOptions, args: [...launchOptions!.args!, ...fakeCameraFlags(VIDEO)] },
+});
+test.afterAll(() => rm(VIDEO, { force: true }));
+
+/** Points the camera at the QR code as the angler's own phone draws it, in dark mode. */
+async function showPermit(browser: Browser, angler: Account, licenseId: string) {
+  const phone = await browser.newContext({ colorScheme: 'dark', serviceWorkers: 'block' });
+  const page = await phone.newPage();
+  await signIn(page, angler, `/licenses/${licenseId}`);
+  await holdUpToCamera(VIDEO, await page.getByRole('img', { name: /^QR code/ }).screenshot());
+  await phone.close();
+}
+
+async function typeNumber(page: Page, cardNumber: string) {
+  await page
+    .getByRole('textbox', { name: 'Card number' })
+    .fill(cardNumber.replace(/\d{3}/g, '$& '));
+  await page.getByRole('button', { name: 'Check', exact: true }).click();
+}
+
+const verdictOn = (page: Page) =>
+  page.getByRole('alert').filter({ has: page.getByRole('heading') });
+const untilCached = (page: Page) => expect(page.getByText(/^Updated /)).toBeVisible();
+
+test('acceptance check 7: valid QR scan', async ({ page, context, browser, api }) => {
+  const angler = await api.createUser();
+  const license = await buyThroughApi(await api.as(angler), { holderName: 'Åsa Öberg' });
+  await showPermit(browser, angler, license.id);
+  await context.grantPermissions(['camera']);
+
+  await signIn(page, DEMO_ACCOUNTS.inspector, '/inspect');
+  await expect(verdictOn(page)).toHaveText(/^Valid\s*Åsa Öberg$/);
+  await expect(verdictOn(page)).toHaveCSS('background-color', 'rgb(10, 92, 43)');
+  await expectAccessible(page);
+  await capture(page, 'verdict-valid');
+  await page.getByRole('button', { name: 'Scan next' }).click();
+  await expect(page.getByRole('button', { name: 'Turn the torch on' })).toBeVisible();
+  await capture(page, 'inspect');
+});
+
+test('a permit bought after the inspector lost coverage scans as Valid, with its holder', async ({
+  page,
+  context,
+  browser,
+  api,
+}) => {
+  await signIn(page, DEMO_ACCOUNTS.inspector, '/inspect');
+  await untilCached(page);
+  await goOffline(page);
+
+  const online = await api.createUser();
+  const license = await buyThroughApi(await api.as(online), { holderName: 'Nyss Köpt' });
+  await showPermit(browser, online, license.id);
+  await typeNumber(page, license.cardNumber);
+  await expect(verdictOn(page)).toContainText('cannot be confirmed offline');
+  await capture(page, 'verdict-unconfirmed');
+
+  await context.grantPermissions(['camera']);
+  await page.goto('/inspect');
+  await expect(verdictOn(page)).toHaveText(/^Valid\s*Nyss Köpt\s*offline check$/);
+});
+
+test('acceptance check 8: wrong organization', async ({ page, api }) => {
+  const license = await buyThroughApi(await api.as(await api.createUser()), {
+    holderName: 'Hemlig Person',
+  });
+  await signIn(page, DEMO_ACCOUNTS.otherInspector, '/inspect');
+  await expectAccessible(page);
+  await typeNumber(page, license.cardNumber);
+  await expect(verdictOn(page)).toContainText('Wrong organization');
+  await expect(page.getByText('Hemlig Person')).toHaveCount(0);
+  await capture(page, 'verdict-wrong');
+});
+
+test('acceptance check 10: offline inspection log', async ({ page, api }) => {
+  const inspector = await api.as(DEMO_ACCOUNTS.inspector);
+  const { orgId } = (await inspector(getMe)).memberships[0]!;
+  const [expired] = (
+    await inspector(listSales, { params: { orgId }, query: { status: 'expired' } })
+  ).licenses;
+  await signIn(page, DEMO_ACCOUNTS.inspector, '/inspect');
+  await untilCached(page);
+  await goOffline(page);
+
+  await typeNumber(page, expired!.cardNumber);
+  await expect(verdictOn(page)).toHaveText(/^Expired.*offline check$/);
+  await page.getByLabel('Note').fill('Vid bryggan');
+  await page.getByRole('button', { name: 'Log check' }).click();
+  await expect(page.getByRole('button', { name: 'Check logged' })).toBeVisible();
+  await page.getByRole('button', { name: 'Scan next' }).click();
+  await page.getByText('1 log waiting').click();
+  await expect(page.getByText('Waiting', { exact: true })).toBeVisible();
+
+  await goOnline(page);
+  await expect(page.getByText('Synced')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('tab', { name: 'Whole organization' }).click();
+  await expect(page.getByText(/Vid bryggan/)).toHaveCount(1);
+  await capture(page, 'inspection-log');
+});
+
+test('an inspector finds a sale by its holder, and its number gives a green Valid', async ({
+  page,
+  api,
+}) => {
+  const { cardNumber } = await buyThroughApi(await api.as(await api.createUser()), {
+    holderName: 'Bjørn Särskild',
+  });
+  await signIn(page, DEMO_ACCOUNTS.inspector, '/inspect');
+  await typeNumber(page, cardNumber);
+  await expect(verdictOn(page)).toHaveText(/^Valid\s*Bjørn Särskild$/);
+  await page.getByRole('button', { name: 'Scan next' }).click();
+
+  await page.getByText('Who may fish').click();
+  await expect(page.getByText('Bjørn Särskild')).toBeVisible();
+  await expectAccessible(page);
+  await capture(page, 'holders');
+  await page.goBack();
+  await page.getByText('Sales list').click();
+  await expect(page.getByText(/^\d+ licenses$/)).toBeVisible();
+  await capture(page, 'sales');
+  await page.getByLabel('Card number or holder').fill('sarskild bjorn');
+  await expect(page.getByText('1 license', { exact: true })).toBeVisible();
+  await expect(page.getByText('125,00 kr')).toHaveCount(2);
+  await expectAccessible(page);
+});
