@@ -19,6 +19,19 @@ program
   .action(async () => (await import('./demo.ts')).demo());
 
 program
+  .command('serve')
+  .description('run for real, on Postgres, Stripe and SMTP')
+  .addHelpText('after', '\nIt lists the settings that it lacks. docs/operations.md explains each.')
+  .action(async () => (await import('./serve.ts')).serve());
+
+program
+  .command('reconcile')
+  .description('list each difference between the books and the payment provider')
+  .option('--since <date>', 'the first day to compare, as YYYY-MM-DD (default: 35 days ago)')
+  .option('--repair', 'rebuild lost sales and replay refunds from what the provider holds')
+  .action(async (options) => (await import('./reconcile.ts')).reconcile(options));
+
+program
   .command('secrets')
   .description('print new secrets for `serve`, as environment variables')
   .action(async () => (await import('./secrets.ts')).printSecrets());

@@ -1,0 +1,23 @@
+import { allRoutes } from '../features/all.ts';
+import { createApp } from '../http/create-app.ts';
+import { createMetricsApp } from '../http/metrics.ts';
+import { closeContext } from '../open-context.ts';
+import { readEnvironment } from './environment.ts';
+import { listen, stopSignal } from './listen.ts';
+import { openRealContext, realEnvironment } from './real-context.ts';
+
+/** Stops in the opposite order: requests are finished first, then jobs, then the database. */
+export async function serve(): Promise<void> {
+  const env = readEnvironment(realEnvironment);
+  await using running = new AsyncDisposableStack();
+  const context = running.adopt(await openRealContext(env), closeContext);
+  const app = running.use(await createApp(context, allRoutes));
+  if (env.METRICS_PORT !== undefined) {
+    await listen(running.use(createMetricsApp(app, context)), env.METRICS_HOST, env.METRICS_PORT);
+  }
+  await context.jobs.startWorkers(context);
+  const stopped = stopSignal();
+  await listen(app, env.HOST, env.PORT);
+  await stopped;
+  context.log.info('stopping');
+}

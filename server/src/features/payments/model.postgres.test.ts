@@ -1,0 +1,131 @@
+import { createCheckout } from '@fishing-permits/domain/api/checkout';
+import { cancelPayment, confirmPayment, refundLicense } from '@fishing-permits/domain/api/payments';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createSeller, createUser } from '../../../test/factories.ts';
+import { purchaseOf } from '../../../test/purchases.ts';
+import { StripeFault } from '../../../test/stripe/ledger.ts';
+import { expectMoneyAccountedFor } from '../../../test/stripe/money-check.ts';
+import { startServerOnStripe } from '../../../test/stripe/server.ts';
+
+const { server, stripe, post, deliverEvents, sweep } = await startServerOnStripe({
+  timeoutMs: 250,
+});
+const QUOTA = 2;
+server.clock.set('2027-06-01T06:00:00Z');
+
+/** One order, and all that buyer, bank, admin and server can do to it in any order. */
+async function createOrder({ productId, admin }: Awaited<ReturnType<typeof createSeller>>) {
+  const buyer = await createUser(server);
+  const body = purchaseOf(server, { productId });
+  const known = { paymentId: '', licenseId: '', intentId: 'none' };
+  const ask = (endpoint: typeof confirmPayment) => buyer.api(endpoint, { body: known });
+  const refund = (amountOre?: number) =>
+    admin.api(refundLicense, { params: { id: known.licenseId }, body: { amountOre } });
+  const ownItem = (object: string) =>
+    stripe.all(object).findLast(({ payment_intent: id }) => id === known.intentId);
+  const isPaid = () => stripe.get(known.intentId).status === 'succeeded';
+
+  return {
+    async checkOut() {
+      const { sheet, ...ids } = await buyer.api(createCheckout, { body });
+      Object.assign(known, ids, sheet && { intentId: sheet.clientSecret.split('_secret')[0] });
+    },
+    decline: () => stripe.pay(known.intentId, 'pm_card_chargeDeclined'),
+    pay: () => stripe.pay(known.intentId),
+    payLate: () =>
+      stripe.get(known.intentId).status === 'canceled' &&
+      stripe.capture(stripe.get(known.intentId)),
+    confirm: () => ask(confirmPayment),
+    cancel: () => ask(cancelPayment),
+    refundAll: () => refund(),
+    refundPart: () => refund(3333),
+    refundInDashboard: () => stripe.refund(known.intentId),
+    failRefund: () => ownItem('refund') && stripe.conclude(ownItem('refund')!, 'failed'),
+    loseDispute: () =>
+      isPaid() && !ownItem('dispute') && stripe.conclude(stripe.dispute(known.intentId), 'lost'),
+    webhook: (pick: number) =>
+      stripe.events.length > 0 && post(stripe.events[pick % stripe.events.length]!),
+    sweep,
+    wait: () => server.clock.advance(31 * 60_000),
+  };
+}
+
+const COMMON = ['checkOut', 'pay', 'pay', 'confirm', 'webhook'] as const;
+const RARE = [
+  'decline',
+  'payLate',
+  'payLate',
+  'cancel',
+  'refundAll',
+  'refundPart',
+  'refundInDashboard',
+  'failRefund',
+  'loseDispute',
+  'sweep',
+  'wait',
+] as const;
+const step = fc.record({
+  act: fc.constantFrom(...COMMON, ...COMMON, ...RARE),
+  order: fc.nat(2),
+  pick: fc.nat(),
+});
+const network = fc.oneof(
+  { weight: 10, arbitrary: fc.constant('up' as const) },
+  fc.constantFrom('failing' as const, 'hanging' as const, 'losing_replies' as const),
+);
+/** The steps of a moment happen at once. */
+const moment = fc.record({ network, steps: fc.array(step, { minLength: 2, maxLength: 6 }) });
+
+async function attempt(act: () => unknown) {
+  try {
+    await act();
+  } catch (error) {
+    const isExpected =
+      error instanceof StripeFault || (error instanceof Refusal && error.code !== 'internal');
+    if (!isExpected) throw error;
+  }
+}
+
+test('whatever repeats, fails or comes late, no money lacks its license and no license its money', async () => {
+  let sold = 0;
+  await fc.assert(
+    fc.asyncProperty(
+      fc.boolean(),
+      fc.array(moment, { minLength: 6, maxLength: 12 }),
+      async (hasQuota, moments) => {
+        const seller = await createSeller(server, {
+          product: { dailyQuota: hasQuota ? QUOTA : null },
+        });
+        const orders = await Promise.all([1, 2, 3].map(() => createOrder(seller)));
+        await Promise.all([...orders, ...orders].map((order) => attempt(() => order.checkOut())));
+        for (const { network: state, steps } of moments) {
+          stripe.network.state = state;
+          await Promise.all(
+            steps.map(({ act, order, pick }) => attempt(() => orders[order]![act](pick))),
+          );
+        }
+
+        stripe.network.state = 'up';
+        server.clock.advance(31 * 60_000);
+        await deliverEvents();
+        await sweep();
+        await deliverEvents();
+        sold = await expectMoneyAccountedFor(server.db, stripe);
+        const licenses = await server.db
+          .selectFrom('licenses')
+          .select('status')
+          .where('productId', '=', seller.productId)
+          .execute();
+        expect(licenses.filter(({ status }) => status === 'pending')).toEqual([]);
+        expect(licenses.filter(({ status }) => status === 'paid').length).toBeLessThanOrEqual(
+          hasQuota ? QUOTA : 3,
+        );
+        server.clock.set('2027-06-01T06:00:00Z');
+      },
+    ),
+    { numRuns: Number(process.env.MODEL_RUNS ?? 12), endOnFailure: true },
+  );
+  expect(sold).toBeGreaterThan(5);
+}, 900_000);

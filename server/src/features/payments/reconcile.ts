@@ -1,0 +1,109 @@
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { formatOre } from '@fishing-permits/domain/money';
+import pLimit from 'p-limit';
+import type { Context } from '../../context.ts';
+import type { ProviderPayment } from '../../providers/payment/provider.ts';
+import { adoptPayment, findPayment } from './find-payment.ts';
+import { type MoneyRow, moneyRowsFor } from './money-rows.ts';
+import { openOrder } from './order.ts';
+import { settlePayment } from './settle-payment.ts';
+
+export interface Difference {
+  seller: string;
+  providerRef: string;
+  problem: string;
+  isRepaired: boolean;
+}
+
+interface AtProvider {
+  account: string;
+  providerRef: string;
+}
+
+/** Well within the provider's rate limit. */
+const AT_ONCE = 8;
+
+function describeRow({ kind, reference, amountOre }: MoneyRow): string {
+  return `${kind} ${reference} of ${formatOre(amountOre)}`;
+}
+
+async function compare(
+  { db, keys, now }: Context,
+  at: AtProvider,
+  found: ProviderPayment | null,
+): Promise<string[]> {
+  const payment = await findPayment(db, at);
+  const captured = found?.state === 'succeeded' ? found : null;
+  if (!payment) {
+    // Money without one of our orders was taken by the seller some other way.
+    const order = captured && openOrder(keys, captured.sealedOrder);
+    return order ? [`the sale of card ${order.license.cardNumber} is missing here`] : [];
+  }
+  const ours = (
+    await db.selectFrom('moneyRows').selectAll().where('paymentId', '=', payment.id).execute()
+  ).map(describeRow);
+  const theirs = (captured ? moneyRowsFor(payment, captured, now()) : []).map(describeRow);
+  return [
+    ...theirs.filter((row) => !ours.includes(row)).map((row) => `${row} is missing here`),
+    ...ours
+      .filter((row) => !theirs.includes(row))
+      .map((row) => `${row} is missing at the provider`),
+  ];
+}
+
+async function reconcileOne(
+  context: Context,
+  at: AtProvider,
+  repair: boolean,
+): Promise<Omit<Difference, 'seller'>[]> {
+  const { account, providerRef } = at;
+  const found = await context.payments
+    .forAccount(account)
+    .confirm(providerRef)
+    .catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === 'not_found') return null;
+      throw error;
+    });
+  const problems = await compare(context, at, found);
+  let left = problems;
+  if (repair && found?.state === 'succeeded') {
+    // Also when the rows agree, since a dispute that is lost adds no row but revokes the license.
+    const payment =
+      (await findPayment(context.db, at)) ?? (await adoptPayment(context, account, found));
+    if (payment) await settlePayment(context, payment, found);
+    if (problems.length > 0) left = await compare(context, at, found);
+  }
+  return problems.map((problem) => ({ providerRef, problem, isRepaired: !left.includes(problem) }));
+}
+
+/** Compares the money rows with the provider. A repair settles each payment as a webhook would have. */
+export async function reconcile(
+  context: Context,
+  { since, repair }: { since: Date; repair: boolean },
+): Promise<Difference[]> {
+  const { db, payments } = context;
+  const differences: Difference[] = [];
+  for (const { id, name, payoutAccount: account } of await db
+    .selectFrom('organizations')
+    .selectAll()
+    .execute()) {
+    if (!account) continue;
+    const booked = await db
+      .selectFrom('moneyRows')
+      .innerJoin('payments', 'payments.id', 'paymentId')
+      .select('providerRef')
+      .distinct()
+      .where('moneyRows.orgId', '=', id)
+      .where('bookedAt', '>=', since.toISOString())
+      .execute();
+    const refs = new Set([
+      ...(await payments.forAccount(account).listChanged(since)),
+      ...booked.flatMap(({ providerRef }) => providerRef ?? []),
+    ]);
+    const found = await pLimit(AT_ONCE).map(refs, (providerRef) =>
+      reconcileOne(context, { account, providerRef }, repair),
+    );
+    differences.push(...found.flat().map((difference) => ({ ...difference, seller: name })));
+  }
+  return differences;
+}

@@ -1,0 +1,143 @@
+/** How Stripe's objects tell of a payment. */
+import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
+import type Stripe from 'stripe';
+import type { Fee, ProviderPayment, Return } from './provider.ts';
+
+/** A metadata value holds 500 characters, so the order is spread over `order0`, `order1` and so on. */
+export function toMetadata(sealedOrder = ''): Record<string, string> {
+  const parts = sealedOrder.match(/.{1,500}/g) ?? [];
+  return Object.fromEntries(parts.map((part, index) => [`order${index}`, part]));
+}
+
+function sealedOrderOf({ metadata }: Stripe.PaymentIntent): string | null {
+  return (
+    Object.keys(metadata)
+      .map((_, index) => metadata[`order${index}`])
+      .join('') || null
+  );
+}
+
+/** Stripe's advice is not to tell a buyer that a card is lost or stolen, so those stay plain declines. */
+const DECLINES: Record<string, DeclineReason> = {
+  insufficient_funds: 'insufficient_funds',
+  expired_card: 'expired_card',
+  incorrect_cvc: 'incorrect_cvc',
+  incorrect_number: 'incorrect_number',
+  processing_error: 'processing_error',
+  payment_intent_authentication_failure: 'authentication_failed',
+};
+
+function declineReason({
+  code = '',
+  decline_code = '',
+  payment_method,
+}: Stripe.PaymentIntent.LastPaymentError): DeclineReason {
+  if (payment_method?.type === 'swish') return 'swish_declined';
+  return DECLINES[decline_code] ?? DECLINES[code] ?? 'card_declined';
+}
+
+const REFUND_STATUSES: Record<string, Return['status']> = {
+  succeeded: 'completed',
+  failed: 'undone',
+  canceled: 'undone',
+};
+const DISPUTE_STATUSES: Record<string, Return['status']> = { lost: 'completed', won: 'undone' };
+
+function instant(epochSeconds: number): string {
+  return new Date(epochSeconds * 1000).toISOString();
+}
+
+/** Null unless the request asked Stripe to expand it. */
+export function expanded<Item extends object>(
+  reference: string | Item | null | undefined,
+): Item | null {
+  return typeof reference === 'object' ? reference : null;
+}
+
+function feesOf({ id, created, currency, fee_details }: Stripe.BalanceTransaction): Fee[] {
+  if (currency !== 'sek') return [];
+  return fee_details.map(({ amount, type }, index) => ({
+    reference: `${id}:${index}`,
+    amountOre: amount,
+    to: type === 'application_fee' ? 'platform' : 'provider',
+    at: instant(created),
+  }));
+}
+
+/** What has happened to a charge since it was made, each list the oldest first. */
+export interface Aftermath {
+  refunds: Stripe.Refund[];
+  disputes: Stripe.Dispute[];
+  feeRefunds: Stripe.FeeRefund[];
+}
+
+function returnsOf({ refunds, disputes }: Aftermath): Return[] {
+  const common = ({
+    id,
+    amount,
+    created,
+  }: Stripe.Refund | Stripe.Dispute): Pick<Return, 'reference' | 'amountOre' | 'at'> => ({
+    reference: id,
+    amountOre: amount,
+    at: instant(created),
+  });
+  return [
+    ...refunds.map((refund): Return => ({
+      ...common(refund),
+      kind: 'refund',
+      status: REFUND_STATUSES[refund.status ?? ''] ?? 'pending',
+      key: refund.metadata?.key ?? null,
+      requestedBy: refund.metadata?.requestedBy ?? null,
+    })),
+    // An inquiry, or a dispute that was prevented, takes no money.
+    ...disputes
+      .filter(({ status }) => !/^(warning_|prevented)/.test(status))
+      .map((dispute): Return => ({
+        ...common(dispute),
+        kind: 'dispute',
+        status: DISPUTE_STATUSES[dispute.status] ?? 'pending',
+        key: null,
+        requestedBy: null,
+      })),
+  ].toSorted((a, b) => a.at.localeCompare(b.at));
+}
+
+export function describeIntent(
+  intent: Stripe.PaymentIntent,
+  aftermath: Aftermath,
+): ProviderPayment {
+  const facts = {
+    id: intent.id,
+    amountOre: intent.amount,
+    currency: intent.currency.toUpperCase(),
+    clientSecret: intent.client_secret ?? '',
+    sealedOrder: sealedOrderOf(intent),
+  };
+  if (intent.status === 'canceled') return { ...facts, state: 'cancelled' };
+  if (intent.status === 'requires_payment_method' && intent.last_payment_error) {
+    return { ...facts, state: 'declined', reason: declineReason(intent.last_payment_error) };
+  }
+  const charge = expanded(intent.latest_charge);
+  if (intent.status !== 'succeeded' || !charge) return { ...facts, state: 'open' };
+
+  const funds = expanded(charge.balance_transaction);
+  const movements = [
+    ...(funds ? [funds] : []),
+    ...aftermath.disputes.flatMap((dispute) => dispute.balance_transactions),
+  ];
+  const feeRefunds = aftermath.feeRefunds.map(({ id, amount, created }): Fee => ({
+    reference: id,
+    amountOre: -amount,
+    to: 'platform',
+    at: instant(created),
+  }));
+  return {
+    ...facts,
+    state: 'succeeded',
+    amountOre: intent.amount_received,
+    // A Swish charge is created before the buyer approves it, and its funds only afterwards.
+    paidAt: instant((funds ?? charge).created),
+    fees: [...movements.flatMap(feesOf), ...feeRefunds],
+    returns: returnsOf(aftermath),
+  };
+}

@@ -1,0 +1,58 @@
+import { createCheckout } from '@fishing-permits/domain/api/checkout';
+import { confirmPayment } from '@fishing-permits/domain/api/payments';
+import { afterAll } from 'vitest';
+import { createLog } from '../../src/log.ts';
+import { sweepPayments } from '../../src/features/payments/sweep.ts';
+import { createStripeGateway } from '../../src/providers/payment/stripe.ts';
+import { createUser } from '../factories.ts';
+import { purchaseOf } from '../purchases.ts';
+import { startServer } from '../server.ts';
+import { startStripe } from './stand-in.ts';
+
+/** The API with Stripe's SDK aimed at the stand-in. Call it at a test file's top level. */
+export async function startServerOnStripe({ timeoutMs = 30_000 } = {}) {
+  const stripe = await startStripe(() => server.clock.now());
+  const log = createLog('silent');
+  const server = await startServer({
+    payments: createStripeGateway({ ...stripe.settings, timeoutMs }, log),
+  });
+  afterAll(stripe.stop);
+
+  /** A new buyer's checkout, not yet paid. */
+  async function checkOut(productId: string) {
+    const buyer = await createUser(server);
+    const { paymentId, licenseId, sheet } = await buyer.api(createCheckout, {
+      body: purchaseOf(server, { productId }),
+    });
+    return {
+      buyer,
+      licenseId,
+      intentId: sheet!.clientSecret.split('_secret')[0]!,
+      confirm: () => buyer.api(confirmPayment, { body: { paymentId } }),
+      license: () =>
+        server.db.selectFrom('licenses').selectAll().where('id', '=', licenseId).executeTakeFirst(),
+    };
+  }
+
+  const post = (event: object) =>
+    server.guest.send({ method: 'POST', path: '/api/payment-webhook', ...stripe.signed(event) });
+
+  /** Posts all that Stripe has to tell, the newest first and each twice. */
+  async function deliverEvents() {
+    while (stripe.events.length > 0) {
+      const event = stripe.events.pop()!;
+      for (const { statusCode, body } of await Promise.all([post(event), post(event)])) {
+        if (statusCode !== 200) throw new Error(`The webhook answered ${body}`);
+      }
+    }
+  }
+
+  return {
+    server,
+    stripe,
+    checkOut,
+    post,
+    deliverEvents,
+    sweep: () => sweepPayments.run(server.context, {}),
+  };
+}

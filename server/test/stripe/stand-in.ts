@@ -1,0 +1,177 @@
+/** The part of Stripe's HTTP API that we use, on loopback, for the real SDK to call. */
+import { once } from 'node:events';
+import { createServer, type IncomingMessage } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { Stripe } from 'stripe';
+import { createLedger, type Item, StripeFault } from './ledger.ts';
+
+const LISTS: Record<string, string> = {
+  payment_intents: 'payment_intent',
+  refunds: 'refund',
+  disputes: 'dispute',
+};
+/** Far smaller than Stripe's, so that paging is exercised. */
+const PAGE_SIZE = 25;
+
+const nested = (form: URLSearchParams, name: string) =>
+  Object.fromEntries(
+    [...form].flatMap(([key, value]) =>
+      key.startsWith(`${name}[`) ? [[key.slice(name.length + 1, -1), value]] : [],
+    ),
+  );
+
+function pageOf(items: Item[], query: URLSearchParams) {
+  const rest = items.slice(items.findIndex(({ id }) => id === query.get('starting_after')) + 1);
+  return { object: 'list', data: rest.slice(0, PAGE_SIZE), has_more: rest.length > PAGE_SIZE };
+}
+
+export async function startStripe(now = () => new Date()) {
+  const ledger = createLedger(now);
+  const replies = new Map<string, { request: string; reply: string }>();
+  /** `hanging` never answers, and `losing_replies` acts and then never answers. */
+  const network = { state: 'up' as 'up' | 'failing' | 'hanging' | 'losing_replies' };
+
+  function createIntent(account: string, form: URLSearchParams) {
+    const metadata = nested(form, 'metadata');
+    const amount = Number(form.get('amount'));
+    if (amount < 300) throw new StripeFault(400, 'amount_too_small');
+    if (Object.keys(nested(form, 'payment_method_types')).length > 0)
+      throw new StripeFault(400, 'parameter_unknown');
+    if (Object.values(metadata).some((value) => value.length > 500))
+      throw new StripeFault(400, 'parameter_invalid');
+    const methods = Object.values(nested(form, 'allowed_payment_method_types'));
+    const fee = Number(form.get('application_fee_amount')) || null;
+    const fields = {
+      amount,
+      currency: form.get('currency'),
+      metadata,
+      allowed_payment_method_types: methods,
+      application_fee_amount: fee,
+    };
+    const intent = ledger.add('pi', 'payment_intent', account, {
+      ...fields,
+      status: 'requires_payment_method',
+      amount_received: 0,
+      latest_charge: null,
+    });
+    return Object.assign(intent, { client_secret: `${intent.id}_secret_test` });
+  }
+
+  function answer({ method, url, headers }: IncomingMessage, body: string): object {
+    const { pathname, searchParams: query } = new URL(url!, 'http://127.0.0.1');
+    const account = String(headers['stripe-context'] ?? 'platform');
+    const form = new URLSearchParams(body);
+    const [, resource = '', id = '', action] = pathname.replace(/^\/v(1|2\/core)/, '').split('/');
+
+    switch (`${method} ${resource}${id && '/:id'}${action ? `/${action}` : ''}`) {
+      case 'POST payment_intents':
+        return createIntent(account, form);
+      case 'GET payment_intents/:id': {
+        const intent = ledger.get(id, account);
+        const expands =
+          intent.latest_charge &&
+          [...query.values()].some((path) => path.startsWith('latest_charge'));
+        return expands ? { ...intent, latest_charge: ledger.get(intent.latest_charge) } : intent;
+      }
+      case 'POST payment_intents/:id/confirm':
+        return ledger.pay(ledger.get(id, account).id, form.get('payment_method')!);
+      case 'POST payment_intents/:id/cancel':
+        return ledger.cancel(ledger.get(id, account));
+      case 'POST refunds':
+        return ledger.refund(ledger.get(form.get('payment_intent')!, account).id, {
+          amount: Number(form.get('amount')),
+          metadata: nested(form, 'metadata'),
+          returnsFee: form.get('refund_application_fee') === 'true',
+        });
+      case 'GET payment_intents':
+      case 'GET refunds':
+      case 'GET disputes': {
+        const isWanted = (item: Item) =>
+          item.account === account &&
+          item.created >= Number(query.get('created[gte]')) &&
+          (!query.has('charge') || item.charge === query.get('charge'));
+        return pageOf(ledger.all(LISTS[resource]!).filter(isWanted).toReversed(), query);
+      }
+      case 'GET application_fees/:id/refunds':
+        return pageOf(
+          ledger.get(ledger.get(id.replace('fee_', '')).latest_charge).feeRefunds,
+          query,
+        );
+      case 'POST accounts':
+        return ledger.add('acct', 'v2.core.account', 'platform', {
+          ...JSON.parse(body),
+          configuration: {
+            merchant: { capabilities: { card_payments: { status: 'restricted' } } },
+          },
+        });
+      case 'GET accounts/:id':
+        return {
+          ...ledger.get(id),
+          ...(![...query.values()].includes('configuration.merchant') && { configuration: null }),
+        };
+      case 'POST account_links':
+        return { url: `http://127.0.0.1/onboarding/${ledger.get(JSON.parse(body).account).id}` };
+      default:
+        throw new StripeFault(404, 'unrecognized_request_url');
+    }
+  }
+
+  /** A key replays its first reply, and refuses other parameters. */
+  function answerOnce(request: IncomingMessage, body: string) {
+    const key = request.headers['idempotency-key'] as string | undefined;
+    const known = key ? replies.get(key) : undefined;
+    if (known && known.request !== body)
+      throw new StripeFault(400, 'idempotency_key_in_use', 'idempotency_error');
+    const reply = known?.reply ?? JSON.stringify(answer(request, body));
+    if (key) replies.set(key, { request: body, reply });
+    return reply;
+  }
+
+  const server = createServer((request, response) => {
+    const { state } = network;
+    void text(request).then(
+      (body) => {
+        if (state === 'hanging') return;
+        try {
+          if (state === 'failing') throw new StripeFault(500, 'internal', 'api_error');
+          const reply = answerOnce(request, body);
+          if (state === 'up') response.end(reply);
+        } catch (fault) {
+          if (!(fault instanceof StripeFault)) throw fault;
+          response
+            .writeHead(fault.status, { 'stripe-should-retry': 'false' })
+            .end(JSON.stringify(fault.body));
+        }
+      },
+      () => response.destroy(),
+    );
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+
+  const apiUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const settings = {
+    apiUrl,
+    secretKey: 'sk_test_stand_in',
+    publishableKey: 'pk_test_stand_in',
+    webhookSecret: 'whsec_stand_in',
+    fee: { percent: 2, fixedOre: 100 },
+  };
+
+  /** An event as Stripe would post it. */
+  function signed(event: object) {
+    const body = JSON.stringify(event, null, 2);
+    const signature = Stripe.webhooks.generateTestHeaderString({
+      payload: body,
+      secret: settings.webhookSecret,
+    });
+    return {
+      body,
+      headers: { 'content-type': 'application/json; charset=utf-8', 'stripe-signature': signature },
+    };
+  }
+
+  return { ...ledger, network, settings, signed, stop: () => server.close().closeAllConnections() };
+}
+
+export type StripeStandIn = Awaited<ReturnType<typeof startStripe>>;
