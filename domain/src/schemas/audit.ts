@@ -9,6 +9,8 @@ export const auditAction = oneOf([
   'payouts_changed',
   'member_invited',
   'member_joined',
+  'made_admin',
+  'made_inspector',
   'member_removed',
   'area_created',
   'area_changed',

@@ -31,6 +31,18 @@ program
   .option('--repair', 'rebuild lost sales and replay refunds from what the provider holds')
   .action(async (options) => (await import('./reconcile.ts')).reconcile(options));
 
+const operator = program
+  .command('operator')
+  .description('choose who approves sellers and edits the guides');
+operator
+  .command('add <email>')
+  .description('make an account an operator')
+  .action(async (email: string) => (await import('./operator.ts')).setOperator(email, true));
+operator
+  .command('remove <email>')
+  .description('make it an ordinary account again')
+  .action(async (email: string) => (await import('./operator.ts')).setOperator(email, false));
+
 program
   .command('secrets')
   .description('print new secrets for `serve`, as environment variables')

@@ -13,12 +13,14 @@ import { healthRoutes } from './health/routes.ts';
 import { inspectionRoutes } from './inspection/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
 import { deliverMail } from './mail/queue-mail.ts';
+import { memberRoutes } from './members/routes.ts';
 import { paymentRoutes } from './payments/routes.ts';
 import { sweepPayments } from './payments/sweep.ts';
 import { payoutRoutes } from './payouts/routes.ts';
 import { creditNoteMail, purchaseMail } from './receipts/mail-jobs.ts';
 import { receiptRoutes } from './receipts/routes.ts';
 import { salesRoutes } from './sales/routes.ts';
+import { sellerRoutes } from './sellers/routes.ts';
 import { pruneExpired } from './sessions/prune-expired.ts';
 import { sessionRoutes } from './sessions/routes.ts';
 import { syncRoutes } from './sync/routes.ts';
@@ -42,6 +44,8 @@ export const allRoutes: Route[] = [
   ...salesRoutes,
 
   // Sellers
+  ...sellerRoutes,
+  ...memberRoutes,
   ...areaEditorRoutes,
   ...boundaryRoutes,
 

@@ -1,11 +1,10 @@
 import { getCatchStatistics } from '@fishing-permits/domain/api/catch-reports';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useLocalSearchParams } from 'expo-router';
 import Fish from 'lucide-react-native/icons/fish';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { useApiQuery } from '@/data/api-query';
-import { RequireAdmin } from '@/features/shell/guards';
+import { adminPage } from '@/features/seller/admin-page';
 import { useStrings } from '@/i18n/use-strings';
 import { Banner } from '@/ui/banner';
 import { Grid } from '@/ui/layout';
@@ -18,17 +17,8 @@ import { strings } from './strings';
 
 const YEARS_OFFERED = 10;
 
-export function CatchesScreen(): ReactNode {
-  return (
-    <RequireAdmin>
-      <SellersCatches />
-    </RequireAdmin>
-  );
-}
-
-function SellersCatches(): ReactNode {
+export const CatchesScreen = adminPage(function Catches({ orgId }) {
   const t = useStrings(strings);
-  const { orgId } = useLocalSearchParams<{ orgId: string }>();
   const thisYear = Number(swedishDay(useNow()).slice(0, 4));
   const [year, setYear] = useState(thisYear);
   const [areaId, setAreaId] = useState<string>();
@@ -72,4 +62,4 @@ function SellersCatches(): ReactNode {
       </QueryState>
     </Screen>
   );
-}
+});

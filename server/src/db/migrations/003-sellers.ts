@@ -16,7 +16,7 @@ export const sellers = [
     check (not takes_payments or payout_account is not null)
   )`,
   // An application alone must not let a stranger hold another association's number.
-  `create unique index on organizations (org_number) where status <> 'applied'`,
+  `create unique index on organizations (org_number) where status = 'active'`,
 
   `create table org_memberships (
     user_id uuid not null references users on delete cascade,
@@ -25,6 +25,17 @@ export const sellers = [
     primary key (user_id, org_id)
   )`,
   `create index on org_memberships (org_id)`,
+
+  `create table invitations (
+    id uuid primary key default gen_random_uuid(),
+    org_id uuid not null references organizations,
+    sender_id uuid not null references users on delete cascade,
+    email text not null,
+    role text not null check (role in ('inspector', 'admin')),
+    token_digest text not null unique,
+    expires_at timestamptz not null,
+    unique (org_id, email)
+  )`,
 
   `create table audit_events (
     id bigint primary key generated always as identity,

@@ -22,6 +22,15 @@ export interface SellerTables {
     createdAt: TimestampWithDefault;
   };
   orgMemberships: { userId: string; orgId: string; role: Role };
+  invitations: {
+    id: Generated<string>;
+    orgId: string;
+    senderId: string;
+    email: string;
+    role: Role;
+    tokenDigest: string;
+    expiresAt: Timestamp;
+  };
   auditEvents: {
     id: GeneratedAlways<number>;
     orgId: string;

@@ -56,6 +56,7 @@ async function forgetPositions(trx: Trx, userId: string): Promise<void> {
 async function forgetAddress(trx: Trx, email: string): Promise<void> {
   await trx.deleteFrom('signUps').where('email', '=', email).execute();
   await trx.deleteFrom('emailCodes').where('email', '=', email).execute();
+  await trx.deleteFrom('invitations').where('email', '=', email).execute();
   await trx.updateTable('auditEvents').set({ subject: '' }).where('subject', '=', email).execute();
   await forgetMail(trx, email);
 }

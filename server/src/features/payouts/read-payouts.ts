@@ -6,7 +6,7 @@ import type { Db } from '../../db/database.ts';
 const MAX_PROBLEMS = 200;
 
 /** Disputes that the seller has not won, and failed refunds that no later refund has replaced. */
-function readProblems(db: Db, orgId: string): Promise<PayoutProblem[]> {
+export function readProblems(db: Db, orgId: string): Promise<PayoutProblem[]> {
   const isReplaced = sql`exists (
     select from payment_returns later
     where later.payment_id = r.payment_id and later.kind = 'refund'

@@ -8,6 +8,7 @@ export const pruneExpired: Job = {
     const daysAgo = (days: number): string =>
       new Date(now().getTime() - days * DAY_MS).toISOString();
     await db.deleteFrom('sessions').where('expiresAt', '<', daysAgo(0)).execute();
+    await db.deleteFrom('invitations').where('expiresAt', '<', now().toISOString()).execute();
     await db.deleteFrom('rateCounters').where('resetsAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('emailCodes').where('expiresAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('signUps').where('requestedAt', '<', daysAgo(1)).execute();

@@ -1,0 +1,1 @@
+export { SellerHomeScreen as default } from '@/features/seller/home-screen';

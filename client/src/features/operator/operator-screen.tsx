@@ -1,0 +1,153 @@
+import type { Reply } from '@fishing-permits/domain/api/endpoint';
+import { listSellers, setSellerStatus } from '@fishing-permits/domain/api/sellers';
+import { foldText } from '@fishing-permits/domain/fold-text';
+import Fish from 'lucide-react-native/icons/fish';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { type ReactNode, useState } from 'react';
+import { useApiMutation, useApiQuery } from '@/data/api-query';
+import { RequireOperator } from '@/features/shell/guards';
+import { defineStrings, useStrings } from '@/i18n/use-strings';
+import { ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Group } from '@/ui/group';
+import { LongGroup } from '@/ui/long-group';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+import { QueryState } from '@/ui/states';
+import { Text } from '@/ui/text';
+
+const strings = defineStrings({
+  en: {
+    title: 'Operator',
+    species: 'Species',
+    articles: 'Articles',
+    find: 'Find a seller',
+    applied: 'Applications',
+    active: 'Sellers',
+    suspended: 'Suspended',
+    orgNumber: 'Organization number',
+    admin: 'Admin',
+    approve: 'Approve',
+    suspend: 'Suspend',
+    note: 'Approve only someone who speaks for the association. A suspended seller’s waters are hidden, and its sold permits stay valid.',
+  },
+  sv: {
+    title: 'Drift',
+    species: 'Arter',
+    articles: 'Artiklar',
+    find: 'Sök förening',
+    applied: 'Ansökningar',
+    active: 'Säljare',
+    suspended: 'Pausade',
+    orgNumber: 'Organisationsnummer',
+    admin: 'Administratör',
+    approve: 'Godkänn',
+    suspend: 'Pausa',
+    note: 'Godkänn bara den som företräder föreningen. En pausad förenings vatten döljs, och dess sålda kort gäller fortfarande.',
+  },
+  de: {
+    title: 'Betrieb',
+    species: 'Arten',
+    articles: 'Artikel',
+    find: 'Verein suchen',
+    applied: 'Anträge',
+    active: 'Verkäufer',
+    suspended: 'Gesperrt',
+    orgNumber: 'Organisationsnummer',
+    admin: 'Admin',
+    approve: 'Freigeben',
+    suspend: 'Sperren',
+    note: 'Gib nur frei, wer den Verein vertritt. Die Gewässer eines gesperrten Vereins sind verborgen, seine verkauften Karten bleiben gültig.',
+  },
+});
+
+type ListedSeller = Reply<typeof listSellers>['sellers'][number];
+
+export function OperatorScreen(): ReactNode {
+  return (
+    <RequireOperator>
+      <Sellers />
+    </RequireOperator>
+  );
+}
+
+function Sellers(): ReactNode {
+  const t = useStrings(strings);
+  const query = useApiQuery(listSellers, {});
+  const [typed, setTyped] = useState('');
+  const [open, setOpen] = useState<ListedSeller>();
+  const matches = ({ name, orgNumber }: ListedSeller): boolean =>
+    foldText(`${name} ${orgNumber}`).includes(foldText(typed));
+  return (
+    <Screen title={t('title')} backTo="/account" onRefresh={query.refetch}>
+      <Group>
+        <Row icon={Fish} title={t('species')} href="/operator/species" />
+        <Row icon={Newspaper} title={t('articles')} href="/operator/articles" />
+      </Group>
+      <SearchField label={t('find')} value={typed} onChange={setTyped} />
+      <QueryState query={query}>
+        {({ sellers }) =>
+          (['applied', 'active', 'suspended'] as const).map((status) => (
+            <LongGroup
+              key={status}
+              title={t(status)}
+              items={sellers.filter((seller) => seller.status === status && matches(seller))}
+            >
+              {(seller) => (
+                <Row
+                  key={seller.id}
+                  title={seller.name}
+                  subtitle={seller.orgNumber}
+                  onPress={() => setOpen(seller)}
+                />
+              )}
+            </LongGroup>
+          ))
+        }
+      </QueryState>
+      {open && <ReviewSheet seller={open} onClose={() => setOpen(undefined)} />}
+    </Screen>
+  );
+}
+
+function ReviewSheet({
+  seller,
+  onClose,
+}: {
+  seller: ListedSeller;
+  onClose: () => void;
+}): ReactNode {
+  const t = useStrings(strings);
+  const review = useApiMutation(setSellerStatus);
+  const set = (status: 'active' | 'suspended'): void =>
+    review.mutate({ params: { id: seller.id }, body: { status } }, { onSuccess: onClose });
+  const actions = (
+    <>
+      <ErrorBanner error={review.error} />
+      {seller.status !== 'active' && (
+        <Button label={t('approve')} busy={review.isPending} onPress={() => set('active')} />
+      )}
+      {seller.status !== 'suspended' && (
+        <Button
+          variant="danger"
+          label={t('suspend')}
+          disabled={review.isPending}
+          onPress={() => set('suspended')}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={seller.name} onClose={onClose} actions={actions}>
+      <Group>
+        <Row title={t('orgNumber')} value={seller.orgNumber} />
+        {seller.adminEmails.map((email) => (
+          <Row key={email} title={t('admin')} value={email} />
+        ))}
+      </Group>
+      <Text variant="secondary">{t('note')}</Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,25 @@
+import { acceptInvitation } from '@fishing-permits/domain/api/members';
+import type { ReactNode } from 'react';
+import { api } from '@/data/api';
+import { useProfile } from '@/data/session';
+import { useStrings } from '@/i18n/use-strings';
+import { LinkScreen } from './link-screen';
+import { strings } from './strings';
+
+async function accept(token: string): Promise<string> {
+  const { orgId, role } = await api(acceptInvitation, { body: { token } });
+  return role === 'admin' ? `/orgs/${orgId}` : '/inspect';
+}
+
+export function InvitationScreen(): ReactNode {
+  const t = useStrings(strings);
+  const email = useProfile()?.email ?? '';
+  return (
+    <LinkScreen
+      title={t('invitation')}
+      message={t('invitationMessage', { email })}
+      label={t('accept')}
+      spend={accept}
+    />
+  );
+}

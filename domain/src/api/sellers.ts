@@ -1,0 +1,70 @@
+import { object } from 'yup';
+import { auditAction } from '../schemas/audit.ts';
+import { count, id, listOf, oneOf, plain, timestamp } from '../schemas/fields.ts';
+import { seller, sellerApplication, sellerFacts, sellerSettings } from '../schemas/seller.ts';
+import { endpoint, idParams, nothing, orgParams } from './endpoint.ts';
+
+export const applyAsSeller = endpoint({
+  method: 'POST',
+  path: '/orgs',
+  summary: 'Apply to sell. The caller becomes the organization’s first admin',
+  access: 'user',
+  body: sellerApplication,
+  response: object({ orgId: id }),
+});
+
+const ofSeller = { path: '/orgs/:orgId', access: 'admin', params: orgParams } as const;
+
+export const getSeller = endpoint({
+  ...ofSeller,
+  method: 'GET',
+  summary: 'Read a seller’s settings, and how far it is from a first sale',
+  response: seller,
+});
+
+export const saveSellerSettings = endpoint({
+  ...ofSeller,
+  method: 'PUT',
+  summary: 'Change a seller’s name or VAT. Sold licenses keep what they were sold with',
+  body: sellerSettings,
+  response: nothing,
+});
+
+export const listAuditEvents = endpoint({
+  ...ofSeller,
+  method: 'GET',
+  path: '/orgs/:orgId/audit',
+  summary: 'List who changed, issued, refunded or revoked what, the latest first',
+  query: object({ /** The `next` of the page before. */ after: count.optional() }),
+  response: object({
+    events: listOf(
+      object({
+        id: count,
+        action: auditAction,
+        actorName: plain.nullable(),
+        subject: plain,
+        note: plain.nullable(),
+        happenedAt: timestamp,
+      }).required(),
+    ),
+    next: count.nullable(),
+  }),
+});
+
+export const listSellers = endpoint({
+  method: 'GET',
+  path: '/operator/sellers',
+  summary: 'List every seller and application',
+  access: 'operator',
+  response: object({ sellers: listOf(sellerFacts.shape({ adminEmails: listOf(plain) })) }),
+});
+
+export const setSellerStatus = endpoint({
+  method: 'PUT',
+  path: '/operator/sellers/:id',
+  summary: 'Approve or suspend a seller. Its sold licenses stay valid',
+  access: 'operator',
+  params: idParams,
+  body: object({ status: oneOf(['active', 'suspended']) }),
+  response: nothing,
+});
