@@ -16,6 +16,8 @@ export interface Format {
   dayAndMonth: (moment: Moment) => string;
   /** January 2027 */
   month: (moment: Moment) => string;
+  /** January */
+  monthName: (moment: Moment) => string;
   /** Wed */
   weekday: (moment: Moment) => string;
   /** 14:05 */
@@ -51,6 +53,7 @@ function createFormat(locale: string): Format {
     fullDate: inSweden({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     dayAndMonth: inSweden({ day: 'numeric', month: 'short' }),
     month: inSweden({ month: 'long', year: 'numeric' }),
+    monthName: inSweden({ month: 'long' }),
     weekday: inSweden({ weekday: 'short' }),
     dateTime: (moment) => `${date(moment)}, ${time(moment)}`,
     distance: (metres) =>

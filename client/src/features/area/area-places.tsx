@@ -24,7 +24,12 @@ import { useToast } from '@/ui/toast';
 import { radius, space } from '@/ui/tokens';
 import { strings } from './strings';
 
-const ICONS = { parking: SquareParking, launch: Sailboat, shelter: Tent, other: MapPin };
+export const PLACE_ICONS = {
+  parking: SquareParking,
+  launch: Sailboat,
+  shelter: Tent,
+  other: MapPin,
+};
 
 /** The area's map and its points of interest. Choosing one, in either, offers Navigate. */
 export function AreaPlaces({ area }: { area: Area }): ReactNode {
@@ -43,7 +48,7 @@ export function AreaPlaces({ area }: { area: Area }): ReactNode {
         lat,
         lon,
         label: name,
-        icon: ICONS[kind],
+        icon: PLACE_ICONS[kind],
       })),
     }),
     [boundary, places],

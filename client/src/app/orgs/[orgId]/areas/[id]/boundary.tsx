@@ -1,0 +1,1 @@
+export { BoundaryScreen as default } from '@/features/area-editor/boundary-screen';

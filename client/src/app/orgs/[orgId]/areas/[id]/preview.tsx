@@ -1,0 +1,1 @@
+export { PreviewScreen as default } from '@/features/area-editor/preview-screen';

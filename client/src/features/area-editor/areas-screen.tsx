@@ -1,0 +1,72 @@
+import { createArea, listOwnAreas } from '@fishing-permits/domain/api/area-editor';
+import { router } from 'expo-router';
+import MapIcon from 'lucide-react-native/icons/map';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useApiMutation, useApiQuery } from '@/data/api-query';
+import { adminPage } from '@/features/seller/admin-page';
+import { useStrings } from '@/i18n/use-strings';
+import { Button } from '@/ui/button';
+import { FormSheet } from '@/ui/form/form-sheet';
+import { FormText } from '@/ui/form/form-text';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { LongGroup } from '@/ui/long-group';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Empty, QueryState } from '@/ui/states';
+import { StatusBadge } from './status-badge';
+import { strings } from './strings';
+
+export const AreasScreen = adminPage(function Areas({ orgId }) {
+  const t = useStrings(strings);
+  const query = useApiQuery(listOwnAreas, { params: { orgId } });
+  const [isAdding, setIsAdding] = useState(false);
+  return (
+    <Screen
+      title={t('areas')}
+      backTo={`/orgs/${orgId}`}
+      onRefresh={query.refetch}
+      actions={<Button icon={Plus} label={t('add')} onPress={() => setIsAdding(true)} />}
+    >
+      <QueryState query={query}>
+        {({ areas }) => (
+          <LongGroup
+            items={areas}
+            empty={<Empty icon={MapIcon} title={t('none')} message={t('noneMessage')} />}
+          >
+            {(area) => (
+              <Row
+                key={area.id}
+                title={area.name}
+                subtitle={area.municipality}
+                trailing={<StatusBadge {...area} />}
+                href={`/orgs/${orgId}/areas/${area.id}`}
+              />
+            )}
+          </LongGroup>
+        )}
+      </QueryState>
+      {isAdding && <NewAreaSheet orgId={orgId} onClose={() => setIsAdding(false)} />}
+    </Screen>
+  );
+});
+
+function NewAreaSheet({ orgId, onClose }: { orgId: string; onClose: () => void }): ReactNode {
+  const t = useStrings(strings);
+  const create = useApiMutation(createArea);
+  const form = useSchemaForm(createArea.body, {
+    defaultValues: { name: '', municipality: '', county: '' },
+    async onSubmit(body) {
+      const { id } = await create.mutateAsync({ params: { orgId }, body });
+      onClose();
+      router.push(`/orgs/${orgId}/areas/${id}`);
+    },
+  });
+  return (
+    <FormSheet form={form} title={t('add')} submitLabel={t('next')} onClose={onClose}>
+      {(['name', 'municipality', 'county'] as const).map((name) => (
+        <FormText key={name} form={form} name={name} label={t(name)} submits={name === 'county'} />
+      ))}
+    </FormSheet>
+  );
+}

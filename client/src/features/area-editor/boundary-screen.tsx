@@ -1,0 +1,142 @@
+import { importBoundaries, saveBoundary } from '@fishing-permits/domain/api/area-editor';
+import { areaHectares, toPoint } from '@fishing-permits/domain/geo';
+import type { NamedShape } from '@fishing-permits/domain/schemas/area-draft';
+import type { Boundary } from '@fishing-permits/domain/schemas/boundary';
+import type { Position } from 'geojson';
+import FileUp from 'lucide-react-native/icons/file-up';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { upload } from '@/data/api';
+import { useApiMutation } from '@/data/api-query';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { ErrorBanner } from '@/ui/banner';
+import { Checkbox } from '@/ui/choices';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Group } from '@/ui/group';
+import { LongGroup } from '@/ui/long-group';
+import { Row } from '@/ui/row';
+import { areaPage } from './area-page';
+import { EditorMap } from './editor-map';
+import { FormPage } from './form-page';
+import { strings } from './strings';
+import { useUpload } from './use-upload';
+
+/** Phones know no media type for most map files, so any file may be picked. */
+const ANY_FILE = ['*/*'];
+
+export const BoundaryScreen = areaPage(function BoundaryPage(page) {
+  const t = useStrings(strings);
+  const { area, params } = page;
+  const current = area.boundary ? [area.boundary] : [];
+  const save = useApiMutation(saveBoundary);
+  const form = useSchemaForm(saveBoundary.body, {
+    defaultValues: { shapes: current },
+    onSubmit: (body) => save.mutateAsync({ params, body }),
+  });
+  const [imported, setImported] = useState<{ shapes: NamedShape[]; chosen: NamedShape[] }>();
+  const [corners, setCorners] = useState<Position[]>();
+  const shapes = useWatch({ control: form.control, name: 'shapes' });
+  const setShapes = (next: Boundary[]): void =>
+    form.setValue('shapes', next, { shouldDirty: true });
+
+  function choose(all: NamedShape[], chosen: NamedShape[]): void {
+    setCorners(undefined);
+    setImported({ shapes: all, chosen });
+    setShapes(chosen.map(({ geometry }) => geometry));
+  }
+  function draw(next: Position[]): void {
+    setImported(undefined);
+    setCorners(next);
+    setShapes(
+      next.length > 2 ? [{ type: 'Polygon', coordinates: [[...next, ...next.slice(0, 1)]] }] : [],
+    );
+  }
+  const reading = useUpload(ANY_FILE, async ({ content }) => {
+    const found = (await upload(content, importBoundaries, { params })).shapes;
+    choose(found, found);
+  });
+
+  const leftOut = imported?.shapes.filter((shape) => !imported.chosen.includes(shape)) ?? [];
+  return (
+    <FormPage page={page} form={form} title={t('boundary')} isSaved={save.isSuccess}>
+      <Group footer={corners && t('drawHint')}>
+        <Row
+          icon={FileUp}
+          color="accent"
+          title={t(reading.isPending ? 'uploading' : 'import')}
+          subtitle={t('importHint')}
+          disabled={reading.isPending}
+          onPress={reading.pick}
+        />
+        {corners?.length ? (
+          <Row
+            icon={Undo}
+            color="accent"
+            title={t('undo')}
+            onPress={() => draw(corners.slice(0, -1))}
+          />
+        ) : (
+          <Row icon={PenLine} color="accent" title={t('draw')} onPress={() => draw([])} />
+        )}
+      </Group>
+      <ErrorBanner error={reading.error} />
+      <EditorMap
+        label={t('boundary')}
+        around={imported?.shapes.map(({ geometry }) => geometry) ?? current}
+        shapes={[
+          ...leftOut.map(({ geometry }) => ({ geometry, muted: true })),
+          ...shapes.map((geometry) => ({ geometry })),
+        ]}
+        pins={corners?.map((corner, index) => ({
+          ...toPoint(corner),
+          id: String(index),
+          label: t('corner', { number: index + 1 }),
+        }))}
+        onPress={corners && (({ lat, lon }) => draw([...corners, [lon, lat]]))}
+      />
+      {imported && (
+        <ShapeChoice {...imported} onChange={(chosen) => choose(imported.shapes, chosen)} />
+      )}
+    </FormPage>
+  );
+});
+
+interface ShapeChoiceProps {
+  shapes: NamedShape[];
+  chosen: NamedShape[];
+  onChange: (chosen: NamedShape[]) => void;
+}
+
+function ShapeChoice({ shapes, chosen, onChange }: ShapeChoiceProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  return (
+    <>
+      {shapes.length > 2 && (
+        <Group>
+          <Checkbox
+            label={t('allShapes')}
+            value={chosen.length === shapes.length}
+            onChange={(isAll) => onChange(isAll ? shapes : [])}
+          />
+        </Group>
+      )}
+      <LongGroup title={t('shapes')} items={[...shapes.entries()]}>
+        {([index, shape]) => (
+          <Checkbox
+            key={index}
+            label={shape.name || t('shape', { number: index + 1 })}
+            description={t('hectares', { number: format.number(areaHectares(shape.geometry), 1) })}
+            value={chosen.includes(shape)}
+            onChange={(isChosen) =>
+              onChange(isChosen ? [...chosen, shape] : chosen.filter((each) => each !== shape))
+            }
+          />
+        )}
+      </LongGroup>
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  addAreaFile,
+  removeAreaFile,
+  renameAreaFile,
+} from '@fishing-permits/domain/api/area-editor';
+import type { AreaFile } from '@fishing-permits/domain/schemas/area';
+import { LIMITS } from '@fishing-permits/domain/schemas/fields';
+import FileIcon from 'lucide-react-native/icons/file';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import { type ReactNode, useState } from 'react';
+import { api, upload } from '@/data/api';
+import { useApiMutation } from '@/data/api-query';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { ErrorBanner } from '@/ui/banner';
+import { FormSheet } from '@/ui/form/form-sheet';
+import { FormText } from '@/ui/form/form-text';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import type { AreaPageProps } from './area-page';
+import { RemoveButton } from './remove-button';
+import { strings } from './strings';
+import { useUpload } from './use-upload';
+
+export function Files({ area, params }: AreaPageProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const [open, setOpen] = useState<AreaFile>();
+  const adding = useUpload(
+    ['application/pdf', 'image/*'],
+    ({ name, content }) =>
+      upload(content, addAreaFile, {
+        params,
+        query: { title: name.replace(/(.)\.\w+$/, '$1').slice(0, LIMITS.name) },
+      }),
+    { multiple: true },
+  );
+  return (
+    <>
+      <Group title={t('files')}>
+        {area.files.map((file) => (
+          <Row
+            key={file.id}
+            icon={FileIcon}
+            title={file.title}
+            value={format.fileSize(file.sizeBytes)}
+            onPress={() => setOpen(file)}
+          />
+        ))}
+        <Row
+          icon={FilePlus}
+          color="accent"
+          title={t(adding.isPending ? 'uploading' : 'addFiles')}
+          disabled={adding.isPending}
+          onPress={adding.pick}
+        />
+      </Group>
+      <ErrorBanner error={adding.error} />
+      {open && (
+        <FileSheet
+          params={{ ...params, partId: open.id }}
+          title={open.title}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+function FileSheet({
+  params,
+  title,
+  onClose,
+}: {
+  params: AreaPageProps['params'] & { partId: string };
+  title: string;
+  onClose: () => void;
+}): ReactNode {
+  const t = useStrings(strings);
+  const rename = useApiMutation(renameAreaFile);
+  const form = useSchemaForm(renameAreaFile.body, {
+    defaultValues: { title },
+    onSubmit: (body) => rename.mutateAsync({ params, body }).then(onClose),
+  });
+  return (
+    <FormSheet form={form} title={title} submitLabel={t('save')} onClose={onClose}>
+      <FormText form={form} name="title" label={t('fileTitle')} submits />
+      <RemoveButton remove={() => api(removeAreaFile, { params }).then(onClose)} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { type Language, LANGUAGES } from '@fishing-permits/domain/languages';
+import { Fragment, type ReactNode, useState } from 'react';
+import { LANGUAGE_NAMES } from '@/i18n/language';
+import { useStrings } from '@/i18n/use-strings';
+import { VStack } from '@/ui/layout';
+import { SegmentedControl } from '@/ui/segmented-control';
+import { Text } from '@/ui/text';
+import { strings } from './strings';
+
+type Prefix = '' | `translations.${Exclude<Language, 'sv'>}.`;
+
+/** The same fields in each language. `prefix` goes before a field's name in the form. */
+export function LanguageTabs({ children }: { children: (prefix: Prefix) => ReactNode }): ReactNode {
+  const t = useStrings(strings);
+  const [language, setLanguage] = useState<Language>('sv');
+  const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+  return (
+    <VStack gap="lg">
+      <SegmentedControl
+        label={t('language')}
+        options={options}
+        value={language}
+        onChange={setLanguage}
+      />
+      {language !== 'sv' && <Text variant="secondary">{t('fallback')}</Text>}
+      <Fragment key={language}>
+        {children(language === 'sv' ? '' : `translations.${language}.`)}
+      </Fragment>
+    </VStack>
+  );
+}

@@ -1,0 +1,128 @@
+import { deleteArea, publishArea, unpublishArea } from '@fishing-permits/domain/api/area-editor';
+import { areaHectares } from '@fishing-permits/domain/geo';
+import Eye from 'lucide-react-native/icons/eye';
+import Fish from 'lucide-react-native/icons/fish';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import TextIcon from 'lucide-react-native/icons/text-align-start';
+import type { ReactNode } from 'react';
+import { api } from '@/data/api';
+import { useApiMutation, useServerChange } from '@/data/api-query';
+import { useFormat } from '@/i18n/format';
+import { useStrings } from '@/i18n/use-strings';
+import { Badge } from '@/ui/badge';
+import { ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { Group } from '@/ui/group';
+import { Columns } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { goBack } from '@/ui/screen-bar';
+import { useToast } from '@/ui/toast';
+import { areaPage, type AreaPageProps } from './area-page';
+import { Files } from './files';
+import { Photos } from './photos';
+import { Products } from './products';
+import { StatusBadge } from './status-badge';
+import { strings } from './strings';
+
+export const OverviewScreen = areaPage(function Overview(page) {
+  const t = useStrings(strings);
+  const toast = useToast();
+  const publish = useApiMutation(publishArea);
+  const { area, params } = page;
+  const actions = !area.published && (
+    <>
+      <ErrorBanner error={publish.error} />
+      <Button
+        label={t('publish')}
+        busy={publish.isPending}
+        onPress={() => publish.mutate({ params }, { onSuccess: () => toast(t('published')) })}
+      />
+    </>
+  );
+  return (
+    <Screen
+      title={area.name}
+      subtitle={area.municipality}
+      width="page"
+      backTo={`/orgs/${params.orgId}/areas`}
+      actions={actions}
+    >
+      <StatusBadge {...area} />
+      <Columns
+        main={
+          <>
+            <Pages {...page} />
+            <Products {...page} />
+          </>
+        }
+        side={
+          <>
+            <Photos {...page} />
+            <Files {...page} />
+            <Withdrawal {...page} />
+          </>
+        }
+      />
+    </Screen>
+  );
+});
+
+function Pages({ area, home }: AreaPageProps): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const { boundary, missing, species, pointsOfInterest } = area;
+  const needed = <Badge tone="warning" label={t('needed')} />;
+  return (
+    <Group title={t('about')}>
+      <Row
+        icon={TextIcon}
+        title={t('texts')}
+        trailing={missing.some((part) => part !== 'boundary') && needed}
+        href={`${home}/texts`}
+      />
+      <Row
+        icon={LandPlot}
+        title={t('boundary')}
+        value={
+          boundary ? t('hectares', { number: format.number(areaHectares(boundary), 0) }) : undefined
+        }
+        trailing={!boundary && needed}
+        href={`${home}/boundary`}
+      />
+      <Row
+        icon={Fish}
+        title={t('species')}
+        value={String(species.length)}
+        href={`${home}/species`}
+      />
+      <Row
+        icon={MapPin}
+        title={t('places')}
+        value={String(pointsOfInterest.length)}
+        href={`${home}/places`}
+      />
+      {boundary && <Row icon={Eye} title={t('preview')} href={`${home}/preview`} />}
+    </Group>
+  );
+}
+
+function Withdrawal({ area: { published }, params }: AreaPageProps): ReactNode {
+  const t = useStrings(strings);
+  const confirm = useConfirm();
+  const label = t(published ? 'unpublish' : 'delete');
+  const withdraw = useServerChange(async () => {
+    const message = t(published ? 'unpublishMessage' : 'cannotUndo');
+    if (!(await confirm({ title: label, message, confirmLabel: label, destructive: true }))) return;
+    await (published ? api(unpublishArea, { params }) : api(deleteArea, { params }));
+    if (!published) goBack(`/orgs/${params.orgId}/areas`);
+  });
+  return (
+    <>
+      <ErrorBanner error={withdraw.error} />
+      <Button variant="danger" label={label} onPress={() => withdraw.mutate(undefined)} />
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { addPhoto, arrangePhotos, removePhoto } from '@fishing-permits/domain/api/area-editor';
+import type { AreaPhoto } from '@fishing-permits/domain/schemas/area';
+import { flag, optionalLine } from '@fishing-permits/domain/schemas/fields';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { type ReactNode, useState } from 'react';
+import { object } from 'yup';
+import { api, mediaUrl, upload } from '@/data/api';
+import { useApiMutation } from '@/data/api-query';
+import { useStrings } from '@/i18n/use-strings';
+import { ErrorBanner } from '@/ui/banner';
+import { FormToggle } from '@/ui/form/form-choices';
+import { FormSheet } from '@/ui/form/form-sheet';
+import { FormText } from '@/ui/form/form-text';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Group } from '@/ui/group';
+import { Picture } from '@/ui/picture';
+import { Row } from '@/ui/row';
+import type { AreaPageProps } from './area-page';
+import { RemoveButton } from './remove-button';
+import { strings } from './strings';
+import { useUpload } from './use-upload';
+
+const photoForm = object({ credit: optionalLine, goesFirst: flag });
+
+export function Photos(page: AreaPageProps): ReactNode {
+  const t = useStrings(strings);
+  const [open, setOpen] = useState<AreaPhoto>();
+  const adding = useUpload(
+    ['image/*'],
+    ({ content }) => upload(content, addPhoto, { params: page.params, query: {} }),
+    { multiple: true },
+  );
+  return (
+    <>
+      <Group title={t('photos')} footer={t('photosNote')}>
+        {page.area.photos.map((photo, index) => (
+          <Row
+            key={photo.url}
+            leading={
+              <Picture
+                source={mediaUrl(photo.thumbnailUrl)}
+                alt=""
+                aspectRatio={1.5}
+                style={{ width: 72 }}
+              />
+            }
+            title={t('photo', { number: index + 1 })}
+            subtitle={photo.credit ?? t('noCredit')}
+            onPress={() => setOpen(photo)}
+          />
+        ))}
+        <Row
+          icon={ImagePlus}
+          color="accent"
+          title={t(adding.isPending ? 'uploading' : 'addPhotos')}
+          disabled={adding.isPending}
+          onPress={adding.pick}
+        />
+      </Group>
+      <ErrorBanner error={adding.error} />
+      {open && <PhotoSheet page={page} photo={open} onClose={() => setOpen(undefined)} />}
+    </>
+  );
+}
+
+function PhotoSheet({
+  page: { area, params },
+  photo,
+  onClose,
+}: {
+  page: AreaPageProps;
+  photo: AreaPhoto;
+  onClose: () => void;
+}): ReactNode {
+  const t = useStrings(strings);
+  const arrange = useApiMutation(arrangePhotos);
+  const { url } = photo;
+  const form = useSchemaForm(photoForm, {
+    defaultValues: { credit: photo.credit, goesFirst: false },
+    onSubmit({ credit, goesFirst }) {
+      const photos = goesFirst
+        ? [{ url, credit }]
+        : area.photos.map((each) => (each.url === url ? { url, credit } : each));
+      return arrange.mutateAsync({ params, body: { photos } }).then(onClose);
+    },
+  });
+  return (
+    <FormSheet form={form} title={t('photos')} submitLabel={t('save')} onClose={onClose}>
+      <Picture source={mediaUrl(url)} alt="" aspectRatio={1.5} />
+      <FormText form={form} name="credit" label={t('credit')} submits />
+      {area.photos[0]?.url !== url && (
+        <Group>
+          <FormToggle form={form} name="goesFirst" label={t('makeFirst')} />
+        </Group>
+      )}
+      <RemoveButton remove={() => api(removePhoto, { params, query: { url } }).then(onClose)} />
+    </FormSheet>
+  );
+}

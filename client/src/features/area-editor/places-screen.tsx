@@ -1,0 +1,99 @@
+import { savePointsOfInterest } from '@fishing-permits/domain/api/area-editor';
+import { pointOfInterest } from '@fishing-permits/domain/schemas/area';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import type { InferType } from 'yup';
+import { useApiMutation } from '@/data/api-query';
+import { PLACE_ICONS } from '@/features/area/area-places';
+import { strings as areaStrings } from '@/features/area/strings';
+import { useStrings } from '@/i18n/use-strings';
+import { FormChoice } from '@/ui/form/form-choices';
+import { FormNumber } from '@/ui/form/form-number';
+import { FormSheet } from '@/ui/form/form-sheet';
+import { FormText } from '@/ui/form/form-text';
+import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { Group } from '@/ui/group';
+import { Grid } from '@/ui/layout';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { areaPage, type AreaPageProps } from './area-page';
+import { EditorMap } from './editor-map';
+import { RemoveButton } from './remove-button';
+import { strings } from './strings';
+
+const placeForm = pointOfInterest.omit(['id', 'areaId']);
+type Place = Partial<InferType<typeof placeForm>> & { id?: string };
+
+export const PlacesScreen = areaPage(function Places(page) {
+  const t = useStrings(strings);
+  const tArea = useStrings(areaStrings);
+  const [open, setOpen] = useState<Place>();
+  const { name, boundary, pointsOfInterest: places } = page.area;
+  const around = boundary ? [boundary] : [];
+  const toMetre = (degrees: number): number => Number(degrees.toFixed(5));
+  return (
+    <Screen title={t('places')} subtitle={`${name}. ${t('placesHint')}`} backTo={page.home}>
+      <EditorMap
+        label={t('places')}
+        around={around}
+        shapes={around.map((geometry) => ({ geometry }))}
+        pins={places.map((place) => ({
+          ...place,
+          label: place.name,
+          icon: PLACE_ICONS[place.kind],
+        }))}
+        onPress={({ lat, lon }) => setOpen({ lat: toMetre(lat), lon: toMetre(lon) })}
+        onPinPress={(id) => setOpen(places.find((place) => place.id === id))}
+      />
+      <Group>
+        {places.map((place) => (
+          <Row
+            key={place.id}
+            icon={PLACE_ICONS[place.kind]}
+            title={place.name}
+            subtitle={tArea(place.kind)}
+            onPress={() => setOpen(place)}
+          />
+        ))}
+        <Row icon={Plus} color="accent" title={t('addPlace')} onPress={() => setOpen({})} />
+      </Group>
+      {open && <PlaceSheet page={page} place={open} onClose={() => setOpen(undefined)} />}
+    </Screen>
+  );
+});
+
+function PlaceSheet({
+  page: { area, params },
+  place,
+  onClose,
+}: {
+  page: AreaPageProps;
+  place: Place;
+  onClose: () => void;
+}): ReactNode {
+  const t = useStrings(strings);
+  const tArea = useStrings(areaStrings);
+  const save = useApiMutation(savePointsOfInterest);
+  const others = area.pointsOfInterest.filter(({ id }) => id !== place.id);
+  const saveWith = (added: InferType<typeof placeForm>[]): Promise<void> =>
+    save.mutateAsync({ params, body: { pointsOfInterest: [...others, ...added] } }).then(onClose);
+  const form = useSchemaForm(placeForm, {
+    defaultValues: { name: '', kind: 'parking', ...place },
+    onSubmit: (values) => saveWith([values]),
+  });
+  const kinds = (['parking', 'launch', 'shelter', 'other'] as const).map((value) => ({
+    value,
+    label: tArea(value),
+  }));
+  return (
+    <FormSheet form={form} title={t('place')} submitLabel={t('save')} onClose={onClose}>
+      <FormText form={form} name="name" label={t('name')} />
+      <FormChoice form={form} name="kind" label={t('kind')} options={kinds} />
+      <Grid minWidth={140}>
+        <FormNumber form={form} name="lat" kind="decimal" label={t('latitude')} />
+        <FormNumber form={form} name="lon" kind="decimal" label={t('longitude')} />
+      </Grid>
+      {place.id && <RemoveButton remove={() => saveWith([])} />}
+    </FormSheet>
+  );
+}

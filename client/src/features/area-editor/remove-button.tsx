@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useServerChange } from '@/data/api-query';
+import { useStrings } from '@/i18n/use-strings';
+import { ErrorBanner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { strings } from './strings';
+
+export function RemoveButton({ remove }: { remove: () => Promise<unknown> }): ReactNode {
+  const t = useStrings(strings);
+  const confirm = useConfirm();
+  const removal = useServerChange(async () => {
+    const question = {
+      title: t('remove'),
+      message: t('cannotUndo'),
+      confirmLabel: t('remove'),
+      destructive: true,
+    };
+    if (await confirm(question)) await remove();
+  });
+  return (
+    <>
+      <ErrorBanner error={removal.error} />
+      <Button variant="danger" label={t('remove')} onPress={() => removal.mutate(undefined)} />
+    </>
+  );
+}
