@@ -1,6 +1,7 @@
 import type { ProductInput } from '@fishing-permits/domain/schemas/area-draft';
 import { daysThrough } from '@fishing-permits/domain/swedish-time';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { useField } from '@/ui/form/use-field';
@@ -30,8 +31,9 @@ export function YearlyRangeFields(props: Props): ReactNode {
 function DayOfYear({ form, name, end }: Props & { end: 'from' | 'to' }): ReactNode {
   const t = useStrings(productStrings);
   const format = useFormat();
-  const { value, onChange, error } = useField({ form, name: `${name}.${end}` });
-  const month = String(value).slice(0, 2);
+  const { onChange, error } = useField({ form, name: `${name}.${end}` });
+  const value = useWatch({ control: form.control, name })?.[end] ?? '';
+  const month = value.slice(0, 2);
   const daysIn = (each: string): string[] => LEAP_YEAR.filter((day) => monthOf(day) === each);
   const months = LEAP_YEAR.filter((day) => day.endsWith('-01')).map((day) => ({
     value: monthOf(day),

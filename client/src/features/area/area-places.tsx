@@ -76,7 +76,7 @@ export function AreaPlaces({ area }: { area: Area }): ReactNode {
           {places.map((place) => (
             <Fragment key={place.id}>
               <Row
-                icon={ICONS[place.kind]}
+                icon={PLACE_ICONS[place.kind]}
                 title={place.name}
                 subtitle={t(place.kind)}
                 value={position ? format.distance(distanceMeters(position, place)) : undefined}
