@@ -8,6 +8,8 @@ export const UPLOAD_LIMITS = {
   unpackedBytes: 50 * MEGABYTE,
   boundaryShapes: 500,
   boundaryPoints: 500_000,
+  membersPerList: 2000,
+  memberListBytes: 5 * MEGABYTE,
   areasPerSeller: 200,
   photosPerArea: 12,
   filesPerArea: 20,

@@ -3,7 +3,6 @@ import { type ErrorCode, Refusal } from '@fishing-permits/domain/api/refusal';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import { useCallback } from 'react';
 import { accountMessages } from './errors/accounts';
-import { bookMessages } from './errors/books';
 import { catchReportMessages } from './errors/catch-reports';
 import { generalMessages } from './errors/general';
 import { inspectionMessages } from './errors/inspection';
@@ -21,7 +20,6 @@ const MESSAGES: Record<ErrorCode | 'unreachable' | 'unexpected', Record<Language
   ...sellerMessages,
   ...uploadMessages,
   ...issuingMessages,
-  ...bookMessages,
   ...catchReportMessages,
   unreachable: {
     en: 'The service could not be reached. Try again when you have a connection.',

@@ -1,5 +1,4 @@
 import { accountErrors } from './errors/accounts.ts';
-import { bookErrors } from './errors/books.ts';
 import { catchReportErrors } from './errors/catch-reports.ts';
 import { generalErrors } from './errors/general.ts';
 import { inspectionErrors } from './errors/inspection.ts';
@@ -17,7 +16,6 @@ const ERRORS = {
   ...sellerErrors,
   ...uploadErrors,
   ...issuingErrors,
-  ...bookErrors,
   ...catchReportErrors,
 } satisfies Record<string, readonly [status: number, message: string]>;
 

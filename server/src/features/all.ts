@@ -2,6 +2,7 @@ import type { Route } from '../http/route.ts';
 import type { Job } from '../jobs/jobs.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import { areaEditorRoutes } from './area-editor/routes.ts';
+import { bookRoutes } from './books/routes.ts';
 import { boundaryRoutes } from './boundaries/routes.ts';
 import { catalogueRoutes } from './catalogue/routes.ts';
 import { publishCatchTotals } from './catch-reports/publish-totals.ts';
@@ -11,6 +12,7 @@ import { checkoutRoutes } from './checkout/routes.ts';
 import { guideRoutes } from './guides/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { inspectionRoutes } from './inspection/routes.ts';
+import { issuingRoutes } from './issuing/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
 import { deliverMail } from './mail/queue-mail.ts';
 import { memberRoutes } from './members/routes.ts';
@@ -48,6 +50,8 @@ export const allRoutes: Route[] = [
   ...memberRoutes,
   ...areaEditorRoutes,
   ...boundaryRoutes,
+  ...issuingRoutes,
+  ...bookRoutes,
 
   // Money
   ...checkoutRoutes,

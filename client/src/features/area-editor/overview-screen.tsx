@@ -1,13 +1,16 @@
 import { deleteArea, publishArea, unpublishArea } from '@fishing-permits/domain/api/area-editor';
+import { printPoster } from '@fishing-permits/domain/api/books';
 import { areaHectares } from '@fishing-permits/domain/geo';
 import Eye from 'lucide-react-native/icons/eye';
 import Fish from 'lucide-react-native/icons/fish';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Printer from 'lucide-react-native/icons/printer';
 import TextIcon from 'lucide-react-native/icons/text-align-start';
 import type { ReactNode } from 'react';
-import { api } from '@/data/api';
+import { api, download } from '@/data/api';
 import { useApiMutation, useServerChange } from '@/data/api-query';
+import { DownloadRow } from '@/features/books/download-row';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { Badge } from '@/ui/badge';
@@ -70,7 +73,7 @@ export const OverviewScreen = areaPage(function Overview(page) {
   );
 });
 
-function Pages({ area, home }: AreaPageProps): ReactNode {
+function Pages({ area, params, home }: AreaPageProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const { boundary, missing, species, pointsOfInterest } = area;
@@ -105,6 +108,11 @@ function Pages({ area, home }: AreaPageProps): ReactNode {
         href={`${home}/places`}
       />
       {boundary && <Row icon={Eye} title={t('preview')} href={`${home}/preview`} />}
+      <DownloadRow
+        icon={Printer}
+        title={t('poster')}
+        file={() => download(printPoster, { params })}
+      />
     </Group>
   );
 }

@@ -2,16 +2,13 @@ import { type CatchStatistics, LENGTH_CLASS_CM } from '@fishing-permits/domain/a
 import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
-import { BarChart } from '@/ui/bar-chart';
-import { Card } from '@/ui/card';
+import { type Bar, ChartSection } from '@/ui/bar-chart';
 import { Chip, Chips } from '@/ui/chips';
-import { Group, Section } from '@/ui/group';
+import { Group } from '@/ui/group';
 import { Columns } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { strings } from './strings';
 import { useCatchWords } from './use-catch-words';
-
-type Bar = { label: string; value: number };
 
 /** Rows with the same label become one bar, in the order of the first of them. */
 function barsOf<Counted extends { count: number }>(
@@ -21,26 +18,6 @@ function barsOf<Counted extends { count: number }>(
   const sums = new Map<string, number>();
   for (const row of rows) sums.set(labelOf(row), (sums.get(labelOf(row)) ?? 0) + row.count);
   return [...sums].map(([label, value]) => ({ label, value }));
-}
-
-function Chart({
-  title,
-  footer,
-  bars,
-}: {
-  title: string;
-  footer?: string;
-  bars: Bar[];
-}): ReactNode {
-  const format = useFormat();
-  if (bars.length === 0) return null;
-  return (
-    <Section title={title} footer={footer}>
-      <Card>
-        <BarChart label={title} bars={bars} formatValue={(count) => format.number(count)} />
-      </Card>
-    </Section>
-  );
 }
 
 export function CatchCharts({ statistics }: { statistics: CatchStatistics }): ReactNode {
@@ -93,8 +70,9 @@ export function CatchCharts({ statistics }: { statistics: CatchStatistics }): Re
                 value={percent(reported, ended)}
               />
             </Group>
-            <Chart
-              title={t('byMonth')}
+            <ChartSection
+              formatValue={(count) => format.number(count)}
+              label={t('byMonth')}
               bars={barsOf(months, ({ month }) => format.month(`${month}-01`))}
             />
           </>
@@ -102,15 +80,17 @@ export function CatchCharts({ statistics }: { statistics: CatchStatistics }): Re
         side={
           <>
             {!chosen && (
-              <Chart
-                title={t('bySpecies')}
+              <ChartSection
+                formatValue={(count) => format.number(count)}
+                label={t('bySpecies')}
                 bars={barsOf(months, ({ speciesId }) => nameOf(speciesId)).sort(
                   (a, b) => b.value - a.value,
                 )}
               />
             )}
-            <Chart
-              title={t('lengths')}
+            <ChartSection
+              formatValue={(count) => format.number(count)}
+              label={t('lengths')}
               footer={t('lengthsNote')}
               bars={barsOf(
                 lengths,

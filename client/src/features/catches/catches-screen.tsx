@@ -1,9 +1,12 @@
+import { exportCatchesCsv, exportCatchesXlsx } from '@fishing-permits/domain/api/books';
 import { getCatchStatistics } from '@fishing-permits/domain/api/catch-reports';
-import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { keepPreviousData } from '@tanstack/react-query';
 import Fish from 'lucide-react-native/icons/fish';
 import { useState } from 'react';
+import { download } from '@/data/api';
 import { useApiQuery } from '@/data/api-query';
+import { ExportRows } from '@/features/books/export-rows';
+import { useYear } from '@/features/books/use-year';
 import { adminPage } from '@/features/seller/admin-page';
 import { useStrings } from '@/i18n/use-strings';
 import { Banner } from '@/ui/banner';
@@ -11,23 +14,15 @@ import { Grid } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { Empty, QueryState } from '@/ui/states';
-import { useNow } from '@/ui/use-now';
 import { CatchCharts } from './catch-charts';
 import { strings } from './strings';
 
-const YEARS_OFFERED = 10;
-
 export const CatchesScreen = adminPage(function Catches({ orgId }) {
   const t = useStrings(strings);
-  const thisYear = Number(swedishDay(useNow()).slice(0, 4));
-  const [year, setYear] = useState(thisYear);
+  const { year, select: yearSelect } = useYear();
   const [areaId, setAreaId] = useState<string>();
   const input = { params: { orgId }, query: { year, areaId } };
   const statistics = useApiQuery(getCatchStatistics, input, { placeholderData: keepPreviousData });
-  const years = Array.from({ length: YEARS_OFFERED }, (_, back) => ({
-    value: thisYear - back,
-    label: String(thisYear - back),
-  }));
 
   return (
     <Screen
@@ -41,7 +36,7 @@ export const CatchesScreen = adminPage(function Catches({ orgId }) {
           <>
             {data.isSample && <Banner message={t('sample')} />}
             <Grid minWidth={160}>
-              <Select label={t('year')} options={years} value={year} onChange={setYear} />
+              {yearSelect}
               <Select
                 label={t('area')}
                 options={[
@@ -53,7 +48,13 @@ export const CatchesScreen = adminPage(function Catches({ orgId }) {
               />
             </Grid>
             {data.reports > 0 ? (
-              <CatchCharts statistics={data} />
+              <>
+                <CatchCharts statistics={data} />
+                <ExportRows
+                  xlsx={() => download(exportCatchesXlsx, input)}
+                  csv={() => download(exportCatchesCsv, input)}
+                />
+              </>
             ) : (
               <Empty icon={Fish} title={t('noReports')} message={t('noReportsMessage')} />
             )}

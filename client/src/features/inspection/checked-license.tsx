@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';
+import { Facts } from '@/ui/facts';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { useOwnLogs } from './logs';
@@ -25,22 +26,19 @@ export function LicenseFacts({
   const product = terms && localize(terms, language);
   const asksForReports = license.hasReported !== undefined && area?.catchReporting !== 'off';
 
-  const facts = [
-    [t('area'), license.areaName ?? area?.name],
-    [t('product'), product?.name],
-    [t('from'), format.dateTime(license.validFrom)],
-    [t('until'), format.dateTime(license.validTo)],
-    [t('condition'), product?.condition],
-    [t('companions'), license.companions?.join(', ')],
-    [product?.question, license.answer],
-    [t('hasReported'), asksForReports ? t(license.hasReported ? 'yes' : 'no') : null],
-  ];
   return (
-    <Group>
-      {facts.map(([title, value]) =>
-        title && value ? <Row key={title} title={title} value={value} /> : null,
-      )}
-    </Group>
+    <Facts
+      facts={[
+        [t('area'), license.areaName ?? area?.name],
+        [t('product'), product?.name],
+        [t('from'), format.dateTime(license.validFrom)],
+        [t('until'), format.dateTime(license.validTo)],
+        [t('condition'), product?.condition],
+        [t('companions'), license.companions?.join(', ')],
+        [product?.question, license.answer],
+        [t('hasReported'), asksForReports ? t(license.hasReported ? 'yes' : 'no') : null],
+      ]}
+    />
   );
 }
 

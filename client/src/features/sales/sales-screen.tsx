@@ -1,3 +1,4 @@
+import { exportSalesCsv, exportSalesXlsx } from '@fishing-permits/domain/api/books';
 import { listSales, type Sale, type SalesFilter } from '@fishing-permits/domain/api/sales';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { formatOre } from '@fishing-permits/domain/money';
@@ -5,8 +6,10 @@ import { licenseState } from '@fishing-permits/domain/validity';
 import { useLocalSearchParams } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { type ReactNode, useState } from 'react';
+import { download } from '@/data/api';
 import { useApiPages } from '@/data/api-query';
 import { useProfile } from '@/data/session';
+import { ExportRows } from '@/features/books/export-rows';
 import { StateBadge } from '@/features/licenses/state-badge';
 import { RequireMember } from '@/features/shell/guards';
 import { useFormat } from '@/i18n/format';
@@ -67,6 +70,12 @@ function Sales({ orgId }: { orgId: string }): ReactNode {
             }
           />
         </Group>
+      )}
+      {isAdmin && (
+        <ExportRows
+          xlsx={() => download(exportSalesXlsx, { params, query })}
+          csv={() => download(exportSalesCsv, { params, query })}
+        />
       )}
       <PagedGroup
         query={sales}

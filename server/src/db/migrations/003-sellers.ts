@@ -11,6 +11,7 @@ export const sellers = [
     payout_account text unique,
     takes_payments boolean not null default false,
     offers_swish boolean not null default true,
+    book_accounts jsonb not null default '{}',
     created_at timestamptz not null default now(),
     check ((vat_rate = 0) = (vat_exemption is not null)),
     check (not takes_payments or payout_account is not null)

@@ -36,6 +36,15 @@ export const licenses = [
   `create index on licenses (user_id)`,
   `create index on licenses (org_id, created_at, id)`,
 
+  `create table issued_licenses (
+    license_id uuid primary key references licenses,
+    batch_id uuid not null,
+    email text,
+    token_digest text unique
+  )`,
+  `create index on issued_licenses (batch_id)`,
+  `create index on issued_licenses (email)`,
+
   `create table license_changes (
     license_id uuid primary key references licenses,
     org_id uuid not null,

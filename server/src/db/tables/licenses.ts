@@ -31,6 +31,13 @@ export interface LicenseTables {
     recentChecks: JsonWithDefault<EarlierCheck[]>;
     createdAt: Timestamp;
   };
+  /** Those that the board issued. The token is that of the link which adds one to an account. */
+  issuedLicenses: {
+    licenseId: string;
+    batchId: string;
+    email: string | null;
+    tokenDigest: string | null;
+  };
   /** Kept by a trigger: each license's place in its organization's feed. */
   licenseChanges: { licenseId: string; orgId: string; counter: number };
 }

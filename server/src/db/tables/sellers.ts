@@ -1,9 +1,10 @@
+import type { BookAccounts } from '@fishing-permits/domain/api/books';
 import type { VatRate } from '@fishing-permits/domain/money';
 import type { AuditAction } from '@fishing-permits/domain/schemas/audit';
 import type { LicenseSnapshot } from '@fishing-permits/domain/schemas/license';
 import type { Role } from '@fishing-permits/domain/schemas/profile';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { Timestamp, TimestampWithDefault } from '../columns.ts';
+import type { JsonWithDefault, Timestamp, TimestampWithDefault } from '../columns.ts';
 
 export interface SellerTables {
   organizations: {
@@ -19,6 +20,7 @@ export interface SellerTables {
     payoutAccount: string | null;
     takesPayments: Generated<boolean>;
     offersSwish: Generated<boolean>;
+    bookAccounts: JsonWithDefault<Partial<BookAccounts>>;
     createdAt: TimestampWithDefault;
   };
   orgMemberships: { userId: string; orgId: string; role: Role };

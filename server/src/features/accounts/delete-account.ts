@@ -28,6 +28,12 @@ async function requireOtherAdmins(trx: Trx, userId: string): Promise<void> {
 
 /** The books keep the holder's name, the period and the money. */
 async function anonymizeLicenses(trx: Trx, userId: string): Promise<void> {
+  const own = trx.selectFrom('licenses').select('id').where('userId', '=', userId);
+  await trx
+    .updateTable('issuedLicenses')
+    .set({ email: null })
+    .where('licenseId', 'in', own)
+    .execute();
   const sellers = await trx
     .selectFrom('licenses')
     .select('orgId')
@@ -56,6 +62,7 @@ async function forgetPositions(trx: Trx, userId: string): Promise<void> {
 async function forgetAddress(trx: Trx, email: string): Promise<void> {
   await trx.deleteFrom('signUps').where('email', '=', email).execute();
   await trx.deleteFrom('emailCodes').where('email', '=', email).execute();
+  await trx.updateTable('issuedLicenses').set({ email: null }).where('email', '=', email).execute();
   await trx.deleteFrom('invitations').where('email', '=', email).execute();
   await trx.updateTable('auditEvents').set({ subject: '' }).where('subject', '=', email).execute();
   await forgetMail(trx, email);

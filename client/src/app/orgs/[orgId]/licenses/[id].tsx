@@ -1,0 +1,1 @@
+export { SoldLicenseScreen as default } from '@/features/issuing/sold-license-screen';

@@ -1,0 +1,33 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import type { DownloadedFile } from '@/data/api';
+import { useServerChange } from '@/data/api-query';
+import { useDescribeError } from '@/i18n/describe-error';
+import { useStrings } from '@/i18n/use-strings';
+import { saveFile } from '@/platform/files';
+import { Row } from '@/ui/row';
+import { strings } from './strings';
+
+interface DownloadRowProps {
+  title: string;
+  icon: LucideIcon;
+  file: () => Promise<DownloadedFile>;
+}
+
+/** Fetches a file and hands it to the browser or the share sheet. A failure shows in the row. */
+export function DownloadRow({ title, icon, file }: DownloadRowProps): ReactNode {
+  const t = useStrings(strings);
+  const describe = useDescribeError();
+  const { mutate, isPending, error } = useServerChange(async () => saveFile(await file()));
+  const failure = error ? describe(error) : undefined;
+  return (
+    <Row
+      icon={icon}
+      color={error ? 'danger' : 'accent'}
+      title={title}
+      subtitle={isPending ? t('preparing') : failure}
+      disabled={isPending}
+      onPress={() => mutate(undefined)}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import { claimLicense } from '@fishing-permits/domain/api/issuing';
+import type { ReactNode } from 'react';
+import { api } from '@/data/api';
+import { LinkScreen } from '@/features/seller/link-screen';
+import { useStrings } from '@/i18n/use-strings';
+import { strings } from './strings';
+
+async function claim(token: string): Promise<string> {
+  const { licenseId } = await api(claimLicense, { body: { token } });
+  return `/licenses/${licenseId}`;
+}
+
+export function ClaimScreen(): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <LinkScreen
+      title={t('claim')}
+      message={t('claimMessage')}
+      label={t('claimLabel')}
+      spend={claim}
+    />
+  );
+}

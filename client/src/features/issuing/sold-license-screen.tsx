@@ -1,0 +1,111 @@
+import { getSoldLicense, type SoldLicense } from '@fishing-permits/domain/api/issuing';
+import { getPermitPdf } from '@fishing-permits/domain/api/receipts';
+import { formatCardNumber } from '@fishing-permits/domain/card-number';
+import { localize } from '@fishing-permits/domain/languages';
+import { formatOre } from '@fishing-permits/domain/money';
+import { licenseState } from '@fishing-permits/domain/validity';
+import Ban from 'lucide-react-native/icons/ban';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { type ReactNode, useState } from 'react';
+import { download } from '@/data/api';
+import { useApiQuery } from '@/data/api-query';
+import { DownloadRow } from '@/features/books/download-row';
+import { StateBadge } from '@/features/licenses/state-badge';
+import { RefundSheet } from '@/features/payments/refund-sheet';
+import { adminPage } from '@/features/seller/admin-page';
+import { useFormat } from '@/i18n/format';
+import { useLanguage } from '@/i18n/language';
+import { useStrings } from '@/i18n/use-strings';
+import { Facts } from '@/ui/facts';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { QueryState } from '@/ui/states';
+import { useNow } from '@/ui/use-now';
+import { CorrectSheet, ReissueSheet, RevokeSheet } from './license-sheets';
+import { strings } from './strings';
+
+const SHEETS = {
+  refund: RefundSheet,
+  correct: CorrectSheet,
+  reissue: ReissueSheet,
+  revoke: RevokeSheet,
+};
+
+export const SoldLicenseScreen = adminPage(function SoldLicensePage({ orgId, id }) {
+  const t = useStrings(strings);
+  const query = useApiQuery(getSoldLicense, { params: { orgId, id } });
+  const { data } = query;
+  return (
+    <Screen
+      title={data?.holderName ?? t('license')}
+      subtitle={data && formatCardNumber(data.cardNumber)}
+      backTo={`/orgs/${orgId}/sales`}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query}>{(license) => <Details license={license} />}</QueryState>
+    </Screen>
+  );
+});
+
+function Details({ license }: { license: SoldLicense }): ReactNode {
+  const t = useStrings(strings);
+  const format = useFormat();
+  const product = localize(license.snapshot.product, useLanguage());
+  const [open, setOpen] = useState<keyof typeof SHEETS>();
+  const OpenSheet = open && SHEETS[open];
+  const { id, pricePaidOre, refundedOre } = license;
+  const isInForce = license.status === 'paid';
+  return (
+    <>
+      <StateBadge state={licenseState(license, useNow())} />
+      <Facts
+        facts={[
+          [t('area'), license.snapshot.area.name],
+          [t('product'), product.name],
+          [t('from'), format.dateTime(license.validFrom)],
+          [t('until'), format.dateTime(license.validTo)],
+          [t('phone'), license.holderPhone],
+          [t('issuedTo'), license.issuedTo],
+          [t('companions'), license.companions.join(', ')],
+          [product.question, license.answer],
+          [t('paid'), formatOre(pricePaidOre)],
+          [t('refunded'), refundedOre > 0 && formatOre(refundedOre)],
+        ]}
+      />
+      <Group>
+        <DownloadRow
+          icon={Printer}
+          title={t('pdf')}
+          file={() => download(getPermitPdf, { params: { id }, query: {} })}
+        />
+        {isInForce && (
+          <Row
+            icon={Pencil}
+            color="accent"
+            title={t('correct')}
+            onPress={() => setOpen('correct')}
+          />
+        )}
+        {isInForce && license.isIssuedByBoard && (
+          <Row
+            icon={RotateCw}
+            color="accent"
+            title={t('reissue')}
+            onPress={() => setOpen('reissue')}
+          />
+        )}
+        {refundedOre < pricePaidOre && (
+          <Row icon={Undo} color="accent" title={t('refund')} onPress={() => setOpen('refund')} />
+        )}
+        {isInForce && (
+          <Row icon={Ban} color="danger" title={t('revoke')} onPress={() => setOpen('revoke')} />
+        )}
+      </Group>
+      {OpenSheet && <OpenSheet license={license} onClose={() => setOpen(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import type { exportSalesCsv } from '@fishing-permits/domain/api/books';
+import type { Sale } from '@fishing-permits/domain/api/sales';
+import type { Language } from '@fishing-permits/domain/languages';
+import { swedishDay } from '@fishing-permits/domain/swedish-time';
+import { type LicenseState, licenseState } from '@fishing-permits/domain/validity';
+import type { Context } from '../../context.ts';
+import type { Download } from '../../http/download.ts';
+import type { Call } from '../../http/route.ts';
+import { isSaleOf, selectSales } from '../sales/select-sales.ts';
+import { type Cells, type SheetFormat, spreadsheet } from './spreadsheet.ts';
+
+const ROWS_AT_A_TIME = 1000;
+
+const WORDS: Record<Language, Record<LicenseState | 'fileName', string> & { headings: string[] }> =
+  {
+    sv: {
+      fileName: 'salda-kort',
+      active: 'Aktivt',
+      upcoming: 'Kommande',
+      expired: 'Utgånget',
+      revoked: 'Återkallat',
+      headings: [
+        'Kortnummer',
+        'Sålt',
+        'Innehavare',
+        'Telefon',
+        'Vatten',
+        'Korttyp',
+        'Gäller från',
+        'Gäller till',
+        'Status',
+        'Pris (kr)',
+        'Återbetalt (kr)',
+      ],
+    },
+    en: {
+      fileName: 'sales',
+      active: 'Active',
+      upcoming: 'Upcoming',
+      expired: 'Expired',
+      revoked: 'Revoked',
+      headings: [
+        'Card number',
+        'Sold',
+        'Holder',
+        'Phone',
+        'Area',
+        'Product',
+        'Valid from',
+        'Valid until',
+        'Status',
+        'Price (kr)',
+        'Refunded (kr)',
+      ],
+    },
+    de: {
+      fileName: 'verkaeufe',
+      active: 'Aktiv',
+      upcoming: 'Künftig',
+      expired: 'Abgelaufen',
+      revoked: 'Widerrufen',
+      headings: [
+        'Kartennummer',
+        'Verkauft',
+        'Inhaber',
+        'Telefon',
+        'Gewässer',
+        'Kartenart',
+        'Gültig ab',
+        'Gültig bis',
+        'Status',
+        'Preis (kr)',
+        'Erstattet (kr)',
+      ],
+    },
+  };
+
+const swedishClock = new Intl.DateTimeFormat('sv-SE', {
+  timeZone: 'Europe/Stockholm',
+  dateStyle: 'short',
+  timeStyle: 'short',
+});
+
+function cellsOf(sale: Sale, state: string): Cells {
+  const [sold, from, to] = [sale.createdAt, sale.validFrom, sale.validTo].map((instant) =>
+    swedishClock.format(new Date(instant)),
+  );
+  // The hyphen keeps Excel from reading it as a figure and dropping the 0.
+  const phone = sale.holderPhone?.replace(/^.{3}/, '$&-') ?? null;
+  return [
+    sale.cardNumber,
+    sold ?? '',
+    sale.holderName,
+    phone,
+    sale.areaName,
+    sale.productName,
+    from ?? '',
+    to ?? '',
+    state,
+    sale.pricePaidOre / 100,
+    sale.refundedOre / 100,
+  ];
+}
+
+export function exportSales(
+  { db, now: clock }: Context,
+  { params, query, language }: Call<typeof exportSalesCsv>,
+  format: SheetFormat,
+): Promise<Download> {
+  const now = clock();
+  const words = WORDS[language];
+  const isChosen = isSaleOf(params.orgId, query, now);
+
+  async function* rows(): AsyncGenerator<Cells> {
+    yield words.headings;
+    let after: string | undefined;
+    do {
+      const sales = await selectSales(db, isChosen, after).limit(ROWS_AT_A_TIME).execute();
+      for (const sale of sales) yield cellsOf(sale, words[licenseState(sale, now)]);
+      after = sales[ROWS_AT_A_TIME - 1]?.id;
+    } while (after);
+  }
+  return spreadsheet(format, `${words.fileName}-${swedishDay(now)}`, rows());
+}

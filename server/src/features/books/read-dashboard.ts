@@ -1,0 +1,93 @@
+import type * as api from '@fishing-permits/domain/api/books';
+import { addDays, swedishDay } from '@fishing-permits/domain/swedish-time';
+import { sql } from 'kysely';
+import { isDuring, swedishDayOf } from '../../db/swedish-day.ts';
+import type { Action } from '../../http/route.ts';
+
+type Compared = api.Dashboard['weeks'];
+type Counted = api.Dashboard['checksByDay'];
+
+interface DaySales {
+  day: string;
+  week: number;
+  weekYear: number;
+  area: string;
+  product: string;
+  ore: number;
+}
+
+/** `year` says which year a row counts for, if any. */
+function compare(
+  sales: DaySales[],
+  year: number,
+  place: (row: DaySales) => { label: string; year: number | null },
+): Compared {
+  const totals = new Map<string, Compared[number]>();
+  for (const row of sales) {
+    const { label, year: rowYear } = place(row);
+    if (rowYear !== year && rowYear !== year - 1) continue;
+    const total = totals.get(label) ?? { label, ore: 0, lastYearOre: 0 };
+    total[rowYear === year ? 'ore' : 'lastYearOre'] += row.ore;
+    totals.set(label, total);
+  }
+  return [...totals.values()];
+}
+
+export const getDashboard: Action<typeof api.getDashboard> = async (
+  { db, now },
+  { params: { orgId }, query: { year } },
+) => {
+  // The first and last week of a year reach up to three days into its neighbours.
+  const bothYears = { from: addDays(`${year - 1}-01-01`, -3), to: addDays(`${year}-12-31`, 3) };
+  const checks = sql`inspection_logs left join users on users.id = inspector_id
+    where org_id = ${orgId} and ${isDuring('checkedAt', { from: `${year}-01-01`, to: `${year}-12-31` })}`;
+
+  const [{ rows: sales }, byDay, byInspector] = await Promise.all([
+    sql<DaySales>`
+      select day, extract(week from day) as week, extract(isoyear from day) as week_year, a.name as area, p.name as product, ore
+      from (
+        select ${swedishDayOf('bookedAt')} as day, product_id, sum(m.amount_ore) as ore
+        from money_rows m
+        join payments on payments.id = m.payment_id
+        join licenses l on l.id = payments.license_id and l.org_id = ${orgId}
+        where m.org_id = ${orgId} and m.kind <> 'fee' and ${isDuring('bookedAt', bothYears)}
+        group by 1, 2
+      ) daily
+      join permit_products p on p.id = product_id
+      join areas a on a.id = p.area_id`.execute(db),
+    sql<
+      Counted[number]
+    >`select ${swedishDayOf('checkedAt')} as label, count(*) from ${checks} group by 1 order by 1 desc`.execute(
+      db,
+    ),
+    sql<
+      Counted[number]
+    >`select coalesce(display_name, '') as label, count(*) from ${checks} group by 1 order by 2 desc, 1`.execute(
+      db,
+    ),
+  ]);
+
+  const today = swedishDay(now());
+  const lastDate = today.startsWith(String(year)) ? today.slice(5) : '12-31';
+  const yearToDate = ({ day }: DaySales): number | null =>
+    day.slice(5) <= lastDate ? Number(day.slice(0, 4)) : null;
+  const largestFirst = (totals: Compared): Compared =>
+    totals.sort((a, b) => b.ore - a.ore || b.lastYearOre - a.lastYearOre);
+  return {
+    weeks: compare(sales, year, ({ week, weekYear }) => ({
+      label: String(week),
+      year: weekYear,
+    })).sort((a, b) => Number(a.label) - Number(b.label)),
+    products: largestFirst(
+      compare(sales, year, (row) => ({
+        label: `${row.product}, ${row.area}`,
+        year: yearToDate(row),
+      })),
+    ),
+    areas: largestFirst(
+      compare(sales, year, (row) => ({ label: row.area, year: yearToDate(row) })),
+    ),
+    checksByDay: byDay.rows,
+    checksByInspector: byInspector.rows,
+  };
+};

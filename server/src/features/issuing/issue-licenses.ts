@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import type * as api from '@fishing-permits/domain/api/issuing';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { purchaseFault, quotePermit } from '@fishing-permits/domain/purchase';
+import type { ProductTerms } from '@fishing-permits/domain/schemas/product';
+import type { Period, StartChoice } from '@fishing-permits/domain/validity';
+import type { Trx } from '../../db/database.ts';
+import { notFound } from '../../http/errors.ts';
+import { countTry } from '../../http/rate-limit.ts';
+import type { Action } from '../../http/route.ts';
+import { recordEvent } from '../audit/record-event.ts';
+import { requirePlace } from '../checkout/places.ts';
+import { readOffer } from '../checkout/read-offer.ts';
+import { insertLicense } from '../licenses/write-license.ts';
+import { deliverIssued } from './deliver.ts';
+import { identityOf } from './identity.ts';
+
+const BATCHES = { name: 'issue', tries: 300, perMinutes: 24 * 60 };
+
+/** The board is held to the same dates as a buyer. */
+export function periodFrom(terms: ProductTerms, start: StartChoice, now: Date): Period {
+  const fault = purchaseFault(
+    { buyerChoosesHour: true, maxCompanions: 0, question: null },
+    { ...start, holderName: '' },
+    now,
+  );
+  if (fault) throw new Refusal('invalid_input', fault);
+  const quote = quotePermit(terms, start, now);
+  if (!quote) throw new Refusal('closed_period', { field: 'startDate' });
+  return quote.period;
+}
+
+/** Locks the seller, so that a list which is sent twice at once is issued once. Gives its name. */
+export async function lockApprovedSeller(trx: Trx, orgId: string): Promise<string> {
+  const { name, active } = await trx
+    .selectFrom('organizations')
+    .select(['name', 'active'])
+    .where('id', '=', orgId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  if (!active) throw new Refusal('seller_not_approved');
+  return name;
+}
+
+export const issueLicenses: Action<typeof api.issueLicenses> = async (
+  context,
+  { params: { orgId }, body: { productId, startDate, holders }, caller },
+) => {
+  await countTry(context, BATCHES, orgId);
+  const now = context.now();
+  const offer = await readOffer(context.db, productId);
+  if (offer.orgId !== orgId) throw notFound();
+  const period = periodFrom(offer.terms, { startDate }, now);
+  const { areaId, snapshotId } = offer;
+
+  return context.db.transaction().execute(async (trx) => {
+    const delivery = {
+      batchId: randomUUID(),
+      sellerName: await lockApprovedSeller(trx, orgId),
+      language: caller.language,
+    };
+    const covered = await trx
+      .selectFrom('licenses')
+      .innerJoin('issuedLicenses', 'licenseId', 'licenses.id')
+      .select(['holderName', 'email'])
+      .where((eb) => eb.and({ productId, status: 'paid' }))
+      .where('validFrom', '<', period.validTo)
+      .where('validTo', '>', period.validFrom)
+      .execute();
+    const known = new Set(covered.map(identityOf));
+    const fresh = new Map(
+      holders
+        .filter((each) => !known.has(identityOf(each)))
+        .map((each) => [identityOf(each), each]),
+    );
+
+    const licenses = [];
+    for (const { email, ...holder } of fresh.values()) {
+      const license = await insertLicense(trx, context.keys.signer, {
+        ...holder,
+        ...period,
+        orgId,
+        areaId,
+        productId,
+        snapshotId,
+        pricePaidOre: 0,
+        status: 'paid',
+        createdAt: now,
+      });
+      if (offer.dailyQuota !== null) await requirePlace(trx, license);
+      await deliverIssued(context, trx, license, { ...delivery, email });
+      licenses.push({ ...license, email });
+    }
+
+    const [first, second] = licenses;
+    const event = { orgId, actorId: caller.userId, happenedAt: now };
+    if (second)
+      await recordEvent(trx, {
+        ...event,
+        action: 'members_imported',
+        subject: `${licenses.length} × ${offer.terms.name}`,
+      });
+    else if (first)
+      await recordEvent(trx, { ...event, action: 'license_issued', subject: first.cardNumber });
+    return {
+      batchId: delivery.batchId,
+      licenseIds: licenses.map(({ id }) => id),
+      mailed: licenses.filter(({ email }) => email).length,
+      skipped: holders.length - licenses.length,
+    };
+  });
+};
