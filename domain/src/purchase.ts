@@ -32,17 +32,23 @@ export interface PurchaseFault {
   message: string;
 }
 
+export function startDateFault(startDate: string, now: Date): PurchaseFault | null {
+  const { first, last } = startDateRange(now);
+  if (startDate < first || startDate > last) {
+    const message = `startDate must be from ${first} through ${last}`;
+    return { field: 'startDate', reason: 'range', message };
+  }
+  return null;
+}
+
 /** The first detail that does not suit the product. */
 export function purchaseFault(
   product: Pick<PermitProduct, 'buyerChoosesHour' | 'maxCompanions' | 'question'>,
   { startDate, startHour, companions, answer }: PurchaseDetails,
   now: Date,
 ): PurchaseFault | null {
-  const { first, last } = startDateRange(now);
-  if (startDate < first || startDate > last) {
-    const message = `startDate must be from ${first} through ${last}`;
-    return { field: 'startDate', reason: 'range', message };
-  }
+  const dateFault = startDateFault(startDate, now);
+  if (dateFault) return dateFault;
   if (startHour && !product.buyerChoosesHour) {
     const message = 'startHour cannot be chosen for this product';
     return { field: 'startHour', reason: 'range', message };

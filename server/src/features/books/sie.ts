@@ -73,5 +73,5 @@ export function writeSie({ name, orgNumber, accounts, sums }: Books, today: stri
     ...Array.from(names, ([number, text]) => `#KONTO ${number} ${quoted(text)}`),
     ...vouchers,
   ];
-  return iconv.encode(`${lines.join('\r\n')}\r\n`, 'cp437');
+  return Buffer.from(iconv.encode(`${lines.join('\r\n')}\r\n`, 'cp437'));
 }

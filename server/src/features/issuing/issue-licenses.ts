@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type * as api from '@fishing-permits/domain/api/issuing';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import { purchaseFault, quotePermit } from '@fishing-permits/domain/purchase';
+import { quotePermit, startDateFault } from '@fishing-permits/domain/purchase';
 import type { ProductTerms } from '@fishing-permits/domain/schemas/product';
 import type { Period, StartChoice } from '@fishing-permits/domain/validity';
 import type { Trx } from '../../db/database.ts';
@@ -19,11 +19,7 @@ const BATCHES = { name: 'issue', tries: 300, perMinutes: 24 * 60 };
 
 /** The board is held to the same dates as a buyer. */
 export function periodFrom(terms: ProductTerms, start: StartChoice, now: Date): Period {
-  const fault = purchaseFault(
-    { buyerChoosesHour: true, maxCompanions: 0, question: null },
-    { ...start, holderName: '' },
-    now,
-  );
+  const fault = startDateFault(start.startDate, now);
   if (fault) throw new Refusal('invalid_input', fault);
   const quote = quotePermit(terms, start, now);
   if (!quote) throw new Refusal('closed_period', { field: 'startDate' });
