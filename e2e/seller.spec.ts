@@ -121,7 +121,8 @@ test('a volunteer goes from a new account to a sale, a check, a refund and an SI
     await shows(page, /^(39[89]|40[012]) ha$/);
 
     await tap(page, 'Fish species');
-    await page.getByRole('tablist', { name: 'Northern pike' }).getByText('Common').click();
+    await tap(page, 'Northern pike');
+    await tap(page, 'Occasional');
     await capture(page, 'area-species');
     await tap(page, 'Save');
     await tap(page, 'Parking, ramps and shelters');

@@ -1,18 +1,18 @@
 import { saveAreaSpecies } from '@fishing-permits/domain/api/area-editor';
 import type { AreaSpecies } from '@fishing-permits/domain/schemas/area';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useApiMutation } from '@/data/api-query';
 import { useSpecies } from '@/data/catalogue';
 import { strings as areaStrings } from '@/features/area/strings';
 import { speciesName } from '@/features/guides/species-name';
-import { SpeciesPicture } from '@/features/guides/species-picture';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';
-import { Card } from '@/ui/card';
+import { Checkbox } from '@/ui/choices';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { HStack, VStack } from '@/ui/layout';
+import { Group } from '@/ui/group';
 import { SegmentedControl } from '@/ui/segmented-control';
-import { Text } from '@/ui/text';
+import { space } from '@/ui/tokens';
 import { areaPage } from './area-page';
 import { FormPage } from './form-page';
 import { strings } from './strings';
@@ -32,10 +32,10 @@ export const SpeciesScreen = areaPage(function Species(page) {
   const guide = (useSpecies() ?? [])
     .map((fish) => ({ ...fish, name: speciesName(fish, language) }))
     .sort((a, b) => a.name.localeCompare(b.name, language));
-  const options: { value: Presence; label: string }[] = [
-    { value: null, label: t('absent') },
-    ...(['rare', 'occasional', 'common'] as const).map((value) => ({ value, label: tArea(value) })),
-  ];
+  const options = (['rare', 'occasional', 'common'] as const).map((value) => ({
+    value,
+    label: tArea(value),
+  }));
 
   function choose(speciesId: string, presence: Presence): void {
     const others = present.filter((each) => each.speciesId !== speciesId);
@@ -46,22 +46,34 @@ export const SpeciesScreen = areaPage(function Species(page) {
 
   return (
     <FormPage page={page} form={form} title={t('species')} isSaved={save.isSuccess}>
-      <VStack gap="sm">
-        {guide.map((fish) => (
-          <Card key={fish.id}>
-            <HStack gap="md" align="center">
-              <SpeciesPicture species={fish} width={64} />
-              <Text variant="headline">{fish.name}</Text>
-            </HStack>
-            <SegmentedControl
-              label={fish.name}
-              options={options}
-              value={present.find(({ speciesId }) => speciesId === fish.id)?.presence ?? null}
-              onChange={(presence) => choose(fish.id, presence)}
-            />
-          </Card>
-        ))}
-      </VStack>
+      <Group>
+        {guide.map(({ id, name }) => {
+          const presence = present.find(({ speciesId }) => speciesId === id)?.presence;
+          return (
+            <View key={id}>
+              <Checkbox
+                label={name}
+                value={presence !== undefined}
+                onChange={(isThere) => choose(id, isThere ? 'common' : null)}
+              />
+              {presence && (
+                <View style={styles.presence}>
+                  <SegmentedControl
+                    label={name}
+                    options={options}
+                    value={presence}
+                    onChange={(next) => choose(id, next)}
+                  />
+                </View>
+              )}
+            </View>
+          );
+        })}
+      </Group>
     </FormPage>
   );
+});
+
+const styles = StyleSheet.create({
+  presence: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });

@@ -28,7 +28,7 @@ export const strings = defineStrings({
     disputeOre: 'Disputes',
     feeOre: 'Fees',
     net: 'Left for the association',
-    vatOre: 'Of which VAT',
+    vatOre: 'VAT on sales, less refunds',
     notOver: 'The period is not over, so more may be added to it.',
     sie: 'Download SIE file',
     sieNote:
@@ -72,7 +72,7 @@ export const strings = defineStrings({
     disputeOre: 'Bestridda köp',
     feeOre: 'Avgifter',
     net: 'Kvar till föreningen',
-    vatOre: 'Varav moms',
+    vatOre: 'Utgående moms',
     notOver: 'Perioden är inte slut, så mer kan tillkomma.',
     sie: 'Hämta SIE-fil',
     sieNote:
@@ -116,7 +116,7 @@ export const strings = defineStrings({
     disputeOre: 'Reklamationen',
     feeOre: 'Gebühren',
     net: 'Bleibt dem Verein',
-    vatOre: 'Davon Steuer',
+    vatOre: 'Umsatzsteuer',
     notOver: 'Der Zeitraum ist nicht vorbei, es kann noch etwas hinzukommen.',
     sie: 'SIE-Datei laden',
     sieNote:
