@@ -59,5 +59,5 @@ export const accounts = [
     file_names text[] not null,
     sent_at timestamptz not null
   )`,
-  `create index on demo_mail (recipient, position)`,
+  `create index on demo_mail (recipient, sent_at)`,
 ];

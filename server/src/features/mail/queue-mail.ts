@@ -22,7 +22,14 @@ export const deliverMail: Job<{ mailId: string }> = {
       ? await selectLicenses(db).where('licenses.id', '=', permitId).execute()
       : [];
     const attachments = permits.map((license) => permitFile(context, license, language));
-    await sendMail(context, { id: mailId, to: recipient, subject, text, attachments });
+    await sendMail(context, {
+      id: mailId,
+      date: queued.queuedAt,
+      to: recipient,
+      subject,
+      text,
+      attachments,
+    });
     await db.deleteFrom('queuedMail').where('id', '=', mailId).execute();
   },
 };

@@ -31,6 +31,7 @@ export const purchaseMail: Job<{ licenseId: string }> = {
     const message = purchaseMessage(purchase, receipt);
     await sendMail(context, {
       id: `purchase-${licenseId}`,
+      date: license.createdAt,
       to,
       subject: message.subject,
       text: textOf(message),
@@ -42,10 +43,10 @@ export const purchaseMail: Job<{ licenseId: string }> = {
 export const creditNoteMail: Job<{ moneyRowId: number }> = {
   name: 'credit-note-mail',
   async run(context, { moneyRowId }) {
-    const { licenseId } = await context.db
+    const { licenseId, bookedAt } = await context.db
       .selectFrom('moneyRows')
       .innerJoin('payments', 'payments.id', 'moneyRows.paymentId')
-      .select('payments.licenseId')
+      .select(['payments.licenseId', 'moneyRows.bookedAt'])
       .where('moneyRows.id', '=', moneyRowId)
       .executeTakeFirstOrThrow();
     const purchase = await readPurchase(context, licenseId);
@@ -56,6 +57,7 @@ export const creditNoteMail: Job<{ moneyRowId: number }> = {
     const message = creditNoteMessage(purchase, creditNote);
     await sendMail(context, {
       id: `credit-note-${creditNote.number}`,
+      date: bookedAt,
       to: purchase.to,
       subject: message.subject,
       text: textOf(message),

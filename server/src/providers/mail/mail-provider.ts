@@ -7,6 +7,8 @@ export interface Attachment {
 export interface Mail {
   /** The same for a repeat of the same mail, so that a mailbox can drop the copy. */
   id: string;
+  /** When what it tells of happened. Mailboxes sort by it, whatever order mail arrives in. */
+  date: string;
   to: string;
   subject: string;
   text: string;

@@ -29,7 +29,7 @@ export function createSmtp({ url, from, timeoutMs = 20_000 }: SmtpSettings): Mai
   const domain = /@([^\s>]+)/.exec(from)?.[1];
 
   return {
-    async send({ id, to, subject, text, attachments }) {
+    async send({ id, date, to, subject, text, attachments }) {
       const files = await Promise.all(
         attachments.map(async ({ fileName, render }) => ({
           filename: fileName,
@@ -39,6 +39,7 @@ export function createSmtp({ url, from, timeoutMs = 20_000 }: SmtpSettings): Mai
       try {
         await transport.sendMail({
           messageId: `<${id}@${domain}>`,
+          date: new Date(date),
           from,
           // As an object, the address is never read as a list.
           to: { name: '', address: to },

@@ -33,7 +33,14 @@ afterAll(() => new Promise<void>((done) => smtpServer.close(done)));
 const from = 'Fiskekort <kort@example.org>';
 const { port } = smtpServer.server.address() as AddressInfo;
 const smtp = createSmtp({ url: `smtp://kort:p%40ss%20word@127.0.0.1:${port}`, from });
-const mail = { id: 'm1', to: 'asa@example.com', subject: 'Hej', text: 'Hej', attachments: [] };
+const mail = {
+  id: 'm1',
+  date: '2027-01-06T12:00:00Z',
+  to: 'asa@example.com',
+  subject: 'Hej',
+  text: 'Hej',
+  attachments: [],
+};
 
 test('delivers a mail with its attachment, and a subject cannot add a header', async () => {
   const pdf = Buffer.from('%PDF-1.3');
