@@ -7,7 +7,6 @@ const UNCOMPILED = [
   'standard-navigation',
   'lucide-react-native',
   '@maplibre',
-  '@shopify',
   '@stripe/stripe-react-native',
   '@noble',
   '@scure',

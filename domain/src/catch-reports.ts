@@ -5,7 +5,7 @@ import { DAY_MS, swedishDay } from './swedish-time.ts';
 import { daysCovered, type Period } from './validity.ts';
 
 /** For how many days after a permit's end its missing report is asked for. */
-export const REPORT_DUE_DAYS: Record<Area['catchReporting'], number> = {
+const REPORT_DUE_DAYS: Record<Area['catchReporting'], number> = {
   off: 0,
   optional: 30,
   required: 400,

@@ -12,7 +12,7 @@ import type { TestServer } from './server.ts';
 /** Wrap JSON columns in `json()`. */
 type Columns<Table extends keyof Tables> = Partial<Insertable<Tables[Table]>>;
 
-export const SQUARE = {
+const SQUARE = {
   type: 'Polygon' as const,
   coordinates: [
     [

@@ -59,7 +59,7 @@ export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): R
   );
 }
 
-/** As many equal columns of at least `minWidth` as fit. For a long list, use FlashList. */
+/** As many equal columns of at least `minWidth` as fit. For a long list, use FlatList. */
 export function Grid({
   minWidth = 280,
   children,

@@ -55,7 +55,7 @@ export const refundLicense = endpoint({
   response: object({ status: oneOf(['paid', 'revoked']), refundedOre: count }),
 });
 
-export const testCardNumber = string()
+const testCardNumber = string()
   .transform((value: unknown) => (typeof value === 'string' ? value.replace(/[\s-]/g, '') : value))
   .required()
   .matches(/^\d{12,19}$/, { name: 'cardNumber', message: '${path} must be 12 to 19 digits' });

@@ -15,7 +15,7 @@ export const salesFilter = object({
 }).required();
 export type SalesFilter = InferType<typeof salesFilter>;
 
-export const sale = licenseFacts.shape({
+const sale = licenseFacts.shape({
   id,
   areaName: plain,
   productName: plain,

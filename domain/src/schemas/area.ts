@@ -34,7 +34,7 @@ export const pointOfInterest = object({
 export type PointOfInterest = InferType<typeof pointOfInterest>;
 
 /** Where a downloaded copy lies (`localPath`) is known only to the device that holds it. */
-export const areaFile = object({
+const areaFile = object({
   id,
   areaId: id,
   title: name,
@@ -44,7 +44,7 @@ export const areaFile = object({
 }).required();
 export type AreaFile = InferType<typeof areaFile>;
 
-export const areaPhoto = object({
+const areaPhoto = object({
   url: plain,
   thumbnailUrl: plain,
   credit: plain.nullable(),

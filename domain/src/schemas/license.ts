@@ -13,10 +13,10 @@ import {
 } from './fields.ts';
 import { productTerms } from './product.ts';
 
-export const vatRate = number().oneOf(VAT_RATES).required();
+const vatRate = number().oneOf(VAT_RATES).required();
 
 /** The seller, area and product as they were at purchase. Later edits never reach it. */
-export const licenseSnapshot = object({
+const licenseSnapshot = object({
   seller: object({
     name: plain,
     orgNumber: plain,

@@ -23,7 +23,7 @@ const dayOfYear = string()
   });
 
 /** The same days every year, both ends included. It runs across New Year when `from` is the later. */
-export const yearlyRange = object({ from: dayOfYear, to: dayOfYear }).required();
+const yearlyRange = object({ from: dayOfYear, to: dayOfYear }).required();
 export type YearlyRange = InferType<typeof yearlyRange>;
 
 export const productDates = {

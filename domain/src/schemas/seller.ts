@@ -26,7 +26,7 @@ const orgNumber = string()
 
 export const sellerApplication = object({ name, orgNumber }).required();
 
-export const sellerStatus = oneOf(['applied', 'active', 'suspended']);
+const sellerStatus = oneOf(['applied', 'active', 'suspended']);
 
 /** A rate, or the reason why the seller charges none. */
 export const VAT_CHOICES = {

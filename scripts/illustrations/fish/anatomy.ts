@@ -34,7 +34,7 @@ export interface PairedFin extends FinPaint {
   rounded?: true;
 }
 
-export interface Tail extends FinPaint {
+interface Tail extends FinPaint {
   length: number;
   height: number;
   /** The share of the length that is cut out. Below zero the tail is rounded. */

@@ -6,7 +6,7 @@ import { openShelf } from '@/platform/files';
 import type { RemoteFile } from '@/platform/files.types';
 import { downloadUnlessStalled } from './download-file';
 
-export type DownloadState =
+type DownloadState =
   | { step: 'absent' | 'kept' | 'failed' }
   | { step: 'downloading'; receivedBytes: number; cancel: () => void };
 

@@ -28,7 +28,7 @@ const reportForm = catchReportInput.shape({
   ).max(MAX_CATCHES),
 });
 
-export type ReportValues = InferType<typeof reportForm>;
+type ReportValues = InferType<typeof reportForm>;
 export type ReportForm = SchemaForm<ReportValues>;
 
 /** A new report needs only its license and day. `isSaved` turns true once it is on the disk. */

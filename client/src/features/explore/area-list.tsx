@@ -1,7 +1,6 @@
 import type { Point } from '@fishing-permits/domain/schemas/fields';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { syncNow } from '@/data/sync-status';
 import { useTextScale } from '@/platform/text-size';
 import { space } from '@/ui/tokens';
@@ -31,7 +30,7 @@ export function AreaList({
   header,
   empty,
 }: AreaListProps): ReactNode {
-  const list = useRef<FlashListRef<ListedArea>>(null);
+  const list = useRef<FlatList<ListedArea>>(null);
   const [width, setWidth] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const cardWidth = MIN_CARD_WIDTH * Math.min(useTextScale(), MAX_CARD_SCALE);
@@ -51,20 +50,23 @@ export function AreaList({
       // A screen that another one covers measures as zero on the web.
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
     >
-      <FlashList
-        // Cells would otherwise keep the heights that their rows had in the old grid.
+      <FlatList
+        // A list cannot change its number of columns.
         key={columnCount}
         ref={list}
         data={areas}
         numColumns={columnCount}
         keyExtractor={({ id }) => id}
-        getItemType={() => (compact ? 'compact' : 'large')}
-        renderItem={({ item }) => <AreaCard area={item} position={position} compact={compact} />}
+        initialNumToRender={4}
+        windowSize={5}
+        renderItem={({ item }) => (
+          <View style={{ width: `${100 / columnCount}%` }}>
+            <AreaCard area={item} position={position} compact={compact} />
+          </View>
+        )}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={empty}
-        // It would follow a card that a new query has moved, and hide the best match.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}
         onRefresh={refresh}

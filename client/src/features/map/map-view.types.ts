@@ -13,7 +13,7 @@ export interface MapPin extends Point {
   icon?: LucideIcon;
 }
 
-export interface MapShape {
+interface MapShape {
   geometry: Boundary | LineString;
   /** Grey in place of blue. */
   muted?: boolean;

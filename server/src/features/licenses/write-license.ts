@@ -25,7 +25,7 @@ export function signedColumns(signer: LicenseSigner, license: SignedFacts & Part
   return { ...codes, codeHashes: [...new Set(hashes)] };
 }
 
-export function randomCardNumber(): string {
+function randomCardNumber(): string {
   return String(randomInt(CARD_NUMBERS.lowest, CARD_NUMBERS.highest + 1));
 }
 

@@ -94,7 +94,7 @@ function localProvider({ db, now }: LocalParts, account: string): PaymentProvide
   };
 }
 
-export function localSignature(hmac: LocalParts['hmac'], rawBody: string): string {
+function localSignature(hmac: LocalParts['hmac'], rawBody: string): string {
   return Buffer.from(hmac(`local-webhook:${rawBody}`)).toString('hex');
 }
 

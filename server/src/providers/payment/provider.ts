@@ -45,7 +45,7 @@ export type ProviderPayment =
   // It can still be paid, with another card for instance.
   | (PaymentFacts & { state: 'declined'; reason: DeclineReason });
 
-export interface PaymentDetails {
+interface PaymentDetails {
   description?: string;
   offersSwish?: boolean;
   sealedOrder?: string;
@@ -87,7 +87,7 @@ export interface ProviderEvent {
   paymentId: string | null;
 }
 
-export interface NewAccount {
+interface NewAccount {
   orgId: string;
   name: string;
   email: string;
