@@ -5,11 +5,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 /** The real demo, on a free port with data of its own. */
-export async function startDemoServer() {
+export async function startDemoServer(env: Record<string, string> = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'fishing-permits-e2e-'));
   const child = spawn(process.execPath, ['server/src/cli/main.ts', 'demo'], {
     cwd: join(import.meta.dirname, '../..'),
-    env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off' },
+    env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', ...env },
     // The server stops when this channel closes, so a killed test run leaves nothing behind.
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
   });
@@ -30,5 +30,5 @@ export async function startDemoServer() {
     await exited;
     await rm(dataDir, { recursive: true, force: true });
   }
-  return { url, stop };
+  return { url, stop, dataDir, pid: child.pid! };
 }

@@ -123,8 +123,9 @@ test.for(operations)('$name never fails on our side', async ({ method, path, ope
     .executeTakeFirstOrThrow();
   const known = { orgId, areaId, productId, partId: productId, licenseId, paymentId, speciesId };
 
-  const [mediaType = 'application/json', content] =
-    Object.entries(operation.requestBody?.content ?? {})[0] ?? [];
+  const [mediaType, content] = Object.entries(operation.requestBody?.content ?? {})[0] ?? [
+    'application/json',
+  ];
   const { parameters = [] } = operation;
   const request = fc.record({
     values: fc.tuple(...parameters.map(({ name, schema }) => valuesFor(schema, name, known))),

@@ -73,7 +73,9 @@ async function startSmtp() {
     disabledCommands: ['STARTTLS', 'AUTH'],
     disableReverseLookup: true,
     closeTimeout: 1,
-    onConnect: (_session, accept) => void (mail.isHanging || accept()),
+    onConnect(_session, accept) {
+      if (!mail.isHanging) accept();
+    },
     onData(stream, { envelope }, done) {
       stream.resume().on('end', () => {
         mail.recipients.push(...envelope.rcptTo.map(({ address }) => address));

@@ -38,7 +38,6 @@ const areas = [
 
 const open = () => renderScreens({ index: ExploreScreen, 'areas/[id]': () => null });
 
-/** FlashList reuses its cells, so their order in the tree is not their order on the screen. */
 function listedNames() {
   const indexOf = (node) => node.props.index ?? indexOf(node.parent);
   return screen
