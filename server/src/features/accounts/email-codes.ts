@@ -1,11 +1,14 @@
 /** A code shows that its reader can open the address's mail. An address has one at a time. */
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import type { Language } from '@fishing-permits/domain/languages';
 import { CODE_DIGITS, CODE_MINUTES } from '@fishing-permits/domain/schemas/credentials';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import { newSecret } from '../../keys.ts';
+import type { Letter } from '../mail/letter.ts';
+import { queueMail } from '../mail/queue-mail.ts';
 import { CODE_REQUESTS, CODE_TRIES, throttle, unthrottle } from '../sessions/throttles.ts';
 
 const TRIES_PER_CODE = 5;
@@ -31,7 +34,7 @@ export async function throttleCodeRequest(
 }
 
 /** A code that still works is sent again, so neither slow mail nor a stranger's request spoils it. */
-export async function issueCode(context: Context, trx: Trx, email: string): Promise<string> {
+async function issueCode(context: Context, trx: Trx, email: string): Promise<string> {
   const now = context.now();
   await trx
     .deleteFrom('emailCodes')
@@ -46,6 +49,23 @@ export async function issueCode(context: Context, trx: Trx, email: string): Prom
     .returning('seed')
     .executeTakeFirstOrThrow();
   return codeOf(context, seed);
+}
+
+/** Takes the same steps whether or not the address has an account. Only the letter tells. */
+export async function mailCode(
+  context: Context,
+  trx: Trx,
+  { email, language }: { email: string; language: Language },
+  write: (code: string, hasAccount: boolean) => Letter,
+): Promise<void> {
+  const code = await issueCode(context, trx, email);
+  const user = await trx
+    .selectFrom('users')
+    .select('language')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  const letter = write(code, user !== undefined);
+  await queueMail(context, trx, { to: email, language: user?.language ?? language, letter });
 }
 
 /**

@@ -1,29 +1,21 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import type { Action } from '../../http/route.ts';
 import { startSession } from '../../http/session.ts';
-import { queueMail } from '../mail/queue-mail.ts';
 import { hashPassword } from '../sessions/passwords.ts';
 import { PASSWORD_TRIES, unthrottle } from '../sessions/throttles.ts';
-import { checkCode, issueCode, throttleCodeRequest, wrongCode } from './email-codes.ts';
+import { checkCode, mailCode, throttleCodeRequest, wrongCode } from './email-codes.ts';
 import { noAccountLetter, resetLetter } from './letters.ts';
 
-/** Takes the same steps whether or not the address has an account. Only its mail tells. */
 export const forgotPassword: Action<typeof api.forgotPassword> = async (context, call) => {
   const { email } = call.body;
   await throttleCodeRequest(context, call.request, email);
-  await context.db.transaction().execute(async (trx) => {
-    const code = await issueCode(context, trx, email);
-    const user = await trx
-      .selectFrom('users')
-      .select('language')
-      .where('email', '=', email)
-      .executeTakeFirst();
-    await queueMail(context, trx, {
-      to: email,
-      language: user?.language ?? call.language,
-      letter: user ? resetLetter(code) : noAccountLetter(context.settings.publicUrl),
-    });
-  });
+  await context.db
+    .transaction()
+    .execute((trx) =>
+      mailCode(context, trx, { email, language: call.language }, (code, hasAccount) =>
+        hasAccount ? resetLetter(code) : noAccountLetter(context.settings.publicUrl),
+      ),
+    );
   return {};
 };
 

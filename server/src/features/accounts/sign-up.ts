@@ -2,9 +2,8 @@ import type * as api from '@fishing-permits/domain/api/accounts';
 import { sql } from 'kysely';
 import type { Action } from '../../http/route.ts';
 import { startSession } from '../../http/session.ts';
-import { queueMail } from '../mail/queue-mail.ts';
 import { hashPassword, isPassword } from '../sessions/passwords.ts';
-import { checkCode, issueCode, throttleCodeRequest, wrongCode } from './email-codes.ts';
+import { checkCode, mailCode, throttleCodeRequest, wrongCode } from './email-codes.ts';
 import { hasAccountLetter, signUpLetter } from './letters.ts';
 
 /**
@@ -40,17 +39,9 @@ export const signUp: Action<typeof api.signUp> = async (context, { body, languag
         }),
       )
       .execute();
-    const code = await issueCode(context, trx, email);
-    const user = await trx
-      .selectFrom('users')
-      .select('language')
-      .where('email', '=', email)
-      .executeTakeFirst();
-    await queueMail(context, trx, {
-      to: email,
-      language: user?.language ?? language,
-      letter: user ? hasAccountLetter(settings.publicUrl) : signUpLetter(code),
-    });
+    await mailCode(context, trx, { email, language }, (code, hasAccount) =>
+      hasAccount ? hasAccountLetter(settings.publicUrl) : signUpLetter(code),
+    );
   });
   return {};
 };

@@ -114,11 +114,9 @@ export const acceptInvitation: Action<typeof api.acceptInvitation> = (
       .insertInto('orgMemberships')
       .values({ userId, orgId, role: offered })
       .onConflict((row) =>
-        row
-          .columns(['userId', 'orgId'])
-          .doUpdateSet((eb) => ({
-            role: offered === 'admin' ? offered : eb.ref('orgMemberships.role'),
-          })),
+        row.columns(['userId', 'orgId']).doUpdateSet((eb) => ({
+          role: offered === 'admin' ? offered : eb.ref('orgMemberships.role'),
+        })),
       )
       .returning('role')
       .executeTakeFirstOrThrow();
