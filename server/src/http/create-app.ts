@@ -45,6 +45,13 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     done();
   });
 
+  // A connection that is busy when shutdown begins would otherwise be kept alive for over a minute.
+  app.addHook('preClose', (done) => {
+    const sweeper = setInterval(() => app.server.closeIdleConnections(), 100).unref();
+    app.server.once('close', () => clearInterval(sweeper));
+    done();
+  });
+
   await sendSecurityHeaders(app, context.settings);
   if (context.settings.rateLimits) await limitFloods(app);
   await app.register(compress, {

@@ -3,6 +3,7 @@ import type { Profile } from '@fishing-permits/domain/schemas/profile';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
+import { compileOnce } from '../db/compile-once.ts';
 import type { Db } from '../db/database.ts';
 import { readSessionToken, signSessionToken } from './session-token.ts';
 
@@ -40,6 +41,15 @@ async function whyEnded(db: Db, userId: string): Promise<Refusal> {
   return new Refusal('unauthenticated', { reason: deleted && 'account_deleted' });
 }
 
+const findSession = compileOnce((db, sessionId) =>
+  db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['userId', 'email', 'displayName', 'language', 'isOperator', 'createdAt', 'expiresAt'])
+    .select(MEMBERSHIPS.as('memberships'))
+    .where('sessions.id', '=', sessionId),
+);
+
 export async function authenticate(
   { db, keys, now }: Context,
   authorization = '',
@@ -49,15 +59,9 @@ export async function authenticate(
   if (!claimed) throw new Refusal('unauthenticated');
   const sessionId = claimed.id;
 
-  const session = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['userId', 'email', 'displayName', 'language', 'isOperator', 'createdAt', 'expiresAt'])
-    .select(MEMBERSHIPS.as('memberships'))
-    .where('sessions.id', '=', sessionId)
-    .where('expiresAt', '>', now().toISOString())
-    .executeTakeFirst();
-  if (!session) throw await whyEnded(db, claimed.userId);
+  const session = await findSession(db, sessionId);
+  if (!session || session.expiresAt <= now().toISOString())
+    throw await whyEnded(db, claimed.userId);
 
   // Sliding at most once a day keeps ordinary requests free of writes.
   const { expiresAt, ...profile } = session;

@@ -13,8 +13,10 @@ export function drawQrCode(
     .translate(x, y)
     .scale(size / modules);
   pdf.rect(0, 0, modules, modules).fill('white');
-  for (const [row, cells] of data.entries()) {
-    for (const [column, isDark] of cells.entries()) if (isDark) pdf.rect(column, row, 1, 1);
-  }
+  // PDF's own rectangle operators, added at once: thousands of `rect` calls take ten times as long.
+  const squares = data.flatMap((cells, row) =>
+    cells.flatMap((isDark, column) => (isDark ? `${column} ${row} 1 1 re` : [])),
+  );
+  pdf.addContent(squares.join('\n'));
   pdf.fill('black').restore();
 }

@@ -3,6 +3,7 @@ import { readCode } from '@fishing-permits/domain/qr-code';
 import type { Verdict } from '@fishing-permits/domain/schemas/inspection';
 import { judge } from '@fishing-permits/domain/verdict';
 import type { Context } from '../../context.ts';
+import { compileOnce } from '../../db/compile-once.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Caller } from '../../http/session.ts';
 import { selectLicenseRecords } from '../licenses/read-licenses.ts';
@@ -12,6 +13,10 @@ import { selectLicenseRecords } from '../licenses/read-licenses.ts';
  * be harvested. A busy inspector is therefore never held up.
  */
 const MISSES = { name: 'verify-card', tries: 100, perMinutes: 60 };
+
+const findRecord = compileOnce((db, cardNumber) =>
+  selectLicenseRecords(db).where('cardNumber', '=', cardNumber),
+);
 
 export async function judgeCode(
   context: Context,
@@ -23,9 +28,7 @@ export async function judgeCode(
   if (!code) throw new Refusal('unreadable_code', { field: 'code' });
   const { cardNumber } = code;
 
-  const record = await selectLicenseRecords(context.db)
-    .where('cardNumber', '=', cardNumber)
-    .executeTakeFirst();
+  const record = await findRecord(context.db, cardNumber);
   const orgIds = caller.memberships.map(({ orgId }) => orgId);
   const verdict = judge(code, {
     record,

@@ -1,0 +1,24 @@
+import type pg from 'pg';
+
+/** Bounds what each connection keeps. Lists and bulk inserts would otherwise add statements for ever. */
+const MAX = { statements: 500, parameters: 32 };
+
+const names = new Map<string, string>();
+
+function nameOf(text: string, values: unknown[]): string | undefined {
+  // A prepared `select *` would fail once a newer instance has added a column.
+  const isWorthIt = values.length > 0 && values.length <= MAX.parameters && !/(?<!\()\*/.test(text);
+  if (isWorthIt && names.size < MAX.statements && !names.has(text))
+    names.set(text, `s${names.size}`);
+  return names.get(text);
+}
+
+/** Has Postgres parse and plan each statement once for this connection, and not at every call. */
+export function prepareStatements(client: pg.PoolClient): void {
+  const query = client.query.bind(client);
+  // Kysely calls only this form of `query`.
+  Object.assign(client, {
+    query: (text: string, values: unknown[] = []) =>
+      query({ name: nameOf(text, values), text, values }),
+  });
+}
