@@ -20,6 +20,22 @@ const SELF_HOSTED = [
 
 const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
+/**
+ * The first page lists every route's chunks by name, and random digits do not compress. Twelve
+ * digits of the content's hash are enough.
+ */
+async function shortenChunkNames(): Promise<void> {
+  const shorten = (text: string): string =>
+    text.replace(/(-[\da-f]{16})?(-[\da-f]{12})[\da-f]{20}\.js/g, '$2.js');
+  for (const file of await Array.fromAsync(
+    glob(['index.html', '_expo/**/*.js'], { cwd: draftDir }),
+  )) {
+    const script = await readFile(path.join(draftDir, file), 'utf8');
+    await rm(path.join(draftDir, file));
+    await writeFile(path.join(draftDir, shorten(file)), shorten(script));
+  }
+}
+
 async function writeServiceWorker(): Promise<void> {
   const { warnings } = await generateSW({
     swDest: path.join(draftDir, 'sw.js'),
@@ -27,7 +43,7 @@ async function writeServiceWorker(): Promise<void> {
     globPatterns: ['**/*'],
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 5_000_000,
-    dontCacheBustURLsMatching: /-[\da-f]{32}\./,
+    dontCacheBustURLsMatching: /-[\da-f]{12,}\./,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|media)\//],
     // A new release waits for open pages to close, since they still need the old one's chunks.
@@ -63,6 +79,7 @@ expo(['export', '--platform', 'web', '--output-dir', draftDir], quick ? {} : TRE
 for (const file of SELF_HOSTED) {
   await copyFile(resolveFile(file), path.join(draftDir, path.basename(file)));
 }
+await shortenChunkNames();
 await writeServiceWorker();
 
 if (!quick) {

@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 import { ASSETS_DIR, WEB_APP_DIR } from '../paths.ts';
 import { notFound } from './errors.ts';
 
-const HASHED_NAME = /[.-][\da-f]{32}\./;
+const HASHED_NAME = /[.-][\da-f]{12,}\./;
 /** The app's own paths have no dot. Anything else that is missing is a 404, never the app's page. */
 const APP_PATH = /^\/(?!api\/|media\/)[^.?]*(\?|$)/;
 

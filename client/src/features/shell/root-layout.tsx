@@ -1,11 +1,9 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { type ReactNode, useEffect } from 'react';
+import { lazy, type ReactNode, Suspense, useEffect, useState } from 'react';
 import { DataProvider } from '@/data/data-provider';
-import { KeepLicensePictures } from '@/features/area/kept-pictures';
-import { MailLanguage } from '@/features/account/mail-language';
-import { ResumePayment } from '@/features/payments/resume-payment';
+import { useProfile } from '@/data/session';
 import { keepPageOffline } from '@/platform/page';
 import { ConfirmProvider } from '@/ui/confirm';
 import { ScreenNotice } from '@/ui/screen';
@@ -21,6 +19,17 @@ const NOTICE = (
   </>
 );
 
+// The app works without them, so a script that fails to load must not take it down.
+const Chores = lazy(() => import('./chores').catch(() => ({ default: () => null })));
+
+/** A guest's first page does without their code. They stay after a sign-out, to tidy up. */
+function ChoresOnceSignedIn(): ReactNode {
+  const isSignedIn = useProfile() !== null;
+  const [hasSignedIn, setHasSignedIn] = useState(isSignedIn);
+  if (isSignedIn && !hasSignedIn) setHasSignedIn(true);
+  return <Suspense>{hasSignedIn && <Chores />}</Suspense>;
+}
+
 export function RootLayout(): ReactNode {
   const { background } = useColors();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -32,14 +41,12 @@ export function RootLayout(): ReactNode {
     <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
       <StatusBar style="auto" />
       <DataProvider>
-        <MailLanguage />
-        <KeepLicensePictures />
+        <ChoresOnceSignedIn />
         <ToastProvider>
           <ConfirmProvider>
             <ScreenNotice value={NOTICE}>
               <Stack screenOptions={{ headerShown: false }} />
             </ScreenNotice>
-            <ResumePayment />
           </ConfirmProvider>
         </ToastProvider>
       </DataProvider>
