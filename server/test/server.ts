@@ -5,7 +5,7 @@ import { createApiClient } from '@fishing-permits/domain/api/client';
 import { isErrorCode, Refusal } from '@fishing-permits/domain/api/refusal';
 import type { InjectOptions } from 'fastify';
 import { afterAll, inject } from 'vitest';
-import type { Context } from '../src/context.ts';
+import type { Context, Settings } from '../src/context.ts';
 import { openPglite, openPostgres } from '../src/db/database.ts';
 import { createDemoApp, openDemoContext } from '../src/demo/demo-app.ts';
 import { allJobs } from '../src/features/all.ts';
@@ -15,6 +15,15 @@ import { closeContext } from '../src/open-context.ts';
 import { createDatabase, isPostgresUrl } from './databases.ts';
 
 const log = createLog(process.env.LOG_LEVEL ?? 'error');
+
+export const TEST_SETTINGS: Settings = {
+  mode: 'demo',
+  publicUrl: 'http://127.0.0.1:8080',
+  mapStyleUrl: 'http://127.0.0.1:8080/style.json',
+  rateLimits: false,
+  mapOrigins: [],
+  trustedProxies: [],
+};
 
 /** Races need several connections: `test.runIf(onPostgres)`. */
 export const onPostgres = isPostgresUrl(inject('template'));
@@ -44,15 +53,9 @@ export async function startServer(overrides: Partial<Context> = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'fishing-permits-test-'));
   const copy = await copyTemplate(dataDir);
   const clock = createClock();
-  const settings = {
-    mode: 'demo',
-    publicUrl: 'http://127.0.0.1:8080',
-    mapStyleUrl: 'http://127.0.0.1:8080/style.json',
-    rateLimits: false,
-  } as const;
   const parts = {
     keys: deriveKeys(newSecrets()),
-    settings: { ...settings, mapOrigins: [], trustedProxies: [] },
+    settings: { ...TEST_SETTINGS },
     log,
     now: clock.now,
   };

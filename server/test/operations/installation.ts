@@ -51,7 +51,9 @@ export async function startInstance(env: Environment, ...nodeFlags: string[]) {
   for (const stream of [child.stdout, child.stderr])
     stream.on('data', (chunk) => output.push(String(chunk)));
   const stop = (signal: NodeJS.Signals) => (child.kill(signal), exited);
-  onTestFinished(async () => void (await stop('SIGKILL')));
+  onTestFinished(async () => {
+    await stop('SIGKILL');
+  });
 
   await vi.waitFor(
     async () =>
