@@ -20,6 +20,8 @@ const HEADINGS = {
   phone: /^(mobil|mobile|mobiltelefon|telefon|tel|tfn|phone|holderphone)(nummer|nr|number)?\d?$/,
 };
 type Column = keyof typeof HEADINGS;
+/** A sum or a rule below the list must not get a permit. */
+const NO_NAME = /^\P{L}*$|^(summa|totalt?|antal)(?!\p{L})/iu;
 /** Titles and notes may stand above the headings. */
 const MAX_ROWS_ABOVE = 30;
 
@@ -96,6 +98,7 @@ export async function readMembers(content: Uint8Array): Promise<MemberList> {
       const identity = identityOf(member);
       if (cells.slice(headings.length).some((cell) => cell.trim()))
         refuse('columns', cells.join(' | '));
+      else if (NO_NAME.test(member.holderName)) refuse('holderName', member.holderName);
       else if (seen.has(identity)) refuse('duplicate', member.holderName);
       else list.holders.push(member);
       seen.add(identity);

@@ -45,7 +45,7 @@ test('a workbook is read, with the 0 that Excel dropped from a phone number', as
 
 test('each bad row is named by the number that Excel shows', async () => {
   const { badRows } = await read(
-    'Lista\nNamn;E-post;Telefon\nBo Ek;bo@;\n\n;x@example.com;\nEva;;ring mig\nUlf;;\nulf;;\nEk;Bo;;070\n',
+    'Lista\nNamn;E-post;Telefon\nBo Ek;bo@;\n\n;x@example.com;\nEva;;ring mig\nUlf;;\nulf;;\nEk;Bo;;070\nTotalt: 5\n---\n',
   );
   expect(badRows).toMatchObject([
     { row: 3, field: 'email', value: 'bo@' },
@@ -53,6 +53,8 @@ test('each bad row is named by the number that Excel shows', async () => {
     { row: 6, field: 'holderPhone', value: 'ring mig' },
     { row: 8, field: 'duplicate', value: 'ulf' },
     { row: 9 },
+    { row: 10, field: 'holderName' },
+    { row: 11, field: 'holderName' },
   ]);
 });
 
