@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 const DEFAULT_ROOT_PX = 16;
 
 export function scalable(points: number, maxScale?: number): string {
@@ -7,9 +5,12 @@ export function scalable(points: number, maxScale?: number): string {
   return maxScale ? `min(${rem}, ${points * maxScale}px)` : rem;
 }
 
-export function useTextScale(): number {
-  return useMemo(
-    () => parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_PX,
-    [],
-  );
+let textScale: number | undefined;
+
+/** Read once, since it makes the browser work out the page's styles and every row asks. */
+function readTextScale(): number {
+  return (textScale ??=
+    parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_ROOT_PX);
 }
+
+export const useTextScale = readTextScale;

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextScale } from '@/platform/text-size';
 import { Icon } from './icon';
 import { type Action, Tappable } from './tappable';
 import { Text } from './text';
@@ -40,6 +41,8 @@ export function Row({
   ...action
 }: RowProps): ReactNode {
   const styles = useStyles();
+  // Beside large text it would squeeze the title, so it may then drop below it.
+  const isLarge = useTextScale() > 1.3;
   const ink = action.disabled ? 'secondaryText' : color;
   const content = (
     <>
@@ -56,8 +59,9 @@ export function Row({
               {value}
             </Text>
           )}
+          {isLarge && trailing}
         </View>
-        {trailing}
+        {!isLarge && trailing}
         {action.href !== undefined && <Icon of={ChevronRight} color="outline" size={20} />}
       </View>
     </>

@@ -64,7 +64,13 @@ export const issueLicenses = endpoint({
     holders: listOf(holder).min(1).max(UPLOAD_LIMITS.membersPerList),
   }),
   maxBodyBytes: 400_000,
-  response: object({ batchId: id, licenseIds: listOf(id), mailed: count, skipped: count }),
+  response: object({
+    batchId: id,
+    licenseIds: listOf(id),
+    mailed: count,
+    toPrint: count,
+    skipped: count,
+  }),
 });
 
 export const printBatch = endpoint({

@@ -1,8 +1,10 @@
+import { METHOD_NAMES } from '@fishing-permits/domain/fishing-methods';
 import { FISHING_METHODS } from '@fishing-permits/domain/schemas/catch-report';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useStoredArea } from '@/data/catalogue';
+import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';
 import { Chip, Chips } from '@/ui/chips';
 import { FormDate } from '@/ui/form/form-date';
@@ -33,6 +35,7 @@ export function ReportFields({
   days: string[];
 }): ReactNode {
   const t = useStrings(strings);
+  const methodNames = METHOD_NAMES[useLanguage()];
   const method = useWatch({ control: form.control, name: 'method' });
   return (
     <>
@@ -43,7 +46,7 @@ export function ReportFields({
           {FISHING_METHODS.map((each) => (
             <Chip
               key={each}
-              label={t(each)}
+              label={methodNames[each]}
               selected={each === method}
               onPress={() =>
                 form.setValue('method', each === method ? null : each, { shouldDirty: true })

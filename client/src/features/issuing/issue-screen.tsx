@@ -181,14 +181,14 @@ function BatchSheet({
   onClose: () => void;
 }): ReactNode {
   const t = useStrings(strings);
-  const { batchId, licenseIds, mailed, skipped } = batch;
+  const { batchId, licenseIds, mailed, toPrint, skipped } = batch;
   return (
     <Sheet title={t('done')} onClose={onClose}>
       <Group>
         <Row title={t('issued')} value={String(licenseIds.length)} />
         <Row title={t('mailed')} value={String(mailed)} />
         {skipped > 0 && <Row title={t('skipped')} value={String(skipped)} />}
-        {licenseIds.length > mailed && (
+        {toPrint > 0 && (
           <DownloadRow
             icon={Printer}
             title={t('print')}

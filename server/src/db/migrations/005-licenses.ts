@@ -40,7 +40,8 @@ export const licenses = [
     license_id uuid primary key references licenses,
     batch_id uuid not null,
     email text,
-    token_digest text unique
+    token_digest text unique,
+    listed_as text
   )`,
   `create index on issued_licenses (batch_id)`,
   `create index on issued_licenses (email)`,

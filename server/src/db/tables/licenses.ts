@@ -37,6 +37,8 @@ export interface LicenseTables {
     batchId: string;
     email: string | null;
     tokenDigest: string | null;
+    /** Who the member list said that it was for, which later corrections do not change. */
+    listedAs: string | null;
   };
   /** Kept by a trigger: each license's place in its organization's feed. */
   licenseChanges: { licenseId: string; orgId: string; counter: number };

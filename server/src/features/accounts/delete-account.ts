@@ -31,7 +31,7 @@ async function anonymizeLicenses(trx: Trx, userId: string): Promise<void> {
   const own = trx.selectFrom('licenses').select('id').where('userId', '=', userId);
   await trx
     .updateTable('issuedLicenses')
-    .set({ email: null })
+    .set({ email: null, listedAs: null })
     .where('licenseId', 'in', own)
     .execute();
   const sellers = await trx
@@ -62,7 +62,11 @@ async function forgetPositions(trx: Trx, userId: string): Promise<void> {
 async function forgetAddress(trx: Trx, email: string): Promise<void> {
   await trx.deleteFrom('signUps').where('email', '=', email).execute();
   await trx.deleteFrom('emailCodes').where('email', '=', email).execute();
-  await trx.updateTable('issuedLicenses').set({ email: null }).where('email', '=', email).execute();
+  await trx
+    .updateTable('issuedLicenses')
+    .set({ email: null, listedAs: null })
+    .where('email', '=', email)
+    .execute();
   await trx.deleteFrom('invitations').where('email', '=', email).execute();
   await trx.updateTable('auditEvents').set({ subject: '' }).where('subject', '=', email).execute();
   await forgetMail(trx, email);

@@ -1,26 +1,15 @@
 import type { exportCatchesCsv } from '@fishing-permits/domain/api/books';
+import { METHOD_NAMES } from '@fishing-permits/domain/fishing-methods';
 import type { Language } from '@fishing-permits/domain/languages';
-import type { CatchReport } from '@fishing-permits/domain/schemas/catch-report';
 import type { Context } from '../../context.ts';
 import type { Download } from '../../http/download.ts';
 import type { Call } from '../../http/route.ts';
 import { reportsOf } from '../catch-reports/read-statistics.ts';
 import { type Cells, type SheetFormat, spreadsheet } from './spreadsheet.ts';
 
-type Words = Record<NonNullable<CatchReport['method']> | 'fileName', string> & {
-  headings: string[];
-};
-
-const WORDS: Record<Language, Words> = {
+const WORDS: Record<Language, { fileName: string; headings: string[] }> = {
   sv: {
     fileName: 'fangster',
-    spinning: 'Spinn',
-    jigging: 'Jigg',
-    fly: 'Fluga',
-    float: 'Mete',
-    ice: 'Isfiske',
-    trolling: 'Trolling',
-    other: 'Annat',
     headings: [
       'Rapport',
       'Datum',
@@ -36,13 +25,6 @@ const WORDS: Record<Language, Words> = {
   },
   en: {
     fileName: 'catches',
-    spinning: 'Spinning',
-    jigging: 'Jigging',
-    fly: 'Fly',
-    float: 'Float',
-    ice: 'Ice fishing',
-    trolling: 'Trolling',
-    other: 'Other',
     headings: [
       'Report',
       'Date',
@@ -58,13 +40,6 @@ const WORDS: Record<Language, Words> = {
   },
   de: {
     fileName: 'faenge',
-    spinning: 'Spinnfischen',
-    jigging: 'Jiggen',
-    fly: 'Fliege',
-    float: 'Pose',
-    ice: 'Eisangeln',
-    trolling: 'Schleppen',
-    other: 'Andere',
     headings: [
       'Meldung',
       'Datum',
@@ -121,7 +96,7 @@ export async function exportCatches(
           index + 1,
           date,
           name,
-          method && words[method],
+          method && METHOD_NAMES[language][method],
           line === 0 ? hoursFished : null,
           ...cells,
         ];

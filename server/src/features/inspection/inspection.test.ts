@@ -175,3 +175,20 @@ test('a log arrives once, and keeps what the inspector saw beside the server’s
     { checkedAt: validFrom, result: 'valid' },
   ]);
 });
+
+test('a number that could not be confirmed offline is logged with its own seller, and not held against its holder', async () => {
+  const both = await createMember(server, orgId, 'inspector');
+  await server.db
+    .insertInto('orgMemberships')
+    .values({ userId: both.userId, orgId: other.orgId, role: 'inspector' })
+    .execute();
+  const { cardNumber: code, validFrom: checkedAt } = await createLicense(server, other);
+  const body = { orgId, code, checkedAt, result: 'not_found' as const, wasOffline: true };
+  expect(await both.api(putInspectionLog, { params: { id: randomUUID() }, body })).toMatchObject({
+    orgId: other.orgId,
+    result: 'not_found',
+  });
+  expect((await verify(code, both)).license!.recentChecks).toEqual([
+    { checkedAt, result: 'valid' },
+  ]);
+});

@@ -11,7 +11,7 @@ import { judgeCode } from './judge-code.ts';
 /** Kept on the license, so that they reach every inspector's cache with it. */
 async function noteCheck(
   trx: Trx,
-  { orgId, cardNumber, checkedAt, result }: Answer<typeof api.putInspectionLog>,
+  { orgId, cardNumber, checkedAt, result: seen, serverResult }: Answer<typeof api.putInspectionLog>,
 ): Promise<void> {
   const license = await trx
     .selectFrom('licenses')
@@ -20,6 +20,8 @@ async function noteCheck(
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!license) return;
+  // A phone that could not confirm a genuine permit must not mark its holder as not found.
+  const result = seen === 'not_found' ? serverResult : seen;
   const recentChecks = json(latestChecks([...license.recentChecks, { checkedAt, result }]));
   await trx.updateTable('licenses').set({ recentChecks }).where('id', '=', license.id).execute();
 }
@@ -42,7 +44,14 @@ export const putInspectionLog: Action<typeof api.putInspectionLog> = async (
   return context.db.transaction().execute(async (trx) => {
     const added = await trx
       .insertInto('inspectionLogs')
-      .values({ ...check, id, inspectorId, cardNumber, serverResult })
+      .values({
+        ...check,
+        orgId: license?.orgId ?? check.orgId,
+        id,
+        inspectorId,
+        cardNumber,
+        serverResult,
+      })
       .onConflict((row) => row.doNothing())
       .returningAll()
       .executeTakeFirst();

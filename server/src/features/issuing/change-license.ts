@@ -114,11 +114,11 @@ export const revokeSoldLicense: Action<typeof api.revokeSoldLicense> = (context,
 export const reissueLicense: Action<typeof api.reissueLicense> = (context, call) =>
   changeLicense(context, call, async (trx, old) => {
     const sellerName = await lockApprovedSeller(trx, old.orgId);
-    const { batchId } = await trx
+    const listed = await trx
       .updateTable('issuedLicenses')
       .set({ email: null, tokenDigest: null })
       .where('licenseId', '=', old.id)
-      .returning('batchId')
+      .returning(['batchId', 'listedAs'])
       .executeTakeFirstOrThrow(() => new Refusal('not_issued_by_board'));
     await trx.deleteFrom('queuedMail').where('permitId', '=', old.id).execute();
     await revokeLicense(trx, old.id);
@@ -143,7 +143,7 @@ export const reissueLicense: Action<typeof api.reissueLicense> = (context, call)
     });
     await deliverIssued(context, trx, license, {
       ...call.body,
-      batchId,
+      ...listed,
       sellerName,
       language: call.caller.language,
     });

@@ -8,12 +8,17 @@ export const claimLicense: Action<typeof api.claimLicense> = (
   { body, caller: { userId } },
 ) =>
   db.transaction().execute(async (trx) => {
-    const { licenseId } = await trx
+    const tokenDigest = digestOf(body.token);
+    const link = trx
+      .selectFrom('issuedLicenses')
+      .select('licenseId')
+      .where('tokenDigest', '=', tokenDigest);
+    // The license first, in the order that a reissue locks them. A spent link undoes it.
+    await trx.updateTable('licenses').set({ userId }).where('id', '=', link).execute();
+    return trx
       .updateTable('issuedLicenses')
       .set({ tokenDigest: null })
-      .where('tokenDigest', '=', digestOf(body.token))
+      .where('tokenDigest', '=', tokenDigest)
       .returning('licenseId')
       .executeTakeFirstOrThrow(() => new Refusal('link_spent'));
-    await trx.updateTable('licenses').set({ userId }).where('id', '=', licenseId).execute();
-    return { licenseId };
   });

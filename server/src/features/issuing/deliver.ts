@@ -52,12 +52,13 @@ export async function deliverIssued(
   context: Context,
   trx: Trx,
   license: LicenseRow,
-  { email, batchId, sellerName, language }: Delivery & { email: string | null },
+  { sellerName, language, ...issue }: Delivery & { email: string | null; listedAs: string | null },
 ): Promise<void> {
+  const { email } = issue;
   const { token, tokenDigest } = newLinkToken();
   await trx
     .insertInto('issuedLicenses')
-    .values({ licenseId: license.id, batchId, email, tokenDigest: email && tokenDigest })
+    .values({ ...issue, licenseId: license.id, tokenDigest: email && tokenDigest })
     .execute();
   if (!email) return;
   const letter = permitLetter(sellerName, license, `${context.settings.publicUrl}/claim/${token}`);

@@ -3,6 +3,7 @@ import type * as api from '@fishing-permits/domain/api/issuing';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { quotePermit, startDateFault } from '@fishing-permits/domain/purchase';
 import type { ProductTerms } from '@fishing-permits/domain/schemas/product';
+import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import type { Period, StartChoice } from '@fishing-permits/domain/validity';
 import type { Trx } from '../../db/database.ts';
 import { notFound } from '../../http/errors.ts';
@@ -38,6 +39,36 @@ export async function lockApprovedSeller(trx: Trx, orgId: string): Promise<strin
   return name;
 }
 
+/** A renewal may overlap the permit before it a little. A repeat starts the same day or overlaps nearly all. */
+function isRepeat(held: Period, wanted: Period): boolean {
+  const [from, to] = [Date.parse(wanted.validFrom), Date.parse(wanted.validTo)];
+  const overlap =
+    Math.min(to, Date.parse(held.validTo)) - Math.max(from, Date.parse(held.validFrom));
+  return swedishDay(held.validFrom) === swedishDay(wanted.validFrom) || overlap > 0.9 * (to - from);
+}
+
+/** The licenses that the board has issued for this time, under who they are for and were listed as. */
+async function readHeld(
+  trx: Trx,
+  productId: string,
+  period: Period,
+): Promise<Map<string | null, string>> {
+  const issued = await trx
+    .selectFrom('licenses')
+    .innerJoin('issuedLicenses', 'licenseId', 'licenses.id')
+    .select(['id', 'holderName', 'holderPhone', 'email', 'listedAs', 'validFrom', 'validTo'])
+    .where((eb) => eb.and({ productId, status: 'paid' }))
+    .where('validTo', '>', period.validFrom)
+    .execute();
+  const repeats = issued.filter((license) => isRepeat(license, period));
+  return new Map(
+    repeats.flatMap((each) => [
+      [identityOf(each), each.id],
+      [each.listedAs, each.id],
+    ]),
+  );
+}
+
 export const issueLicenses: Action<typeof api.issueLicenses> = async (
   context,
   { params: { orgId }, body: { productId, startDate, holders }, caller },
@@ -55,23 +86,21 @@ export const issueLicenses: Action<typeof api.issueLicenses> = async (
       sellerName: await lockApprovedSeller(trx, orgId),
       language: caller.language,
     };
-    const covered = await trx
-      .selectFrom('licenses')
-      .innerJoin('issuedLicenses', 'licenseId', 'licenses.id')
-      .select(['holderName', 'email'])
-      .where((eb) => eb.and({ productId, status: 'paid' }))
-      .where('validFrom', '<', period.validTo)
-      .where('validTo', '>', period.validFrom)
-      .execute();
-    const known = new Set(covered.map(identityOf));
-    const fresh = new Map(
-      holders
-        .filter((each) => !known.has(identityOf(each)))
-        .map((each) => [identityOf(each), each]),
-    );
+    const held = await readHeld(trx, productId, period);
+    const listed = new Map(holders.map((each) => [identityOf(each), each]));
+    const fresh = [...listed].filter(([identity]) => !held.has(identity));
+    // They join this batch, so that sending a list again also gives its printout again.
+    const heldIds = [...listed.keys()].flatMap((identity) => held.get(identity) ?? []);
+    if (heldIds.length > 0) {
+      await trx
+        .updateTable('issuedLicenses')
+        .set({ batchId: delivery.batchId })
+        .where('licenseId', 'in', heldIds)
+        .execute();
+    }
 
     const licenses = [];
-    for (const { email, ...holder } of fresh.values()) {
+    for (const [listedAs, { email, ...holder }] of fresh) {
       const license = await insertLicense(trx, context.keys.signer, {
         ...holder,
         ...period,
@@ -84,7 +113,7 @@ export const issueLicenses: Action<typeof api.issueLicenses> = async (
         createdAt: now,
       });
       if (offer.dailyQuota !== null) await requirePlace(trx, license);
-      await deliverIssued(context, trx, license, { ...delivery, email });
+      await deliverIssued(context, trx, license, { ...delivery, email, listedAs });
       licenses.push({ ...license, email });
     }
 
@@ -102,6 +131,7 @@ export const issueLicenses: Action<typeof api.issueLicenses> = async (
       batchId: delivery.batchId,
       licenseIds: licenses.map(({ id }) => id),
       mailed: licenses.filter(({ email }) => email).length,
+      toPrint: [...listed.values()].filter(({ email }) => !email).length,
       skipped: holders.length - licenses.length,
     };
   });

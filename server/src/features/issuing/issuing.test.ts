@@ -57,9 +57,16 @@ test('a list that comes twice is issued once, mailed or printed, and passes insp
   });
   await expect(claimBy('familj@example.com')).rejects.toMatchObject({ code: 'link_spent' });
   const pdf = await board.admin.send({
-    path: `/api/orgs/${board.orgId}/batches/${batch!.batchId}/pdf`,
+    path: `/api/orgs/${board.orgId}/batches/${repeat!.batchId}/pdf`,
   });
   expect(pdf.body.match(/\/Type \/Page\n/g)).toHaveLength(1);
+});
+
+test('a permit for tomorrow is no repeat of today’s, though they overlap', async () => {
+  const board = await createBoard();
+  for (const day of ['2027-06-10', '2027-06-11', '2027-06-11'])
+    await board.issue([{ holderName: 'Bo Ek' }], day);
+  expect(await board.sold()).toBe(2);
 });
 
 test('a list that does not fit the quota issues and mails nothing', async () => {
@@ -84,6 +91,9 @@ test('reissuing after a mistyped address revokes the first card and its link', a
     (await board.verify(first.qrCode)).result,
     (await board.verify(second.qrCode)).result,
   ]).toEqual(['revoked', 'valid']);
+  expect(await board.issue([{ holderName: 'Bo Ek', email: 'fel@example.com' }])).toMatchObject({
+    skipped: 1,
+  });
   await expect(claimBy('fel@example.com')).rejects.toMatchObject({ code: 'link_spent' });
   expect(await claimBy('ratt@example.com')).toMatchObject([
     { cardNumber: second.cardNumber, validTo: first.validTo },

@@ -55,7 +55,8 @@ function typedIn(cells: string[], { columnsOf }: Layout): Record<keyof Holder, s
       .find(Boolean) ?? '';
   const [name, firstName, lastName] = [cell('name'), cell('firstName'), cell('lastName')];
   // Beside a column for one half of the name, "Namn" is the other half.
-  const isWhole = !(firstName && lastName) && name.includes(firstName) && name.includes(lastName);
+  const isWhole =
+    !(firstName && lastName) && ` ${name} `.includes(` ${firstName || lastName || name} `);
   return {
     holderName: isWhole ? name : `${firstName || name} ${lastName || name}`.trim(),
     email: cell('email'),

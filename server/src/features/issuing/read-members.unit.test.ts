@@ -43,6 +43,17 @@ test('a workbook is read, with the 0 that Excel dropped from a phone number', as
   expect(await readMembers(await buffer(content))).toEqual({ holders: HOLDERS, badRows: [] });
 });
 
+test('half a name that lies inside the other half is kept', async () => {
+  expect((await read('Förnamn;Namn\nErik;Eriksson\nErik;Erik Ek')).holders).toMatchObject([
+    { holderName: 'Erik Eriksson' },
+    { holderName: 'Erik Ek' },
+  ]);
+});
+
+test('namesakes are told apart by their phones', async () => {
+  expect((await read('Namn;Telefon\nBo Ek;0701740605\nBo Ek;0701740606')).holders).toHaveLength(2);
+});
+
 test('each bad row is named by the number that Excel shows', async () => {
   const { badRows } = await read(
     'Lista\nNamn;E-post;Telefon\nBo Ek;bo@;\n\n;x@example.com;\nEva;;ring mig\nUlf;;\nulf;;\nEk;Bo;;070\nTotalt: 5\n---\n',

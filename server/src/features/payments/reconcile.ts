@@ -15,6 +15,11 @@ export interface Difference {
   isRepaired: boolean;
 }
 
+interface Options {
+  since: Date;
+  repair: boolean;
+}
+
 interface AtProvider {
   account: string;
   providerRef: string;
@@ -76,34 +81,48 @@ async function reconcileOne(
   return problems.map((problem) => ({ providerRef, problem, isRepaired: !left.includes(problem) }));
 }
 
-/** Compares the money rows with the provider. A repair settles each payment as a webhook would have. */
-export async function reconcile(
+async function reconcileSeller(
   context: Context,
-  { since, repair }: { since: Date; repair: boolean },
-): Promise<Difference[]> {
+  { id, account }: { id: string; account: string },
+  { since, repair }: Options,
+): Promise<Omit<Difference, 'seller'>[]> {
   const { db, payments } = context;
+  const booked = await db
+    .selectFrom('moneyRows')
+    .innerJoin('payments', 'payments.id', 'paymentId')
+    .select('providerRef')
+    .distinct()
+    .where('moneyRows.orgId', '=', id)
+    .where('bookedAt', '>=', since.toISOString())
+    .execute();
+  const refs = new Set([
+    ...(await payments.forAccount(account).listChanged(since)),
+    ...booked.flatMap(({ providerRef }) => providerRef ?? []),
+  ]);
+  const found = await pLimit(AT_ONCE).map(refs, (providerRef) =>
+    reconcileOne(context, { account, providerRef }, repair),
+  );
+  return found.flat();
+}
+
+/** Compares the money rows with the provider. A repair settles each payment as a webhook would have. */
+export async function reconcile(context: Context, options: Options): Promise<Difference[]> {
   const differences: Difference[] = [];
-  for (const { id, name, payoutAccount: account } of await db
+  for (const { id, name, payoutAccount: account } of await context.db
     .selectFrom('organizations')
     .selectAll()
     .execute()) {
     if (!account) continue;
-    const booked = await db
-      .selectFrom('moneyRows')
-      .innerJoin('payments', 'payments.id', 'paymentId')
-      .select('providerRef')
-      .distinct()
-      .where('moneyRows.orgId', '=', id)
-      .where('bookedAt', '>=', since.toISOString())
-      .execute();
-    const refs = new Set([
-      ...(await payments.forAccount(account).listChanged(since)),
-      ...booked.flatMap(({ providerRef }) => providerRef ?? []),
-    ]);
-    const found = await pLimit(AT_ONCE).map(refs, (providerRef) =>
-      reconcileOne(context, { account, providerRef }, repair),
+    // One seller that has left the provider must not stop the rest.
+    const found = await reconcileSeller(context, { id, account }, options).catch(
+      (error: unknown) => {
+        if (!(error instanceof Refusal)) throw error;
+        return [
+          { providerRef: account, problem: 'the account could not be read', isRepaired: false },
+        ];
+      },
     );
-    differences.push(...found.flat().map((difference) => ({ ...difference, seller: name })));
+    differences.push(...found.map((difference) => ({ ...difference, seller: name })));
   }
   return differences;
 }

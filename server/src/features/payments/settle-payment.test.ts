@@ -228,3 +228,13 @@ test('reconciling lists what no webhook told of, and changes it only when asked 
     await reconcile(server.context, { since, repair: false }),
   ]).toEqual(['revoked', []]);
 });
+
+test('reconciling names each account that it cannot read, and goes on', async () => {
+  await createSeller(server);
+  stripe.network.state = 'failing';
+  const differences = await reconcile(server.context, { since: new Date(0), repair: false });
+  expect(differences.length).toBeGreaterThan(1);
+  expect(differences).toContainEqual(
+    expect.objectContaining({ providerRef: `acct_${seller.orgId}`, isRepaired: false }),
+  );
+});
