@@ -39,10 +39,8 @@ const areas = [
 const open = () => renderScreens({ index: ExploreScreen, 'areas/[id]': () => null });
 
 function listedNames() {
-  const indexOf = (node) => node.props.index ?? indexOf(node.parent);
   return screen
     .queryAllByRole('link')
-    .sort((a, b) => indexOf(a) - indexOf(b))
     .map((card) => card.queryAll(({ props }) => props.role === 'heading')[0].props.children);
 }
 const expectListed = (...names) => waitFor(() => expect(listedNames()).toEqual(names));
