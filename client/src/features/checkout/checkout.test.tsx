@@ -13,6 +13,8 @@ import {
   sampleProfile,
 } from '@test/samples';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ResumePayment } from '@/features/payments/resume-payment';
+import { useUnfinishedPayment } from '@/features/payments/unfinished-payment';
 import { redirectSystemPath } from '@/platform/payment-link';
 import { CheckoutScreen } from './checkout-screen';
 
@@ -39,11 +41,15 @@ const started = (provider) => ({
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const untilLicense = () => waitFor(() => expect(currentHref()).toBe(`/licenses/${IDS.license}`));
 
-async function open(provider, records = { signedInAs: sampleProfile() }) {
+async function open(
+  provider,
+  records = { signedInAs: sampleProfile() },
+  Checkout = CheckoutScreen,
+) {
   await seedDevice({ areas: [sampleArea()], ...records });
   fakeApi.on(cancelPayment, () => ({ status: 'declined', reason: 'lapsed' }));
   await renderScreens(
-    { 'checkout/[areaId]': CheckoutScreen, 'licenses/[id]': () => null, 'sign-in': () => null },
+    { 'checkout/[areaId]': Checkout, 'licenses/[id]': () => null, 'sign-in': () => null },
     `/checkout/${IDS.area}`,
   );
   return fakeApi.on(createCheckout, () => started(provider));
@@ -68,6 +74,24 @@ test('a decline shows its reason and keeps the form, and the next card buys', as
   fakeApi.on(confirmPayment, () => PAID);
   for (const name of [/^Buy for/, 'Approved', /^Pay 125/]) await press(name);
   await untilLicense();
+});
+
+test('a payment that Checkout follows is not resumed as well, however late that code loads', async () => {
+  await open('local', undefined, function WithLateResuming() {
+    return (
+      <>
+        <CheckoutScreen />
+        {useUnfinishedPayment() && <ResumePayment />}
+      </>
+    );
+  });
+  fakeApi.on(testPayment, () => ({ needsApproval: false }));
+  const confirm = fakeApi.on(confirmPayment, () => PAID);
+  for (const name of [/^Buy for/, 'Approved']) await press(name);
+  expect(confirm).not.toHaveBeenCalled();
+  await press(/^Pay 125/);
+  await untilLicense();
+  expect(confirm).toHaveBeenCalledTimes(1);
 });
 
 test('Stripe’s sheet opens on the seller’s account, and closing it cancels the payment', async () => {

@@ -16,8 +16,8 @@ import type { Bill } from '@/features/payments/payment-frame';
 import type { PaymentSheet } from '@/features/payments/payment-sheet';
 import {
   askAbout,
+  beginPayment,
   type UnfinishedPayment,
-  unfinishedPayment,
   useUnfinishedPayment,
 } from '@/features/payments/unfinished-payment';
 
@@ -79,7 +79,7 @@ export function usePurchase(area: Area, userId: string): PurchaseFlow {
       if (last.license) return finish(last);
     }
     const { paymentId, amountOre, sheet } = await create(purchase);
-    await unfinishedPayment.set({ paymentId, userId, areaId: area.id, purchase });
+    await beginPayment({ paymentId, userId, areaId: area.id, purchase });
     if (!sheet) return finish(await askAbout(confirmPayment, paymentId));
     setOpen({ bill: { paymentId, amountOre, sellerName: area.orgName }, setup: sheet });
   }

@@ -1,7 +1,7 @@
 import type { PaymentOutcome } from '@fishing-permits/domain/api/payments';
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useUnfinishedPayment, watchPayment } from './unfinished-payment';
+import { isLeftOver, useUnfinishedPayment, watchPayment } from './unfinished-payment';
 
 function Watch({ paymentId }: { paymentId: string }): ReactNode {
   const isAtCheckout = usePathname().startsWith('/checkout/');
@@ -14,6 +14,6 @@ function Watch({ paymentId }: { paymentId: string }): ReactNode {
 
 /** Follows up a payment that the app was closed in the middle of, and opens its license. */
 export function ResumePayment(): ReactNode {
-  const [leftOver] = useState(useUnfinishedPayment());
-  return leftOver && <Watch paymentId={leftOver.paymentId} />;
+  const [payment] = useState(useUnfinishedPayment());
+  return payment && isLeftOver(payment) && <Watch paymentId={payment.paymentId} />;
 }

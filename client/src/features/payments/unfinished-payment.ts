@@ -21,7 +21,17 @@ export interface UnfinishedPayment {
   reason?: DeclineReason;
 }
 
-export const unfinishedPayment = deviceValue<UnfinishedPayment | null>('unfinishedPayment', null);
+const unfinishedPayment = deviceValue<UnfinishedPayment | null>('unfinishedPayment', null);
+
+let lastBegunId: string | undefined;
+
+export async function beginPayment(payment: UnfinishedPayment): Promise<void> {
+  lastBegunId = payment.paymentId;
+  await unfinishedPayment.set(payment);
+}
+
+/** Begun before the app last started, so that no Checkout is following it. */
+export const isLeftOver = ({ paymentId }: UnfinishedPayment): boolean => paymentId !== lastBegunId;
 
 export function useUnfinishedPayment(): UnfinishedPayment | null {
   const payment = useDeviceValue(unfinishedPayment);
