@@ -104,7 +104,9 @@ test('acceptance check 9: hidden inspection tools', async ({ page, api }) => {
     await capture(page, 'account-guest');
     await link(page, 'Sign in').click();
     await page.getByRole('button', { name: /Inspector for Vänern/ }).click();
-    await expect(link(page, 'Sales list')).toBeVisible();
+    // The Inspect tab, visited above, lies behind this one with a link of the same name.
+    const account = page.getByRole('main').filter({ has: button(page, 'Sign out') });
+    await expect(account.getByRole('link', { name: 'Sales list' })).toBeVisible();
     await expect(tab(page, 'Inspect')).toBeVisible();
     await review(page, 'account');
   });
