@@ -33,6 +33,8 @@ function partsOf(geometry: Geometry | null): Geometry[] {
 function figureOf(geometry: Geometry | null, name?: string): Figure {
   const figure: Figure = { name, polygons: [], lines: [], points: [] };
   for (const part of partsOf(geometry)) {
+    if (!/^(Multi)?(Polygon|LineString|Point)$/.test(part.type))
+      throw new Refusal('file_damaged', { message: 'A geometry has no known type.' });
     if (part.type === 'Polygon') figure.polygons.push(part.coordinates);
     if (part.type === 'MultiPolygon') figure.polygons = figure.polygons.concat(part.coordinates);
     if (part.type === 'LineString') figure.lines.push(part.coordinates);

@@ -94,6 +94,7 @@ test.for([
   ['file_damaged', kml(LAKE).slice(0, 200)],
   ['file_damaged', zip({ 'doc.kml': kml(LAKE) }).subarray(0, 100)],
   ['file_damaged', '{"type":"Polygon","coordinates":[[[16,null]]]}'],
+  ['file_damaged', geoJson(LAKE).replace('Polygon', 'Poligon')],
   ['archive_too_large', zip({ 'doc.kml': new Uint8Array(50_000_001) })],
   ['map_file_is_link', '<kml><NetworkLink><Link><href>map.kml</href></Link></NetworkLink></kml>'],
   ['no_shapes', '{"type":"FeatureCollection","features":[]}'],

@@ -1,0 +1,135 @@
+import * as editor from '@fishing-permits/domain/api/area-editor';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { fakeApi, seedDevice } from '@test/device';
+import { fakeMap } from '@test/maplibre';
+import { currentHref, renderScreens } from '@test/render';
+import { IDS, sampleArea, sampleMember, sampleProduct } from '@test/samples';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { BoundaryScreen } from './boundary-screen';
+import { OverviewScreen } from './overview-screen';
+import { PlacesScreen } from './places-screen';
+import { TextsScreen } from './texts-screen';
+
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+const HOME = `/orgs/${IDS.org}/areas/${IDS.area}`;
+const draft = {
+  ...sampleArea({ translations: {}, pointsOfInterest: [], products: [sampleProduct()] }),
+  retiredProducts: [],
+  published: false,
+  listed: false,
+  missing: [],
+};
+const press = async (text) => userEvent.press((await screen.findAllByText(text)).at(-1));
+const goBack = () => userEvent.press(screen.getAllByLabelText('Back').at(-1));
+const sentTo = async (handler) => {
+  await waitFor(() => expect(handler).toHaveBeenCalled());
+  return handler.mock.lastCall[0].body;
+};
+
+async function openOverview(area = draft) {
+  await seedDevice({ signedInAs: sampleMember('admin') });
+  fakeApi.on(editor.getOwnArea, () => area);
+  await renderScreens(
+    {
+      'orgs/[orgId]/areas/[id]/index': OverviewScreen,
+      'orgs/[orgId]/areas/[id]/texts': TextsScreen,
+      'orgs/[orgId]/areas/[id]/boundary': BoundaryScreen,
+      'orgs/[orgId]/areas/[id]/places': PlacesScreen,
+    },
+    HOME,
+  );
+}
+
+test('a translation survives Back and a lost connection, and is then saved', async () => {
+  const save = fakeApi.on(editor.saveAreaTexts, () => draft);
+  await openOverview();
+  for (const text of ['Description and rules', 'Deutsch']) await press(text);
+  await userEvent.type(screen.getByLabelText('Rules'), 'Eine Rute.');
+  await goBack();
+  await screen.findByText('Discard your changes?');
+  await press('Cancel');
+
+  fakeApi.network = 'down';
+  await press('Save');
+  expect(await screen.findByText(/could not be reached/)).toBeVisible();
+  fakeApi.network = 'up';
+  await press('Save');
+  expect(await sentTo(save)).toMatchObject({
+    rules: draft.rules,
+    translations: { de: { rules: 'Eine Rute.' } },
+  });
+  await waitFor(() => expect(currentHref()).toBe(HOME));
+});
+
+test('looking at each language is no change to ask about', async () => {
+  await openOverview();
+  for (const text of ['Description and rules', 'Deutsch', 'English']) await press(text);
+  await goBack();
+  await waitFor(() => expect(currentHref()).toBe(HOME));
+});
+
+test('an import names what is wrong with a file, and saves only the chosen shapes', async () => {
+  const pond = {
+    type: 'Polygon',
+    coordinates: [
+      [
+        [15, 59],
+        [15.01, 59],
+        [15, 59.01],
+        [15, 59],
+      ],
+    ],
+  };
+  const shapes = [
+    { name: 'Grannsjön', geometry: draft.boundary },
+    { name: 'Gölen', geometry: pond },
+  ];
+  getDocumentAsync.mockResolvedValue({ assets: [{ name: 'a.gpx', file: new Blob(['<gpx/>']) }] });
+  fakeApi
+    .on(editor.importBoundaries, () => ({ shapes }))
+    .mockRejectedValueOnce(new Refusal('only_points'));
+  const save = fakeApi.on(editor.saveBoundary, () => draft);
+  await openOverview();
+  for (const text of ['Boundary', 'Import a map file']) await press(text);
+  expect(await screen.findByText(/holds only points/)).toBeVisible();
+
+  for (const text of ['Import a map file', 'Grannsjön', 'Save']) await press(text);
+  expect(await sentTo(save)).toEqual({ shapes: [pond] });
+});
+
+test('a place is added where the map is tapped', async () => {
+  const save = fakeApi.on(editor.savePointsOfInterest, () => draft);
+  await openOverview();
+  await press('Parking, ramps and shelters');
+  await screen.findByLabelText('Zoom in');
+  await act(() => fakeMap.press(58.912_345_6, 13.2));
+  await userEvent.type(await screen.findByLabelText('Name'), 'Rampen');
+  for (const text of ['Boat launch', 'Save']) await press(text);
+  expect((await sentTo(save)).pointsOfInterest).toEqual([
+    { name: 'Rampen', kind: 'launch', lat: 58.912_35, lon: 13.2 },
+  ]);
+});
+
+test('a price under 3 kr is refused beside its field, and a product can be retired', async () => {
+  const save = fakeApi.on(editor.saveProduct, () => draft);
+  await openOverview();
+  await press('125,00 kr');
+  const price = screen.getByLabelText(/^Price/);
+  await userEvent.paste(price, '2,50');
+  await press('Save');
+  expect(await screen.findByText('A price is 0 or at least 3 kr.')).toBeVisible();
+
+  await userEvent.paste(price, '1 250:-');
+  for (const text of ['On sale', 'Save']) await press(text);
+  expect(await sentTo(save)).toMatchObject({ priceOre: 125_000, active: false });
+});
+
+test('publishing too early says what is needed', async () => {
+  fakeApi.on(editor.publishArea, () => Promise.reject(new Refusal('area_incomplete')));
+  await openOverview({ ...draft, boundary: null, center: null, missing: ['boundary'] });
+  await press('Publish');
+  expect(await screen.findByText(/needs a boundary, a description and rules/)).toBeVisible();
+  expect(screen.getAllByText('Needed')).toHaveLength(1);
+});
