@@ -45,30 +45,15 @@ export async function createMember(server: TestServer, orgId: string, role: Role
   return user;
 }
 
-/** An approved seller with one published area and a 24-hour product for 125 kr. */
-export async function createSeller(
-  server: TestServer,
-  columns: {
-    org?: Columns<'organizations'>;
-    area?: Columns<'areas'>;
-    product?: Columns<'permitProducts'>;
-  } = {},
-) {
-  const [orgId, areaId, productId] = [randomUUID(), randomUUID(), randomUUID()];
+interface WaterColumns {
+  area?: Columns<'areas'>;
+  product?: Columns<'permitProducts'>;
+}
+
+/** A published area with a 24-hour product for 125 kr. */
+export async function createWater(server: TestServer, orgId: string, columns: WaterColumns = {}) {
+  const [areaId, productId] = [randomUUID(), randomUUID()];
   await server.db.transaction().execute(async (trx) => {
-    const orgNumber = `802${randomInt(100, 999)}-${randomInt(1000, 9999)}`;
-    await trx
-      .insertInto('organizations')
-      .values({
-        id: orgId,
-        name: 'Testsjöns FVOF',
-        orgNumber,
-        status: 'active',
-        payoutAccount: `acct_${orgId}`,
-        takesPayments: true,
-        ...columns.org,
-      })
-      .execute();
     await trx
       .insertInto('areas')
       .values({
@@ -98,10 +83,31 @@ export async function createSeller(
       .execute();
     await publishAreas(trx, [areaId]);
   });
+  return { areaId, productId };
+}
+
+/** An approved seller with one such water. */
+export async function createSeller(
+  server: TestServer,
+  columns: WaterColumns & { org?: Columns<'organizations'> } = {},
+) {
+  const orgId = randomUUID();
+  const orgNumber = `802${randomInt(100, 999)}-${randomInt(1000, 9999)}`;
+  await server.db
+    .insertInto('organizations')
+    .values({
+      id: orgId,
+      name: 'Testsjöns FVOF',
+      orgNumber,
+      status: 'active',
+      payoutAccount: `acct_${orgId}`,
+      takesPayments: true,
+      ...columns.org,
+    })
+    .execute();
   return {
     orgId,
-    areaId,
-    productId,
+    ...(await createWater(server, orgId, columns)),
     admin: await createMember(server, orgId, 'admin'),
     inspector: await createMember(server, orgId, 'inspector'),
   };

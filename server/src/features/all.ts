@@ -16,6 +16,7 @@ import { issuingRoutes } from './issuing/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
 import { deliverMail } from './mail/queue-mail.ts';
 import { memberRoutes } from './members/routes.ts';
+import { catchUp, catchUpSeller } from './payments/catch-up.ts';
 import { paymentRoutes } from './payments/routes.ts';
 import { sweepPayments } from './payments/sweep.ts';
 import { payoutRoutes } from './payouts/routes.ts';
@@ -68,5 +69,7 @@ export const allJobs: Job[] = [
   purchaseMail,
   creditNoteMail,
   sweepPayments,
+  catchUp,
+  catchUpSeller,
   deleteMedia,
 ];

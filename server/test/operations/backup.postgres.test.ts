@@ -6,7 +6,7 @@ import { refundLicense } from '@fishing-permits/domain/api/payments';
 import { syncHeads } from '@fishing-permits/domain/api/sync';
 import { expect, test } from 'vitest';
 import { createDatabase } from '../databases.ts';
-import { createSeller, createUser } from '../factories.ts';
+import { createSeller, createUser, createWater } from '../factories.ts';
 import { postgresBinDir } from '../postgres-server.ts';
 import { expectMoneyAccountedFor } from '../stripe/money-check.ts';
 import { payAtStripe } from './buy.ts';
@@ -24,11 +24,12 @@ test.runIf(postgresBinDir)(
     const { env, stripe, postgres } = await startServices();
     const lost = await startInstance(env);
     const { server } = await connect(env, [lost.url]);
-    const [{ productId, admin, inspector }, buyer] = [
+    const [{ orgId, productId, admin, inspector }, buyer] = [
       await createSeller(server),
       await createUser(server),
     ];
-    const buy = async (who = buyer) => (await payAtStripe(server, stripe, who, productId))();
+    const buy = async (who = buyer, product = productId) =>
+      (await payAtStripe(server, stripe, who, product))();
     await server.context.files.put('djupkarta.pdf', Buffer.from('a depth map'));
     const [kept, refundedLater] = [await buy(), await buy()];
     const { epoch } = await buyer.api(syncHeads);
@@ -39,6 +40,8 @@ test.runIf(postgresBinDir)(
       output: expect.stringContaining('holds no secrets'),
     });
     const [soldLater, newcomers] = [await buy(), await buy(await createUser(server))];
+    const newWater = await createWater(server, orgId, { area: { name: 'Nysjön' } });
+    const onNewWater = await buy(buyer, newWater.productId);
     await admin.api(refundLicense, { params: refundedLater, body: {} });
     await lost.stop('SIGKILL');
 
@@ -56,12 +59,12 @@ test.runIf(postgresBinDir)(
     await startInstance(fresh);
     const verdicts = () =>
       Promise.all(
-        [kept, refundedLater, soldLater, newcomers].map(
+        [kept, refundedLater, soldLater, newcomers, onNewWater].map(
           async ({ qrCode: code }) => (await inspector.api(verifyCard, { body: { code } })).result,
         ),
       );
     // Until the repair, the lost ones stand on their proofs.
-    expect(await verdicts()).toEqual(['valid', 'valid', 'valid', 'valid']);
+    expect(await verdicts()).toEqual(['valid', 'valid', 'valid', 'valid', 'valid']);
 
     expect(await runCommand(fresh, 'reconcile')).toMatchObject({
       code: 1,
@@ -71,16 +74,20 @@ test.runIf(postgresBinDir)(
       code: 0,
       output: expect.stringContaining('Left: 0'),
     });
-    expect(await verdicts()).toEqual(['valid', 'revoked', 'valid', 'valid']);
-    expect((await buyer.api(listLicenses)).licenses).toContainEqual(
-      expect.objectContaining({ id: soldLater.id, qrCode: soldLater.qrCode }),
-    );
+    expect(await verdicts()).toEqual(['valid', 'revoked', 'valid', 'valid', 'valid']);
+    const { licenses } = await buyer.api(listLicenses);
+    for (const { id, qrCode, snapshot } of [soldLater, onNewWater]) {
+      expect(licenses.find((license) => license.id === id)).toMatchObject({
+        qrCode,
+        snapshot: { area: { name: snapshot.area.name }, product: snapshot.product },
+      });
+    }
     expect((await buyer.api(syncHeads)).epoch).not.toBe(epoch);
 
     const restored = (await connect(fresh, [lost.url])).server;
     expect(await text((await restored.context.files.get('djupkarta.pdf'))!.content)).toBe(
       'a depth map',
     );
-    expect(await expectMoneyAccountedFor(restored.db, stripe)).toBe(4);
+    expect(await expectMoneyAccountedFor(restored.db, stripe)).toBe(5);
   },
 );

@@ -1,3 +1,4 @@
+import { includedVatOre } from '@fishing-permits/domain/money';
 import { expect } from 'vitest';
 import type { Db } from '../../src/db/database.ts';
 import type { StripeStandIn } from './stand-in.ts';
@@ -41,10 +42,12 @@ export async function expectMoneyAccountedFor(db: Db, stripe: StripeStandIn) {
 
     const keptOre =
       intent.amount - refundedOre - (dispute && dispute.status !== 'won' ? dispute.amount : 0);
-    expect(
-      (rows.get(payment.id) ?? []).reduce((sum, { amountOre }) => sum + amountOre, 0),
-      `the books of ${intent.id}`,
-    ).toBe(keptOre);
+    const booked = (column: 'amountOre' | 'vatOre') =>
+      (rows.get(payment.id) ?? []).reduce((sum, row) => sum + row[column], 0);
+    expect([booked('amountOre'), booked('vatOre')], `the books of ${intent.id}`).toEqual([
+      keptOre,
+      includedVatOre(keptOre, payment.vatRate),
+    ]);
     if (!license) {
       expect(
         refundedOre === intent.amount || hasFailedRefund || Boolean(dispute),

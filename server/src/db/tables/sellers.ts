@@ -18,6 +18,8 @@ export interface SellerTables {
     vatExemption: LicenseSnapshot['seller']['vatExemption'];
     /** The seller's account at the payment provider. */
     payoutAccount: string | null;
+    /** Until when all that happened on that account has been booked. */
+    caughtUpAt: TimestampWithDefault;
     takesPayments: Generated<boolean>;
     offersSwish: Generated<boolean>;
     bookAccounts: JsonWithDefault<Partial<BookAccounts>>;

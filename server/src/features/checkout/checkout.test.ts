@@ -252,6 +252,19 @@ describe('a daily quota', () => {
     await s.buy({ startDate: '2027-06-16' }, await createUser(server));
   });
 
+  test('an old request that arrives again leaves the newer checkout open', async () => {
+    const s = await shop({ product: { dailyQuota: 5 } });
+    const [paid, abandoned] = [s.body({ startDate }), s.body({ startDate })];
+    await buy(server, s.buyer, paid);
+    await s.start(abandoned);
+    const { paymentId } = await s.start({ startDate });
+
+    await s.start(paid);
+    await refused(s.start(abandoned), 'checkout_lapsed');
+    await s.pay(paymentId);
+    expect((await s.confirm(paymentId)).status).toBe('paid');
+  });
+
   test('one account cannot take all the free places', async () => {
     const s = await shop({ product: { dailyQuota: 50, priceOre: 0 } });
     for (let taken = 0; taken < 5; taken++) await s.buy({ startDate });

@@ -27,7 +27,7 @@ function nothingToPay({ id, licenseId, amountOre }: PaymentRow): Started {
 async function startPayment(
   { db, keys, payments }: Context,
   { payment, license }: Checkout,
-  { offersSwish }: Offer,
+  { offersSwish, areaName, terms }: Offer,
 ): Promise<Started> {
   const { account, providerRef } = payment;
   if (!account) return nothingToPay(payment);
@@ -38,7 +38,7 @@ async function startPayment(
     : await provider.createPayment(license.id, payment.amountOre, {
         description: `Fiskekort ${formatCardNumber(license.cardNumber)}`,
         offersSwish,
-        sealedOrder: sealOrder(keys, payment, license),
+        sealedOrder: sealOrder(keys, payment, license, { area: areaName, product: terms.name }),
       });
   if (state === 'cancelled') throw lapsed();
   if (state === 'succeeded') return nothingToPay(payment);

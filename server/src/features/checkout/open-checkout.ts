@@ -44,8 +44,8 @@ async function makeRoom(
   const taken = await placesTaken(context.db, offer.id, period, { pendingFor: buyer.userId });
   if (isFull(taken, offer.dailyQuota)) throw soldOut();
   await cancelOpenPayments(context, buyer.userId, {
-    heldProductId: offer.id,
-    exceptRequestId: buyer.requestId,
+    productId: offer.id,
+    requestId: buyer.requestId,
   });
 }
 

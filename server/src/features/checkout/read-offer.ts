@@ -10,6 +10,7 @@ export interface Offer extends Pick<
   'id' | 'areaId' | 'priceOre' | 'buyerChoosesHour' | 'dailyQuota' | 'maxCompanions' | 'snapshotId'
 > {
   terms: ProductTerms;
+  areaName: string;
   isListed: boolean;
   orgId: string;
   vatRate: VatRate;
@@ -23,7 +24,7 @@ export async function readOffer(db: Db, productId: string): Promise<Offer> {
   const { rows } = await sql<Offer>`
     select p.id, p.area_id, p.price_ore, p.buyer_chooses_hour, p.daily_quota, p.max_companions,
       c.snapshot_id, s.product as terms, p.active and a.published and o.active as is_listed,
-      a.org_id, o.vat_rate, o.payout_account, o.takes_payments, o.offers_swish,
+      s.area_name, a.org_id, o.vat_rate, o.payout_account, o.takes_payments, o.offers_swish,
       a.catch_reporting = 'required' as requires_reports
     from permit_products p
     join current_snapshots c on c.product_id = p.id

@@ -11,20 +11,22 @@ export async function cancelPayment(context: Context, payment: PaymentRow): Prom
   return settlePayment(context, payment, answer);
 }
 
-/** All of a user's unpaid checkouts, or those that hold a place. Call it outside transactions. */
+/**
+ * All of a user's unpaid checkouts, or those whose place a new request takes over. A request that
+ * has been seen before takes over nothing. Call it outside transactions.
+ */
 export async function cancelOpenPayments(
   context: Context,
   userId: string,
-  only?: { heldProductId: string; exceptRequestId: string },
+  replacedBy?: { productId: string; requestId: string },
 ): Promise<void> {
-  let open = context.db
-    .selectFrom('payments')
-    .selectAll()
-    .where((eb) => eb.and({ userId, status: 'open' }));
-  if (only) {
+  const own = context.db.selectFrom('payments').where('userId', '=', userId);
+  let open = own.selectAll().where('status', '=', 'open');
+  if (replacedBy) {
+    const seen = own.select('id').where('requestId', '=', replacedBy.requestId);
     open = open
-      .where('heldProductId', '=', only.heldProductId)
-      .where('requestId', '<>', only.exceptRequestId);
+      .where('heldProductId', '=', replacedBy.productId)
+      .where((eb) => eb.not(eb.exists(seen)));
   }
   for (const payment of await open.execute()) await cancelPayment(context, payment);
 }

@@ -6,6 +6,7 @@ import type { CapturedPayment } from '../../providers/payment/provider.ts';
 import { paidPeriod, rebuildPending } from './issue-license.ts';
 import { openOrder, type Order } from './order.ts';
 import type { PaymentRow } from './payment-row.ts';
+import { rebuildProduct } from './rebuild-product.ts';
 
 interface AtProvider {
   account: string;
@@ -44,7 +45,8 @@ async function rebuildCheckout(
     .executeTakeFirst();
   const userId = buyer?.id ?? null;
   const period = paidPeriod(payment, paidAt);
-  // Its buyer may be fishing on it, so a sale whose product is missing is reported, not refunded.
+  await rebuildProduct(trx, order);
+  // Its buyer may be fishing on it, so a sale that cannot be rebuilt is reported, not refunded.
   if (period && !(await rebuildPending(trx, keys, order, { userId, period }))) return;
   await trx
     .insertInto('payments')

@@ -96,6 +96,7 @@ test('whatever repeats, fails or comes late, no money lacks its license and no l
       fc.array(moment, { minLength: 6, maxLength: 12 }),
       async (hasQuota, moments) => {
         const seller = await createSeller(server, {
+          org: { vatRate: 6 },
           product: { dailyQuota: hasQuota ? QUOTA : null },
         });
         const orders = await Promise.all([1, 2, 3].map(() => createOrder(seller)));

@@ -1,7 +1,7 @@
 import { includedVatOre } from '@fishing-permits/domain/money';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
-import type { Trx } from '../../db/database.ts';
+import type { Db, Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { CapturedPayment } from '../../providers/payment/provider.ts';
 import { creditNoteMail } from '../receipts/mail-jobs.ts';
@@ -9,42 +9,55 @@ import type { PaymentRow } from './payment-row.ts';
 
 export type MoneyRow = Omit<Selectable<Tables['moneyRows']>, 'id'>;
 
-/** Every row that the books should hold for a payment, going by what the provider says of it. */
+type Payment = Pick<PaymentRow, 'id' | 'orgId' | 'vatRate'>;
+export type Movement = Pick<MoneyRow, 'kind' | 'reference' | 'amountOre' | 'bookedAt' | 'feeTo'>;
+
+/** All that the books should hold for a payment, going by what the provider says of it. */
+export function movementsOf(captured: CapturedPayment, now: Date): Movement[] {
+  if (captured.currency !== 'SEK') return [];
+  const { id, paidAt, fees, returns } = captured;
+  return [
+    { kind: 'sale', reference: id, amountOre: captured.amountOre, bookedAt: paidAt, feeTo: null },
+    ...fees.map(({ reference, amountOre, at, to }): Movement => ({
+      kind: 'fee',
+      reference,
+      amountOre: -amountOre,
+      bookedAt: at,
+      feeTo: to,
+    })),
+    ...returns.flatMap(({ kind, reference, amountOre, at, status }) => {
+      const made = { kind, reference, amountOre: -amountOre, bookedAt: at, feeTo: null };
+      const undone = { reference: `${reference}:undone`, amountOre, bookedAt: now.toISOString() };
+      return status === 'undone' ? [made, { ...made, ...undone }] : [made];
+    }),
+  ];
+}
+
+/**
+ * The rows to add to those that are `booked`. VAT follows what the seller keeps of the sale, so
+ * it adds up to the öre however refunds are split, fail and are made again.
+ */
 export function moneyRowsFor(
-  { id: paymentId, orgId, vatRate }: Pick<PaymentRow, 'id' | 'orgId' | 'vatRate'>,
+  { id: paymentId, orgId, vatRate }: Payment,
   captured: CapturedPayment,
   now: Date,
+  booked: MoneyRow[] = [],
 ): MoneyRow[] {
-  if (captured.currency !== 'SEK') return [];
-
-  function row(
-    kind: MoneyRow['kind'],
-    reference: string,
-    amountOre: number,
-    bookedAt: string,
-  ): MoneyRow {
-    const rate = kind === 'fee' ? 0 : vatRate;
-    const vat = { vatRate: rate, vatOre: includedVatOre(amountOre, rate) };
-    return { orgId, paymentId, kind, reference, amountOre, bookedAt, ...vat, feeTo: null };
+  const rows = [...booked];
+  for (const movement of movementsOf(captured, now)) {
+    const { kind, reference, amountOre } = movement;
+    if (rows.some((row) => row.kind === kind && row.reference === reference)) continue;
+    const taxed = rows.filter((row) => row.kind !== 'fee');
+    const keptOre = taxed.reduce((sum, row) => sum + row.amountOre, amountOre);
+    const vatOre = taxed.reduce((left, row) => left - row.vatOre, includedVatOre(keptOre, vatRate));
+    const vat = kind === 'fee' ? { vatRate: 0 as const, vatOre: 0 } : { vatRate, vatOre };
+    rows.push({ orgId, paymentId, ...movement, ...vat });
   }
+  return rows.slice(booked.length);
+}
 
-  const rows = [row('sale', captured.id, captured.amountOre, captured.paidAt)];
-  for (const { reference, amountOre, at, to } of captured.fees) {
-    rows.push({ ...row('fee', reference, -amountOre, at), feeTo: to });
-  }
-
-  // VAT is taken on the running total, so that partial refunds add up to the sale's VAT to the öre.
-  let returnedOre = 0;
-  for (const { kind, reference, amountOre, at, status } of captured.returns) {
-    const vatOre =
-      includedVatOre(returnedOre + amountOre, vatRate) - includedVatOre(returnedOre, vatRate);
-    rows.push({ ...row(kind, reference, -amountOre, at), vatOre: 0 - vatOre });
-    if (status === 'undone') {
-      rows.push({ ...row(kind, `${reference}:undone`, amountOre, now.toISOString()), vatOre });
-    }
-    returnedOre += amountOre;
-  }
-  return rows;
+export function readMoneyRows(db: Db, paymentId: string): Promise<MoneyRow[]> {
+  return db.selectFrom('moneyRows').selectAll().where('paymentId', '=', paymentId).execute();
 }
 
 /** Adds the rows that are missing, and mails a credit note for each new refund of a license. */
@@ -54,7 +67,9 @@ export async function addMoneyRows(
   payment: PaymentRow,
   captured: CapturedPayment,
 ): Promise<void> {
-  const rows = moneyRowsFor(payment, captured, now());
+  // Only a return's VAT depends on earlier rows. The insert skips any other row that is there.
+  const booked = captured.returns.length > 0 ? await readMoneyRows(trx, payment.id) : [];
+  const rows = moneyRowsFor(payment, captured, now(), booked);
   if (rows.length === 0) return;
   const added = await trx
     .insertInto('moneyRows')

@@ -19,6 +19,8 @@ export interface Order {
     LicenseRow,
     'cardNumber' | 'areaId' | 'productId' | 'snapshotId' | 'holderName' | 'companions' | 'answer'
   >;
+  /** Absent from the orders of release 0.1.0. */
+  names?: { area: string; product: string };
 }
 
 /** The same order always gives the same text, as a repeated request to the provider must. */
@@ -26,12 +28,14 @@ export function sealOrder(
   { order: [key] }: Keys,
   payment: PaymentRow,
   license: LicenseRow,
+  names: Required<Order>['names'],
 ): string {
   const { id, licenseId, orgId, userId, amountOre, vatRate, timing, createdAt } = payment;
   const { cardNumber, areaId, productId, snapshotId, holderName, companions, answer } = license;
   const text = JSON.stringify({
     payment: { id, licenseId, orgId, userId, amountOre, vatRate, timing, createdAt },
     license: { cardNumber, areaId, productId, snapshotId, holderName, companions, answer },
+    names,
   } satisfies Order);
 
   const iv = createHmac('sha256', key).update(text).digest().subarray(0, IV_BYTES);

@@ -1,10 +1,11 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { formatOre } from '@fishing-permits/domain/money';
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import type { ProviderPayment } from '../../providers/payment/provider.ts';
 import { adoptPayment, findPayment } from './find-payment.ts';
-import { type MoneyRow, moneyRowsFor } from './money-rows.ts';
+import { type Movement, movementsOf, readMoneyRows } from './money-rows.ts';
 import { openOrder } from './order.ts';
 import { settlePayment } from './settle-payment.ts';
 
@@ -25,10 +26,13 @@ interface AtProvider {
   providerRef: string;
 }
 
-/** Well within the provider's rate limit. */
-const AT_ONCE = 8;
+/** Well within the provider's rate limit, however many sellers are being read. */
+const atProvider = pLimit(8);
 
-function describeRow({ kind, reference, amountOre }: MoneyRow): string {
+/** The longest that Stripe takes to report that a refund has failed. */
+const REFUND_DOUBT_MS = 30 * DAY_MS;
+
+function describeRow({ kind, reference, amountOre }: Movement): string {
   return `${kind} ${reference} of ${formatOre(amountOre)}`;
 }
 
@@ -40,14 +44,15 @@ async function compare(
   const payment = await findPayment(db, at);
   const captured = found?.state === 'succeeded' ? found : null;
   if (!payment) {
-    // Money without one of our orders was taken by the seller some other way.
-    const order = captured && openOrder(keys, captured.sealedOrder);
-    return order ? [`the sale of card ${order.license.cardNumber} is missing here`] : [];
+    // Money without an order was taken by the seller some other way.
+    if (!captured?.sealedOrder) return [];
+    const order = openOrder(keys, captured.sealedOrder);
+    return order
+      ? [`the sale of card ${order.license.cardNumber} is missing here`]
+      : ['a sale is missing here, and none of the HMAC_SECRETS opens its order'];
   }
-  const ours = (
-    await db.selectFrom('moneyRows').selectAll().where('paymentId', '=', payment.id).execute()
-  ).map(describeRow);
-  const theirs = (captured ? moneyRowsFor(payment, captured, now()) : []).map(describeRow);
+  const ours = (await readMoneyRows(db, payment.id)).map(describeRow);
+  const theirs = (captured ? movementsOf(captured, now()) : []).map(describeRow);
   return [
     ...theirs.filter((row) => !ours.includes(row)).map((row) => `${row} is missing here`),
     ...ours
@@ -81,25 +86,37 @@ async function reconcileOne(
   return problems.map((problem) => ({ providerRef, problem, isRepaired: !left.includes(problem) }));
 }
 
-async function reconcileSeller(
+/** Payments that moved money since then, or whose refund or dispute can still change. */
+async function knownSince({ db }: Context, orgId: string, since: Date): Promise<string[]> {
+  const doubtedSince = new Date(since.getTime() - REFUND_DOUBT_MS).toISOString();
+  const booked = db
+    .selectFrom('moneyRows')
+    .select('paymentId')
+    .where('orgId', '=', orgId)
+    .where('bookedAt', '>=', since.toISOString());
+  const undecided = db
+    .selectFrom('paymentReturns')
+    .select('paymentId')
+    .where('orgId', '=', orgId)
+    .where((eb) => eb('status', '=', 'pending').or('createdAt', '>=', doubtedSince));
+  const payments = await db
+    .selectFrom('payments')
+    .select('providerRef')
+    .where('id', 'in', booked.union(undecided))
+    .execute();
+  return payments.flatMap(({ providerRef }) => providerRef ?? []);
+}
+
+export async function reconcileSeller(
   context: Context,
   { id, account }: { id: string; account: string },
   { since, repair }: Options,
 ): Promise<Omit<Difference, 'seller'>[]> {
-  const { db, payments } = context;
-  const booked = await db
-    .selectFrom('moneyRows')
-    .innerJoin('payments', 'payments.id', 'paymentId')
-    .select('providerRef')
-    .distinct()
-    .where('moneyRows.orgId', '=', id)
-    .where('bookedAt', '>=', since.toISOString())
-    .execute();
   const refs = new Set([
-    ...(await payments.forAccount(account).listChanged(since)),
-    ...booked.flatMap(({ providerRef }) => providerRef ?? []),
+    ...(await atProvider(() => context.payments.forAccount(account).listChanged(since))),
+    ...(await knownSince(context, id, since)),
   ]);
-  const found = await pLimit(AT_ONCE).map(refs, (providerRef) =>
+  const found = await atProvider.map(refs, (providerRef) =>
     reconcileOne(context, { account, providerRef }, repair),
   );
   return found.flat();

@@ -1,0 +1,3 @@
+export const catchingUp = [
+  `alter table organizations add caught_up_at timestamptz not null default now()`,
+];
