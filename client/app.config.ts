@@ -8,19 +8,24 @@ const APP_ID = process.env.APP_ID ?? 'se.fishingpermits.app';
 const systemText = {
   sv: {
     CFBundleDisplayName: 'Fiskekort',
-    NSCameraUsageDescription: 'Kameran läser QR-koden på ett fiskekort.',
+    NSCameraUsageDescription: 'Kameran läser QR-koden på ett fiskekort, eller ditt betalkort.',
+    NSPhotoLibraryUsageDescription: 'Du väljer vilka foton av ett vatten som laddas upp.',
     NSLocationWhenInUseUsageDescription:
       'Din plats visar vatten nära dig och var en kontroll gjordes.',
   },
   en: {
     CFBundleDisplayName: 'Fishing Permits',
-    NSCameraUsageDescription: 'The camera reads the QR code on a fishing license.',
+    NSCameraUsageDescription:
+      'The camera reads the QR code on a fishing license, or your payment card.',
+    NSPhotoLibraryUsageDescription: 'You choose which photos of a water to upload.',
     NSLocationWhenInUseUsageDescription:
       'Your location shows waters near you, and where a check was made.',
   },
   de: {
     CFBundleDisplayName: 'Angelkarten',
-    NSCameraUsageDescription: 'Die Kamera liest den QR-Code einer Angelkarte.',
+    NSCameraUsageDescription:
+      'Die Kamera liest den QR-Code einer Angelkarte oder deine Zahlungskarte.',
+    NSPhotoLibraryUsageDescription: 'Du wählst, welche Fotos eines Gewässers du hochlädst.',
     NSLocationWhenInUseUsageDescription:
       'Dein Standort zeigt Gewässer in der Nähe und den Ort einer Kontrolle.',
   },
@@ -73,6 +78,14 @@ export default {
         locationAlwaysPermission: false,
         motionUsagePermission: false,
         locationFullAccuracyPermission: false,
+      },
+    ],
+    // The system's picker asks for nothing, but Apple refuses an app with this module and no text.
+    [
+      'expo-image-picker',
+      {
+        photosPermission: systemText.en.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -13,6 +13,7 @@ const IOS_PERMISSIONS = [
   // The development client's. Its build phase takes this out of a release.
   'NSLocalNetworkUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryUsageDescription',
 ];
 const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
