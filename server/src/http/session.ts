@@ -41,7 +41,7 @@ async function whyEnded(db: Db, userId: string): Promise<Refusal> {
   return new Refusal('unauthenticated', { reason: deleted && 'account_deleted' });
 }
 
-const findSession = compileOnce((db, sessionId) =>
+const findSession = compileOnce((db, { sessionId }: { sessionId: string }) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
@@ -59,7 +59,7 @@ export async function authenticate(
   if (!claimed) throw new Refusal('unauthenticated');
   const sessionId = claimed.id;
 
-  const session = await findSession(db, sessionId);
+  const [session] = await findSession(db, { sessionId });
   if (!session || session.expiresAt <= now().toISOString())
     throw await whyEnded(db, claimed.userId);
 

@@ -2,6 +2,7 @@ import type * as api from '@fishing-permits/domain/api/checkout';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import type { Context } from '../../context.ts';
+import { compileOnce } from '../../db/compile-once.ts';
 import { digestOf } from '../../digest.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action, Answer } from '../../http/route.ts';
@@ -14,6 +15,16 @@ import { type Offer, readOffer } from './read-offer.ts';
 type Started = Answer<typeof api.createCheckout>;
 
 const CHECKOUTS = { name: 'checkout', tries: 200, perMinutes: 60 };
+
+const storeReference = compileOnce(
+  (db, { id, providerRef }: Pick<PaymentRow, 'id' | 'providerRef'>) =>
+    db
+      .updateTable('payments')
+      .set({ providerRef })
+      .where('id', '=', id)
+      .where('status', 'in', ['open', 'paid'])
+      .returning('id'),
+);
 
 function lapsed(): Refusal {
   return new Refusal('checkout_lapsed');
@@ -42,13 +53,8 @@ async function startPayment(
       });
   if (state === 'cancelled') throw lapsed();
   if (state === 'succeeded') return nothingToPay(payment);
-  await db
-    .updateTable('payments')
-    .set({ providerRef: id })
-    .where('id', '=', payment.id)
-    .where('status', 'in', ['open', 'paid'])
-    .returning('id')
-    .executeTakeFirstOrThrow(lapsed);
+  const [stored] = await storeReference(db, { id: payment.id, providerRef: id });
+  if (!stored) throw lapsed();
 
   const { name, publishableKey } = payments;
   const sheet = { provider: name, offersSwish, publishableKey, account, clientSecret };

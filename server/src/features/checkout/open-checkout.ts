@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Period } from '@fishing-permits/domain/validity';
+import { type Insertable, sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { json } from '../../db/columns.ts';
+import { compileOnce } from '../../db/compile-once.ts';
 import type { Trx } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
 import { digestOf } from '../../digest.ts';
 import { requireReports } from '../catch-reports/require-reports.ts';
 import { insertLicense, type LicenseRow } from '../licenses/write-license.ts';
 import { cancelOpenPayments } from '../payments/cancel-payment.ts';
-import type { PaymentRow } from '../payments/payment-row.ts';
+import { PAYMENT_COLUMNS, type PaymentRow } from '../payments/payment-row.ts';
 import { checkPurchase, type Purchase } from './check-purchase.ts';
 import { isFull, placesTaken, requirePlace, soldOut } from './places.ts';
 import type { Offer } from './read-offer.ts';
@@ -20,6 +22,16 @@ export interface Checkout {
   payment: PaymentRow;
   license: LicenseRow;
 }
+
+type NewPayment = Omit<Insertable<Tables['payments']>, 'timing'> & Pick<PaymentRow, 'timing'>;
+
+const insertUnlessRepeated = compileOnce((db, { timing, ...payment }: NewPayment) =>
+  db
+    .insertInto('payments')
+    .values({ ...payment, timing: sql`${timing}::jsonb` })
+    .onConflict((row) => row.doNothing())
+    .returning(PAYMENT_COLUMNS),
+);
 
 async function requireFairShare(trx: Trx, license: LicenseRow): Promise<void> {
   const held = await trx
@@ -66,25 +78,20 @@ export async function openCheckout(
   await makeRoom(context, offer, period, { userId, requestId });
 
   return context.db.transaction().execute(async (trx) => {
-    const payment = await trx
-      .insertInto('payments')
-      .values({
-        licenseId: randomUUID(),
-        orgId,
-        userId,
-        requestId,
-        requestDigest: digestOf(purchase),
-        heldProductId: hasQuota ? offer.id : null,
-        timing: json({ kind, durationHours, durationDays, season, startDate, startHour }),
-        amountOre: priceOre,
-        vatRate: offer.vatRate,
-        account: priceOre > 0 ? offer.payoutAccount : null,
-        status: 'open',
-        createdAt,
-      })
-      .onConflict((row) => row.doNothing())
-      .returningAll()
-      .executeTakeFirst();
+    const [payment] = await insertUnlessRepeated(trx, {
+      licenseId: randomUUID(),
+      orgId,
+      userId,
+      requestId,
+      requestDigest: digestOf(purchase),
+      heldProductId: hasQuota ? offer.id : null,
+      timing: { kind, durationHours, durationDays, season, startDate, startHour },
+      amountOre: priceOre,
+      vatRate: offer.vatRate,
+      account: priceOre > 0 ? offer.payoutAccount : null,
+      status: 'open',
+      createdAt,
+    });
     if (!payment) return null;
 
     const license = await insertLicense(trx, context.keys.signer, {

@@ -14,7 +14,7 @@ import { selectLicenseRecords } from '../licenses/read-licenses.ts';
  */
 const MISSES = { name: 'verify-card', tries: 100, perMinutes: 60 };
 
-const findRecord = compileOnce((db, cardNumber) =>
+const findRecord = compileOnce((db, { cardNumber }: { cardNumber: string }) =>
   selectLicenseRecords(db).where('cardNumber', '=', cardNumber),
 );
 
@@ -28,7 +28,7 @@ export async function judgeCode(
   if (!code) throw new Refusal('unreadable_code', { field: 'code' });
   const { cardNumber } = code;
 
-  const record = await findRecord(context.db, cardNumber);
+  const [record] = await findRecord(context.db, { cardNumber });
   const orgIds = caller.memberships.map(({ orgId }) => orgId);
   const verdict = judge(code, {
     record,

@@ -5,16 +5,44 @@ import { foldText } from '@fishing-permits/domain/fold-text';
 import { codeHash, type LicenseSigner, signCodes } from '@fishing-permits/domain/qr-code';
 import type { Period } from '@fishing-permits/domain/validity';
 import type { Insertable, Selectable } from 'kysely';
+import { compileOnce } from '../../db/compile-once.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 
-export type LicenseRow = Selectable<Tables['licenses']>;
+/** All that is needed to sell, sign and rebuild a license. Named, so that queries can be prepared. */
+export const LICENSE_COLUMNS = [
+  'id',
+  'cardNumber',
+  'userId',
+  'orgId',
+  'areaId',
+  'productId',
+  'snapshotId',
+  'holderName',
+  'holderPhone',
+  'companions',
+  'answer',
+  'validFrom',
+  'validTo',
+  'revision',
+  'qrPayload',
+  'qrCode',
+  'codeHashes',
+] as const;
+
+export type LicenseRow = Pick<Selectable<Tables['licenses']>, (typeof LICENSE_COLUMNS)[number]>;
 
 type Codes = Pick<LicenseRow, 'qrPayload' | 'qrCode' | 'codeHashes'>;
 type SignedFacts = Parameters<typeof signCodes>[0];
 export type NewLicense = Omit<
   Insertable<Tables['licenses']>,
-  keyof Codes | keyof Period | 'cardNumber' | 'holderSearch' | 'revision' | 'status'
+  | keyof Codes
+  | keyof Period
+  | 'cardNumber'
+  | 'holderSearch'
+  | 'revision'
+  | 'status'
+  | 'recentChecks'
 > &
   Period & { status: 'pending' | 'paid' };
 
@@ -29,6 +57,14 @@ function randomCardNumber(): string {
   return String(randomInt(CARD_NUMBERS.lowest, CARD_NUMBERS.highest + 1));
 }
 
+const insertUnlessTaken = compileOnce((db, license: Insertable<Tables['licenses']>) =>
+  db
+    .insertInto('licenses')
+    .values(license)
+    .onConflict((conflict) => conflict.column('cardNumber').doNothing())
+    .returning(LICENSE_COLUMNS),
+);
+
 /** Stores a license under a card number that no other has, signed unless it is pending. */
 export async function insertLicense(
   db: Db,
@@ -42,13 +78,26 @@ export async function insertLicense(
     revision: 0,
     holderSearch: foldText(license.holderName),
   };
-  const row = await db
-    .insertInto('licenses')
-    .values({ ...numbered, ...(license.status === 'paid' && signedColumns(signer, numbered)) })
-    .onConflict((conflict) => conflict.column('cardNumber').doNothing())
-    .returningAll()
-    .executeTakeFirst();
+  const codes = license.status === 'paid' && signedColumns(signer, numbered);
+  const [row] = await insertUnlessTaken(db, { ...numbered, ...codes });
   return row ?? insertLicense(db, signer, license);
+}
+
+const setPaid = compileOnce((db, { id, ...columns }: Period & Codes & { id: string }) =>
+  db
+    .updateTable('licenses')
+    .set({ status: 'paid', ...columns })
+    .where('id', '=', id),
+);
+
+/** Signs a pending license, for the period that its payment gave it. */
+export async function markPaid(
+  trx: Trx,
+  signer: LicenseSigner,
+  license: LicenseRow,
+): Promise<void> {
+  const { id, validFrom, validTo } = license;
+  await setPaid(trx, { id, validFrom, validTo, ...signedColumns(signer, license) });
 }
 
 /** Corrects a license that the caller has locked with `forUpdate`, and signs it anew. */

@@ -1,12 +1,22 @@
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { type Period, permitPeriod } from '@fishing-permits/domain/validity';
+import { compileOnce } from '../../db/compile-once.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Keys } from '../../keys.ts';
 import type { CapturedPayment } from '../../providers/payment/provider.ts';
 import { hasPlace } from '../checkout/places.ts';
-import { insertLicense, type LicenseRow, signedColumns } from '../licenses/write-license.ts';
+import {
+  insertLicense,
+  LICENSE_COLUMNS,
+  type LicenseRow,
+  markPaid,
+} from '../licenses/write-license.ts';
 import { openOrder, type Order } from './order.ts';
 import type { PaymentRow } from './payment-row.ts';
+
+const findLicense = compileOnce((db, { id }: { id: string }) =>
+  db.selectFrom('licenses').select(LICENSE_COLUMNS).where('id', '=', id),
+);
 
 export function paidPeriod({ timing }: Pick<PaymentRow, 'timing'>, paidAt: string): Period | null {
   return timing && permitPeriod(timing, timing, new Date(paidAt));
@@ -60,7 +70,7 @@ export async function issueLicense(
   const order = isLate && userId ? openOrder(keys, sealedOrder) : null;
   const pending = order
     ? await rebuildPending(trx, keys, order, { userId, period })
-    : await trx.selectFrom('licenses').selectAll().where('id', '=', licenseId).executeTakeFirst();
+    : (await findLicense(trx, { id: licenseId }))[0];
   if (!pending) return false;
 
   // A payment that ends after midnight can reach a day for which no place was held.
@@ -68,10 +78,6 @@ export async function issueLicense(
   const needsPlace = isLate || lastDay(period) > lastDay(pending);
   if (needsPlace && !(await hasPlace(trx, license))) return false;
 
-  await trx
-    .updateTable('licenses')
-    .set({ status: 'paid', ...period, ...signedColumns(keys.signer, license) })
-    .where('id', '=', licenseId)
-    .execute();
+  await markPaid(trx, keys.signer, license);
   return true;
 }

@@ -4,13 +4,15 @@
  */
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
 import type { Context } from '../../context.ts';
+import { compileOnce } from '../../db/compile-once.ts';
 import type { Trx } from '../../db/database.ts';
+import { notFound } from '../../http/errors.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
 import { purchaseMail } from '../receipts/mail-jobs.ts';
 import { applyReturns } from './apply-returns.ts';
 import { issueLicense } from './issue-license.ts';
 import { addMoneyRows } from './money-rows.ts';
-import type { PaymentRow } from './payment-row.ts';
+import { PAYMENT_COLUMNS, type PaymentRow } from './payment-row.ts';
 
 export type Settlement =
   { status: 'paid' | 'pending' } | { status: 'declined'; reason: DeclineReason };
@@ -23,6 +25,13 @@ const SETTLEMENTS: Record<PaymentRow['status'], Settlement> = {
   returned: { status: 'declined', reason: 'returned' },
 };
 
+const lockPayment = compileOnce((db, { id }: Pick<PaymentRow, 'id'>) =>
+  db.selectFrom('payments').select(PAYMENT_COLUMNS).where('id', '=', id).forNoKeyUpdate(),
+);
+const setStatus = compileOnce((db, { id, status }: Pick<PaymentRow, 'id' | 'status'>) =>
+  db.updateTable('payments').set({ status }).where('id', '=', id),
+);
+
 /** One transaction in which nobody else can change the payment. */
 function withPayment<Result>(
   { db }: Context,
@@ -30,12 +39,8 @@ function withPayment<Result>(
   change: (trx: Trx, payment: PaymentRow) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    const payment = await trx
-      .selectFrom('payments')
-      .selectAll()
-      .where('id', '=', paymentId)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
+    const [payment] = await lockPayment(trx, { id: paymentId });
+    if (!payment) throw notFound();
     return change(trx, payment);
   });
 }
@@ -46,7 +51,7 @@ async function close(
   payment: PaymentRow,
   status: PaymentRow['status'],
 ): Promise<PaymentRow> {
-  await trx.updateTable('payments').set({ status }).where('id', '=', payment.id).execute();
+  await setStatus(trx, { id: payment.id, status });
   if (status !== 'paid') {
     await trx.deleteFrom('licenses').where('id', '=', payment.licenseId).execute();
   }

@@ -1,5 +1,6 @@
 /** These jobs hold only an id, and look the buyer up when they run. A deleted account gets no mail. */
 import type { Context } from '../../context.ts';
+import { compileOnce } from '../../db/compile-once.ts';
 import type { Job } from '../../jobs/jobs.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
 import { sendMail, textOf } from '../mail/send-mail.ts';
@@ -7,15 +8,18 @@ import { creditNoteMessage, type Purchase, purchaseMessage } from './letters.ts'
 import { permitFile } from './permit-file.ts';
 import { readReceipts } from './read-receipts.ts';
 
+const findWithBuyer = compileOnce((db, { licenseId }: { licenseId: string }) =>
+  selectLicenses(db)
+    .innerJoin('users', 'users.id', 'licenses.userId')
+    .select(['users.email', 'users.language'])
+    .where('licenses.id', '=', licenseId),
+);
+
 async function readPurchase(
   { db, settings }: Context,
   licenseId: string,
 ): Promise<(Purchase & { to: string }) | null> {
-  const row = await selectLicenses(db)
-    .innerJoin('users', 'users.id', 'licenses.userId')
-    .select(['users.email', 'users.language'])
-    .where('licenses.id', '=', licenseId)
-    .executeTakeFirst();
+  const [row] = await findWithBuyer(db, { licenseId });
   if (!row) return null;
   const { email, language, ...license } = row;
   return { to: email, language, license, settings };

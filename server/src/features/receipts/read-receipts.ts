@@ -1,15 +1,11 @@
 import type { Language } from '@fishing-permits/domain/languages';
 import { type Movement, type Receipt, receiptsOf } from '@fishing-permits/domain/receipt';
 import type { License } from '@fishing-permits/domain/schemas/license';
+import { compileOnce } from '../../db/compile-once.ts';
 import type { Db } from '../../db/database.ts';
 
-/** Oldest first. A permit that cost nothing has none. */
-export async function readReceipts(
-  db: Db,
-  license: License,
-  language: Language,
-): Promise<Receipt[]> {
-  const movements = await db
+const readMovements = compileOnce((db, { licenseId }: { licenseId: string }) =>
+  db
     .selectFrom('moneyRows')
     .innerJoin('payments', 'payments.id', 'moneyRows.paymentId')
     .select([
@@ -20,11 +16,19 @@ export async function readReceipts(
       'moneyRows.vatRate',
       'moneyRows.bookedAt',
     ])
-    .where('payments.licenseId', '=', license.id)
+    .where('payments.licenseId', '=', licenseId)
     .where('moneyRows.kind', 'in', ['sale', 'refund'])
     .where('moneyRows.amountOre', '<>', 0)
     .orderBy('moneyRows.id')
-    .$narrowType<{ kind: Movement['kind'] }>()
-    .execute();
+    .$narrowType<{ kind: Movement['kind'] }>(),
+);
+
+/** Oldest first. A permit that cost nothing has none. */
+export async function readReceipts(
+  db: Db,
+  license: License,
+  language: Language,
+): Promise<Receipt[]> {
+  const movements = await readMovements(db, { licenseId: license.id });
   return receiptsOf(license, movements, language);
 }

@@ -1,8 +1,11 @@
 /** The demo's provider. It keeps its state in the database, so restarts and other instances share it. */
 import { timingSafeEqual } from 'node:crypto';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import type { Insertable } from 'kysely';
 import { json } from '../../db/columns.ts';
+import { compileOnce } from '../../db/compile-once.ts';
 import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { describeLocalPayment, type LocalPayment, localReturns } from './local-payment.ts';
 import type {
@@ -18,6 +21,33 @@ interface LocalParts {
   /** Signs webhook bodies. */
   hmac: (text: string) => Uint8Array;
 }
+
+const COLUMNS = [
+  'id',
+  'account',
+  'amountOre',
+  'sealedOrder',
+  'state',
+  'declineReason',
+  'cardNumber',
+  'paidAt',
+  'refunds',
+  'changedAt',
+] as const;
+
+const findPayment = compileOnce((db, key: Pick<LocalPayment, 'id' | 'account'>) =>
+  db
+    .selectFrom('localPayments')
+    .select(COLUMNS)
+    .where((eb) => eb.and(key)),
+);
+const insertUnlessRepeated = compileOnce((db, payment: Insertable<Tables['localPayments']>) =>
+  db
+    .insertInto('localPayments')
+    .values(payment)
+    .onConflict((row) => row.doNothing())
+    .returning(COLUMNS),
+);
 
 function withRefund(
   payment: LocalPayment,
@@ -37,11 +67,8 @@ function withRefund(
 
 function localProvider({ db, now }: LocalParts, account: string): PaymentProvider {
   async function confirm(id: string): Promise<ProviderPayment> {
-    const payment = await db
-      .selectFrom('localPayments')
-      .selectAll()
-      .where((eb) => eb.and({ id, account }))
-      .executeTakeFirstOrThrow(notFound);
+    const [payment] = await findPayment(db, { id, account });
+    if (!payment) throw notFound();
     return describeLocalPayment(payment, now());
   }
 
@@ -49,12 +76,13 @@ function localProvider({ db, now }: LocalParts, account: string): PaymentProvide
     confirm,
     async createPayment(licenseId, amountOre, { sealedOrder } = {}) {
       const id = `local_${licenseId}`;
-      const created = await db
-        .insertInto('localPayments')
-        .values({ id, account, amountOre, sealedOrder, changedAt: now() })
-        .onConflict((row) => row.doNothing())
-        .returningAll()
-        .executeTakeFirst();
+      const [created] = await insertUnlessRepeated(db, {
+        id,
+        account,
+        amountOre,
+        sealedOrder,
+        changedAt: now(),
+      });
       return created ? describeLocalPayment(created, now()) : confirm(id);
     },
     async refund(id, details = {}) {
