@@ -2,11 +2,12 @@
 import { getArea } from '@fishing-permits/domain/api/catalogue';
 import type { Area } from '@fishing-permits/domain/schemas/area';
 import { useEffect, useState } from 'react';
-import { map } from 'rxjs';
+import { filter, map, type Observable } from 'rxjs';
 import { apiAs } from './http/send';
 import { isOnline$ } from './http/transport';
 import { liveHook } from './store/live-hook';
 import * as tables from './store/tables';
+import { detailsCheckpoint } from './sync/sync-state';
 import { useIsOnline } from './sync-status';
 
 /** Every area's summary. The list grows page by page during the first sync. */
@@ -17,6 +18,11 @@ export const useArticles = liveHook(() => tables.articles.watch().pipe(map(table
 /** Null if the device lacks the area. It never asks the server. */
 export const useStoredArea = liveHook((id: string) =>
   tables.areas.watchOne(id).pipe(map((row) => row?.value ?? null)),
+);
+
+/** Emits as a sync changes the areas, once one that the device lacks is one that is not listed. */
+export const areasSynced$: Observable<unknown> = detailsCheckpoint.value$.pipe(
+  filter(({ isWhole }) => isWhole),
 );
 
 /** Those of the areas that the device holds whole. */

@@ -10,13 +10,14 @@ import {
   sampleProfile,
   sampleSpecies,
 } from '@test/samples';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, renderHook, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking, Platform, Share } from 'react-native';
 import { signOut } from '@/data/session';
 import { setLanguage } from '@/i18n/language';
 import { AreaScreen } from './area-screen';
+import { useDropWithdrawnFiles } from './downloads';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 // A phone knows its server's address from the build.
@@ -144,6 +145,22 @@ test('a download that breaks keeps nothing, and its retry opens offline until re
   await press('Remove the download of Djupkarta');
   expect(await screen.findByRole('button', { name: /^Download Djupkarta/ })).toBeVisible();
   expect(filesOn('downloads')).toEqual([]);
+});
+
+test('a download leaves the device once its seller removes it, and the others stay', async () => {
+  const rules = { ...depthMap, id: sampleId(33), title: 'Regler', url: '/media/files/regler.pdf' };
+  await open({ files: [depthMap, rules] });
+  for (const name of [/^Download Djupkarta/, /^Download Regler/]) await press(name);
+  await waitFor(() => expect(filesOn('downloads')).toHaveLength(2));
+
+  await renderHook(useDropWithdrawnFiles);
+  server.areas = [sampleArea({ files: [rules], updatedAt: '2027-02-01T00:00:00.000Z' })];
+  await syncDevice();
+  await waitFor(() => expect(filesOn('downloads')).toEqual([expect.stringContaining('regler')]));
+
+  server.areas = [];
+  await syncDevice();
+  await waitFor(() => expect(filesOn('downloads')).toEqual([]));
 });
 
 test('a license keeps its area’s first picture until its holder signs out', async () => {

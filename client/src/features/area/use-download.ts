@@ -2,16 +2,15 @@ import type { AreaFile } from '@fishing-permits/domain/schemas/area';
 import { useEffect, useSyncExternalStore } from 'react';
 import { BehaviorSubject } from 'rxjs';
 import { mediaUrl } from '@/data/api';
-import { openShelf } from '@/platform/files';
 import type { RemoteFile } from '@/platform/files.types';
 import { downloadUnlessStalled } from './download-file';
+import { noteDownload, shelf } from './downloads';
 
 type DownloadState =
   | { step: 'absent' | 'kept' | 'failed' }
   | { step: 'downloading'; receivedBytes: number; cancel: () => void };
 
 const ABSENT: DownloadState = { step: 'absent' };
-const shelf = openShelf('downloads');
 
 /** By address. It outlives the screen, so that a download goes on while the user looks around. */
 const states$ = new BehaviorSubject<Record<string, DownloadState>>({});
@@ -58,11 +57,16 @@ interface Download {
   remove: () => Promise<void>;
 }
 
-export function useDownload({ url: path, mimeType, title }: AreaFile): Download {
+export function useDownload(areaFile: AreaFile): Download {
+  const { url: path, mimeType, title } = areaFile;
   const url = mediaUrl(path);
   const file = { url, mimeType };
   const state = useSyncExternalStore(subscribe, () => states$.value[url] ?? ABSENT);
   useEffect(() => void lookOnShelf({ url, mimeType }), [url, mimeType]);
+  const isHeld = state.step === 'downloading' || state.step === 'kept';
+  useEffect(() => {
+    if (isHeld) noteDownload(areaFile).catch(() => {});
+  }, [isHeld, areaFile]);
 
   return {
     state,

@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/data/session';
+import { useDropWithdrawnFiles } from '@/features/area/downloads';
 import { useKeepGuidePictures } from '@/features/guides/use-keep-pictures';
 import { useIsWide } from '@/ui/use-is-wide';
 import { TabBar } from './tab-bar';
@@ -9,6 +10,7 @@ export function TabsLayout(): ReactNode {
   const isWide = useIsWide();
   const isMember = Boolean(useProfile()?.memberships.length);
   useKeepGuidePictures();
+  useDropWithdrawnFiles();
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
