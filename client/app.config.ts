@@ -94,7 +94,7 @@ export default {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: palettes.light.accent },
     ],
-    ['@stripe/stripe-react-native', { merchantIdentifier: process.env.APPLE_MERCHANT_ID ?? '' }],
+    ['@stripe/stripe-react-native', { merchantIdentifier: [] }],
     '@maplibre/maplibre-react-native',
     'expo-image',
     'expo-sqlite',
