@@ -7,8 +7,8 @@ export interface PickedFile {
   content: Blob;
 }
 
-/** Opens the system's file picker for these media types. Gives nothing if the reader cancels. */
-export async function pickFiles(types: string[], multiple = false): Promise<PickedFile[]> {
+/** Opens the system's file picker for these media types, or any. Gives nothing if the reader cancels. */
+export async function pickFiles({ types = ['*/*'], multiple = false } = {}): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type: types, multiple });
   // Only a browser hands over the file itself.
   return (assets ?? []).map(({ name, file, uri }) => ({ name, content: file ?? new File(uri) }));

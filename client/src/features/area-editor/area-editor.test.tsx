@@ -6,12 +6,18 @@ import { currentHref, renderScreens } from '@test/render';
 import { IDS, sampleArea, sampleMember, sampleProduct } from '@test/samples';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { BoundaryScreen } from './boundary-screen';
 import { OverviewScreen } from './overview-screen';
 import { PlacesScreen } from './places-screen';
 import { TextsScreen } from './texts-screen';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
 
 const HOME = `/orgs/${IDS.org}/areas/${IDS.area}`;
 const draft = {
@@ -97,6 +103,25 @@ test('an import names what is wrong with a file, and saves only the chosen shape
 
   for (const text of ['Import a map file', 'Grannsjön', 'Save']) await press(text);
   expect(await sentTo(save)).toEqual({ shapes: [pond] });
+});
+
+test('a photo picker that fails says so, and the next try sends each photo as JPEG', async () => {
+  const photo = new File(Paths.cache, 'picked.jpg');
+  await photo.write('JPEG');
+  launchImageLibraryAsync
+    .mockRejectedValueOnce(new Error('The photo is in iCloud'))
+    .mockResolvedValueOnce({ assets: [{ uri: photo.uri }, { uri: photo.uri }] });
+  const add = fakeApi.on(editor.addPhoto, () => draft);
+  await openOverview();
+  await press('Add photos');
+  expect(await screen.findByText(/Something went wrong/)).toBeVisible();
+
+  await press('Add photos');
+  await waitFor(() => expect(add).toHaveBeenCalledTimes(2));
+  expect(screen.queryByText(/Something went wrong/)).toBeNull();
+  const [{ preferredAssetRepresentationMode, quality }] = launchImageLibraryAsync.mock.lastCall;
+  expect(preferredAssetRepresentationMode).toBe('compatible');
+  expect(quality).toBeLessThan(1);
 });
 
 test('a place is added where the map is tapped', async () => {

@@ -10,8 +10,10 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { upload } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
+import { useUpload } from '@/data/use-upload';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
+import { pickFiles } from '@/platform/pick-files';
 import { ErrorBanner } from '@/ui/banner';
 import { Checkbox } from '@/ui/choices';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
@@ -22,10 +24,6 @@ import { areaPage } from './area-page';
 import { EditorMap } from './editor-map';
 import { FormPage } from './form-page';
 import { strings } from './strings';
-import { useUpload } from './use-upload';
-
-/** Phones know no media type for most map files, so any file may be picked. */
-const ANY_FILE = ['*/*'];
 
 export const BoundaryScreen = areaPage(function BoundaryPage(page) {
   const t = useStrings(strings);
@@ -54,7 +52,8 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
       next.length > 2 ? [{ type: 'Polygon', coordinates: [[...next, ...next.slice(0, 1)]] }] : [],
     );
   }
-  const reading = useUpload(ANY_FILE, async ({ content }) => {
+  // Phones know no media type for most map files, so any file may be picked.
+  const reading = useUpload(pickFiles, async ({ content }) => {
     const found = (await upload(content, importBoundaries, { params })).shapes;
     choose(found, found);
   });

@@ -10,35 +10,34 @@ import FilePlus from 'lucide-react-native/icons/file-plus';
 import { type ReactNode, useState } from 'react';
 import { api, upload } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
+import { useUpload } from '@/data/use-upload';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
-import { ErrorBanner } from '@/ui/banner';
+import { pickFiles } from '@/platform/pick-files';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import type { AreaPageProps } from './area-page';
 import { RemoveButton } from './remove-button';
 import { strings } from './strings';
-import { useUpload } from './use-upload';
+import { UploadGroup } from './upload-group';
 
 export function Files({ area, params }: AreaPageProps): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
   const [open, setOpen] = useState<AreaFile>();
   const adding = useUpload(
-    ['application/pdf', 'image/*'],
+    () => pickFiles({ types: ['application/pdf', 'image/*'], multiple: true }),
     ({ name, content }) =>
       upload(content, addAreaFile, {
         params,
         query: { title: name.replace(/(.)\.\w+$/, '$1').slice(0, LIMITS.name) },
       }),
-    { multiple: true },
   );
   return (
     <>
-      <Group title={t('files')}>
+      <UploadGroup title={t('files')} adding={adding} addIcon={FilePlus} addLabel={t('addFiles')}>
         {area.files.map((file) => (
           <Row
             key={file.id}
@@ -48,15 +47,7 @@ export function Files({ area, params }: AreaPageProps): ReactNode {
             onPress={() => setOpen(file)}
           />
         ))}
-        <Row
-          icon={FilePlus}
-          color="accent"
-          title={t(adding.isPending ? 'uploading' : 'addFiles')}
-          disabled={adding.isPending}
-          onPress={adding.pick}
-        />
-      </Group>
-      <ErrorBanner error={adding.error} />
+      </UploadGroup>
       {open && (
         <FileSheet
           params={{ ...params, partId: open.id }}

@@ -6,8 +6,9 @@ import { type ReactNode, useState } from 'react';
 import { object } from 'yup';
 import { api, mediaUrl, upload } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
+import { useUpload } from '@/data/use-upload';
 import { useStrings } from '@/i18n/use-strings';
-import { ErrorBanner } from '@/ui/banner';
+import { pickPictures } from '@/platform/pick-pictures';
 import { FormToggle } from '@/ui/form/form-choices';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
@@ -18,7 +19,7 @@ import { Row } from '@/ui/row';
 import type { AreaPageProps } from './area-page';
 import { RemoveButton } from './remove-button';
 import { strings } from './strings';
-import { useUpload } from './use-upload';
+import { UploadGroup } from './upload-group';
 
 const photoForm = object({ credit: optionalLine, goesFirst: flag });
 
@@ -26,13 +27,18 @@ export function Photos(page: AreaPageProps): ReactNode {
   const t = useStrings(strings);
   const [open, setOpen] = useState<AreaPhoto>();
   const adding = useUpload(
-    ['image/*'],
+    () => pickPictures({ multiple: true }),
     ({ content }) => upload(content, addPhoto, { params: page.params, query: {} }),
-    { multiple: true },
   );
   return (
     <>
-      <Group title={t('photos')} footer={t('photosNote')}>
+      <UploadGroup
+        title={t('photos')}
+        footer={t('photosNote')}
+        adding={adding}
+        addIcon={ImagePlus}
+        addLabel={t('addPhotos')}
+      >
         {page.area.photos.map((photo, index) => (
           <Row
             key={photo.url}
@@ -49,15 +55,7 @@ export function Photos(page: AreaPageProps): ReactNode {
             onPress={() => setOpen(photo)}
           />
         ))}
-        <Row
-          icon={ImagePlus}
-          color="accent"
-          title={t(adding.isPending ? 'uploading' : 'addPhotos')}
-          disabled={adding.isPending}
-          onPress={adding.pick}
-        />
-      </Group>
-      <ErrorBanner error={adding.error} />
+      </UploadGroup>
       {open && <PhotoSheet page={page} photo={open} onClose={() => setOpen(undefined)} />}
     </>
   );

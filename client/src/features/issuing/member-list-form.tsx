@@ -3,8 +3,9 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useState } from 'react';
 import { upload } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
-import { useUpload } from '@/features/area-editor/use-upload';
+import { useUpload } from '@/data/use-upload';
 import { useStrings } from '@/i18n/use-strings';
+import { pickFiles } from '@/platform/pick-files';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
@@ -22,7 +23,7 @@ export function MemberListForm({
 }): ReactNode {
   const t = useStrings(strings);
   const [list, setList] = useState<MemberList>();
-  const reading = useUpload(['*/*'], async ({ content }) => {
+  const reading = useUpload(pickFiles, async ({ content }) => {
     setList(undefined);
     setList(await upload(content, readMemberList, { params: { orgId } }));
   });

@@ -2,9 +2,9 @@ import type { setArticlePicture, setSpeciesPicture } from '@fishing-permits/doma
 import ImageUp from 'lucide-react-native/icons/image-up';
 import type { ReactNode } from 'react';
 import { upload } from '@/data/api';
-import { useServerChange } from '@/data/api-query';
+import { useUpload } from '@/data/use-upload';
 import { useStrings } from '@/i18n/use-strings';
-import { pickFiles } from '@/platform/pick-files';
+import { pickPictures } from '@/platform/pick-pictures';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -22,10 +22,8 @@ interface PictureUploadProps {
 export function PictureUpload({ endpoint, id, children }: PictureUploadProps): ReactNode {
   const t = useStrings(strings);
   const toast = useToast();
-  const replace = useServerChange<void, void>(async () => {
-    const [file] = await pickFiles(['image/*']);
-    if (!file) return;
-    await upload(file.content, endpoint, { params: { id } });
+  const replace = useUpload(pickPictures, async ({ content }) => {
+    await upload(content, endpoint, { params: { id } });
     toast(t('pictureSaved'));
   });
   return (
@@ -37,7 +35,7 @@ export function PictureUpload({ endpoint, id, children }: PictureUploadProps): R
         label={t('choosePicture')}
         icon={ImageUp}
         busy={replace.isPending}
-        onPress={() => replace.mutate()}
+        onPress={replace.pick}
       />
       <Text variant="caption" centered>
         {t('pictureHint')}

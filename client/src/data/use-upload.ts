@@ -1,32 +1,30 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { UPLOAD_LIMITS } from '@fishing-permits/domain/upload-limits';
-import { useServerChange } from '@/data/api-query';
-import { type PickedFile, pickFiles } from '@/platform/pick-files';
+import { useState } from 'react';
+import type { PickedFile } from '@/platform/pick-files';
+import { useServerChange } from './api-query';
 
-interface Upload {
-  /** Opens the file picker. */
+export interface Upload {
+  /** Opens the picker. */
   pick: () => void;
   isPending: boolean;
-  error: Error | null;
+  /** Why a file could not be picked or sent. */
+  error: unknown;
 }
 
 /** Hands each picked file to `send` in turn. One that is too large is refused before it travels. */
 export function useUpload(
-  types: string[],
+  pick: () => Promise<PickedFile[]>,
   send: (file: PickedFile) => Promise<unknown>,
-  { multiple = false } = {},
 ): Upload {
+  const [error, setError] = useState<unknown>(null);
   const sending = useServerChange(async (file: PickedFile) => {
     if (file.content.size > UPLOAD_LIMITS.bytes) throw new Refusal('file_too_large');
     await send(file);
   });
   async function pickAndSend(): Promise<void> {
-    for (const file of await pickFiles(types, multiple)) await sending.mutateAsync(file);
+    setError(null);
+    for (const file of await pick()) await sending.mutateAsync(file);
   }
-  // A failure is shown through `error`.
-  return {
-    pick: () => void pickAndSend().catch(() => {}),
-    isPending: sending.isPending,
-    error: sending.error,
-  };
+  return { pick: () => void pickAndSend().catch(setError), isPending: sending.isPending, error };
 }
