@@ -75,6 +75,13 @@ test('a municipality or county tells namesakes apart', () => {
   expect(places('Storsjön, Jämtlands län')).toEqual(['Krokom']);
 });
 
+test.each(['gädda nära Krokom', 'pike near Krokom', 'Hecht bei Krokom'])(
+  'reads "%s" as a fish and a place',
+  (query) => {
+    expect(places(query)).toEqual(['Krokom']);
+  },
+);
+
 test.each(['gädda', 'pike', 'Hecht', 'nothern pike'])('finds the waters with %s', (query) => {
   expect(places(query)).toEqual(['Karlstad', 'Sandviken', 'Krokom']);
 });

@@ -8,8 +8,10 @@ const MIN_QUERY_LETTERS = 2;
 /** Words and letters past these are not read, which bounds the work of one query. */
 const MAX_QUERY = { words: 8, letters: 120 };
 
-/** "Lake Vänern", "gädda i Jämtlands län": beside other words these need not match. */
-const FILLER_WORDS = new Set('lake river see sjon kommun lan county i in im vid'.split(' '));
+/** "Lake Vänern", "gädda i Jämtlands län", "Hecht bei Krokom": beside other words these need not match. */
+const FILLER_WORDS = new Set(
+  'lake river see sjon kommun lan county i in im vid near nara bei nahe'.split(' '),
+);
 const MISSING_FILLER_COST = 12 * RANK;
 
 function wordsOf(query: string): string[] {
