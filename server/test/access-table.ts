@@ -88,6 +88,7 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'GET /orgs/:orgId/members': ADMIN,
   'DELETE /orgs/:orgId/members/:id': ADMIN,
   'PUT /orgs/:orgId/members/:id': ADMIN,
+  'DELETE /orgs/:orgId/membership': MEMBERS,
   'GET /orgs/:orgId/payouts': ADMIN,
   'PATCH /orgs/:orgId/payouts': ADMIN,
   'POST /orgs/:orgId/payouts/onboarding': ADMIN,

@@ -32,6 +32,14 @@ export const removeMember = endpoint({
   summary: 'Remove a member, who may be the caller',
 });
 
+export const leaveOrganization = endpoint({
+  ...ofSeller,
+  method: 'DELETE',
+  path: '/orgs/:orgId/membership',
+  summary: 'End the caller’s own membership',
+  access: 'member',
+});
+
 export const inviteMember = endpoint({
   ...ofSeller,
   method: 'POST',

@@ -1,8 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
-import Landmark from 'lucide-react-native/icons/landmark';
-import List from 'lucide-react-native/icons/list';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
@@ -14,6 +12,7 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { GuestCard, ProfileCard } from './account-card';
 import { Leaving } from './leaving';
+import { Membership } from './membership';
 import { Settings } from './settings';
 import { strings } from './strings';
 
@@ -30,11 +29,8 @@ export function AccountScreen(): ReactNode {
           {profile.isOperator && <Row icon={ShieldCheck} title={t('operator')} href="/operator" />}
         </Group>
       )}
-      {profile?.memberships.map(({ orgId, orgName, role }) => (
-        <Group key={orgId} title={orgName}>
-          {role === 'admin' && <Row icon={Landmark} title={t('manage')} href={`/orgs/${orgId}`} />}
-          <Row icon={List} title={t('sales')} href={`/orgs/${orgId}/sales`} />
-        </Group>
+      {profile?.memberships.map((membership) => (
+        <Membership key={membership.orgId} {...membership} />
       ))}
       <Settings isSignedIn={profile !== null} />
       <Group>

@@ -1,5 +1,6 @@
 import * as accounts from '@fishing-permits/domain/api/accounts';
 import { putCatchReport } from '@fishing-permits/domain/api/catch-reports';
+import { leaveOrganization } from '@fishing-permits/domain/api/members';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { fakeApi, goOffline, seedDevice, server } from '@test/device';
 import { renderScreens } from '@test/render';
@@ -21,6 +22,16 @@ test('acceptance check 9: an angler is offered no seller’s tools', async () =>
   await open();
   expect(await screen.findByText('Logbook')).toBeVisible();
   expect(screen.queryByText(/Sales list|Manage|Operate/)).toBeNull();
+});
+
+test('an inspector leaves an association after a question', async () => {
+  await seedDevice({ signedInAs: sampleMember('inspector') });
+  fakeApi.on(leaveOrganization, () => Object.assign(server.profiles[0]!, { memberships: [] }));
+  await open();
+  await press('Leave the association');
+  expect(await screen.findByText('Leave Exempelföreningen?')).toBeVisible();
+  await press('Leave');
+  await waitFor(() => expect(screen.queryByText('Sales list')).toBeNull());
 });
 
 test('a new name shows at once, and a new language reaches the app and the server', async () => {

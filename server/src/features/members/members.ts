@@ -27,6 +27,9 @@ export const listMembers: Action<typeof api.listMembers> = async (
     .execute(),
 });
 
+export const leaveOrganization: Action<typeof api.leaveOrganization> = (context, call) =>
+  changeRole(context, { ...call, params: { ...call.params, id: call.caller.userId } }, null);
+
 /** Gives a member another role, or none. */
 export function changeRole(
   { db, now }: Context,

@@ -129,6 +129,16 @@ test('a removed admin loses the tools and the invitations that they sent', async
   expect((await leaver.api(getMe)).memberships).toEqual([]);
 });
 
+test('an inspector may leave, and the only admin may not', async () => {
+  const { orgId, admin } = await createSeller(server);
+  const inspector = await createMember(server, orgId, 'inspector');
+  await inspector.api(members.leaveOrganization, { params: { orgId } });
+  expect((await inspector.api(getMe)).memberships).toEqual([]);
+  await expect(admin.api(members.leaveOrganization, { params: { orgId } })).rejects.toMatchObject({
+    code: 'only_admin',
+  });
+});
+
 test('two admins who step down at once leave one', async () => {
   const { orgId, admin } = await createSeller(server);
   const admins = [admin, await createMember(server, orgId, 'admin')];

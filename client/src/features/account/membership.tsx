@@ -1,0 +1,53 @@
+import { leaveOrganization } from '@fishing-permits/domain/api/members';
+import type { Profile } from '@fishing-permits/domain/schemas/profile';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Landmark from 'lucide-react-native/icons/landmark';
+import List from 'lucide-react-native/icons/list';
+import type { ReactNode } from 'react';
+import { api } from '@/data/api';
+import { useServerChange } from '@/data/api-query';
+import { syncNow } from '@/data/sync-status';
+import { useStrings } from '@/i18n/use-strings';
+import { ErrorBanner } from '@/ui/banner';
+import { useConfirm } from '@/ui/confirm';
+import { Group } from '@/ui/group';
+import { Row } from '@/ui/row';
+import { strings } from './strings';
+
+/** An admin leaves from the list of members, where they can hand over first. */
+export function Membership({ orgId, orgName, role }: Profile['memberships'][number]): ReactNode {
+  const t = useStrings(strings);
+  const confirm = useConfirm();
+
+  const leaving = useServerChange(async () => {
+    const question = {
+      title: t('leaveQuestion', { orgName }),
+      message: t('leaveMessage'),
+      confirmLabel: t('leave'),
+      destructive: true,
+    };
+    if (!(await confirm(question))) return;
+    // Checks that still wait on this device are accepted only from a member.
+    await syncNow();
+    await api(leaveOrganization, { params: { orgId } });
+  });
+
+  return (
+    <>
+      <Group title={orgName}>
+        {role === 'admin' && <Row icon={Landmark} title={t('manage')} href={`/orgs/${orgId}`} />}
+        <Row icon={List} title={t('sales')} href={`/orgs/${orgId}/sales`} />
+        {role === 'inspector' && (
+          <Row
+            icon={DoorOpen}
+            title={t('leaveAssociation')}
+            color="danger"
+            disabled={leaving.isPending}
+            onPress={() => leaving.mutate(undefined)}
+          />
+        )}
+      </Group>
+      <ErrorBanner error={leaving.error} />
+    </>
+  );
+}
