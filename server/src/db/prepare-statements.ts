@@ -3,12 +3,15 @@ import type pg from 'pg';
 /** Bounds what each connection keeps. Lists and bulk inserts would otherwise add statements for ever. */
 const MAX = { statements: 500, parameters: 32 };
 
+/** As Kysely writes it. Prepared, it would fail once a newer instance has added a column. */
+const ALL_COLUMNS = /(?:select |returning |, |\.)\*/;
+
 const names = new Map<string, string>();
 
 function nameOf(text: string, values: unknown[]): string | undefined {
-  // A prepared `select *` would fail once a newer instance has added a column.
-  const isWorthIt = values.length > 0 && values.length <= MAX.parameters && !/(?<!\()\*/.test(text);
-  if (isWorthIt && names.size < MAX.statements && !names.has(text))
+  if (names.has(text)) return names.get(text);
+  const isWorthIt = values.length > 0 && values.length <= MAX.parameters && !ALL_COLUMNS.test(text);
+  if (isWorthIt && names.size < MAX.statements)
     names.set(text, `s${names.size}`);
   return names.get(text);
 }
