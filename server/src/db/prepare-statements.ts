@@ -11,8 +11,7 @@ const names = new Map<string, string>();
 function nameOf(text: string, values: unknown[]): string | undefined {
   if (names.has(text)) return names.get(text);
   const isWorthIt = values.length > 0 && values.length <= MAX.parameters && !ALL_COLUMNS.test(text);
-  if (isWorthIt && names.size < MAX.statements)
-    names.set(text, `s${names.size}`);
+  if (isWorthIt && names.size < MAX.statements) names.set(text, `s${names.size}`);
   return names.get(text);
 }
 

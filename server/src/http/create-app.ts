@@ -52,7 +52,7 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     done();
   });
 
-  await sendSecurityHeaders(app, context.settings);
+  sendSecurityHeaders(app, context.settings);
   if (context.settings.rateLimits) await limitFloods(app);
   await app.register(compress, {
     encodings: ['br', 'gzip'],

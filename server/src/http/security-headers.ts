@@ -1,5 +1,5 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '../context.ts';
 
 const SELF = "'self'";
@@ -10,12 +10,13 @@ const STRIPE = {
   calls: ['https://api.stripe.com'],
 };
 
-export async function sendSecurityHeaders(app: FastifyInstance, settings: Settings): Promise<void> {
+export function sendSecurityHeaders(app: FastifyInstance, settings: Settings): void {
   const isReal = settings.mode === 'serve';
   const stripe = isReal ? STRIPE : { scripts: [], frames: [], calls: [] };
   const map = [settings.mapStyleUrl, ...settings.mapOrigins].map((url) => new URL(url).origin);
 
-  await app.register(helmet, {
+  // Helmet's own Fastify plugin would read these options anew for each request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -41,4 +42,7 @@ export async function sendSecurityHeaders(app: FastifyInstance, settings: Settin
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

@@ -1,5 +1,4 @@
-import { webcrypto } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { createSigner, createVerifier, TokenError } from 'fast-jwt';
 import type { Keys } from '../keys.ts';
 
 export interface Session {
@@ -7,40 +6,31 @@ export interface Session {
   userId: string;
 }
 
-const imported = new WeakMap<Uint8Array, Promise<webcrypto.CryptoKey>>();
+type Verifier = (token: string) => { sub: string; sid: string };
 
-/** Importing a key costs more than using it, so each is imported once. */
-function cryptoKey(key: Uint8Array): Promise<webcrypto.CryptoKey> {
-  const known =
-    imported.get(key) ??
-    webcrypto.subtle.importKey('raw', Buffer.from(key), { name: 'HMAC', hash: 'SHA-256' }, false, [
-      'sign',
-      'verify',
-    ]);
-  imported.set(key, known);
-  return known;
+/** Making a verifier costs more than using it. */
+const verifiers = new WeakMap<Uint8Array, Verifier>();
+
+function verifierFor(key: Uint8Array): Verifier {
+  const verifier =
+    verifiers.get(key) ?? createVerifier({ key: Buffer.from(key), algorithms: ['HS256'] });
+  verifiers.set(key, verifier);
+  return verifier;
 }
 
 /** The token has no expiry of its own. Its session row slides, and is deleted to revoke it. */
-export async function signSessionToken(keys: Keys, session: Session): Promise<string> {
-  return new SignJWT({ sub: session.userId, sid: session.id })
-    .setProtectedHeader({ alg: 'HS256' })
-    .sign(await cryptoKey(keys.session[0]));
+export function signSessionToken({ session: [key] }: Keys, session: Session): string {
+  const sign = createSigner({ key: Buffer.from(key), algorithm: 'HS256', noTimestamp: true });
+  return sign({ sub: session.userId, sid: session.id });
 }
 
-export async function readSessionToken(keys: Keys, token: string): Promise<Session | null> {
+export function readSessionToken(keys: Keys, token: string): Session | null {
   for (const key of keys.session) {
     try {
-      const { payload } = await jwtVerify<{ sub: string; sid: string }>(
-        token,
-        await cryptoKey(key),
-        {
-          algorithms: ['HS256'],
-        },
-      );
-      return { id: payload.sid, userId: payload.sub };
+      const { sid, sub } = verifierFor(key)(token);
+      return { id: sid, userId: sub };
     } catch (error) {
-      if (!(error instanceof errors.JOSEError)) throw error;
+      if (!(error instanceof TokenError)) throw error;
     }
   }
   return null;

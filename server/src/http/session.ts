@@ -55,7 +55,7 @@ export async function authenticate(
   authorization = '',
 ): Promise<Caller> {
   const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  const claimed = token && (await readSessionToken(keys, token));
+  const claimed = token && readSessionToken(keys, token);
   if (!claimed) throw new Refusal('unauthenticated');
   const sessionId = claimed.id;
 
