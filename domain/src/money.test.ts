@@ -1,6 +1,14 @@
 import { assert, constantFrom, integer, property } from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatOre, includedVatOre, MAX_PRICE_ORE, oreToDecimal, VAT_RATES } from './money.ts';
+import {
+  formatOre,
+  includedVatOre,
+  MAX_PRICE_ORE,
+  oreToDecimal,
+  totalOre,
+  unrefundedOre,
+  VAT_RATES,
+} from './money.ts';
 
 test.each([
   [12_500, '125,00 kr'],
@@ -12,6 +20,11 @@ test.each([
   [-125_000, '-1\u00a0250,00 kr'],
 ])('%i öre reads %s', (amountOre, text) => {
   expect(formatOre(amountOre)).toBe(text);
+});
+
+test('sums and differences are whole öre', () => {
+  expect(totalOre([{ amountOre: 12_500 }, { amountOre: -2505 }])).toBe(9995);
+  expect(unrefundedOre({ pricePaidOre: 12_500, refundedOre: 2505 })).toBe(9995);
 });
 
 test('files get a decimal point and no grouping', () => {

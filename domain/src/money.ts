@@ -1,4 +1,4 @@
-import { dinero, SEK, toDecimal } from 'dinero.js';
+import { add, type Dinero, dinero, SEK, subtract, toDecimal, toSnapshot } from 'dinero.js';
 
 /** The least that a card can be charged. A price is 0 or at least this. */
 export const MIN_PRICE_ORE = 300;
@@ -7,9 +7,22 @@ export const MAX_PRICE_ORE = 5_000_000;
 export const VAT_RATES = [0, 6, 25] as const;
 export type VatRate = (typeof VAT_RATES)[number];
 
+function money(amountOre: number): Dinero<number> {
+  return dinero({ amount: amountOre, currency: SEK });
+}
+
+export function totalOre(rows: readonly { amountOre: number }[]): number {
+  return toSnapshot(rows.reduce((sum, row) => add(sum, money(row.amountOre)), money(0))).amount;
+}
+
+/** What was paid for a license and has not been given back. */
+export function unrefundedOre(license: { pricePaidOre: number; refundedOre: number }): number {
+  return toSnapshot(subtract(money(license.pricePaidOre), money(license.refundedOre))).amount;
+}
+
 /** "125.00", as files and services want it. */
 export function oreToDecimal(amountOre: number): string {
-  return toDecimal(dinero({ amount: amountOre, currency: SEK }));
+  return toDecimal(money(amountOre));
 }
 
 /** "1 250,00 kr", in every language. */

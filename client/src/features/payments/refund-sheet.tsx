@@ -1,6 +1,6 @@
 import { refundLicense } from '@fishing-permits/domain/api/payments';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
-import { formatOre } from '@fishing-permits/domain/money';
+import { formatOre, unrefundedOre } from '@fishing-permits/domain/money';
 import { count } from '@fishing-permits/domain/schemas/fields';
 import type { License } from '@fishing-permits/domain/schemas/license';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
@@ -59,7 +59,7 @@ export function RefundSheet({ license, onClose }: RefundSheetProps): ReactNode {
   const refund = useApiMutation(refundLicense);
   // Kept over a lost reply, so that trying again cannot refund twice.
   const [requestId, setRequestId] = useState(randomUUID);
-  const [leftOre] = useState(license.pricePaidOre - license.refundedOre);
+  const [leftOre] = useState(unrefundedOre(license));
 
   const form = useSchemaForm(object({ amountOre: count.min(1).max(leftOre) }), {
     defaultValues: { amountOre: leftOre },

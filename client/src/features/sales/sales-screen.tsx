@@ -1,7 +1,7 @@
 import { exportSalesCsv, exportSalesXlsx } from '@fishing-permits/domain/api/books';
 import { listSales, type Sale, type SalesFilter } from '@fishing-permits/domain/api/sales';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
-import { formatOre } from '@fishing-permits/domain/money';
+import { formatOre, unrefundedOre } from '@fishing-permits/domain/money';
 import { licenseState } from '@fishing-permits/domain/validity';
 import { useLocalSearchParams } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -98,7 +98,7 @@ function SaleRow({ sale, isAdmin }: { sale: Sale; isAdmin: boolean }): ReactNode
       subtitle={`${formatCardNumber(cardNumber)} · ${format.date(sale.createdAt)}\n${sale.areaName} · ${sale.productName}`}
       trailing={
         <VStack gap="xs" align="flex-end">
-          <Text tabular>{formatOre(sale.pricePaidOre - sale.refundedOre)}</Text>
+          <Text tabular>{formatOre(unrefundedOre(sale))}</Text>
           <StateBadge state={licenseState(sale, useNow())} />
         </VStack>
       }

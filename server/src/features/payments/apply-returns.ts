@@ -1,4 +1,4 @@
-import { formatOre } from '@fishing-permits/domain/money';
+import { formatOre, totalOre } from '@fishing-permits/domain/money';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Return } from '../../providers/payment/provider.ts';
@@ -50,9 +50,9 @@ export async function applyReturns(
   const { all, added } = await storeReturns(trx, payment, returns);
   if (payment.status !== 'paid') return;
 
-  const refundedOre = all
-    .filter(({ kind, status }) => kind === 'refund' && status !== 'undone')
-    .reduce((sum, { amountOre }) => sum + amountOre, 0);
+  const refundedOre = totalOre(
+    all.filter(({ kind, status }) => kind === 'refund' && status !== 'undone'),
+  );
   const { cardNumber } = await trx
     .updateTable('licenses')
     .set({ refundedOre })

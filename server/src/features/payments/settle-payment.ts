@@ -2,6 +2,7 @@
  * The only place where a license becomes paid. The app's confirmation, the webhook, the sweep,
  * refunds and repairs all end here, any number of times and in any order.
  */
+import { totalOre } from '@fishing-permits/domain/money';
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
 import type { Context } from '../../context.ts';
 import { compileOnce } from '../../db/compile-once.ts';
@@ -84,7 +85,7 @@ async function book(
   if (captured.returns.length === 0) return payment;
 
   await applyReturns(trx, context, payment, captured.returns);
-  const returnedOre = captured.returns.reduce((sum, { amountOre }) => sum + amountOre, 0);
+  const returnedOre = totalOre(captured.returns);
   const isReturned = payment.status === 'returning' && returnedOre >= captured.amountOre;
   return isReturned ? close(trx, payment, 'returned') : payment;
 }
