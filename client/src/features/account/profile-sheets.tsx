@@ -10,8 +10,8 @@ import { LANGUAGE_NAMES, setLanguage, useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';
 import { Button } from '@/ui/button';
 import { RadioList } from '@/ui/choices';
+import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
-import { SubmitButton } from '@/ui/form/submit-button';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
@@ -34,11 +34,7 @@ export function NameSheet({ onClose }: SheetProps): ReactNode {
     },
   });
   return (
-    <Sheet
-      title={t('changeName')}
-      onClose={onClose}
-      actions={<SubmitButton form={form} label={t('save')} />}
-    >
+    <FormSheet form={form} title={t('changeName')} submitLabel={t('save')} onClose={onClose}>
       <FormText
         form={form}
         name="displayName"
@@ -47,7 +43,7 @@ export function NameSheet({ onClose }: SheetProps): ReactNode {
         hint={t('nameHint')}
         submits
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -67,12 +63,14 @@ export function PasswordSheet({ onClose }: SheetProps): ReactNode {
     router.push('/reset-password');
   };
   return (
-    <Sheet
-      title={t('changePassword')}
-      onClose={onClose}
-      actions={<SubmitButton form={form} label={t('save')} />}
-    >
-      <FormText form={form} name="currentPassword" kind="password" label={t('currentPassword')} />
+    <FormSheet form={form} title={t('changePassword')} submitLabel={t('save')} onClose={onClose}>
+      <FormText
+        form={form}
+        name="currentPassword"
+        kind="password"
+        label={t('currentPassword')}
+        next="password"
+      />
       <FormText
         form={form}
         name="password"
@@ -82,7 +80,7 @@ export function PasswordSheet({ onClose }: SheetProps): ReactNode {
         submits
       />
       <Button variant="plain" label={t('forgot')} onPress={resetInstead} />
-    </Sheet>
+    </FormSheet>
   );
 }
 

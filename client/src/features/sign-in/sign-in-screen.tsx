@@ -28,14 +28,7 @@ export function SignInScreen(): ReactNode {
   return (
     <Screen title={t('signIn')} subtitle={isBuying ? t('toBuy') : undefined}>
       <VStack gap="lg">
-        <FormText
-          form={form}
-          name="email"
-          kind="email"
-          label={t('email')}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <FormText form={form} name="email" kind="email" label={t('email')} next="password" />
         <FormText form={form} name="password" kind="password" label={t('password')} submits />
       </VStack>
       <VStack gap="sm">

@@ -36,17 +36,9 @@ export function SignUpScreen(): ReactNode {
           kind="name"
           label={t('name')}
           hint={t('nameHint')}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('email')}
+          next="email"
         />
-        <FormText
-          form={form}
-          name="email"
-          kind="email"
-          label={t('email')}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <FormText form={form} name="email" kind="email" label={t('email')} next="password" />
         <FormText
           form={form}
           name="password"

@@ -9,7 +9,7 @@ import { useField } from './use-field';
 
 type FormNumberProps<Values extends FieldValues> = Omit<
   FormTextProps<Values>,
-  'kind' | 'submits'
+  'kind' | 'submits' | 'next'
 > & {
   /** `money` is typed in kronor and held in öre. */
   kind?: 'digits' | 'decimal' | 'money';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import type { FieldPath, FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../text-field';
 import { type Binding, useField } from './use-field';
 
@@ -7,6 +7,8 @@ export type FormTextProps<Values extends FieldValues> = Binding<Values> &
   Omit<TextFieldProps, 'value' | 'onChange' | 'error'> & {
     /** Lets the return key send the form. Set it on the last field. */
     submits?: boolean;
+    /** The field that the return key moves to. */
+    next?: FieldPath<Values>;
   };
 
 export function FormText<Values extends FieldValues>({
@@ -14,12 +16,14 @@ export function FormText<Values extends FieldValues>({
   name,
   messages,
   submits,
+  next,
   ...field
 }: FormTextProps<Values>): ReactNode {
   const { value, onChange, onBlur, ref, error } = useField({ form, name, messages });
   return (
     <TextField
       {...(submits && { enterKeyHint: 'go', onSubmitEditing: form.submit })}
+      {...(next && { enterKeyHint: 'next', onSubmitEditing: () => form.setFocus(next) })}
       {...field}
       {...{ onChange, onBlur, ref, error }}
       value={value ?? ''}
