@@ -1,13 +1,26 @@
-import { CameraView } from 'expo-camera';
-import type { ReactNode } from 'react';
+import { CameraView, type PermissionResponse, useCameraPermissions } from 'expo-camera';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { isInForeground$ } from './network';
 import { prepareDecoder } from './qr-decoder';
 
-export { PermissionStatus, useCameraPermissions } from 'expo-camera';
+export { PermissionStatus } from 'expo-camera';
 
 prepareDecoder();
 
 const QR_ONLY = { barcodeTypes: ['qr' as const] };
+
+/** The answer so far, and the step that asks. It follows a change made in the system's settings. */
+export function useCameraPermission(): [PermissionResponse | null, () => Promise<unknown>] {
+  const [permission, ask, reread] = useCameraPermissions();
+  useEffect(() => {
+    const returns = isInForeground$.subscribe((isInView) => {
+      if (isInView) reread().catch(() => {});
+    });
+    return () => returns.unsubscribe();
+  }, [reread]);
+  return [permission, ask];
+}
 
 interface ScannerProps {
   isTorchOn: boolean;

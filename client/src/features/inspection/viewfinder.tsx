@@ -5,7 +5,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/i18n/use-strings';
-import { PermissionStatus, Scanner, useCameraPermissions } from '@/platform/scanner';
+import { PermissionStatus, Scanner, useCameraPermission } from '@/platform/scanner';
 import { Button, IconButton } from '@/ui/button';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
@@ -16,7 +16,7 @@ export function Viewfinder({ onScan }: { onScan: (text: string) => void }): Reac
   const t = useStrings(strings);
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const [permission, askForCamera] = useCameraPermissions();
+  const [permission, askForCamera] = useCameraPermission();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   const fail = (): void => setHasFailed(true);
