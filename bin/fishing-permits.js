@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 // JavaScript, because it starts under the system's Node, which may be too old to run TypeScript or
-// the server. It then hands over to the Node that was installed with this package.
+// the server. It then starts the server, if need be on the Node that was installed with this package.
 import { fork } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { constants } from 'node:os';
@@ -29,18 +29,16 @@ function installedNode() {
   }
 }
 
-const main = new URL('../server/dist/main.js', import.meta.url);
-
-if (Number.parseInt(process.versions.node) >= NODE_MAJOR) {
-  await import(main.href);
-} else {
-  const child = fork(fileURLToPath(main), process.argv.slice(2), {
-    execPath: installedNode(),
-    execArgv: [],
-  });
-  process.on('SIGINT', () => child.kill('SIGINT'));
-  process.on('SIGTERM', () => child.kill('SIGTERM'));
-  child.on('exit', (code, signal) =>
-    process.exit(code ?? 128 + (signal ? constants.signals[signal] : 0)),
-  );
-}
+const main = fileURLToPath(new URL('../server/dist/main.js', import.meta.url));
+const child = fork(main, process.argv.slice(2), {
+  execPath:
+    Number.parseInt(process.versions.node) >= NODE_MAJOR ? process.execPath : installedNode(),
+  // On a large machine Node would let its heap take 150 MB more, for no gain in speed.
+  execArgv: ['--max-semi-space-size=16', '--heap-growing-percent=50'],
+});
+process.on('SIGINT', () => child.kill('SIGINT'));
+process.on('SIGTERM', () => child.kill('SIGTERM'));
+process.on('disconnect', () => child.kill('SIGTERM'));
+child.on('exit', (code, signal) =>
+  process.exit(code ?? 128 + (signal ? constants.signals[signal] : 0)),
+);

@@ -4,10 +4,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-/** The real demo, on a free port with data of its own. */
+/** The demo as it is built, on a free port with data of its own. */
 export async function startDemoServer(env: Record<string, string> = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'fishing-permits-e2e-'));
-  const child = spawn(process.execPath, ['server/src/cli/main.ts', 'demo'], {
+  const child = spawn(process.execPath, ['bin/fishing-permits.js', 'demo'], {
     cwd: join(import.meta.dirname, '../..'),
     env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, RATE_LIMITS: 'off', ...env },
     // The server stops when this channel closes, so a killed test run leaves nothing behind.
