@@ -1,8 +1,9 @@
-import { type ReactNode, useEffect } from 'react';
-import { concatMap } from 'rxjs';
+import type { ReactNode } from 'react';
+import { concatMap, merge, Observable, of, switchMap } from 'rxjs';
 import { clearSession } from './account/end-session';
 import { profile, readToken, withSessionLock } from './account/session-state';
 import { deviceValuesLoaded$ } from './device-value';
+import { useLicenses } from './licenses';
 import { checkForLostWrites } from './outbox/lost-writes';
 import { liveHook } from './store/live-hook';
 import { keepSynced } from './sync/keep-synced';
@@ -16,13 +17,16 @@ function reconcileStores(): Promise<void> {
   });
 }
 
+const syncing$ = new Observable<never>(keepSynced);
+
 const useIsOpen = liveHook(() =>
   deviceValuesLoaded$.pipe(
     concatMap(async () => {
       // Neither a full disk nor a failing keychain may keep an angler from showing a permit.
       await reconcileStores().catch((error: unknown) => syncError$.next(error));
-      return true;
     }),
+    // Before the first screen is drawn, so that the server answers meanwhile.
+    switchMap(() => merge(syncing$, of(true))),
   ),
 );
 
@@ -32,10 +36,7 @@ const useIsOpen = liveHook(() =>
  */
 export function DataProvider({ children }: { children: ReactNode }): ReactNode {
   const isOpen = useIsOpen();
-  useEffect(() => {
-    if (!isOpen) return undefined;
-    const syncing = keepSynced();
-    return () => syncing.unsubscribe();
-  }, [isOpen]);
+  // Kept in memory from the start, so that a permit is in its screen's first frame.
+  useLicenses();
   return isOpen ? children : null;
 }

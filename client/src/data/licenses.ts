@@ -10,9 +10,10 @@ import { requestSync } from './sync/sync-requests';
 export const useLicenses = liveHook(() => licenses.watch().pipe(map(valuesOf)));
 
 /** Undefined while the store is read, and null if the device lacks it. */
-export const useLicense = liveHook((id: string) =>
-  licenses.watchOne(id).pipe(map((row) => row?.value ?? null)),
-);
+export function useLicense(id: string): License | null | undefined {
+  const all = useLicenses();
+  return all && (all.find((license) => license.id === id) ?? null);
+}
 
 /** Keeps a permit that was just bought, unless its buyer has left the device meanwhile. */
 export async function storeLicense(license: License): Promise<void> {

@@ -1,7 +1,7 @@
 import { type Language, LANGUAGES } from '@fishing-permits/domain/languages';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next, useTranslation } from 'react-i18next';
+import { deviceLanguages } from '@/platform/languages';
 import { setPageLanguage } from '@/platform/page';
 import { getPreference, setPreference } from '@/platform/preferences';
 
@@ -22,7 +22,7 @@ export const i18n = createInstance().use(initReactI18next);
 i18n.on('languageChanged', setPageLanguage);
 // Hermes lacks Intl.PluralRules. i18next then tells one from many, as all three languages do.
 void i18n.init({
-  lng: firstSpoken([getPreference(PREFERENCE), ...getLocales().map((each) => each.languageCode)]),
+  lng: firstSpoken([getPreference(PREFERENCE), ...deviceLanguages()]),
   resources: {},
   fallbackLng: false,
   initAsync: false,

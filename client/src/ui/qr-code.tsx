@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { encode } from 'uqr';
+import { Path, Svg } from '@/platform/svg';
 import { radius } from './tokens';
 
 /** The clear margin that the QR standard asks for, in modules. */

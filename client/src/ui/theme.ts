@@ -15,15 +15,14 @@ export function useColors(): Colors {
   return palettes[useScheme()];
 }
 
-/** Makes a hook for styles that hold colours. Both themes' sheets are built once. */
+/** Makes a hook for styles that hold colours. A theme's sheet is built at its first use. */
 export function themedStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Colors) => Styles,
 ): () => Readonly<Styles> {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  };
+  const sheets: Partial<Record<keyof typeof palettes, Styles>> = {};
+  const sheetFor = (scheme: keyof typeof palettes): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles() {
-    return sheets[useScheme()];
+    return sheetFor(useScheme());
   };
 }

@@ -1,26 +1,27 @@
 import type { License } from '@fishing-permits/domain/schemas/license';
 import { useLocalSearchParams } from 'expo-router';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TicketX from 'lucide-react-native/icons/ticket-x';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useArea } from '@/data/catalogue';
 import { useLicense } from '@/data/licenses';
 import { syncNow } from '@/data/sync-status';
-import { LicenseReports } from '@/features/catches/license-reports';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useStrings } from '@/i18n/use-strings';
-import { Button } from '@/ui/button';
+import { restartPage } from '@/platform/page';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { Empty, Loading } from '@/ui/states';
+import { Empty, Failure, Loading } from '@/ui/states';
 import { useIsWide } from '@/ui/use-is-wide';
-import { LicenseDetails } from './license-details';
-import { LicensePapers } from './license-papers';
-import { LicenseRules } from './license-rules';
 import { Pass } from './pass';
 import { strings } from './strings';
+
+// The pass waits for none of this, and stays if its script fails to load.
+const BelowPass = lazy(() =>
+  import('./below-pass').catch((error: unknown) => ({
+    default: () => <Failure error={error} onRetry={restartPage} />,
+  })),
+);
 
 /** Asks for no session: a license that is on the device is shown, whatever the server thinks. */
 export function LicenseScreen(): ReactNode {
@@ -47,23 +48,12 @@ export function LicenseScreen(): ReactNode {
 
 function LicenseView({ license }: { license: License }): ReactNode {
   const t = useStrings(strings);
-  const { id, areaId, productId } = license;
-  const { area } = useArea(areaId);
   return (
     <PassAndMore pass={<Pass license={license} />}>
       <DemoNotice message={t('demo')} />
-      <LicenseReports license={license} />
-      <LicenseRules license={license} area={area} />
-      <LicenseDetails license={license} isListed={area !== undefined} />
-      <LicensePapers license={license} />
-      {area?.products.some(({ active }) => active) && (
-        <Button
-          variant="tinted"
-          icon={RotateCw}
-          label={t('buyAgain')}
-          href={`/checkout/${areaId}?productId=${productId}&fromLicenseId=${id}`}
-        />
-      )}
+      <Suspense>
+        <BelowPass license={license} />
+      </Suspense>
     </PassAndMore>
   );
 }
