@@ -2,7 +2,7 @@
 import { getArea } from '@fishing-permits/domain/api/catalogue';
 import type { Area } from '@fishing-permits/domain/schemas/area';
 import { useEffect, useState } from 'react';
-import { filter, map, type Observable } from 'rxjs';
+import { filter, map, type Observable, throttle, timer } from 'rxjs';
 import { apiAs } from './http/send';
 import { isOnline$ } from './http/transport';
 import { liveHook } from './store/live-hook';
@@ -10,8 +10,16 @@ import * as tables from './store/tables';
 import { detailsCheckpoint } from './sync/sync-state';
 import { useIsOnline } from './sync-status';
 
+const PAUSE_PER_AREA_MS = 1;
+
 /** Every area's summary. The list grows page by page during the first sync. */
-export const useAreas = liveHook(() => tables.areaSummaries.watch().pipe(map(tables.valuesOf)));
+export const useAreas = liveHook(() =>
+  tables.areaSummaries.watch().pipe(
+    // Screens sort and index the whole list at each change, so a longer one changes less often.
+    throttle((rows) => timer(rows.length * PAUSE_PER_AREA_MS), { leading: true, trailing: true }),
+    map(tables.valuesOf),
+  ),
+);
 export const useSpecies = liveHook(() => tables.species.watch().pipe(map(tables.valuesOf)));
 export const useArticles = liveHook(() => tables.articles.watch().pipe(map(tables.valuesOf)));
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { concatMap, merge, Observable, of, switchMap } from 'rxjs';
+import { defer, merge, Observable, switchMap } from 'rxjs';
 import { clearSession } from './account/end-session';
 import { profile, readToken, withSessionLock } from './account/session-state';
 import { deviceValuesLoaded$ } from './device-value';
@@ -17,17 +17,16 @@ function reconcileStores(): Promise<void> {
   });
 }
 
-const syncing$ = new Observable<never>(keepSynced);
+const reconciled$ = defer(async () => {
+  // Neither a full disk nor a failing keychain may keep an angler from showing a permit.
+  await reconcileStores().catch((error: unknown) => syncError$.next(error));
+  return true;
+});
 
+// The sync starts before the first screen is drawn, so that the server answers meanwhile. Whatever
+// it does to the session waits behind `reconcileStores`, which is first in line for the lock.
 const useIsOpen = liveHook(() =>
-  deviceValuesLoaded$.pipe(
-    concatMap(async () => {
-      // Neither a full disk nor a failing keychain may keep an angler from showing a permit.
-      await reconcileStores().catch((error: unknown) => syncError$.next(error));
-    }),
-    // Before the first screen is drawn, so that the server answers meanwhile.
-    switchMap(() => merge(syncing$, of(true))),
-  ),
+  deviceValuesLoaded$.pipe(switchMap(() => merge(reconciled$, new Observable<never>(keepSynced)))),
 );
 
 /**

@@ -1,5 +1,4 @@
 /** RxDB's own SQLite storage is a trial that stops at 500 documents, so phones use this one. */
-import type { SQLiteDatabase } from 'expo-sqlite';
 import {
   categorizeBulkWriteRows,
   type EventBulk,
@@ -27,7 +26,12 @@ import {
   type Statement,
 } from './storage-sqlite-sql';
 
-type Connection = Pick<SQLiteDatabase, 'execAsync' | 'runAsync' | 'getAllAsync'>;
+/** What this needs of expo-sqlite's database. */
+interface Connection {
+  execAsync(sql: string): Promise<void>;
+  runAsync(sql: string, params: Statement['params']): Promise<unknown>;
+  getAllAsync(sql: string, params: Statement['params']): Promise<Record<string, unknown>[]>;
+}
 
 export function createSqliteStorage(
   connect: (databaseName: string) => Promise<Connection>,
@@ -59,8 +63,8 @@ async function openTable<Doc>(
   const run = ({ sql, params }: Statement): Promise<unknown> => connection.runAsync(sql, params);
 
   async function read({ sql, params }: Statement): Promise<RxDocumentData<Doc>[]> {
-    const rows = await connection.getAllAsync<{ data: string }>(sql, params);
-    return rows.map(({ data }) => JSON.parse(data));
+    const rows = await connection.getAllAsync(sql, params);
+    return rows.map(({ data }) => JSON.parse(String(data)));
   }
 
   async function find({ query }: PreparedQuery<Doc>): Promise<RxDocumentData<Doc>[]> {

@@ -15,7 +15,7 @@ import { exclusively } from '@/platform/storage';
 import { type DatabaseName, openCollection } from './database';
 
 /** Few enough rows that a slow phone can draw between two batches. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 50;
 
 /** An RxDB collection as plain rows. A write that fails rejects. */
 export interface Table<Row> {
@@ -83,16 +83,12 @@ export function defineTable<Row extends { id: string }>(
 
   const put: Table<Row>['put'] = (rows, merge = (incoming) => incoming) =>
     exclusively(lockName, async () => {
-      const incoming = new Map(rows.map((row) => [row.id, row]));
-      const stored = new Map((await findByIds([...incoming.keys()])).map((row) => [row.id, row]));
-      const writes = [...incoming.values()].flatMap((row): BulkWriteRow<Row>[] => {
-        const previous = stored.get(row.id);
-        if (!previous) return [{ document: { ...row, ...newDocument() } }];
-        const { _rev, _meta } = previous;
-        const document = { ...merge(row, previous), ...newDocument(), _rev, _meta };
-        return deepEqual(document, previous) ? [] : [{ previous, document }];
-      });
-      await write(writes);
+      const latest = new Map(rows.map((row) => [row.id, row]));
+      for (const batch of batchArray([...latest.values()], BATCH_SIZE)) {
+        const found = await findByIds(batch.map(({ id }) => id));
+        const stored = new Map(found.map((row) => [row.id, row]));
+        await write(batch.flatMap((row) => writesFor(row, stored.get(row.id), merge)));
+      }
     });
 
   const removeAll = (lookUp: () => Promise<RxDocumentData<Row>[]>): Promise<void> =>
@@ -127,6 +123,18 @@ export function defineTable<Row extends { id: string }>(
     remove: (ids) => removeAll(() => findByIds(ids)),
     removeWhere: (selector) => removeAll(() => find(selector)),
   };
+}
+
+/** None if the row is stored as it is. */
+function writesFor<Row>(
+  row: Row,
+  previous: RxDocumentData<Row> | undefined,
+  merge: (incoming: Row, stored: Row) => Row,
+): BulkWriteRow<Row>[] {
+  if (!previous) return [{ document: { ...row, ...newDocument() } }];
+  const { _rev, _meta } = previous;
+  const document = { ...merge(row, previous), ...newDocument(), _rev, _meta };
+  return deepEqual(document, previous) ? [] : [{ previous, document }];
 }
 
 /** RxDB fills in the revision and the time as it writes. */

@@ -40,11 +40,11 @@ async function syncOnce(): Promise<void> {
     return apiAs(null)(syncHeads);
   });
   const contact = contactFrom(heads, (askedAtMs + Date.now()) / 2);
-  await lastContact.set(contact);
 
   // Each part gets its chance, and has ended, before another's failure is reported.
   const parts = [
     pullCatalogue(contact),
+    lastContact.set(contact),
     sendRevocations(),
     token ? syncAccount(token, heads).catch(ignoreEndedAccess) : clearLeftoverCaches(),
   ];

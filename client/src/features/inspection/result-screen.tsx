@@ -6,7 +6,7 @@ import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import CheckIcon from 'lucide-react-native/icons/check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { useStoredArea } from '@/data/catalogue';
 import { deviceValue, useDeviceValue } from '@/data/device-value';
 import { queueWrite } from '@/data/outbox';
@@ -16,6 +16,7 @@ import { RequireMember } from '@/features/shell/guards';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { askForLocation, useLocation } from '@/platform/location';
+import { Afterwards } from '@/ui/afterwards';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Switch } from '@/ui/choices';
@@ -54,7 +55,8 @@ function Checking({ code }: { code: string }): ReactNode {
   const [failure, setFailure] = useState<unknown>(null);
 
   const start = useEffectEvent(() => checkCode(code, { isOnline, orgIds, publicKeys }));
-  useEffect(() => void start().then(setCheck, setFailure), []);
+  // Before the browser paints, so that the cache is read meanwhile.
+  useLayoutEffect(() => void start().then(setCheck, setFailure), []);
 
   if (check && org) return <Result check={check} orgId={check.license?.orgId ?? org.orgId} />;
   return (
@@ -127,26 +129,28 @@ function Result({ check, orgId }: { check: Check; orgId: string }): ReactNode {
       {wasOffline && minutes >= TOLERATED_SKEW_MINUTES && (
         <Banner tone="warning" message={t('clockWrong', { minutes })} />
       )}
-      {license && <LicenseFacts license={license} area={area} />}
-      <Group>
-        <Row title={t('cardNumber')} value={formatCardNumber(cardNumber)} />
-        <Row title={t('judgedAt')} value={format.dateTime(judgedAt)} />
-        {wasOffline && <Row title={t('offlineList')} value={cacheAge} />}
-      </Group>
-      {license && <EarlierChecks license={license} before={judgedAt} />}
-      {!isLogged && (
-        <>
-          <Group title={t('forTheLog')}>
-            <Switch
-              label={t('withPosition')}
-              description={withPosition && !position ? t('noPosition') : undefined}
-              value={withPosition}
-              onChange={choosePosition}
-            />
-          </Group>
-          <TextField label={t('note')} value={note} onChange={setNote} maxLength={LIMITS.line} />
-        </>
-      )}
+      <Afterwards>
+        {license && <LicenseFacts license={license} area={area} />}
+        <Group>
+          <Row title={t('cardNumber')} value={formatCardNumber(cardNumber)} />
+          <Row title={t('judgedAt')} value={format.dateTime(judgedAt)} />
+          {wasOffline && <Row title={t('offlineList')} value={cacheAge} />}
+        </Group>
+        {license && <EarlierChecks license={license} before={judgedAt} />}
+        {!isLogged && (
+          <>
+            <Group title={t('forTheLog')}>
+              <Switch
+                label={t('withPosition')}
+                description={withPosition && !position ? t('noPosition') : undefined}
+                value={withPosition}
+                onChange={choosePosition}
+              />
+            </Group>
+            <TextField label={t('note')} value={note} onChange={setNote} maxLength={LIMITS.line} />
+          </>
+        )}
+      </Afterwards>
     </Screen>
   );
 }

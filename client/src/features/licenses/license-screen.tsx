@@ -1,7 +1,7 @@
 import type { License } from '@fishing-permits/domain/schemas/license';
 import { useLocalSearchParams } from 'expo-router';
 import TicketX from 'lucide-react-native/icons/ticket-x';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { lazy, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLicense } from '@/data/licenses';
 import { syncNow } from '@/data/sync-status';
@@ -9,6 +9,7 @@ import { DemoNotice } from '@/features/shell/demo-notice';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useStrings } from '@/i18n/use-strings';
 import { restartPage } from '@/platform/page';
+import { Afterwards } from '@/ui/afterwards';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Empty, Failure, Loading } from '@/ui/states';
@@ -51,9 +52,9 @@ function LicenseView({ license }: { license: License }): ReactNode {
   return (
     <PassAndMore pass={<Pass license={license} />}>
       <DemoNotice message={t('demo')} />
-      <Suspense>
+      <Afterwards>
         <BelowPass license={license} />
-      </Suspense>
+      </Afterwards>
     </PassAndMore>
   );
 }

@@ -1,10 +1,11 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { lazy, type ReactNode, Suspense, useEffect, useState } from 'react';
+import { lazy, type ReactNode, useEffect, useState } from 'react';
 import { DataProvider } from '@/data/data-provider';
 import { useProfile } from '@/data/session';
 import { keepPageOffline } from '@/platform/page';
+import { Afterwards } from '@/ui/afterwards';
 import { ConfirmProvider } from '@/ui/confirm';
 import { ScreenNotice } from '@/ui/screen';
 import { useColors, useScheme } from '@/ui/theme';
@@ -27,7 +28,7 @@ function ChoresOnceSignedIn(): ReactNode {
   const isSignedIn = useProfile() !== null;
   const [hasSignedIn, setHasSignedIn] = useState(isSignedIn);
   if (isSignedIn && !hasSignedIn) setHasSignedIn(true);
-  return <Suspense>{hasSignedIn && <Chores />}</Suspense>;
+  return <Afterwards>{hasSignedIn && <Chores />}</Afterwards>;
 }
 
 export function RootLayout(): ReactNode {
