@@ -2,7 +2,7 @@
 import type * as Location from 'expo-location';
 
 type Permission = 'undetermined' | 'granted' | 'denied';
-const watchers = new Set<Location.LocationCallback>();
+const watchers = new Map<Location.LocationCallback, Location.LocationErrorCallback | undefined>();
 
 export const gps = {
   permission: 'undetermined' as Permission,
@@ -20,7 +20,10 @@ export const gps = {
   },
   moveTo(position: { lat: number; lon: number; accuracy?: number }) {
     gps.position = position;
-    watchers.forEach(report);
+    [...watchers.keys()].forEach(report);
+  },
+  switchOff() {
+    for (const onError of watchers.values()) onError?.('Location services are disabled');
   },
 };
 
@@ -48,8 +51,8 @@ export const location = {
     }
     return getForegroundPermissionsAsync();
   },
-  async watchPositionAsync(_options, watcher) {
-    watchers.add(watcher);
+  async watchPositionAsync(_options, watcher, onError) {
+    watchers.set(watcher, onError);
     report(watcher);
     return { remove: () => void watchers.delete(watcher) };
   },

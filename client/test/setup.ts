@@ -14,3 +14,16 @@ jest.mock('expo-location', () => ({
   ...jest.requireActual('./location').location,
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// Node has these and a phone's Hermes does not. Lint keeps our code off them, and this the libraries'.
+for (const name of [
+  'PluralRules',
+  'RelativeTimeFormat',
+  'ListFormat',
+  'Segmenter',
+  'DisplayNames',
+]) {
+  Reflect.deleteProperty(Intl, name);
+}
+Reflect.deleteProperty(Array.prototype, 'toSorted');
+Reflect.deleteProperty(globalThis, 'crypto');

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { saveFile } from './files';
+import { openShelf, saveFile } from './files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -13,4 +13,16 @@ test('a saved file goes to the share sheet under a safe name, and replaces the l
 
   await saveFile({ fileName: 'kvitto.pdf', mimeType: 'application/pdf', bytes });
   expect(shared.exists).toBe(false);
+});
+
+test('a download that no app can show goes to the share sheet', async () => {
+  jest.spyOn(File.prototype, 'canPreview').mockResolvedValueOnce(false);
+  const shelf = openShelf('downloads');
+  const file = { url: 'http://localhost/djup.pdf', mimeType: 'application/pdf' };
+  await shelf.download(file, { signal: new AbortController().signal, onProgress() {} });
+  await shelf.open(file, 'Djupkarta');
+  expect(shareAsync).toHaveBeenLastCalledWith(await shelf.localPath(file), {
+    mimeType: 'application/pdf',
+    dialogTitle: 'Djupkarta',
+  });
 });

@@ -45,14 +45,14 @@ function found({ latitude, longitude, accuracy }: LocationObjectCoords): Fix {
 }
 
 const positions$ = new Observable<Fix>((subscriber) => {
+  const fail = (): void => subscriber.next(without('unavailable'));
   watchPositionAsync(
     // High accuracy means GPS, which works without coverage.
     { accuracy: Accuracy.High, distanceInterval: 10, mayShowUserSettingsDialog: false },
     ({ coords }) => subscriber.next(found(coords)),
-  ).then(
-    (watch) => subscriber.add(() => watch.remove()),
-    () => subscriber.next(without('unavailable')),
-  );
+    // Android rejects when it cannot start. iOS resolves, and reports here.
+    fail,
+  ).then((watch) => subscriber.add(() => watch.remove()), fail);
 }).pipe(share());
 
 function fixesWith(permission: PermissionStatus): Observable<Fix> {

@@ -85,3 +85,14 @@ test('offline, "Where am I?" names the water and the license, and follows the an
   expect(screen.getByText('No license on this device covers this water now.')).toBeVisible();
   expect(screen.getByText(/Your location may be off by 900 m/)).toBeVisible();
 });
+
+test('when the system stops locating, the dot goes and the map says so at once', async () => {
+  gps.position = { lat: 59, lon: 13.5 };
+  await seedDevice({ areas });
+  await open();
+  await press('Go to my location');
+  await screen.findByLabelText('Your location');
+  await act(async () => gps.switchOff());
+  expect(screen.queryByLabelText('Your location')).toBeNull();
+  expect(screen.getByText(/Check that location is switched on/)).toBeVisible();
+});

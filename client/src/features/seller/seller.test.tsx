@@ -72,7 +72,7 @@ test('the checklist leads to a first product, made from a template and a price a
 test('a file that is too large is refused before it is sent', async () => {
   getDocumentAsync.mockResolvedValue({ assets: [{ name: 'stor.jpg', file: { size: 26e6 } }] });
   await open(AREA);
-  await tap('Add photos');
+  await tap('Add a PDF or a picture');
   expect(await screen.findByText(/too large|larger than/)).toBeVisible();
   expect(fakeApi.requests.filter((request) => request.includes('photos'))).toEqual([]);
 });

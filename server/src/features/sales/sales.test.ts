@@ -3,7 +3,7 @@ import { licenseState } from '@fishing-permits/domain/validity';
 import { expect, test } from 'vitest';
 import { createLicense, createSeller } from '../../../test/factories.ts';
 import { startServer } from '../../../test/server.ts';
-import { revokeLicense } from '../licenses/write-license.ts';
+import { insertLicense, revokeLicense } from '../licenses/write-license.ts';
 
 const server = await startServer();
 server.clock.set('2027-06-10T12:00:00Z');
@@ -79,4 +79,13 @@ test('pages hold every license once, also those sold in the same instant', async
   const second = await busy.admin.api(listSales, { params: busy, query: { after: first.next! } });
   expect(new Set([...first.licenses, ...second.licenses].map(({ id }) => id)).size).toBe(60);
   expect([second.licenses.length, second.next, second.count]).toEqual([10, null, 60]);
+});
+
+test('a card number that is taken is drawn again', async () => {
+  const first = await createLicense(server, other);
+  const { id: _id, ...same } = first;
+  const second = await insertLicense(server.db, server.context.keys.signer, same, first.cardNumber);
+  expect(second.cardNumber).toMatch(/^[1-9]\d{8}$/);
+  expect(second.cardNumber).not.toBe(first.cardNumber);
+  expect(second.qrPayload.split('.')[0]).toBe(second.cardNumber);
 });
