@@ -56,9 +56,13 @@ atCheckout('acceptance check 4: successful purchase', async ({ page, angler }) =
   await expect(page.getByText(swedishTime).last()).toBeVisible();
   await capture(page, 'license');
 
-  // A returning angler needs three taps, the card aside.
-  await page.getByRole('link', { name: 'Buy again' }).click();
-  await buyThroughScreens(page);
+  await expect(page.getByRole('button', { name: /^Navigate: Båtramp/ })).toBeVisible();
+
+  // A returning angler needs four taps from the first screen, the card's digits aside.
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'My licenses' }).click();
+  await page.getByRole('link', { name: /^Buy again/ }).click();
+  await buyThroughScreens(page); // Buy, then Pay
   await expect
     .poll(angler.licenses)
     .toMatchObject([{ holderName: 'Åsa Öberg' }, { holderName: 'Åsa Öberg' }]);

@@ -99,7 +99,6 @@ test('a volunteer goes from a new account to a sale, a check, a refund and an SI
 
   await test.step('describes the water, imports its boundary and publishes', async () => {
     await tap(page, 'Add your water');
-    await tap(page, 'Add a water');
     await fill(page, 'Name', 'Provsjön');
     await fill(page, 'Municipality', 'Örebro');
     await fill(page, 'County', 'Örebro');
@@ -209,6 +208,23 @@ test('a volunteer goes from a new account to a sale, a check, a refund and an SI
     await angler.goto(await api.findInMail(buyer.email, /\/claim\/\S+/));
     await tap(angler, 'Add to my licenses');
     await shows(angler, 'Åsa Öberg');
+  });
+
+  await test.step('a misspelt name is corrected, and a lost card replaced', async () => {
+    const number = page.getByText(/^\d{3} \d{3} \d{3}$/).filter({ visible: true });
+    await page.goto(`${home}/sales`);
+    await tap(page, 'Bo Ek');
+    await tap(page, 'Correct name or start');
+    await fill(page, 'Name', 'Bo Eek');
+    await tap(page, 'Save');
+    await shows(page, 'Bo Eek');
+    const lost = await number.innerText();
+    await tap(page, 'Reissue');
+    await page.getByRole('dialog').getByRole('button', { name: 'Reissue' }).click();
+    await expect(number).not.toHaveText(lost);
+    await shows(page, 'Bo Eek');
+    await back(page);
+    await expect(page.getByRole('link').filter({ hasText: lost })).toContainText('Revoked');
   });
 
   await test.step('refunds, and closes the month', async () => {

@@ -26,6 +26,9 @@
       #root {
         display: flex;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       /* Groups and cards clip their content, and would clip a ring drawn outside it. */
       :focus-visible {
         outline-offset: -2px;

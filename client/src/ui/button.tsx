@@ -6,6 +6,7 @@ import { type Action, Tappable } from './tappable';
 import { Text } from './text';
 import { useColors } from './theme';
 import { type ColorRole, radius, size, space } from './tokens';
+import { useIsTextLarge } from './use-is-text-large';
 
 const VARIANTS = {
   filled: { color: 'onAccent', ground: 'accent' },
@@ -36,6 +37,7 @@ export function Button({
 }: ButtonProps): ReactNode {
   const colors = useColors();
   const { color, ground } = VARIANTS[variant];
+  const isTextLarge = useIsTextLarge();
   const ink = disabled ? 'secondaryText' : color;
   return (
     <Tappable
@@ -45,13 +47,14 @@ export function Button({
       style={[
         styles.button,
         variant === 'filled' && styles.main,
+        isTextLarge && styles.tight,
         ground && { backgroundColor: colors[disabled ? 'fill' : ground] },
       ]}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon of={icon} color={ink} size={20} />
+        icon && !isTextLarge && <Icon of={icon} color={ink} size={20} />
       )}
       <Text variant="headline" color={ink} centered style={styles.label}>
         {label}
@@ -105,6 +108,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.group,
   },
   main: { minHeight: size.mainButton, paddingHorizontal: space.xl },
+  tight: { paddingHorizontal: space.md },
   label: { flexShrink: 1 },
   iconButton: {
     width: size.control,

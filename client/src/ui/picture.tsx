@@ -1,9 +1,12 @@
 import { Image, type ImageProps } from 'expo-image';
-import ImageOff from 'lucide-react-native/icons/image-off';
-import { type ReactNode, useState } from 'react';
+import Waves from 'lucide-react-native/icons/waves-horizontal';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { themedStyles } from './theme';
+
+/** Whether the server can be reached. A picture that failed is tried again when this changes. */
+export const PicturesOnline = createContext(true);
 
 interface PictureProps {
   /** A full address, or a bundled picture. */
@@ -15,7 +18,7 @@ interface PictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Holds its place while it loads, and shows a quiet mark if it cannot. */
+/** Holds its place while it loads, and shows still water if it cannot. */
 export function Picture({
   source,
   alt,
@@ -24,7 +27,8 @@ export function Picture({
   style,
 }: PictureProps): ReactNode {
   const styles = useStyles();
-  const [failedSource, setFailedSource] = useState<PictureProps['source']>();
+  const attempt = `${source} ${use(PicturesOnline)}`;
+  const [failedAttempt, setFailedAttempt] = useState<string>();
   const label = alt
     ? ({ role: 'img', accessible: true, 'aria-label': alt } as const)
     : { 'aria-hidden': true };
@@ -33,7 +37,7 @@ export function Picture({
       {...label}
       style={[styles.frame, fit === 'cover' && styles.ground, { aspectRatio }, style]}
     >
-      {source && source !== failedSource ? (
+      {source && attempt !== failedAttempt ? (
         <Image
           source={source}
           alt=""
@@ -41,11 +45,11 @@ export function Picture({
           contentFit={fit}
           cachePolicy="memory-disk"
           recyclingKey={String(source)}
-          onError={() => setFailedSource(source)}
+          onError={() => setFailedAttempt(attempt)}
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Icon of={ImageOff} color="outline" strokeWidth={1.5} />
+        <Icon of={Waves} color="accent" size={32} strokeWidth={1.5} />
       )}
     </View>
   );
@@ -53,5 +57,5 @@ export function Picture({
 
 const useStyles = themedStyles((colors) => ({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
-  ground: { backgroundColor: colors.fill },
+  ground: { backgroundColor: colors.accentTint },
 }));

@@ -2,17 +2,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTextScale } from '@/platform/text-size';
 import { Icon } from './icon';
 import { type Action, Tappable } from './tappable';
 import { Text } from './text';
 import { themedStyles } from './theme';
 import { size, space } from './tokens';
+import { useIsTextLarge } from './use-is-text-large';
 
 interface RowContentProps {
   title: string;
   subtitle?: string;
-  /** Shown at the end of the line, or below the title when both do not fit. */
+  /** Shown at the end of the line, or below the title if it is long and both do not fit. */
   value?: string;
   icon?: LucideIcon;
   /** In the icon's place, such as a thumbnail. */
@@ -30,6 +30,9 @@ interface RowProps extends RowContentProps, Action {
   disabled?: boolean;
 }
 
+/** A price or a count keeps its place at the end of the line, and the title wraps beside it. */
+const SHORT_VALUE_LENGTH = 11;
+
 export function Row({
   title,
   subtitle,
@@ -42,7 +45,8 @@ export function Row({
 }: RowProps): ReactNode {
   const styles = useStyles();
   // Beside large text it would squeeze the title, so it may then drop below it.
-  const isLarge = useTextScale() > 1.3;
+  const isLarge = useIsTextLarge();
+  const keepsLine = !isLarge && value !== undefined && value.length <= SHORT_VALUE_LENGTH;
   const ink = action.disabled ? 'secondaryText' : color;
   const content = (
     <>
@@ -50,7 +54,7 @@ export function Row({
       {leading !== undefined && <View style={styles.leading}>{leading}</View>}
       <View style={styles.line}>
         <View style={styles.words}>
-          <View style={styles.titles}>
+          <View style={[styles.titles, keepsLine && styles.yielding]}>
             <Text color={ink}>{title}</Text>
             {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           </View>
@@ -97,4 +101,5 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md,
   },
   titles: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
+  yielding: { flexBasis: 0 },
 }));

@@ -126,7 +126,7 @@ export const strings = defineStrings({
     createAccount: 'Konto erstellen',
     logbook: 'Fangbuch',
     manage: 'Verein verwalten',
-    sales: 'Verkaufsliste',
+    sales: 'Verkäufe',
     leaveAssociation: 'Verein verlassen',
     leaveQuestion: '{{orgName}} verlassen?',
     leaveMessage:

@@ -1,5 +1,5 @@
 import { createArea, listOwnAreas } from '@fishing-permits/domain/api/area-editor';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -20,7 +20,8 @@ import { strings } from './strings';
 export const AreasScreen = adminPage(function Areas({ orgId }) {
   const t = useStrings(strings);
   const query = useApiQuery(listOwnAreas, { params: { orgId } });
-  const [isAdding, setIsAdding] = useState(false);
+  const { add } = useLocalSearchParams<{ add?: string }>();
+  const [isAdding, setIsAdding] = useState(add !== undefined);
   return (
     <Screen
       title={t('areas')}

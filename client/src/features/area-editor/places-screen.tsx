@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import type { InferType } from 'yup';
 import { useApiMutation } from '@/data/api-query';
-import { PLACE_ICONS } from '@/features/area/area-places';
+import { PLACE_ICONS } from '@/features/area/places';
 import { strings as areaStrings } from '@/features/area/strings';
 import { useStrings } from '@/i18n/use-strings';
 import { FormChoice } from '@/ui/form/form-choices';

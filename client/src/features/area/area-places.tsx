@@ -1,12 +1,7 @@
 import { boundsOf, cornersOf, distanceMeters } from '@fishing-permits/domain/geo';
 import type { Area, PointOfInterest } from '@fishing-permits/domain/schemas/area';
-import { setStringAsync } from 'expo-clipboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
-import Sailboat from 'lucide-react-native/icons/sailboat';
-import SquareParking from 'lucide-react-native/icons/square-parking';
-import Tent from 'lucide-react-native/icons/tent';
 import { Fragment, type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LocationNotice } from '@/features/explore/location-notice';
@@ -14,22 +9,14 @@ import { MapView } from '@/features/map/map-view';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { askForLocation, useLocation } from '@/platform/location';
-import { openInMapsApp } from '@/platform/navigation';
 import { Button } from '@/ui/button';
 import { Group, Section } from '@/ui/group';
 import { VStack } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
-import { useToast } from '@/ui/toast';
 import { radius, space } from '@/ui/tokens';
+import { coordinatesOf, PLACE_ICONS, useNavigateTo } from './places';
 import { strings } from './strings';
-
-export const PLACE_ICONS = {
-  parking: SquareParking,
-  launch: Sailboat,
-  shelter: Tent,
-  other: MapPin,
-};
 
 /** The area's map and its points of interest. Choosing one, in either, offers Navigate. */
 export function AreaPlaces({ area }: { area: Area }): ReactNode {
@@ -102,26 +89,17 @@ export function AreaPlaces({ area }: { area: Area }): ReactNode {
 
 function Directions({ place }: { place: PointOfInterest }): ReactNode {
   const t = useStrings(strings);
-  const toast = useToast();
-  // With points in every language, since that is what maps apps read.
-  const coordinates = `${place.lat.toFixed(5)}, ${place.lon.toFixed(5)}`;
-
-  async function navigate(): Promise<void> {
-    if (await openInMapsApp(place, place.name)) return;
-    const isCopied = await setStringAsync(coordinates).catch(() => false);
-    toast(isCopied ? t('coordinatesCopied') : coordinates);
-  }
-
+  const navigateTo = useNavigateTo();
   return (
     <VStack gap="xs" style={styles.directions}>
       <Button
         label={t('navigate')}
         icon={Navigation}
         variant="tinted"
-        onPress={() => void navigate()}
+        onPress={() => void navigateTo(place)}
       />
       <Text variant="caption" centered tabular selectable>
-        {coordinates}
+        {coordinatesOf(place)}
       </Text>
     </VStack>
   );

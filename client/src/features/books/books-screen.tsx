@@ -79,7 +79,7 @@ export const BooksScreen = adminPage(function Books({ orgId }) {
             />
           ))}
         </Chips>
-        <Grid minWidth={160}>
+        <Grid minWidth={200}>
           <DateField
             label={t('from')}
             value={from}

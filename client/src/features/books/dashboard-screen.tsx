@@ -19,7 +19,7 @@ export const DashboardScreen = adminPage(function DashboardPage({ orgId }) {
   const query = useApiQuery(getDashboard, { params: { orgId }, query: { year } });
   return (
     <Screen title={t('dashboard')} width="page" backTo={`/orgs/${orgId}`} onRefresh={query.refetch}>
-      <Grid minWidth={160}>{select}</Grid>
+      <Grid minWidth={200}>{select}</Grid>
       <QueryState query={query}>
         {(dashboard) => <Charts dashboard={dashboard} year={year} />}
       </QueryState>

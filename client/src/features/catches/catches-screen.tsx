@@ -35,7 +35,7 @@ export const CatchesScreen = adminPage(function Catches({ orgId }) {
         {(data) => (
           <>
             {data.isSample && <Banner message={t('sample')} />}
-            <Grid minWidth={160}>
+            <Grid minWidth={200}>
               {yearSelect}
               <Select
                 label={t('area')}

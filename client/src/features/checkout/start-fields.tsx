@@ -10,8 +10,10 @@ import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { RadioList } from '@/ui/choices';
+import { Chip, Chips } from '@/ui/chips';
 import { DateField } from '@/ui/date-field';
 import { useField } from '@/ui/form/use-field';
+import { VStack } from '@/ui/layout';
 import { Select } from '@/ui/select';
 import type { CheckoutForm } from './checkout-values';
 import { strings } from './strings';
@@ -86,16 +88,34 @@ export function StartFields(props: StartFieldsProps): ReactNode {
   }
 
   const { first, last } = startDateRange(now);
+  const nearDays = [
+    { label: t('today'), day: first },
+    { label: t('tomorrow'), day: addDays(first, 1) },
+  ].filter(({ day }) => !describeDay(day).disabled);
   return (
     <>
-      <DateField
-        label={t('startDate')}
-        value={start.startDate}
-        min={first}
-        max={last}
-        describeDay={describeDay}
-        {...notes}
-      />
+      <VStack gap="xs">
+        <DateField
+          label={t('startDate')}
+          value={start.startDate}
+          min={first}
+          max={last}
+          describeDay={describeDay}
+          {...notes}
+        />
+        {nearDays.length > 0 && (
+          <Chips label={t('startDate')}>
+            {nearDays.map(({ label, day }) => (
+              <Chip
+                key={day}
+                label={label}
+                selected={day === start.startDate}
+                onPress={() => onChange(day)}
+              />
+            ))}
+          </Chips>
+        )}
+      </VStack>
       {product.buyerChoosesHour && <HourField {...props} />}
     </>
   );

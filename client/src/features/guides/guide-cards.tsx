@@ -37,8 +37,10 @@ export function SpeciesGrid({
           }
         >
           <View style={styles.names}>
-            <Text variant="headline">{speciesName(fish, language)}</Text>
-            <Text variant="caption" style={styles.latin}>
+            <Text variant="secondary" color="text" bold centered>
+              {speciesName(fish, language)}
+            </Text>
+            <Text variant="caption" centered style={styles.latin}>
               {fish.latinName}
             </Text>
           </View>
@@ -79,6 +81,7 @@ export function ArticleGrid({
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   plate: { paddingTop: space.md, paddingHorizontal: space.md },
-  names: { marginTop: -space.sm },
+  // Half a small phone just holds "Regenbogenforelle".
+  names: { marginTop: -space.sm, marginHorizontal: -space.md },
   latin: { fontStyle: 'italic' },
 });

@@ -120,6 +120,18 @@ test('an unknown number offline is amber, and its log keeps that beside the serv
   expect(screen.getByText(/The server found: Valid/)).toBeVisible();
 });
 
+test('an inspector who logs every check needs one tap for each person', async () => {
+  await open();
+  await act(goOffline);
+  await press(/^Log every check/, 'switch');
+  for (const code of [justSold.qrCode, cached.cardNumber]) {
+    await scan(code);
+    await press('Log and scan next');
+    await screen.findByRole('button', { name: /torch/ });
+  }
+  expect(await screen.findByText('2 logs waiting')).toBeVisible();
+});
+
 test('the list of holders follows a switch of organization', async () => {
   const second = { orgId: sampleId(77), orgName: 'Andra FVOF', role: 'inspector' };
   const profile = sampleMember('inspector');

@@ -2,16 +2,18 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
+import { useDeviceValue } from '@/data/device-value';
 import { useCacheSyncedAt } from '@/data/org-licenses';
 import { useProfile } from '@/data/session';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { Badge } from '@/ui/badge';
+import { Switch } from '@/ui/choices';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Select } from '@/ui/select';
 import { chosenOrgId } from './chosen-org';
-import { useOwnLogs } from './logs';
+import { logsEveryCheck, useOwnLogs } from './logs';
 import { strings } from './strings';
 
 /** How fresh an organization's licenses on this device are. */
@@ -27,6 +29,7 @@ export function InspectorsLists({ orgId }: { orgId: string }): ReactNode {
   const cacheAge = useCacheAge(orgId);
   const orgs =
     useProfile()?.memberships.map((org) => ({ value: org.orgId, label: org.orgName })) ?? [];
+  const logsEvery = useDeviceValue(logsEveryCheck);
   const count = useOwnLogs()?.filter(({ state }) => state !== 'sent').length ?? 0;
   return (
     <>
@@ -48,6 +51,14 @@ export function InspectorsLists({ orgId }: { orgId: string }): ReactNode {
           href="/inspection/log"
         />
         <Row icon={ReceiptText} title={t('sales')} href={`/orgs/${orgId}/sales`} />
+      </Group>
+      <Group>
+        <Switch
+          label={t('logEvery')}
+          description={t('logEveryHint')}
+          value={logsEvery}
+          onChange={(isWanted) => void logsEveryCheck.set(isWanted)}
+        />
       </Group>
     </>
   );

@@ -30,6 +30,7 @@ import { type Check, checkCode } from './check-code';
 import { EarlierChecks, LicenseFacts } from './checked-license';
 import { useChosenOrg } from './chosen-org';
 import { useCacheAge } from './inspectors-lists';
+import { logsEveryCheck } from './logs';
 import { strings } from './strings';
 import { VerdictPanel } from './verdict-panel';
 
@@ -80,12 +81,14 @@ function Result({ check, orgId }: { check: Check; orgId: string }): ReactNode {
   const minutes = Math.round(Math.abs(useSyncStatus().clockSkewMs) / 60_000);
   const { position } = useLocation();
   const withPosition = useDeviceValue(logsPosition);
+  const logsEvery = useDeviceValue(logsEveryCheck);
   const [id] = useState(randomUUID);
   const [note, setNote] = useState('');
+  const [isLeaving, setIsLeaving] = useState(false);
   const [isLogged, setIsLogged] = useState(false);
   const [failure, setFailure] = useState<unknown>(null);
 
-  function log(): void {
+  async function log(): Promise<void> {
     const body = {
       orgId,
       code,
@@ -96,10 +99,15 @@ function Result({ check, orgId }: { check: Check; orgId: string }): ReactNode {
       ...(withPosition && position),
     };
     setFailure(null);
-    queueWrite(putInspectionLog, { params: { id }, body }).then(
-      () => setIsLogged(true),
-      setFailure,
-    );
+    await queueWrite(putInspectionLog, { params: { id }, body });
+    setIsLogged(true);
+  }
+
+  function logAndLeave(): void {
+    setIsLeaving(true);
+    log()
+      .then(() => goBack('/inspect'), setFailure)
+      .finally(() => setIsLeaving(false));
   }
 
   function choosePosition(isWanted: boolean): void {
@@ -110,14 +118,25 @@ function Result({ check, orgId }: { check: Check; orgId: string }): ReactNode {
   const actions = (
     <>
       <ErrorBanner error={failure} />
-      <Button
-        variant="tinted"
-        icon={isLogged ? CheckIcon : undefined}
-        label={t(isLogged ? 'logged' : 'logCheck')}
-        disabled={isLogged}
-        onPress={log}
-      />
-      <ScanNextButton />
+      {logsEvery ? (
+        <Button
+          icon={ScanLine}
+          label={t('logAndScanNext')}
+          busy={isLeaving}
+          onPress={logAndLeave}
+        />
+      ) : (
+        <>
+          <Button
+            variant="tinted"
+            icon={isLogged ? CheckIcon : undefined}
+            label={t(isLogged ? 'logged' : 'logCheck')}
+            disabled={isLogged}
+            onPress={() => void log().catch(setFailure)}
+          />
+          <ScanNextButton />
+        </>
+      )}
     </>
   );
   return (

@@ -1,4 +1,5 @@
 import { claimLicense } from '@fishing-permits/domain/api/issuing';
+import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { LinkScreen } from '@/features/seller/link-screen';
@@ -14,6 +15,7 @@ export function ClaimScreen(): ReactNode {
   const t = useStrings(strings);
   return (
     <LinkScreen
+      icon={TicketPlus}
       title={t('claim')}
       message={t('claimMessage')}
       label={t('claimLabel')}

@@ -8,6 +8,7 @@ import { Grid } from '@/ui/layout';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Empty } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
+import { BuyAgain } from './buy-again';
 import { PassField, PeriodFields } from './pass-fields';
 import { PassHeader } from './pass-header';
 import { strings } from './strings';
@@ -33,6 +34,7 @@ export function LicenseTabs({ licenses }: { licenses: License[] }): ReactNode {
   const [picked, setPicked] = useState<Tab>();
   const tab = picked ?? TABS.find((each) => licensesIn(each, licenses, now).length > 0) ?? 'active';
   const shown = licensesIn(tab, licenses, now);
+  const buyAgain = shown[0] && <BuyAgain license={shown[0]} />;
 
   return (
     <>
@@ -49,6 +51,8 @@ export function LicenseTabs({ licenses }: { licenses: License[] }): ReactNode {
           action={{ label: t('toExplore'), href: '/' }}
         />
       )}
+      {/* A license that can be shown comes first, and past ones may be many. */}
+      {tab === 'expired' && buyAgain}
       <Grid minWidth={340}>
         {shown.map((license) => (
           <Card
@@ -61,6 +65,7 @@ export function LicenseTabs({ licenses }: { licenses: License[] }): ReactNode {
           </Card>
         ))}
       </Grid>
+      {tab !== 'expired' && buyAgain}
     </>
   );
 }

@@ -1,11 +1,14 @@
 import type { SalesFilter } from '@fishing-permits/domain/api/sales';
-import type { ReactNode } from 'react';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { type ReactNode, useState } from 'react';
 import { useStrings } from '@/i18n/use-strings';
+import { Button } from '@/ui/button';
 import { Chip, Chips } from '@/ui/chips';
 import { DateField } from '@/ui/date-field';
 import { Grid, VStack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Select } from '@/ui/select';
+import { useIsWide } from '@/ui/use-is-wide';
 import { strings } from './strings';
 
 const STATUSES = [undefined, 'active', 'upcoming', 'expired', 'revoked'] as const;
@@ -18,6 +21,9 @@ interface SalesFiltersProps {
 
 export function SalesFilters({ filter, areas, onChange }: SalesFiltersProps): ReactNode {
   const t = useStrings(strings);
+  // On a phone they would push what a search finds out of sight.
+  const [hasAskedForMore, setHasAskedForMore] = useState(false);
+  const showsMore = useIsWide() || hasAskedForMore;
   return (
     <VStack gap="md">
       <SearchField label={t('search')} value={filter.q ?? ''} onChange={(q) => onChange({ q })} />
@@ -31,30 +37,46 @@ export function SalesFilters({ filter, areas, onChange }: SalesFiltersProps): Re
           />
         ))}
       </Chips>
-      <Grid minWidth={160}>
-        {(['from', 'to'] as const).map((end) => (
-          <DateField
-            key={end}
-            label={t(end)}
-            placeholder={t('anyDay')}
-            {...(end === 'to' ? { min: filter.from } : { max: filter.to })}
-            value={filter[end] ?? null}
-            onChange={(day) => onChange({ [end]: day })}
-            onClear={() => onChange({ [end]: undefined })}
-          />
-        ))}
-        {areas.length > 1 && (
-          <Select
-            label={t('area')}
-            options={[
-              { value: undefined, label: t('allAreas') },
-              ...areas.map(({ id, name }) => ({ value: id, label: name })),
-            ]}
-            value={filter.areaId}
-            onChange={(areaId) => onChange({ areaId })}
-          />
-        )}
-      </Grid>
+      {showsMore ? (
+        <DatesAndArea {...{ filter, areas, onChange }} />
+      ) : (
+        <Button
+          variant="plain"
+          icon={SlidersHorizontal}
+          label={t('moreFilters')}
+          onPress={() => setHasAskedForMore(true)}
+        />
+      )}
     </VStack>
+  );
+}
+
+function DatesAndArea({ filter, areas, onChange }: SalesFiltersProps): ReactNode {
+  const t = useStrings(strings);
+  return (
+    <Grid minWidth={200}>
+      {(['from', 'to'] as const).map((end) => (
+        <DateField
+          key={end}
+          label={t(end)}
+          placeholder={t('anyDay')}
+          {...(end === 'to' ? { min: filter.from } : { max: filter.to })}
+          value={filter[end] ?? null}
+          onChange={(day) => onChange({ [end]: day })}
+          onClear={() => onChange({ [end]: undefined })}
+        />
+      ))}
+      {areas.length > 1 && (
+        <Select
+          label={t('area')}
+          options={[
+            { value: undefined, label: t('allAreas') },
+            ...areas.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={filter.areaId}
+          onChange={(areaId) => onChange({ areaId })}
+        />
+      )}
+    </Grid>
   );
 }

@@ -99,7 +99,7 @@ function Checklist({ seller }: { seller: Seller }): ReactNode {
   const area = seller.firstAreaId ? `${areas}/${seller.firstAreaId}` : areas;
   const steps = [
     { title: t('stepPayouts'), isDone: seller.takesPayments, href: `/orgs/${seller.id}/payouts` },
-    { title: t('stepArea'), isDone: seller.firstAreaId !== null, href: areas },
+    { title: t('stepArea'), isDone: seller.firstAreaId !== null, href: `${areas}?add=1` },
     { title: t('stepProduct'), isDone: seller.hasProduct, href: area },
     { title: t('stepPublish'), isDone: seller.hasPublished, href: area },
     {

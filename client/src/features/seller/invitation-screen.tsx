@@ -1,4 +1,5 @@
 import { acceptInvitation } from '@fishing-permits/domain/api/members';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { useProfile } from '@/data/session';
@@ -16,6 +17,7 @@ export function InvitationScreen(): ReactNode {
   const email = useProfile()?.email ?? '';
   return (
     <LinkScreen
+      icon={MailOpen}
       title={t('invitation')}
       message={t('invitationMessage', { email })}
       label={t('accept')}

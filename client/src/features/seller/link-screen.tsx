@@ -1,13 +1,17 @@
 import { type Href, router, useLocalSearchParams } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { useServerChange } from '@/data/api-query';
 import { syncNow } from '@/data/sync-status';
 import { RequireSignIn } from '@/features/shell/guards';
+import { useStrings } from '@/i18n/use-strings';
 import { ErrorBanner } from '@/ui/banner';
-import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
+import { Empty } from '@/ui/states';
+import { strings } from '@/ui/strings';
 
 interface LinkScreenProps {
+  icon: LucideIcon;
   title: string;
   message: string;
   label: string;
@@ -16,7 +20,8 @@ interface LinkScreenProps {
 }
 
 /** A mailed link that works once. It waits for a tap, since mail programs open links by themselves. */
-export function LinkScreen({ title, message, label, spend }: LinkScreenProps): ReactNode {
+export function LinkScreen({ icon, title, message, label, spend }: LinkScreenProps): ReactNode {
+  const t = useStrings(strings);
   const { token } = useLocalSearchParams<{ token: string }>();
   const spending = useServerChange(async () => {
     const next = await spend(token);
@@ -25,18 +30,17 @@ export function LinkScreen({ title, message, label, spend }: LinkScreenProps): R
   });
   return (
     <RequireSignIn>
-      <Screen
-        title={title}
-        subtitle={message}
-        actions={
-          <Button
-            label={label}
-            busy={spending.isPending}
-            onPress={() => spending.mutate(undefined)}
-          />
-        }
-      >
+      <Screen title={t('appName')} compact>
         <ErrorBanner error={spending.error} />
+        <Empty
+          {...{ icon, title, message }}
+          action={{
+            variant: 'filled',
+            label,
+            busy: spending.isPending,
+            onPress: () => spending.mutate(undefined),
+          }}
+        />
       </Screen>
     </RequireSignIn>
   );

@@ -4,9 +4,11 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { lazy, type ReactNode, useEffect, useState } from 'react';
 import { DataProvider } from '@/data/data-provider';
 import { useProfile } from '@/data/session';
+import { useIsOnline } from '@/data/sync-status';
 import { keepPageOffline } from '@/platform/page';
 import { Afterwards } from '@/ui/afterwards';
 import { ConfirmProvider } from '@/ui/confirm';
+import { PicturesOnline } from '@/ui/picture';
 import { ScreenNotice } from '@/ui/screen';
 import { useColors, useScheme } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast';
@@ -31,6 +33,12 @@ function ChoresOnceSignedIn(): ReactNode {
   return <Afterwards>{hasSignedIn && <Chores />}</Afterwards>;
 }
 
+const STACK = <Stack screenOptions={{ headerShown: false }} />;
+
+function Screens(): ReactNode {
+  return <PicturesOnline value={useIsOnline()}>{STACK}</PicturesOnline>;
+}
+
 export function RootLayout(): ReactNode {
   const { background } = useColors();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -46,7 +54,7 @@ export function RootLayout(): ReactNode {
         <ToastProvider>
           <ConfirmProvider>
             <ScreenNotice value={NOTICE}>
-              <Stack screenOptions={{ headerShown: false }} />
+              <Screens />
             </ScreenNotice>
           </ConfirmProvider>
         </ToastProvider>
