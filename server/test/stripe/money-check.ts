@@ -1,6 +1,7 @@
 import { includedVatOre } from '@fishing-permits/domain/money';
 import { expect } from 'vitest';
 import type { Db } from '../../src/db/database.ts';
+import { expectTotalsToAddUp } from '../daily-totals.ts';
 import type { StripeStandIn } from './stand-in.ts';
 
 /**
@@ -63,5 +64,6 @@ export async function expectMoneyAccountedFor(db: Db, stripe: StripeStandIn) {
   expect(
     [...licenses.values()].filter(({ id, pricePaidOre }) => pricePaidOre > 0 && !paidFor.has(id)),
   ).toEqual([]);
+  await expectTotalsToAddUp(db);
   return paidFor.size;
 }

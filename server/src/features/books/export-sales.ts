@@ -1,7 +1,7 @@
 import type { exportSalesCsv } from '@fishing-permits/domain/api/books';
 import type { Sale } from '@fishing-permits/domain/api/sales';
 import type { Language } from '@fishing-permits/domain/languages';
-import { swedishDay } from '@fishing-permits/domain/swedish-time';
+import { swedishDay, swedishDayAndTime } from '@fishing-permits/domain/swedish-time';
 import { type LicenseState, licenseState } from '@fishing-permits/domain/validity';
 import type { Context } from '../../context.ts';
 import type { Download } from '../../http/download.ts';
@@ -75,27 +75,18 @@ const WORDS: Record<Language, Record<LicenseState | 'fileName', string> & { head
     },
   };
 
-const swedishClock = new Intl.DateTimeFormat('sv-SE', {
-  timeZone: 'Europe/Stockholm',
-  dateStyle: 'short',
-  timeStyle: 'short',
-});
-
 function cellsOf(sale: Sale, state: string): Cells {
-  const [sold, from, to] = [sale.createdAt, sale.validFrom, sale.validTo].map((instant) =>
-    swedishClock.format(new Date(instant)),
-  );
   // The hyphen keeps Excel from reading it as a figure and dropping the 0.
   const phone = sale.holderPhone?.replace(/^.{3}/, '$&-') ?? null;
   return [
     sale.cardNumber,
-    sold ?? '',
+    swedishDayAndTime(sale.createdAt),
     sale.holderName,
     phone,
     sale.areaName,
     sale.productName,
-    from ?? '',
-    to ?? '',
+    swedishDayAndTime(sale.validFrom),
+    swedishDayAndTime(sale.validTo),
     state,
     sale.pricePaidOre / 100,
     sale.refundedOre / 100,
@@ -115,7 +106,7 @@ export function exportSales(
     yield words.headings;
     let after: string | undefined;
     do {
-      const sales = await selectSales(db, isChosen, after).limit(ROWS_AT_A_TIME).execute();
+      const sales = await selectSales(db, isChosen, ROWS_AT_A_TIME, after).execute();
       for (const sale of sales) yield cellsOf(sale, words[licenseState(sale, now)]);
       after = sales[ROWS_AT_A_TIME - 1]?.id;
     } while (after);

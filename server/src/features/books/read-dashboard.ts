@@ -45,16 +45,10 @@ export const getDashboard: Action<typeof api.getDashboard> = async (
   const [{ rows: sales }, byDay, byInspector] = await Promise.all([
     sql<DaySales>`
       select day, extract(week from day) as week, extract(isoyear from day) as week_year, a.name as area, p.name as product, ore
-      from (
-        select ${swedishDayOf('bookedAt')} as day, product_id, sum(m.amount_ore) as ore
-        from money_rows m
-        join payments on payments.id = m.payment_id
-        join licenses l on l.id = payments.license_id and l.org_id = ${orgId}
-        where m.org_id = ${orgId} and m.kind <> 'fee' and ${isDuring('bookedAt', bothYears)}
-        group by 1, 2
-      ) daily
+      from daily_takings t
       join permit_products p on p.id = product_id
-      join areas a on a.id = p.area_id`.execute(db),
+      join areas a on a.id = p.area_id
+      where t.org_id = ${orgId} and day between ${bothYears.from} and ${bothYears.to}`.execute(db),
     sql<
       Counted[number]
     >`select ${swedishDayOf('checkedAt')} as label, count(*) from ${checks} group by 1 order by 1 desc`.execute(

@@ -1,7 +1,9 @@
 import { listSales } from '@fishing-permits/domain/api/sales';
+import { addDays, swedishDay } from '@fishing-permits/domain/swedish-time';
 import { licenseState } from '@fishing-permits/domain/validity';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createLicense, createSeller } from '../../../test/factories.ts';
+import { createLicense, createSeller, createWater } from '../../../test/factories.ts';
 import { startServer } from '../../../test/server.ts';
 import { insertLicense, revokeLicense } from '../licenses/write-license.ts';
 
@@ -88,4 +90,64 @@ test('a card number that is taken is drawn again', async () => {
   expect(second.cardNumber).toMatch(/^[1-9]\d{8}$/);
   expect(second.cardNumber).not.toBe(first.cardNumber);
   expect(second.qrPayload.split('.')[0]).toBe(second.cardNumber);
+});
+
+test('the totals of any filter are the plain sum, through refunds, revocations and a clock change', async () => {
+  const busy = await createSeller(server);
+  const waters = [busy, { ...busy, ...(await createWater(server, busy.orgId)) }];
+  const HOUR_MS = 3_600_000;
+  const hoursFromNow = (hours: number) =>
+    new Date(server.clock.now().getTime() + hours * HOUR_MS).toISOString();
+  for (let n = 0; n < 60; n += 1) {
+    const { id } = await createLicense(server, waters[n % 2]!, {
+      pricePaidOre: 1000 + n,
+      createdAt: new Date(Date.parse('2027-03-26T22:00:00Z') + n * HOUR_MS),
+      validFrom: hoursFromNow((n % 7) - 4),
+      validTo: hoursFromNow((n % 7) - 2),
+    });
+    await server.db.transaction().execute(async (trx) => {
+      if (n % 3 === 0)
+        await trx.updateTable('licenses').set({ refundedOre: n }).where('id', '=', id).execute();
+      if (n % 5 === 0) await revokeLicense(trx, id);
+    });
+  }
+  const sold = await server.db
+    .selectFrom('licenses')
+    .selectAll()
+    .where('orgId', '=', busy.orgId)
+    .$narrowType<{ status: 'paid' | 'revoked' }>()
+    .execute();
+
+  const day = fc.nat(4).map((days) => addDays('2027-03-26', days));
+  const filter = fc.record(
+    {
+      from: day,
+      to: day,
+      areaId: fc.constantFrom(...waters.map(({ areaId }) => areaId)),
+      status: fc.constantFrom('active', 'upcoming', 'expired', 'revoked', 'paid'),
+    },
+    { requiredKeys: [] },
+  );
+  await fc.assert(
+    fc.asyncProperty(filter, async (query) => {
+      const chosen = sold.filter(
+        (license) =>
+          swedishDay(license.createdAt) >= (query.from ?? '') &&
+          swedishDay(license.createdAt) <= (query.to ?? '9') &&
+          [undefined, license.areaId].includes(query.areaId) &&
+          [undefined, license.status, licenseState(license, server.clock.now())].includes(
+            query.status,
+          ),
+      );
+      expect(await busy.admin.api(listSales, { params: busy, query })).toMatchObject({
+        count: chosen.length,
+        sumOre: chosen.reduce((sum, sale) => sum + sale.pricePaidOre - sale.refundedOre, 0),
+      });
+    }),
+  );
+});
+
+test('the name that grows most when it is folded still fits the index', async () => {
+  const license = await createLicense(server, other, { holderName: '\ufdfa'.repeat(100) });
+  expect(Buffer.byteLength(license.holderSearch)).toBe(3300);
 });

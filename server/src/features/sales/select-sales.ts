@@ -3,6 +3,7 @@ import { foldText } from '@fishing-permits/domain/fold-text';
 import { addDays, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
+import { PLAN_EACH_TIME } from '../../db/prepare-statements.ts';
 import type { Tables } from '../../db/tables.ts';
 
 type Condition = RawBuilder<boolean>;
@@ -43,15 +44,29 @@ export function isSaleOf(
     ...(areaId ? [sql`area_id = ${areaId}`] : []),
     ...(q ? matches(q) : []),
   ];
-  return sql`${sql.join(conditions, sql` and `)}`;
+  return sql`${sql.raw(PLAN_EACH_TIME)} ${sql.join(conditions, sql` and `)}`;
 }
 
 /** The latest sold first, from just after the license `after`. */
 export function selectSales(
   db: Db,
   isChosen: Condition,
+  limit: number,
   after?: string,
 ): SelectQueryBuilder<Tables, 'licenses' | 'snapshots', Sale> {
+  // Picked from the index alone, since a search may pass over any number of licenses.
+  const page = db
+    .selectFrom('licenses')
+    .select('id')
+    .where(isChosen)
+    .where(
+      after
+        ? sql<boolean>`(created_at, id) < (select created_at, id from licenses where id = ${after})`
+        : sql.lit(true),
+    )
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(sql.lit(limit));
   return db
     .selectFrom('licenses')
     .innerJoin('snapshots', 'snapshots.id', 'licenses.snapshotId')
@@ -73,12 +88,7 @@ export function selectSales(
       'areaName',
     ])
     .select(sql<string>`product ->> 'name'`.as('productName'))
-    .where(isChosen)
-    .where(
-      after
-        ? sql<boolean>`(created_at, licenses.id) < (select created_at, id from licenses where id = ${after})`
-        : sql.lit(true),
-    )
+    .where('licenses.id', 'in', page)
     .orderBy('createdAt', 'desc')
     .orderBy('licenses.id', 'desc')
     .$narrowType<{ status: Sale['status'] }>();
