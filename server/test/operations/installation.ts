@@ -63,6 +63,7 @@ export async function startInstance(env: Environment, ...nodeFlags: string[]) {
   return {
     url,
     PORT,
+    pid: child.pid!,
     stop,
     log: () => output.join(''),
     isRunning: () => child.exitCode === null && child.signalCode === null,

@@ -2,10 +2,10 @@ import { setTimeout } from 'node:timers/promises';
 import { createCheckout } from '@fishing-permits/domain/api/checkout';
 import { verifyCard } from '@fishing-permits/domain/api/inspection';
 import { getMe } from '@fishing-permits/domain/api/session';
-import sharp from 'sharp';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { newSecret } from '../../src/keys.ts';
 import { createSeller, createUser } from '../factories.ts';
+import { photoOf, sendFile } from '../heavy-files.ts';
 import { freePort, postgresBinDir } from '../postgres-server.ts';
 import { purchaseOf } from '../purchases.ts';
 import { startS3, weedProgram } from '../s3-server.ts';
@@ -77,20 +77,12 @@ test.runIf(postgresBinDir)(
     const { server } = await connect(env, [first.url, second.url]);
     const [seller, buyer] = [await createSeller(server), await createUser(server)];
 
-    const body = new FormData();
-    body.append(
-      'file',
-      new Blob([
-        await sharp({ create: { width: 90, height: 60, channels: 3, background: 'teal' } })
-          .jpeg()
-          .toBuffer(),
-      ]),
-    );
-    const uploaded = await fetch(
+    const uploaded = await sendFile(
       `${first.url}/api/orgs/${seller.orgId}/areas/${seller.areaId}/photos`,
-      { method: 'POST', body, headers: { authorization: `Bearer ${seller.admin.token}` } },
+      seller.admin.token!,
+      await photoOf(6400),
     );
-    const photo = await fetch(second.url + (await uploaded.json()).photoUrls[0]);
+    const photo = await fetch(second.url + uploaded.photoUrls[0]);
     expect([photo.status, photo.headers.get('cache-control')]).toEqual([
       200,
       expect.stringContaining('immutable'),

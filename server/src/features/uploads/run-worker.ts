@@ -1,36 +1,49 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import { fork } from 'node:child_process';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { inTurn, MAX_WORK_SECONDS } from './heavy-work.ts';
 import type { WorkerAnswer } from './worker-task.ts';
 
 const LIMITS = { heapMb: 384, seconds: MAX_WORK_SECONDS };
 
-function isPastLimit(error: unknown): boolean {
-  const code = error instanceof Error && 'code' in error && error.code;
-  return code === 'ABORT_ERR' || code === 'ERR_WORKER_OUT_OF_MEMORY';
+/** Node's exit code for a script that cannot be loaded. Past a limit, it ends in other ways. */
+const NOT_LOADED = 1;
+
+/** A process and not a thread, since one large allocation in a full thread ends the whole server. */
+function ask<Result>(
+  path: string,
+  input: unknown,
+  { heapMb, seconds }: typeof LIMITS,
+): Promise<WorkerAnswer<Result>> {
+  return new Promise((resolve, reject) => {
+    let answer: WorkerAnswer<Result> = { refusal: { code: 'file_too_complex' } };
+    fork(path, {
+      env: {},
+      execArgv: [`--max-old-space-size=${heapMb}`, '--max-semi-space-size=16'],
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+      timeout: seconds * 1000,
+      killSignal: 'SIGKILL',
+    })
+      .on('error', reject)
+      .on('message', (message: WorkerAnswer<Result>) => (answer = message))
+      .on('close', (code) =>
+        code === NOT_LOADED ? reject(new Error(`${path} did not load`)) : resolve(answer),
+      )
+      .send({ input });
+  });
 }
 
 /**
- * Runs the task that the worker at `path` gave to `performTask`, in a thread of its own with limits
- * on time and memory. Name the task's type: `runWorker<typeof readShapes>(workerPath(…), input)`.
+ * Runs the task that the worker at `path` gave to `performTask`, with limits on time and memory.
+ * Name the task's type: `runWorker<typeof readShapes>(workerPath(…), input)`.
  */
 export async function runWorker<Task extends (input: never) => unknown>(
   path: string,
   input: Parameters<Task>[0],
   limits = LIMITS,
 ): Promise<Awaited<ReturnType<Task>>> {
-  return await inTurn(async () => {
-    await using worker = new Worker(path, {
-      workerData: input,
-      resourceLimits: { maxOldGenerationSizeMb: limits.heapMb },
-    });
-    const signal = AbortSignal.timeout(limits.seconds * 1000);
-    const messages = await once(worker, 'message', { signal }).catch((error: unknown) => {
-      throw isPastLimit(error) ? new Refusal('file_too_complex') : error;
-    });
-    const answer: WorkerAnswer<Awaited<ReturnType<Task>>> = messages[0];
-    if ('refusal' in answer) throw new Refusal(answer.refusal.code, answer.refusal);
-    return answer.result;
-  });
+  const answer = await inTurn(() => ask<Awaited<ReturnType<Task>>>(path, input, limits));
+  if ('refusal' in answer) throw new Refusal(answer.refusal.code, answer.refusal);
+  if ('error' in answer) throw answer.error;
+  return answer.result;
 }

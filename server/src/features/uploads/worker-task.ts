@@ -1,20 +1,21 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import { once } from 'node:events';
 import { type ErrorCode, Refusal, type RefusalDetails } from '@fishing-permits/domain/api/refusal';
 
 export type WorkerAnswer<Result> =
-  { result: Result } | { refusal: RefusalDetails & { code: ErrorCode } };
+  { result: Result } | { refusal: RefusalDetails & { code: ErrorCode } } | { error: unknown };
 
-/**
- * The whole body of a `*.worker.ts`. A `Refusal` that the task throws reaches the caller of
- * `runWorker`. A Buffer in the input arrives as a plain Uint8Array.
- */
-export async function performTask<Input>(task: (input: Input) => unknown): Promise<void> {
-  const answer = (message: WorkerAnswer<unknown>): void => parentPort?.postMessage(message);
+async function answerOf(task: () => unknown): Promise<WorkerAnswer<unknown>> {
   try {
-    answer({ result: await task(workerData) });
+    return { result: await task() };
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    if (!(error instanceof Refusal)) return { error };
     const { code, message, field, reason } = error;
-    answer({ refusal: { code, message, field, reason } });
+    return { refusal: { code, message, field, reason } };
   }
+}
+
+/** The whole body of a `*.worker.ts`. What the task throws reaches the caller of `runWorker`. */
+export async function performTask<Input>(task: (input: Input) => unknown): Promise<void> {
+  const [{ input }] = await once(process, 'message');
+  process.send?.(await answerOf(() => task(input)), () => process.exit());
 }
