@@ -1,12 +1,6 @@
 import { object } from 'yup';
 import { areaSpecies, pointOfInterest } from '../schemas/area.ts';
-import {
-  areaDraft,
-  areaNames,
-  areaTexts,
-  namedShape,
-  productInput,
-} from '../schemas/area-draft.ts';
+import { areaDraft, areaNames, areaTexts, mapFile, productInput } from '../schemas/area-draft.ts';
 import { boundary } from '../schemas/boundary.ts';
 import { id, line, listOf, name, optionalLine } from '../schemas/fields.ts';
 import { MEGABYTE, UPLOAD_LIMITS } from '../upload-limits.ts';
@@ -26,7 +20,7 @@ export const importBoundaries = endpoint({
   path: '/orgs/:orgId/boundaries',
   summary: 'Read the shapes in a GeoJSON, KML, KMZ, GPX or zipped shapefile. Stores nothing',
   upload: true,
-  response: object({ shapes: listOf(namedShape) }),
+  response: mapFile,
 });
 
 export const listOwnAreas = endpoint({

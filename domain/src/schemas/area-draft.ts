@@ -31,8 +31,15 @@ export const areaTexts = areaNames.shape({
   catchReporting,
 });
 
-export const namedShape = object({ name: plain, geometry: boundary }).required();
+const namedShape = object({ name: plain, geometry: boundary }).required();
 export type NamedShape = InferType<typeof namedShape>;
+
+export const mapFile = object({
+  shapes: listOf(namedShape),
+  /** How many of the file's figures gave no shape, by cause. */
+  skipped: object({ outsideSweden: count, openLines: count }).required(),
+});
+export type MapFile = InferType<typeof mapFile>;
 
 /** A product has the length of its own kind, and no other. */
 function lengthOf<Length extends AnySchema>(kind: PermitProduct['kind'], length: Length): Length {

@@ -1,6 +1,6 @@
 import { importBoundaries, saveBoundary } from '@fishing-permits/domain/api/area-editor';
 import { areaHectares, toPoint } from '@fishing-permits/domain/geo';
-import type { NamedShape } from '@fishing-permits/domain/schemas/area-draft';
+import type { MapFile, NamedShape } from '@fishing-permits/domain/schemas/area-draft';
 import type { Boundary } from '@fishing-permits/domain/schemas/boundary';
 import type { Position } from 'geojson';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -14,7 +14,7 @@ import { useUpload } from '@/data/use-upload';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { pickFiles } from '@/platform/pick-files';
-import { ErrorBanner } from '@/ui/banner';
+import { Banner, ErrorBanner } from '@/ui/banner';
 import { Checkbox } from '@/ui/choices';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Group } from '@/ui/group';
@@ -34,15 +34,15 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
     defaultValues: { shapes: current },
     onSubmit: (body) => save.mutateAsync({ params, body }),
   });
-  const [imported, setImported] = useState<{ shapes: NamedShape[]; chosen: NamedShape[] }>();
+  const [imported, setImported] = useState<MapFile & { chosen: NamedShape[] }>();
   const [corners, setCorners] = useState<Position[]>();
   const shapes = useWatch({ control: form.control, name: 'shapes' });
   const setShapes = (next: Boundary[]): void =>
     form.setValue('shapes', next, { shouldDirty: true });
 
-  function choose(all: NamedShape[], chosen: NamedShape[]): void {
+  function choose(file: MapFile, chosen: NamedShape[]): void {
     setCorners(undefined);
-    setImported({ shapes: all, chosen });
+    setImported({ ...file, chosen });
     setShapes(chosen.map(({ geometry }) => geometry));
   }
   function draw(next: Position[]): void {
@@ -54,8 +54,8 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
   }
   // Phones know no media type for most map files, so any file may be picked.
   const reading = useUpload(pickFiles, async ({ content }) => {
-    const found = (await upload(content, importBoundaries, { params })).shapes;
-    choose(found, found);
+    const file = await upload(content, importBoundaries, { params });
+    choose(file, file.shapes);
   });
 
   const leftOut = imported?.shapes.filter((shape) => !imported.chosen.includes(shape)) ?? [];
@@ -82,6 +82,10 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
         )}
       </Group>
       <ErrorBanner error={reading.error} />
+      {(['outsideSweden', 'openLines'] as const).map((cause) => {
+        const count = imported?.skipped[cause];
+        return count ? <Banner key={cause} tone="warning" message={t(cause, { count })} /> : null;
+      })}
       <EditorMap
         label={t('boundary')}
         around={imported?.shapes.map(({ geometry }) => geometry) ?? current}
@@ -96,9 +100,7 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
         }))}
         onPress={corners && (({ lat, lon }) => draw([...corners, [lon, lat]]))}
       />
-      {imported && (
-        <ShapeChoice {...imported} onChange={(chosen) => choose(imported.shapes, chosen)} />
-      )}
+      {imported && <ShapeChoice {...imported} onChange={(chosen) => choose(imported, chosen)} />}
     </FormPage>
   );
 });

@@ -47,6 +47,12 @@ export const strings = defineStrings({
     drawHint: 'Zoom in on the water, and tap each corner in turn.',
     undo: 'Undo the last corner',
     corner: 'Corner {{number}}',
+    outsideSweden_one: '{{count}} shape in the file lies outside Sweden, and was left out.',
+    outsideSweden_other: '{{count}} shapes in the file lie outside Sweden, and were left out.',
+    openLines_one:
+      '{{count}} line in the file does not go all the way round a water, and was left out.',
+    openLines_other:
+      '{{count}} lines in the file do not go all the way round a water, and were left out.',
     shapes: 'Choose what belongs to the water',
     allShapes: 'All',
     shape: 'Shape {{number}}',
@@ -114,6 +120,11 @@ export const strings = defineStrings({
     drawHint: 'Zooma in på vattnet och tryck på ett hörn i taget.',
     undo: 'Ångra senaste hörnet',
     corner: 'Hörn {{number}}',
+    outsideSweden_one: '{{count}} yta i filen ligger utanför Sverige och togs inte med.',
+    outsideSweden_other: '{{count}} ytor i filen ligger utanför Sverige och togs inte med.',
+    openLines_one: '{{count}} linje i filen går inte hela vägen runt ett vatten och togs inte med.',
+    openLines_other:
+      '{{count}} linjer i filen går inte hela vägen runt ett vatten och togs inte med.',
     shapes: 'Välj vad som hör till vattnet',
     allShapes: 'Alla',
     shape: 'Yta {{number}}',
@@ -181,6 +192,14 @@ export const strings = defineStrings({
     drawHint: 'Zoome ans Gewässer und tippe nacheinander auf jede Ecke.',
     undo: 'Letzte Ecke zurücknehmen',
     corner: 'Ecke {{number}}',
+    outsideSweden_one:
+      '{{count}} Fläche in der Datei liegt außerhalb Schwedens und wurde ausgelassen.',
+    outsideSweden_other:
+      '{{count}} Flächen in der Datei liegen außerhalb Schwedens und wurden ausgelassen.',
+    openLines_one:
+      '{{count}} Linie in der Datei führt nicht ganz um ein Gewässer und wurde ausgelassen.',
+    openLines_other:
+      '{{count}} Linien in der Datei führen nicht ganz um ein Gewässer und wurden ausgelassen.',
     shapes: 'Wähle, was zum Gewässer gehört',
     allShapes: 'Alle',
     shape: 'Fläche {{number}}',

@@ -62,11 +62,15 @@ function encloses(outer: Path64, inner: Path64): boolean {
 }
 
 /** The waters that the lines go round, by the owner of the outer line. A ring inside one is an island. */
-export function closeLines<Owner>(lines: Line<Owner>[]): Map<Owner, Region> {
+export function closeLines<Owner>(lines: Line<Owner>[]): {
+  waters: Map<Owner, Region>;
+  openLines: number;
+} {
   const joined = joinPieces(lines.filter(({ path }) => path.length > 1));
+  const openLines = joined.filter(({ path }) => !isRing(path)).length;
   // With the shore left open, its islands would pass for lakes.
   const [longest] = joined.toSorted((a, b) => lengthOf(b.path) - lengthOf(a.path));
-  if (!longest || !isRing(longest.path)) return new Map();
+  if (!longest || !isRing(longest.path)) return { waters: new Map(), openLines };
 
   const rings = joined
     .filter(({ path }) => isRing(path))
@@ -79,7 +83,7 @@ export function closeLines<Owner>(lines: Line<Owner>[]): Map<Owner, Region> {
     );
     if (around) Object.assign(ring, { owner: around.owner, isWater: !around.isWater });
   }
-  return new Map(
+  const waters = new Map(
     [...Map.groupBy(rings, ({ owner }) => owner)].map(([owner, own]) => [
       owner,
       merge(
@@ -89,4 +93,5 @@ export function closeLines<Owner>(lines: Line<Owner>[]): Map<Owner, Region> {
       ),
     ]),
   );
+  return { waters, openLines };
 }

@@ -1,7 +1,7 @@
 import { parse } from 'node:path';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { MAX_BOUNDARY_POINTS } from '@fishing-permits/domain/schemas/boundary';
-import type { NamedShape } from '@fishing-permits/domain/schemas/area-draft';
+import type { MapFile } from '@fishing-permits/domain/schemas/area-draft';
 import { UPLOAD_LIMITS } from '@fishing-permits/domain/upload-limits';
 import { toName } from '../uploads/to-name.ts';
 import { closeLines } from './close-lines.ts';
@@ -30,6 +30,10 @@ async function readFigures(file: File): Promise<{ figures: Figure[]; system?: st
   }
 }
 
+function hasOutline(figure: Figure): boolean {
+  return outlineOf(figure).length > 0;
+}
+
 /** The figures that have an outline and lie near Sweden, in WGS 84. */
 function placeInSweden(figures: Figure[], system?: string): Figure[] {
   const corners = figures.flatMap(outlineOf);
@@ -44,40 +48,42 @@ function placeInSweden(figures: Figure[], system?: string): Figure[] {
       polygons: figure.polygons.map((rings) => rings.map((ring) => ring.map(convert))),
       lines: figure.lines.map((line) => line.filter(hasFix).map(convert)),
     }))
-    .filter((figure) => outlineOf(figure).length > 0 && outlineOf(figure).every(isNearSweden));
+    .filter((figure) => hasOutline(figure) && outlineOf(figure).every(isNearSweden));
 }
 
 function whyNoShapes(given: Figure[], placed: Figure[]): Refusal {
   if (placed.some(({ lines }) => lines.length > 0)) return new Refusal('open_line');
   if (placed.length > 0) return new Refusal('no_shapes');
-  if (given.some((figure) => outlineOf(figure).length > 0)) return new Refusal('outside_sweden');
+  if (given.some(hasOutline)) return new Refusal('outside_sweden');
   return new Refusal(given.some(({ points }) => points.length > 0) ? 'only_points' : 'no_shapes');
 }
 
-/** Every area that a map file outlines, in the file's order. */
-export async function readShapes(file: File): Promise<NamedShape[]> {
+/** Every area that a map file outlines, in the file's order, and a count of what it had to leave out. */
+export async function readShapes(file: File): Promise<MapFile> {
   const layers = await readFigures(file);
   const given = layers.flatMap(({ figures }) => figures);
   if (given.flatMap(outlineOf).length > UPLOAD_LIMITS.boundaryPoints)
     throw new Refusal('too_many_shapes');
 
   const placed = layers.flatMap(({ figures, system }) => placeInSweden(figures, system));
-  const enclosed = closeLines(
+  const { waters, openLines } = closeLines(
     placed.flatMap((owner) => owner.lines.map((line) => ({ owner, path: line.map(toGrid) }))),
   );
   const shapes = placed
     .map((figure) => ({
       name: figure.name ?? toName(parse(file.name).name),
-      region: merge([...regionOf(figure.polygons), ...(enclosed.get(figure) ?? [])]),
+      region: merge([...regionOf(figure.polygons), ...(waters.get(figure) ?? [])]),
     }))
     .filter(({ region }) => region.length > 0);
   if (shapes.length === 0) throw whyNoShapes(given, placed);
   if (shapes.length > UPLOAD_LIMITS.boundaryShapes) throw new Refusal('too_many_shapes');
 
   const share = PREVIEW_POINTS / pointCount(shapes.flatMap(({ region }) => region));
-  return shapes.flatMap(({ name, region }) => {
+  const thinned = shapes.flatMap(({ name, region }) => {
     const allowed = Math.max(LEAST_POINTS, pointCount(region) * share);
     const simple = simplify(region, Math.min(MAX_BOUNDARY_POINTS, allowed));
     return simple.length > 0 ? { name, geometry: toBoundary(simple) } : [];
   });
+  const outsideSweden = given.filter(hasOutline).length - placed.length;
+  return { shapes: thinned, skipped: { outsideSweden, openLines } };
 }

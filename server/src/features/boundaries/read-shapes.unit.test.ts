@@ -8,12 +8,14 @@ import {
 } from '@fishing-permits/domain/geo';
 import { boundary, polygonsOf } from '@fishing-permits/domain/schemas/boundary';
 import { describe, expect, test } from 'vitest';
+import { shoreOf } from '../../../test/heavy-files.ts';
 import { geoJson, gpx, kml, prj, shp, square, zip } from '../../../test/map-files.ts';
 import { joinShapes } from './join-shapes.ts';
 import { readShapes } from './read-shapes.ts';
 
-const read = (content: string | Uint8Array, name = 'karta') =>
+const readAll = (content: string | Uint8Array, name = 'karta') =>
   readShapes({ name, content: Buffer.from(content) });
+const read = async (...file: Parameters<typeof readAll>) => (await readAll(...file)).shapes;
 const polygon = (...rings: number[][][]) => ({ type: 'Polygon' as const, coordinates: rings });
 const swapped = (ring: number[][]) => ring.map((position) => position.toReversed());
 
@@ -45,7 +47,8 @@ test.for(
     'GPX that starts without a fix': gpx([[[0, 0], ...SHORE], ISLAND]),
   }),
 )('%s gives the lake with its island', async ([, content]) => {
-  const shapes = await read(content);
+  const { shapes, skipped } = await readAll(content);
+  expect(skipped).toEqual({ outsideSweden: 0, openLines: 0 });
   expect(shapes.map(({ name }) => name)).toEqual(['Älgsjön']);
   expect(polygonsOf(shapes[0]!.geometry).map((rings) => rings.length)).toEqual([2]);
   expect(areaHectares(shapes[0]!.geometry)).toBeCloseTo(LAKE_HECTARES, 1);
@@ -110,12 +113,15 @@ test.for([
   await expect(read(content)).rejects.toMatchObject({ code });
 });
 
+test('what cannot be used beside a lake is counted, so that the seller hears of it', async () => {
+  const walk = square([16.1, 59], 0.001).slice(0, 3);
+  const { shapes, skipped } = await readAll(gpx([square([9.2, 47.6], 0.1), SHORE, walk]));
+  expect(shapes).toHaveLength(1);
+  expect(skipped).toEqual({ outsideSweden: 1, openLines: 1 });
+});
+
 test('a jagged shore of 40,000 points is thinned for phones and keeps its area', async () => {
-  const shore = Array.from({ length: 40_000 }, (_, step) => {
-    const angle = (step / 40_000) * 2 * Math.PI;
-    const radius = 0.05 * (1 + 0.2 * Math.sin(angle * 9) + 0.01 * Math.sin(angle * 700));
-    return [16 + 2 * radius * Math.cos(angle), 59 + radius * Math.sin(angle)];
-  });
+  const shore = shoreOf(40_000);
   const { geometry } = (await read(geoJson([shore, ISLAND])))[0]!;
   expect(cornersOf(geometry).length).toBeLessThanOrEqual(2000);
   expect(polygonsOf(geometry)[0]).toHaveLength(2);

@@ -7,8 +7,8 @@ import type { readShapes } from './read-shapes.ts';
 
 export const boundaryRoutes = [
   route(api.importBoundaries, (context, call) =>
-    withUpload(context, call, async (file) => ({
-      shapes: await runWorker<typeof readShapes>(workerPath('boundaries', 'read-shapes'), file),
-    })),
+    withUpload(context, call, (file) =>
+      runWorker<typeof readShapes>(workerPath('boundaries', 'read-shapes'), file),
+    ),
   ),
 ];
