@@ -88,9 +88,14 @@ export function licenseState(
   return now.getTime() < Date.parse(license.validFrom) ? 'upcoming' : 'active';
 }
 
+/** A period that ends at midnight does not touch the day that begins then. */
+export function lastDay({ validTo }: Pick<Period, 'validTo'>): string {
+  return swedishDay(new Date(Date.parse(validTo) - 1));
+}
+
 /** The Swedish days that a period touches, in order. */
-export function daysCovered({ validFrom, validTo }: Period): string[] {
-  return daysThrough(swedishDay(validFrom), swedishDay(new Date(Date.parse(validTo) - 1)));
+export function daysCovered(period: Period): string[] {
+  return daysThrough(swedishDay(period.validFrom), lastDay(period));
 }
 
 export function isClosed(closedPeriods: readonly YearlyRange[], day: string): boolean {

@@ -145,18 +145,21 @@ export function createLedger(now: () => Date) {
     return made;
   }
 
-  function dispute(id: string) {
+  /** A bank's question about a charge, which takes no money. */
+  function inquire(id: string) {
     const { account, amount, latest_charge: charge } = get(id);
     get(charge).disputed = true;
-    const made = add('dp', 'dispute', account, {
-      payment_intent: id,
-      charge,
-      amount,
-      status: 'needs_response',
-      balance_transactions: [funds(account, [{ type: 'stripe_fee', amount: 20_000 }])],
-    });
+    const fields = { payment_intent: id, charge, amount, balance_transactions: [] };
+    const made = add('dp', 'dispute', account, { ...fields, status: 'warning_needs_response' });
     tell('charge.dispute.created', made);
     return made;
+  }
+
+  function escalate(inquiry: Item) {
+    const withdrawal = funds(inquiry.account, [{ type: 'stripe_fee', amount: 20_000 }]);
+    Object.assign(inquiry, { status: 'needs_response', balance_transactions: [withdrawal] });
+    tell('charge.dispute.funds_withdrawn', inquiry);
+    return inquiry;
   }
 
   /** What a bank decides later about a refund or a dispute. */
@@ -180,7 +183,9 @@ export function createLedger(now: () => Date) {
     cancel,
     refund,
     refundedOre,
-    dispute,
+    inquire,
+    escalate,
+    dispute: (id: string) => escalate(inquire(id)),
     conclude,
     setAccountStatus,
   };

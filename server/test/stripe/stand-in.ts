@@ -31,6 +31,8 @@ export async function startStripe(now = () => new Date()) {
   const replies = new Map<string, { request: string; reply: string }>();
   /** `hanging` never answers, and `losing_replies` acts and then never answers. */
   const network = { state: 'up' as 'up' | 'failing' | 'hanging' | 'losing_replies' };
+  /** By the id of an account or a payment: what every request that names it is answered. */
+  const faults = new Map<string, StripeFault>();
 
   function createIntent(account: string, form: URLSearchParams) {
     const metadata = nested(form, 'metadata');
@@ -63,6 +65,8 @@ export async function startStripe(now = () => new Date()) {
     const account = String(headers['stripe-context'] ?? 'platform');
     const form = new URLSearchParams(body);
     const [, resource = '', id = '', action] = pathname.replace(/^\/v(1|2\/core)/, '').split('/');
+    const fault = faults.get(account) ?? faults.get(id);
+    if (fault) throw fault;
 
     switch (`${method} ${resource}${id && '/:id'}${action ? `/${action}` : ''}`) {
       case 'POST payment_intents':
@@ -171,7 +175,14 @@ export async function startStripe(now = () => new Date()) {
     };
   }
 
-  return { ...ledger, network, settings, signed, stop: () => server.close().closeAllConnections() };
+  return {
+    ...ledger,
+    network,
+    faults,
+    settings,
+    signed,
+    stop: () => server.close().closeAllConnections(),
+  };
 }
 
 export type StripeStandIn = Awaited<ReturnType<typeof startStripe>>;

@@ -1,6 +1,7 @@
 import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import {
+  lastDay,
   type Period,
   permitPeriod,
   type StartChoice,
@@ -73,7 +74,7 @@ export function StartFields(props: StartFieldsProps): ReactNode {
     const seasons = seasonsOnSale(product, now);
     const options = seasons.map(({ startDate, validFrom, validTo }) => ({
       value: startDate,
-      label: `${format.date(validFrom)} – ${format.date(addDays(swedishDay(validTo), -1))}`,
+      label: `${format.date(validFrom)} – ${format.date(lastDay({ validTo }))}`,
     }));
     const chosen = seasons.find(({ validTo }) => validTo === quote?.period.validTo);
     return <RadioList label={t('season')} options={options} value={chosen?.startDate} {...notes} />;

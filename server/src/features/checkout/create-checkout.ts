@@ -38,7 +38,7 @@ function nothingToPay({ id, licenseId, amountOre }: PaymentRow): Started {
 async function startPayment(
   { db, keys, payments }: Context,
   { payment, license }: Checkout,
-  { offersSwish, areaName, terms }: Offer,
+  { offersSwish, areaName, terms }: Pick<Offer, 'offersSwish' | 'areaName' | 'terms'>,
 ): Promise<Started> {
   const { account, providerRef } = payment;
   if (!account) return nothingToPay(payment);
@@ -79,12 +79,15 @@ async function resume(
   if (payment.status === 'paid') return nothingToPay(payment);
   if (payment.status !== 'open' || hasLapsed(payment, now())) throw lapsed();
 
-  const license = await db
+  // The names as they were, since the provider refuses a repeat that differs.
+  const { areaName, terms, ...license } = await db
     .selectFrom('licenses')
-    .selectAll()
-    .where('id', '=', payment.licenseId)
+    .innerJoin('snapshots', 'snapshots.id', 'snapshotId')
+    .selectAll('licenses')
+    .select(['areaName', 'product as terms'])
+    .where('licenses.id', '=', payment.licenseId)
     .executeTakeFirstOrThrow(lapsed);
-  return startPayment(context, { payment, license }, offer);
+  return startPayment(context, { payment, license }, { ...offer, areaName, terms });
 }
 
 export const createCheckout: Action<typeof api.createCheckout> = async (

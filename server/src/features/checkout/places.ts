@@ -5,7 +5,7 @@
  */
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
-import { daysCovered, type Period } from '@fishing-permits/domain/validity';
+import { daysCovered, lastDay, type Period } from '@fishing-permits/domain/validity';
 import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database.ts';
 
@@ -22,7 +22,7 @@ export async function placesTaken(
   { validFrom, validTo }: Period,
   { licenseId, pendingFor }: Except = {},
 ): Promise<Map<string, number>> {
-  const [first, last] = [swedishDay(validFrom), swedishDay(new Date(Date.parse(validTo) - 1))];
+  const [first, last] = [swedishDay(validFrom), lastDay({ validTo })];
   const groups = await db
     .selectFrom('licenses')
     .select(['validFrom', 'validTo', sql<number>`count(*)`.as('licenses')])

@@ -1,7 +1,8 @@
 /** What webhooks would have told of, for when they never come. */
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Job } from '../../jobs/jobs.ts';
 import { refreshAccount } from '../payouts/refresh-account.ts';
-import { reconcileSeller } from './reconcile.ts';
+import { NO_ANSWER, reconcileSeller } from './reconcile.ts';
 
 /** Allows for the provider's clock, and for its lists trailing its records. */
 const OVERLAP_MS = 3_600_000;
@@ -22,9 +23,12 @@ export const catchUpSeller: Job<{ orgId: string }> = {
     await refreshAccount(context, account);
     const since = new Date(Date.parse(caughtUpAt) - OVERLAP_MS);
     const found = await reconcileSeller(context, { id: orgId, account }, { since, repair: true });
+    if (!found) return;
     for (const { providerRef, isRepaired } of found) {
       log.warn({ orgId, providerRef, isRepaired }, 'the books differed from the provider');
     }
+    if (found.some(({ problem }) => problem === NO_ANSWER))
+      throw new Refusal('payment_unavailable');
     await db
       .updateTable('organizations')
       .set({ caughtUpAt: startedAt })

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import { nullableJson } from '../../db/columns.ts';
 import type { Db, Trx } from '../../db/database.ts';
-import type { CapturedPayment } from '../../providers/payment/provider.ts';
+import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
 import { paidPeriod, rebuildPending } from './issue-license.ts';
 import { openOrder, type Order } from './order.ts';
 import type { PaymentRow } from './payment-row.ts';
 import { rebuildProduct } from './rebuild-product.ts';
 
-interface AtProvider {
+export interface AtProvider {
   account: string;
   providerRef: string;
 }
@@ -58,7 +58,7 @@ async function rebuildCheckout(
  * Makes a record, ready to be settled, for money that has none: a sale lost to a restore, or a
  * second charge for one order. Gives nothing for money that was not taken through this service.
  */
-export async function adoptPayment(
+async function adoptPayment(
   context: Context,
   account: string,
   captured: CapturedPayment,
@@ -88,4 +88,14 @@ export async function adoptPayment(
     else if (known.providerRef !== captured.id) await recordDuplicate(trx, order, at);
     return findPayment(trx, at);
   });
+}
+
+/** Our record of what the provider has told of, made first if money came without one. */
+export async function recordOf(
+  context: Context,
+  account: string,
+  found: ProviderPayment,
+): Promise<PaymentRow | undefined> {
+  const known = await findPayment(context.db, { account, providerRef: found.id });
+  return known ?? (found.state === 'succeeded' ? adoptPayment(context, account, found) : undefined);
 }

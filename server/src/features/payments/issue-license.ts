@@ -1,5 +1,4 @@
-import { swedishDay } from '@fishing-permits/domain/swedish-time';
-import { type Period, permitPeriod } from '@fishing-permits/domain/validity';
+import { lastDay, type Period, permitPeriod } from '@fishing-permits/domain/validity';
 import { compileOnce } from '../../db/compile-once.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Keys } from '../../keys.ts';
@@ -20,10 +19,6 @@ const findLicense = compileOnce((db, { id }: { id: string }) =>
 
 export function paidPeriod({ timing }: Pick<PaymentRow, 'timing'>, paidAt: string): Period | null {
   return timing && permitPeriod(timing, timing, new Date(paidAt));
-}
-
-function lastDay({ validTo }: Period): string {
-  return swedishDay(new Date(Date.parse(validTo) - 1));
 }
 
 /** Makes the pending license again, under its old card number. Null when the product is gone. */

@@ -1,4 +1,4 @@
-import { includedVatOre } from '@fishing-permits/domain/money';
+import { includedVatOre, totalOre } from '@fishing-permits/domain/money';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
@@ -45,10 +45,10 @@ export function moneyRowsFor(
 ): MoneyRow[] {
   const rows = [...booked];
   for (const movement of movementsOf(captured, now)) {
-    const { kind, reference, amountOre } = movement;
+    const { kind, reference } = movement;
     if (rows.some((row) => row.kind === kind && row.reference === reference)) continue;
     const taxed = rows.filter((row) => row.kind !== 'fee');
-    const keptOre = taxed.reduce((sum, row) => sum + row.amountOre, amountOre);
+    const keptOre = totalOre([...taxed, movement]);
     const vatOre = taxed.reduce((left, row) => left - row.vatOre, includedVatOre(keptOre, vatRate));
     const vat = kind === 'fee' ? { vatRate: 0 as const, vatOre: 0 } : { vatRate, vatOre };
     rows.push({ orgId, paymentId, ...movement, ...vat });

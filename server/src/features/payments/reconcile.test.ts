@@ -1,12 +1,13 @@
 import { refundLicense } from '@fishing-permits/domain/api/payments';
 import { getPayouts } from '@fishing-permits/domain/api/payouts';
-import { DAY_MS } from '@fishing-permits/domain/swedish-time';
+import { DAY_MS, swedishDay } from '@fishing-permits/domain/swedish-time';
 import { afterEach, expect, test } from 'vitest';
 import { createSeller } from '../../../test/factories.ts';
+import { StripeFault } from '../../../test/stripe/ledger.ts';
 import { expectMoneyAccountedFor } from '../../../test/stripe/money-check.ts';
 import { startServerOnStripe } from '../../../test/stripe/server.ts';
 import { deriveKeys, newSecrets } from '../../keys.ts';
-import { catchUp } from './catch-up.ts';
+import { catchUp, catchUpSeller } from './catch-up.ts';
 import { reconcile } from './reconcile.ts';
 
 const { server, stripe, checkOut, sweep } = await startServerOnStripe();
@@ -33,6 +34,7 @@ async function nightsLater(nights) {
 
 afterEach(async () => {
   stripe.network.state = 'up';
+  stripe.faults.clear();
   await expectMoneyAccountedFor(server.db, stripe);
 });
 
@@ -105,6 +107,46 @@ test('reconciling lists what no webhook told of, and changes it only when asked 
     (await license())!.status,
     await reconcile(server.context, { since, repair: false }),
   ]).toEqual(['revoked', []]);
+});
+
+test('an inquiry that turns into a chargeback is found without a webhook, and booked on that day', async () => {
+  const inquiry = stripe.inquire((await bought()).intentId);
+  for (const nights of [1, 1, 50]) await nightsLater(nights);
+  stripe.escalate(inquiry);
+  const escalatedAt = server.clock.now();
+  await nightsLater(1);
+  const rows = server.db.selectFrom('moneyRows').selectAll().where('reference', '=', inquiry.id);
+  const [row] = await rows.execute();
+  expect(swedishDay(row!.bookedAt)).toBe(swedishDay(escalatedAt));
+});
+
+test('a payment that cannot be read stops no other, and is read again', async () => {
+  const [unread, read] = [await bought(), await bought()];
+  for (const { intentId } of [unread, read]) stripe.refund(intentId);
+  stripe.faults.set(unread.intentId, new StripeFault(429, 'rate_limit'));
+  server.clock.advance(DAY_MS);
+  await expect(catchUpSeller.run(server.context, seller)).rejects.toThrow(/cannot be reached/);
+  expect((await read.license())!.status).toBe('revoked');
+  expect(await reconcile(server.context, { since: new Date(0), repair: true })).toMatchObject([
+    { providerRef: unread.intentId, isRepaired: false },
+  ]);
+
+  stripe.faults.clear();
+  await nightsLater(1);
+  expect((await unread.license())!.status).toBe('revoked');
+});
+
+test('a seller who has disconnected raises no alarm, and is caught up on return', async () => {
+  const { intentId, license } = await bought();
+  stripe.refund(intentId);
+  stripe.faults.set(payoutAccount, new StripeFault(403, 'account_invalid'));
+  expect(await reconcile(server.context, { since: new Date(0), repair: true })).toEqual([]);
+  server.clock.advance(5 * DAY_MS);
+  await catchUpSeller.run(server.context, seller);
+
+  stripe.faults.clear();
+  await nightsLater(1);
+  expect((await license())!.status).toBe('revoked');
 });
 
 test('reconciling names each account that it cannot read, and goes on', async () => {

@@ -4,7 +4,7 @@ import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import type { ProviderPayment } from '../../providers/payment/provider.ts';
-import { adoptPayment, findPayment } from './find-payment.ts';
+import { type AtProvider, findPayment, recordOf } from './find-payment.ts';
 import { type Movement, movementsOf, readMoneyRows } from './money-rows.ts';
 import { openOrder } from './order.ts';
 import { settlePayment } from './settle-payment.ts';
@@ -16,15 +16,14 @@ export interface Difference {
   isRepaired: boolean;
 }
 
+type Finding = Omit<Difference, 'seller'>;
+
 interface Options {
   since: Date;
   repair: boolean;
 }
 
-interface AtProvider {
-  account: string;
-  providerRef: string;
-}
+export const NO_ANSWER = 'the provider did not answer about it';
 
 /** Well within the provider's rate limit, however many sellers are being read. */
 const atProvider = pLimit(8);
@@ -61,11 +60,7 @@ async function compare(
   ];
 }
 
-async function reconcileOne(
-  context: Context,
-  at: AtProvider,
-  repair: boolean,
-): Promise<Omit<Difference, 'seller'>[]> {
+async function reconcileOne(context: Context, at: AtProvider, repair: boolean): Promise<Finding[]> {
   const { account, providerRef } = at;
   const found = await context.payments
     .forAccount(account)
@@ -78,8 +73,7 @@ async function reconcileOne(
   let left = problems;
   if (repair && found?.state === 'succeeded') {
     // Also when the rows agree, since a dispute that is lost adds no row but revokes the license.
-    const payment =
-      (await findPayment(context.db, at)) ?? (await adoptPayment(context, account, found));
+    const payment = await recordOf(context, account, found);
     if (payment) await settlePayment(context, payment, found);
     if (problems.length > 0) left = await compare(context, at, found);
   }
@@ -107,17 +101,29 @@ async function knownSince({ db }: Context, orgId: string, since: Date): Promise<
   return payments.flatMap(({ providerRef }) => providerRef ?? []);
 }
 
+/** One payment or account that fails must not stop the rest. */
+function reportingFailure(providerRef: string): (error: unknown) => Finding[] {
+  return (error) => {
+    if (!(error instanceof Refusal)) throw error;
+    const problem = error.code === 'payment_unavailable' ? NO_ANSWER : error.message;
+    return [{ providerRef, problem, isRepaired: false }];
+  };
+}
+
+/** Null for a seller who has disconnected its account, which can then no longer be read. */
 export async function reconcileSeller(
   context: Context,
   { id, account }: { id: string; account: string },
   { since, repair }: Options,
-): Promise<Omit<Difference, 'seller'>[]> {
-  const refs = new Set([
-    ...(await atProvider(() => context.payments.forAccount(account).listChanged(since))),
-    ...(await knownSince(context, id, since)),
-  ]);
+): Promise<Finding[] | null> {
+  const changed = await atProvider(() => context.payments.forAccount(account).listChanged(since));
+  if (!changed) {
+    context.log.warn({ orgId: id }, 'the seller has disconnected its account');
+    return null;
+  }
+  const refs = new Set([...changed, ...(await knownSince(context, id, since))]);
   const found = await atProvider.map(refs, (providerRef) =>
-    reconcileOne(context, { account, providerRef }, repair),
+    reconcileOne(context, { account, providerRef }, repair).catch(reportingFailure(providerRef)),
   );
   return found.flat();
 }
@@ -125,21 +131,13 @@ export async function reconcileSeller(
 /** Compares the money rows with the provider. A repair settles each payment as a webhook would have. */
 export async function reconcile(context: Context, options: Options): Promise<Difference[]> {
   const differences: Difference[] = [];
-  for (const { id, name, payoutAccount: account } of await context.db
-    .selectFrom('organizations')
-    .selectAll()
-    .execute()) {
+  const sellers = await context.db.selectFrom('organizations').selectAll().execute();
+  for (const { id, name, payoutAccount: account } of sellers) {
     if (!account) continue;
-    // One seller that has left the provider must not stop the rest.
     const found = await reconcileSeller(context, { id, account }, options).catch(
-      (error: unknown) => {
-        if (!(error instanceof Refusal)) throw error;
-        return [
-          { providerRef: account, problem: 'the account could not be read', isRepaired: false },
-        ];
-      },
+      reportingFailure(account),
     );
-    differences.push(...found.map((difference) => ({ ...difference, seller: name })));
+    for (const finding of found ?? []) differences.push({ ...finding, seller: name });
   }
   return differences;
 }

@@ -1,5 +1,6 @@
 import type * as api from '@fishing-permits/domain/api/payments';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { unrefundedOre } from '@fishing-permits/domain/money';
 import { notFound } from '../../http/errors.ts';
 import { requireAccess } from '../../http/membership.ts';
 import type { Action } from '../../http/route.ts';
@@ -30,8 +31,7 @@ export const refundLicense: Action<typeof api.refundLicense> = async (
   const before = await provider.confirm(payment.providerRef);
   await settlePayment(context, payment, before);
   const returns = before.state === 'succeeded' ? before.returns : [];
-  const { refundedOre } = await ownLicense.executeTakeFirstOrThrow();
-  const leftOre = payment.amountOre - refundedOre;
+  const leftOre = unrefundedOre(await ownLicense.executeTakeFirstOrThrow());
 
   const amountOre = body.amountOre ?? leftOre;
   // Without a requestId, calls that saw the same earlier refunds count as one.

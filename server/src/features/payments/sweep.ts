@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/jobs.ts';
 import { cancelPayment } from './cancel-payment.ts';
@@ -32,10 +33,6 @@ export const sweepPayments: Job = {
       .where('createdAt', '<', new Date(context.now().getTime() - HEAD_START_MS).toISOString())
       .orderBy('createdAt')
       .execute();
-    const queue = unfinished.values();
-    const workers = Array.from({ length: AT_ONCE }, async () => {
-      for (const payment of queue) await sweepOne(context, payment);
-    });
-    await Promise.all(workers);
+    await pLimit(AT_ONCE).map(unfinished, (payment) => sweepOne(context, payment));
   },
 };

@@ -2,14 +2,12 @@ import type * as api from '@fishing-permits/domain/api/payments';
 import type { Context } from '../../context.ts';
 import type { Action } from '../../http/route.ts';
 import { refreshAccount } from '../payouts/refresh-account.ts';
-import { adoptPayment, findPayment } from './find-payment.ts';
+import { recordOf } from './find-payment.ts';
 import { settlePayment } from './settle-payment.ts';
 
 async function readAgain(context: Context, account: string, providerRef: string): Promise<void> {
   const found = await context.payments.forAccount(account).confirm(providerRef);
-  const payment =
-    (await findPayment(context.db, { account, providerRef })) ??
-    (found.state === 'succeeded' && (await adoptPayment(context, account, found)));
+  const payment = await recordOf(context, account, found);
   if (payment) await settlePayment(context, payment, found);
 }
 

@@ -76,8 +76,8 @@ export interface PaymentProvider {
   refund(paymentId: string, details?: RefundDetails): Promise<ProviderPayment>;
   /** A payment that is past cancelling comes back unchanged. */
   cancel(paymentId: string): Promise<ProviderPayment>;
-  /** The ids of the payments that were paid, refunded or disputed since then. */
-  listChanged(since: Date): Promise<string[]>;
+  /** The ids of the payments that were paid, refunded or disputed since then. Null once the seller has disconnected its account. */
+  listChanged(since: Date): Promise<string[] | null>;
 }
 
 /** Only a hint about what to read again, since events come twice, late and out of order. */

@@ -7,6 +7,8 @@ import { type Aftermath, describeIntent, expanded, toMetadata } from './stripe-p
 const NOTHING_SINCE: Aftermath = { refunds: [], disputes: [], feeRefunds: [] };
 /** A payment is made up to half an hour after it is created, and late money later still. */
 const PAYABLE_SECONDS = 24 * 3600;
+/** An inquiry can turn into a chargeback until Stripe closes it, after 120 days. */
+const INQUIRY_SECONDS = 120 * 24 * 3600;
 
 async function oldestFirst<Item>(list: Stripe.ApiListPromise<Item>): Promise<Item[]> {
   return (await Array.fromAsync(list)).toReversed();
@@ -59,6 +61,22 @@ export function stripeProvider(
 
   const confirm = async (id: string): Promise<ProviderPayment> => describe(await retrieve(id));
 
+  async function changedSince(epochSeconds: number): Promise<string[]> {
+    const created = (secondsBefore = 0): Pick<Stripe.RefundListParams, 'created' | 'limit'> => ({
+      created: { gte: Math.max(0, epochSeconds - secondsBefore) },
+      limit: 100,
+    });
+    const ids = new Set<string>();
+    const intents = stripe.paymentIntents.list(created(PAYABLE_SECONDS), onAccount);
+    for await (const { id, status } of intents) if (status === 'succeeded') ids.add(id);
+    const returns = [
+      ...(await oldestFirst(stripe.refunds.list(created(), onAccount))),
+      ...(await oldestFirst(stripe.disputes.list(created(INQUIRY_SECONDS), onAccount))),
+    ];
+    for (const { payment_intent: id } of returns) if (typeof id === 'string') ids.add(id);
+    return [...ids];
+  }
+
   return {
     confirm,
     async createPayment(licenseId, amountOre, { description, offersSwish, sealedOrder } = {}) {
@@ -104,22 +122,10 @@ export function stripeProvider(
         return confirm(id);
       }
     },
-    async listChanged(since) {
-      const gte = Math.floor(since.getTime() / 1000);
-      const recent = { created: { gte }, limit: 100 };
-      const ids = new Set<string>();
-      for await (const { id, status } of stripe.paymentIntents.list(
-        { ...recent, created: { gte: Math.max(0, gte - PAYABLE_SECONDS) } },
-        onAccount,
-      )) {
-        if (status === 'succeeded') ids.add(id);
-      }
-      const returns = [
-        ...(await oldestFirst(stripe.refunds.list(recent, onAccount))),
-        ...(await oldestFirst(stripe.disputes.list(recent, onAccount))),
-      ];
-      for (const { payment_intent: id } of returns) if (typeof id === 'string') ids.add(id);
-      return [...ids];
-    },
+    listChanged: (since) =>
+      changedSince(Math.floor(since.getTime() / 1000)).catch((error: unknown) => {
+        if (error instanceof Stripe.errors.StripePermissionError) return null;
+        throw error;
+      }),
   };
 }

@@ -94,6 +94,8 @@ function returnsOf({ refunds, disputes }: Aftermath): Return[] {
       .filter(({ status }) => !/^(warning_|prevented)/.test(status))
       .map((dispute): Return => ({
         ...common(dispute),
+        // One that began as an inquiry took the money only later.
+        at: instant((dispute.balance_transactions[0] ?? dispute).created),
         kind: 'dispute',
         status: DISPUTE_STATUSES[dispute.status] ?? 'pending',
         key: null,
