@@ -94,6 +94,8 @@ export default {
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: palettes.light.accent },
     ],
+    // Stripe's SDK comes through Swift Package Manager, and `pod install` fails without this.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     ['@stripe/stripe-react-native', { merchantIdentifier: [] }],
     '@maplibre/maplibre-react-native',
     'expo-image',

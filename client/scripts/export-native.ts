@@ -57,6 +57,7 @@ function checkProjects(workDir: string): void {
     ANDROID_PERMISSIONS,
   );
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(read('ios/Podfile.properties.json'), /"ios.useFrameworks": "dynamic"/);
 }
 
 const workDir = mkdtempSync(path.join(tmpdir(), 'fishing-permits-native-'));

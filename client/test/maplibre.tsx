@@ -75,6 +75,11 @@ export function GeoJSONSource({ data }: MapLibre.GeoJSONSourceProps) {
 export const Layer = (_props: MapLibre.LayerProps) => null;
 
 export function Marker({ id = '', lngLat, onPress, children }: MapLibre.MarkerProps) {
-  const press = { onPress: () => onPress?.(event({ id, lngLat, point: [0, 0] })) };
-  return <View {...press}>{children}</View>;
+  function press() {
+    let bubbles = true;
+    const stopPropagation = () => void (bubbles = false);
+    onPress?.({ ...event({ id, lngLat, point: [0, 0] as MapLibre.PixelPoint }), stopPropagation });
+    if (bubbles) fakeMap.press(lngLat[1], lngLat[0]);
+  }
+  return <View {...{ onPress: press }}>{children}</View>;
 }

@@ -32,6 +32,7 @@ import { queueWrite } from './outbox';
 import { forgetAccount, signIn, signOut, useProfile } from './session';
 import { catchReports, licenses, orgLicenses, outbox, valuesOf } from './store/tables';
 import { syncNow } from './sync-status';
+import { unfinishedPayment } from './unfinished-payment';
 
 const inspector = sampleMember('inspector');
 const stranger = sampleProfile({ userId: sampleId(60), email: 'other@example.com' });
@@ -197,6 +198,7 @@ test.each([
   ],
 ])('an account that is deleted %s leaves nothing', async (_, deleteAccount) => {
   await seedEverything();
+  await unfinishedPayment.set({ userId: IDS.user });
   await deleteAccount();
   expect(rawContents()).not.toContain(IDS.user);
   expect(rawContents()).not.toContain(IDS.license);

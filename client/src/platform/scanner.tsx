@@ -1,10 +1,13 @@
-import { CameraView, type PermissionResponse, useCameraPermissions } from 'expo-camera';
+import {
+  CameraView,
+  type PermissionResponse,
+  PermissionStatus,
+  useCameraPermissions,
+} from 'expo-camera';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { isInForeground$ } from './network';
 import { prepareDecoder } from './qr-decoder';
-
-export { PermissionStatus } from 'expo-camera';
 
 prepareDecoder();
 
@@ -20,6 +23,11 @@ export function useCameraPermission(): [PermissionResponse | null, () => Promise
     return () => returns.unsubscribe();
   }, [reread]);
   return [permission, ask];
+}
+
+/** Android calls a lapsed "Only this time" denied, and a browser always claims that it can ask again. */
+export function canAskFor({ status, canAskAgain }: PermissionResponse): boolean {
+  return Platform.OS === 'android' ? canAskAgain : status === PermissionStatus.UNDETERMINED;
 }
 
 interface ScannerProps {

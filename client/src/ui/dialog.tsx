@@ -31,8 +31,9 @@ export function Dialog({ title, onClose, actions, children }: DialogProps): Reac
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      // On the web a modal takes no focus until it has finished fading in.
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+      // While one fades, the web gives it no focus, and iOS drops a modal that would replace it.
+      animationType={Platform.OS === 'android' ? 'fade' : 'none'}
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

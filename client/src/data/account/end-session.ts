@@ -8,6 +8,7 @@ import {
   outbox,
   unreadCache,
 } from '../store/tables';
+import { unfinishedPayment } from '../unfinished-payment';
 import {
   ifStillSignedIn,
   ownCheckpoint,
@@ -36,6 +37,7 @@ export async function clearSession(ending: Ending): Promise<void> {
 
 async function removeOwnRecords(ending: Ending): Promise<void> {
   await ownCheckpoint.reset();
+  await unfinishedPayment.reset();
   await licenses.removeWhere({});
   await catchReports.removeWhere({});
   const userId = await ownerId.read();

@@ -1,10 +1,11 @@
 import * as accounts from '@fishing-permits/domain/api/accounts';
 import { putCatchReport } from '@fishing-permits/domain/api/catch-reports';
+import { putInspectionLog } from '@fishing-permits/domain/api/inspection';
 import { leaveOrganization } from '@fishing-permits/domain/api/members';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { fakeApi, goOffline, seedDevice, server } from '@test/device';
 import { renderScreens } from '@test/render';
-import { sampleLicense, sampleMember, sampleProfile, sampleReport } from '@test/samples';
+import { IDS, sampleLicense, sampleMember, sampleProfile, sampleReport } from '@test/samples';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { queueWrite } from '@/data/outbox';
 import { AccountScreen } from './account-screen';
@@ -32,6 +33,20 @@ test('an inspector leaves an association after a question', async () => {
   expect(await screen.findByText('Leave Exempelföreningen?')).toBeVisible();
   await press('Leave');
   await waitFor(() => expect(screen.queryByText('Sales list')).toBeNull());
+});
+
+test('an inspector stays a member while a logged check cannot be sent', async () => {
+  await seedDevice({ signedInAs: sampleMember('inspector') });
+  const leave = fakeApi.on(leaveOrganization, () => ({}));
+  fakeApi.on(putInspectionLog, () => Promise.reject(new Refusal('rate_limited')));
+  const checkedAt = new Date().toISOString();
+  const body = { orgId: IDS.org, code: '123456789', result: 'valid', wasOffline: true, checkedAt };
+  await queueWrite(putInspectionLog, { params: { id: IDS.license }, body });
+  await open();
+  await press('Leave the association');
+  await press('Leave');
+  expect(await screen.findByText(/Try again/)).toBeVisible();
+  expect(leave).not.toHaveBeenCalled();
 });
 
 test('a new name shows at once, and a new language reaches the app and the server', async () => {

@@ -1,11 +1,15 @@
+import { putInspectionLog } from '@fishing-permits/domain/api/inspection';
 import { leaveOrganization } from '@fishing-permits/domain/api/members';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Profile } from '@fishing-permits/domain/schemas/profile';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Landmark from 'lucide-react-native/icons/landmark';
 import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
+import { firstValueFrom } from 'rxjs';
 import { api } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
+import { watchWrites } from '@/data/outbox';
 import { syncNow } from '@/data/sync-status';
 import { useStrings } from '@/i18n/use-strings';
 import { ErrorBanner } from '@/ui/banner';
@@ -29,6 +33,9 @@ export function Membership({ orgId, orgName, role }: Profile['memberships'][numb
     if (!(await confirm(question))) return;
     // Checks that still wait on this device are accepted only from a member.
     await syncNow();
+    const logs = await firstValueFrom(watchWrites(putInspectionLog));
+    if (logs.some(({ state, body }) => state === 'waiting' && body?.orgId === orgId))
+      throw new Refusal('unavailable');
     await api(leaveOrganization, { params: { orgId } });
   });
 

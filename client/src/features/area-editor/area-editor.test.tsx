@@ -4,7 +4,7 @@ import { fakeApi, seedDevice } from '@test/device';
 import { fakeMap } from '@test/maplibre';
 import { currentHref, renderScreens } from '@test/render';
 import { IDS, sampleArea, sampleMember, sampleProduct } from '@test/samples';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -94,14 +94,17 @@ test('an import names what is wrong with a file, and saves only the chosen shape
   ];
   getDocumentAsync.mockResolvedValue({ assets: [{ name: 'a.gpx', file: new Blob(['<gpx/>']) }] });
   fakeApi
-    .on(editor.importBoundaries, () => ({ shapes }))
+    .on(editor.importBoundaries, () => ({ shapes, skipped: { outsideSweden: 0, openLines: 2 } }))
     .mockRejectedValueOnce(new Refusal('only_points'));
   const save = fakeApi.on(editor.saveBoundary, () => draft);
   await openOverview();
   for (const text of ['Boundary', 'Import a map file']) await press(text);
   expect(await screen.findByText(/holds only points/)).toBeVisible();
 
-  for (const text of ['Import a map file', 'Grannsjön', 'Save']) await press(text);
+  for (const text of ['Import a map file', 'Grannsjön']) await press(text);
+  expect(screen.getByText(/^2 lines in the file/)).toBeVisible();
+  expect(screen.queryByText(/outside Sweden/)).toBeNull();
+  await press('Save');
   expect(await sentTo(save)).toEqual({ shapes: [pond] });
 });
 
@@ -135,6 +138,15 @@ test('a place is added where the map is tapped', async () => {
   expect((await sentTo(save)).pointsOfInterest).toEqual([
     { name: 'Rampen', kind: 'launch', lat: 58.912_35, lon: 13.2 },
   ]);
+});
+
+test('a tap on a pin opens that place, and adds none', async () => {
+  const ramp = { id: IDS.area, name: 'Rampen', kind: 'launch', lat: 58.9, lon: 13.2 };
+  await openOverview({ ...draft, pointsOfInterest: [ramp] });
+  await press('Parking, ramps and shelters');
+  await screen.findByLabelText('Zoom in');
+  await fireEvent.press(await screen.findByLabelText('Rampen'));
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Rampen');
 });
 
 test('a price under 3 kr is refused beside its field, and a product can be retired', async () => {

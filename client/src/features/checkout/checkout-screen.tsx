@@ -7,7 +7,7 @@ import { useArea } from '@/data/catalogue';
 import { useLicense } from '@/data/licenses';
 import { useProfile } from '@/data/session';
 import { ReportFirst } from '@/features/catches/report-first';
-import { useUnfinishedPayment } from '@/features/payments/unfinished-payment';
+import { useUnfinishedPayment } from '@/features/payments/follow-payment';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';

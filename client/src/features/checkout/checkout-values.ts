@@ -4,7 +4,7 @@ import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import { swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import type { StartChoice } from '@fishing-permits/domain/validity';
 import type { InferType } from 'yup';
-import type { UnfinishedPayment } from '@/features/payments/unfinished-payment';
+import type { UnfinishedPayment } from '@/data/unfinished-payment';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 
 /** As the route takes it, except that a companion's field may be left empty. */

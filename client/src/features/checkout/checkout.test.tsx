@@ -14,7 +14,7 @@ import {
 } from '@test/samples';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ResumePayment } from '@/features/payments/resume-payment';
-import { useUnfinishedPayment } from '@/features/payments/unfinished-payment';
+import { useUnfinishedPayment } from '@/features/payments/follow-payment';
 import { redirectSystemPath } from '@/platform/payment-link';
 import { CheckoutScreen } from './checkout-screen';
 

@@ -12,14 +12,10 @@ import { router, useNavigation } from 'expo-router';
 import { type ComponentProps, useRef, useState } from 'react';
 import { api } from '@/data/api';
 import { refreshArea } from '@/data/catalogue';
+import type { UnfinishedPayment } from '@/data/unfinished-payment';
 import type { Bill } from '@/features/payments/payment-frame';
 import type { PaymentSheet } from '@/features/payments/payment-sheet';
-import {
-  askAbout,
-  beginPayment,
-  type UnfinishedPayment,
-  useUnfinishedPayment,
-} from '@/features/payments/unfinished-payment';
+import { askAbout, beginPayment, useUnfinishedPayment } from '@/features/payments/follow-payment';
 
 type Purchase = UnfinishedPayment['purchase'];
 

@@ -5,6 +5,7 @@ import { fakeApi, goOffline, goOnline, seedDevice } from '@test/device';
 import { renderScreens } from '@test/render';
 import { hoursFromNow, IDS, sampleArea, sampleId, sampleMember, sampleRecord } from '@test/samples';
 import { act, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { notificationAsync } from 'expo-haptics';
 import { SalesScreen } from '@/features/sales/sales-screen';
 import { testSigner } from '../../../../domain/test/signer.ts';
@@ -17,7 +18,11 @@ const mockCamera = { status: 'granted', props: undefined };
 jest.mock('expo-camera', () => ({
   PermissionStatus: { UNDETERMINED: 'undetermined' },
   useCameraPermissions: () => [
-    { status: mockCamera.status, granted: mockCamera.status === 'granted' },
+    {
+      status: mockCamera.status === 'lapsed' ? 'denied' : mockCamera.status,
+      granted: mockCamera.status === 'granted',
+      canAskAgain: mockCamera.status !== 'denied',
+    },
   ],
   CameraView: (props) => void (mockCamera.props = props),
 }));
@@ -89,6 +94,15 @@ test('with the camera denied the field remains, and a hanging network falls back
   expect(await screen.findByText('offline check', {}, { timeout: 9000 })).toBeVisible();
   expect(screen.getByText('Åsa Öberg')).toBeVisible();
   expect(screen.queryByLabelText(/^Camera/, { includeHiddenElements: true })).toBeNull();
+});
+
+test('on Android, a camera that was allowed only once can be asked for again', async () => {
+  mockCamera.status = 'lapsed';
+  await open();
+  await screen.findByLabelText('Card number');
+  expect(screen.queryAllByRole('button', { name: /camera|scan/i })).toHaveLength(
+    Platform.OS === 'android' ? 1 : 0,
+  );
 });
 
 test('online the server decides, and another seller’s card shows no holder', async () => {

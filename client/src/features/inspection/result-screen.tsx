@@ -3,7 +3,7 @@ import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { LIMITS } from '@fishing-permits/domain/schemas/fields';
 import { verdictWarnings } from '@fishing-permits/domain/verdict-warnings';
 import { randomUUID } from 'expo-crypto';
-import { useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
 import CheckIcon from 'lucide-react-native/icons/check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useEffectEvent, useLayoutEffect, useState } from 'react';
@@ -81,6 +81,7 @@ function Result({ check, orgId }: { check: Check; orgId: string }): ReactNode {
   const minutes = Math.round(Math.abs(useSyncStatus().clockSkewMs) / 60_000);
   const { position } = useLocation();
   const withPosition = useDeviceValue(logsPosition);
+  const navigation = useNavigation();
   const logsEvery = useDeviceValue(logsEveryCheck);
   const [id] = useState(randomUUID);
   const [note, setNote] = useState('');
@@ -106,7 +107,7 @@ function Result({ check, orgId }: { check: Check; orgId: string }): ReactNode {
   function logAndLeave(): void {
     setIsLeaving(true);
     log()
-      .then(() => goBack('/inspect'), setFailure)
+      .then(() => navigation.isFocused() && goBack('/inspect'), setFailure)
       .finally(() => setIsLeaving(false));
   }
 

@@ -5,7 +5,7 @@ import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStrings } from '@/i18n/use-strings';
-import { PermissionStatus, Scanner, useCameraPermission } from '@/platform/scanner';
+import { canAskFor, Scanner, useCameraPermission } from '@/platform/scanner';
 import { Button, IconButton } from '@/ui/button';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
@@ -24,7 +24,7 @@ export function Viewfinder({ onScan }: { onScan: (text: string) => void }): Reac
   if (hasFailed || !permission) return null;
   if (!permission.granted) {
     return (
-      permission.status === PermissionStatus.UNDETERMINED && (
+      canAskFor(permission) && (
         <Button
           icon={ScanLine}
           label={t('startCamera')}

@@ -1,27 +1,14 @@
-/** The payment under way is kept on the device, so that it survives a redirect or a killed app. */
 import {
   type cancelPayment,
   confirmPayment,
   type PaymentOutcome,
 } from '@fishing-permits/domain/api/payments';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import type { DeclineReason, PurchaseDetails } from '@fishing-permits/domain/schemas/checkout';
 import { api } from '@/data/api';
-import { deviceValue, useDeviceValue } from '@/data/device-value';
+import { useDeviceValue } from '@/data/device-value';
 import { storeLicense } from '@/data/licenses';
 import { useProfile } from '@/data/session';
-
-export interface UnfinishedPayment {
-  paymentId: string;
-  userId: string;
-  areaId: string;
-  /** What was in the form. */
-  purchase: PurchaseDetails & { productId: string };
-  /** Why the last try failed. */
-  reason?: DeclineReason;
-}
-
-const unfinishedPayment = deviceValue<UnfinishedPayment | null>('unfinishedPayment', null);
+import { type UnfinishedPayment, unfinishedPayment } from '@/data/unfinished-payment';
 
 let lastBegunId: string | undefined;
 

@@ -10,7 +10,7 @@ import { type Bill, PaymentFrame } from './payment-frame';
 import { strings } from './strings';
 import { StripePaymentSheet } from './stripe-payment-sheet';
 import { TestPaymentSheet } from './test-payment-sheet';
-import { watchPayment } from './unfinished-payment';
+import { watchPayment } from './follow-payment';
 
 interface PaymentSheetProps {
   bill: Bill;

@@ -1,7 +1,7 @@
 import type { PaymentOutcome } from '@fishing-permits/domain/api/payments';
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { isLeftOver, useUnfinishedPayment, watchPayment } from './unfinished-payment';
+import { isLeftOver, useUnfinishedPayment, watchPayment } from './follow-payment';
 
 function Watch({ paymentId }: { paymentId: string }): ReactNode {
   const isAtCheckout = usePathname().startsWith('/checkout/');

@@ -67,7 +67,11 @@ export function Canvas({
           key={marker.id}
           id={marker.id}
           lngLat={[marker.at.lon, marker.at.lat]}
-          onPress={marker.onPress}
+          onPress={(event) => {
+            // It would otherwise bubble up, and count as a tap on the map too.
+            event.stopPropagation();
+            marker.onPress?.();
+          }}
         >
           <View
             accessible
