@@ -3,7 +3,7 @@ import type { Profile } from '@fishing-permits/domain/schemas/profile';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
-import { compileOnce } from '../db/compile-once.ts';
+import { batchedLookup } from '../db/batched-lookup.ts';
 import type { Db } from '../db/database.ts';
 import { readSessionToken, signSessionToken } from './session-token.ts';
 
@@ -41,13 +41,12 @@ async function whyEnded(db: Db, userId: string): Promise<Refusal> {
   return new Refusal('unauthenticated', { reason: deleted && 'account_deleted' });
 }
 
-const findSession = compileOnce((db, { sessionId }: { sessionId: string }) =>
+const findSession = batchedLookup('sessions.id', (db) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['userId', 'email', 'displayName', 'language', 'isOperator', 'createdAt', 'expiresAt'])
-    .select(MEMBERSHIPS.as('memberships'))
-    .where('sessions.id', '=', sessionId),
+    .select(MEMBERSHIPS.as('memberships')),
 );
 
 export async function authenticate(
@@ -59,7 +58,7 @@ export async function authenticate(
   if (!claimed) throw new Refusal('unauthenticated');
   const sessionId = claimed.id;
 
-  const [session] = await findSession(db, { sessionId });
+  const [session] = await findSession(db, sessionId);
   if (!session || session.expiresAt <= now().toISOString())
     throw await whyEnded(db, claimed.userId);
 

@@ -1,6 +1,7 @@
 import type { VatRate } from '@fishing-permits/domain/money';
 import type { PermitProduct, ProductTerms } from '@fishing-permits/domain/schemas/product';
 import { sql } from 'kysely';
+import { batchedLookup } from '../../db/batched-lookup.ts';
 import type { Db } from '../../db/database.ts';
 import { notFound } from '../../http/errors.ts';
 
@@ -20,19 +21,35 @@ export interface Offer extends Pick<
   requiresReports: boolean;
 }
 
+const findOffer = batchedLookup('permitProducts.id', (db) =>
+  db
+    .selectFrom('permitProducts')
+    .innerJoin('currentSnapshots', 'productId', 'permitProducts.id')
+    .innerJoin('snapshots', 'snapshots.id', 'snapshotId')
+    .innerJoin('areas', 'areas.id', 'permitProducts.areaId')
+    .innerJoin('organizations', 'organizations.id', 'areas.orgId')
+    .select([
+      'permitProducts.id',
+      'permitProducts.areaId',
+      'priceOre',
+      'buyerChoosesHour',
+      'dailyQuota',
+      'maxCompanions',
+      'snapshotId',
+      'product as terms',
+      'areaName',
+      'areas.orgId',
+      'vatRate',
+      'payoutAccount',
+      'takesPayments',
+      'offersSwish',
+      sql<boolean>`permit_products.active and published and organizations.active`.as('isListed'),
+      sql<boolean>`catch_reporting = 'required'`.as('requiresReports'),
+    ]),
+);
+
 export async function readOffer(db: Db, productId: string): Promise<Offer> {
-  const { rows } = await sql<Offer>`
-    select p.id, p.area_id, p.price_ore, p.buyer_chooses_hour, p.daily_quota, p.max_companions,
-      c.snapshot_id, s.product as terms, p.active and a.published and o.active as is_listed,
-      s.area_name, a.org_id, o.vat_rate, o.payout_account, o.takes_payments, o.offers_swish,
-      a.catch_reporting = 'required' as requires_reports
-    from permit_products p
-    join current_snapshots c on c.product_id = p.id
-    join snapshots s on s.id = c.snapshot_id
-    join areas a on a.id = p.area_id
-    join organizations o on o.id = a.org_id
-    where p.id = ${productId}`.execute(db);
-  const [offer] = rows;
+  const [offer] = await findOffer(db, productId);
   if (!offer) throw notFound();
   return offer;
 }

@@ -3,7 +3,7 @@ import { readCode } from '@fishing-permits/domain/qr-code';
 import type { Verdict } from '@fishing-permits/domain/schemas/inspection';
 import { judge } from '@fishing-permits/domain/verdict';
 import type { Context } from '../../context.ts';
-import { compileOnce } from '../../db/compile-once.ts';
+import { batchedLookup } from '../../db/batched-lookup.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Caller } from '../../http/session.ts';
 import { selectLicenseRecords } from '../licenses/read-licenses.ts';
@@ -14,9 +14,7 @@ import { selectLicenseRecords } from '../licenses/read-licenses.ts';
  */
 const MISSES = { name: 'verify-card', tries: 100, perMinutes: 60 };
 
-const findRecord = compileOnce((db, { cardNumber }: { cardNumber: string }) =>
-  selectLicenseRecords(db).where('cardNumber', '=', cardNumber),
-);
+const findRecord = batchedLookup('cardNumber', selectLicenseRecords, 'text');
 
 export async function judgeCode(
   context: Context,
@@ -28,7 +26,7 @@ export async function judgeCode(
   if (!code) throw new Refusal('unreadable_code', { field: 'code' });
   const { cardNumber } = code;
 
-  const [record] = await findRecord(context.db, { cardNumber });
+  const [record] = await findRecord(context.db, cardNumber);
   const orgIds = caller.memberships.map(({ orgId }) => orgId);
   const verdict = judge(code, {
     record,

@@ -1,6 +1,6 @@
 import type { PaymentOutcome } from '@fishing-permits/domain/api/payments';
 import type { Context } from '../../context.ts';
-import { compileOnce } from '../../db/compile-once.ts';
+import { batchedLookup } from '../../db/batched-lookup.ts';
 import { notFound } from '../../http/errors.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
 import { PAYMENT_COLUMNS, type PaymentRow } from './payment-row.ts';
@@ -11,15 +11,8 @@ interface OwnPayment {
   userId: string;
 }
 
-const findOwnPayment = compileOnce((db, { paymentId: id, userId }: OwnPayment) =>
-  db
-    .selectFrom('payments')
-    .select(PAYMENT_COLUMNS)
-    .where((eb) => eb.and({ id, userId })),
-);
-const findLicense = compileOnce((db, { id }: { id: string }) =>
-  selectLicenses(db).where('licenses.id', '=', id),
-);
+const findPayment = batchedLookup('id', (db) => db.selectFrom('payments').select(PAYMENT_COLUMNS));
+const findLicense = batchedLookup('licenses.id', selectLicenses);
 
 /** Takes one step with the caller's own payment, unless it is paid, and says how it then stands. */
 export async function outcomeAfter(
@@ -28,12 +21,12 @@ export async function outcomeAfter(
   own: OwnPayment,
 ): Promise<PaymentOutcome> {
   const { db } = context;
-  const [payment] = await findOwnPayment(db, own);
-  if (!payment) throw notFound();
+  const [payment] = await findPayment(db, own.paymentId);
+  if (payment?.userId !== own.userId) throw notFound();
   if (payment.status !== 'paid') {
     const settlement = await step(context, payment);
     if (settlement.status !== 'paid') return settlement;
   }
-  const [license] = await findLicense(db, { id: payment.licenseId });
+  const [license] = await findLicense(db, payment.licenseId);
   return { status: 'paid', license };
 }

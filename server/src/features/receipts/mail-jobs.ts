@@ -1,6 +1,6 @@
 /** These jobs hold only an id, and look the buyer up when they run. A deleted account gets no mail. */
 import type { Context } from '../../context.ts';
-import { compileOnce } from '../../db/compile-once.ts';
+import { batchedLookup } from '../../db/batched-lookup.ts';
 import type { Job } from '../../jobs/jobs.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
 import { sendMail, textOf } from '../mail/send-mail.ts';
@@ -8,18 +8,17 @@ import { creditNoteMessage, type Purchase, purchaseMessage } from './letters.ts'
 import { permitFile } from './permit-file.ts';
 import { readReceipts } from './read-receipts.ts';
 
-const findWithBuyer = compileOnce((db, { licenseId }: { licenseId: string }) =>
+const findWithBuyer = batchedLookup('licenses.id', (db) =>
   selectLicenses(db)
     .innerJoin('users', 'users.id', 'licenses.userId')
-    .select(['users.email', 'users.language'])
-    .where('licenses.id', '=', licenseId),
+    .select(['users.email', 'users.language']),
 );
 
 async function readPurchase(
   { db, settings }: Context,
   licenseId: string,
 ): Promise<(Purchase & { to: string }) | null> {
-  const [row] = await findWithBuyer(db, { licenseId });
+  const [row] = await findWithBuyer(db, licenseId);
   if (!row) return null;
   const { email, language, ...license } = row;
   return { to: email, language, license, settings };

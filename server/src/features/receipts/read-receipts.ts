@@ -1,10 +1,10 @@
 import type { Language } from '@fishing-permits/domain/languages';
 import { type Movement, type Receipt, receiptsOf } from '@fishing-permits/domain/receipt';
 import type { License } from '@fishing-permits/domain/schemas/license';
-import { compileOnce } from '../../db/compile-once.ts';
+import { batchedLookup } from '../../db/batched-lookup.ts';
 import type { Db } from '../../db/database.ts';
 
-const readMovements = compileOnce((db, { licenseId }: { licenseId: string }) =>
+const readMovements = batchedLookup('payments.licenseId', (db) =>
   db
     .selectFrom('moneyRows')
     .innerJoin('payments', 'payments.id', 'moneyRows.paymentId')
@@ -16,7 +16,6 @@ const readMovements = compileOnce((db, { licenseId }: { licenseId: string }) =>
       'moneyRows.vatRate',
       'moneyRows.bookedAt',
     ])
-    .where('payments.licenseId', '=', licenseId)
     .where('moneyRows.kind', 'in', ['sale', 'refund'])
     .where('moneyRows.amountOre', '<>', 0)
     .orderBy('moneyRows.id')
@@ -29,6 +28,6 @@ export async function readReceipts(
   license: License,
   language: Language,
 ): Promise<Receipt[]> {
-  const movements = await readMovements(db, { licenseId: license.id });
+  const movements = await readMovements(db, license.id);
   return receiptsOf(license, movements, language);
 }

@@ -3,6 +3,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Insertable } from 'kysely';
 import { json } from '../../db/columns.ts';
+import { batchedLookup } from '../../db/batched-lookup.ts';
 import { compileOnce } from '../../db/compile-once.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -35,11 +36,10 @@ const COLUMNS = [
   'changedAt',
 ] as const;
 
-const findPayment = compileOnce((db, key: Pick<LocalPayment, 'id' | 'account'>) =>
-  db
-    .selectFrom('localPayments')
-    .select(COLUMNS)
-    .where((eb) => eb.and(key)),
+const findPayment = batchedLookup(
+  'id',
+  (db) => db.selectFrom('localPayments').select(COLUMNS),
+  'text',
 );
 const insertUnlessRepeated = compileOnce((db, payment: Insertable<Tables['localPayments']>) =>
   db
@@ -67,8 +67,8 @@ function withRefund(
 
 function localProvider({ db, now }: LocalParts, account: string): PaymentProvider {
   async function confirm(id: string): Promise<ProviderPayment> {
-    const [payment] = await findPayment(db, { id, account });
-    if (!payment) throw notFound();
+    const [payment] = await findPayment(db, id);
+    if (payment?.account !== account) throw notFound();
     return describeLocalPayment(payment, now());
   }
 
