@@ -54,9 +54,8 @@ function ProductRow({ product, href }: { product: PermitProduct; href?: Href }):
   const t = useStrings(strings);
   const words = useProductWords();
   const { name, condition, dailyQuota, maxCompanions } = localize(product, useLanguage());
-  const length = words.length(product);
   const terms = [
-    !name.endsWith(` ${length}`) && length,
+    words.lengthUnlessNamed({ ...product, name }),
     condition,
     maxCompanions > 0 && t('companions', { count: maxCompanions }),
     dailyQuota !== null && t('quota', { count: dailyQuota }),

@@ -45,6 +45,8 @@ const LEAP_YEAR = 2028;
 export interface ProductWords {
   /** "24 hours", "1 day, until midnight", "Season 1 May – 30 Sept" */
   length: (product: ProductLength) => string;
+  /** The same, to go under a name that does not already say it. */
+  lengthUnlessNamed: (product: ProductLength & { name: string }) => string | undefined;
   /** "Closed 1 Oct – 30 Nov", or null when it is never closed. */
   closed: (closedPeriods: readonly YearlyRange[]) => string | null;
   /** "1 Oct – 30 Nov" */
@@ -61,19 +63,25 @@ export function useProductWords(): ProductWords {
   const range = ({ from, to }: YearlyRange): string =>
     from === to ? day(from) : `${day(from)} – ${day(to)}`;
 
+  function lengthOf({ kind, durationHours, durationDays, season }: ProductLength): string {
+    if (kind === 'season' && season) {
+      const isWholeYear = season.from === '01-01' && season.to === '12-31';
+      return isWholeYear ? t('calendarYear') : t('season', { range: range(season) });
+    }
+    if (kind === 'days') return t('days', { count: durationDays ?? 0 });
+    const hours = durationHours ?? 0;
+    return hours > LONGEST_IN_HOURS && hours % 24 === 0
+      ? t('fullDays', { count: hours / 24 })
+      : t('hours', { count: hours });
+  }
+
   return {
     range,
-    length({ kind, durationHours, durationDays, season }) {
-      if (kind === 'season' && season) {
-        const isWholeYear = season.from === '01-01' && season.to === '12-31';
-        return isWholeYear ? t('calendarYear') : t('season', { range: range(season) });
-      }
-      if (kind === 'days') return t('days', { count: durationDays ?? 0 });
-      const hours = durationHours ?? 0;
-      return hours > LONGEST_IN_HOURS && hours % 24 === 0
-        ? t('fullDays', { count: hours / 24 })
-        : t('hours', { count: hours });
+    lengthUnlessNamed(product) {
+      const length = lengthOf(product);
+      return product.name.endsWith(` ${length}`) ? undefined : length;
     },
+    length: lengthOf,
     closed: (periods) =>
       periods.length > 0 ? t('closed', { ranges: periods.map(range).join(', ') }) : null,
     price: (priceOre) => (priceOre === 0 ? t('free') : formatOre(priceOre)),

@@ -119,7 +119,7 @@ export function CheckoutForm({
           options={products.map((each) => ({
             value: each.id,
             label: each.name,
-            description: words.length(each),
+            description: words.lengthUnlessNamed(each),
             detail: words.price(each.priceOre),
           }))}
         />

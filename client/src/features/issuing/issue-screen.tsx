@@ -115,7 +115,7 @@ function IssueForm({
         options={products.map((each) => ({
           value: each.id,
           label: localize(each, language).name,
-          description: words.length(each),
+          description: words.lengthUnlessNamed(each),
         }))}
         value={product.id}
         onChange={(id) => setProduct(products.find((each) => each.id === id) ?? product)}

@@ -1,4 +1,4 @@
-import { SWEDEN } from '@fishing-permits/domain/geo';
+import { type Bounds, SWEDEN } from '@fishing-permits/domain/geo';
 import Fish from 'lucide-react-native/icons/fish';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinSearch from 'lucide-react-native/icons/map-pin-search';
@@ -21,6 +21,9 @@ import { strings } from './strings';
 import { useGoToUser } from './use-go-to-user';
 import { useOutlinedAreas } from './use-outlined-areas';
 import { WhereAmISheet } from './where-am-i-sheet';
+
+/** With some sea below Skåne, where the buttons lie on a phone. */
+const OPENING_VIEW: Bounds = [SWEDEN[0], SWEDEN[1] - 1, SWEDEN[2], SWEDEN[3]];
 
 type OpenSheet = { kind: 'pin'; areaId: string } | { kind: 'region' | 'whereAmI' };
 
@@ -53,7 +56,7 @@ export function MapScreen(): ReactNode {
       <MapView
         ref={camera}
         label={t('mapOfWaters')}
-        bounds={SWEDEN}
+        bounds={OPENING_VIEW}
         clustered
         pins={pins}
         shapes={shapes}
@@ -95,7 +98,7 @@ export function MapScreen(): ReactNode {
           region={region}
           onShowSweden={() => {
             close();
-            camera.current?.fit(SWEDEN);
+            camera.current?.fit(OPENING_VIEW);
           }}
           onClose={close}
         />

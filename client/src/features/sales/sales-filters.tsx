@@ -27,7 +27,7 @@ export function SalesFilters({ filter, areas, onChange }: SalesFiltersProps): Re
   return (
     <VStack gap="md">
       <SearchField label={t('search')} value={filter.q ?? ''} onChange={(q) => onChange({ q })} />
-      <Chips label={t('status')} scroll>
+      <Chips label={t('status')}>
         {STATUSES.map((status) => (
           <Chip
             key={status ?? 'all'}

@@ -21,7 +21,10 @@ export const AuditScreen = adminPage(function Audit({ orgId }) {
   );
   return (
     <Screen title={t('title')} backTo={`/orgs/${orgId}`} onRefresh={pages.refetch}>
-      <PagedGroup query={pages} empty={<Empty icon={ScrollText} title={t('empty')} />}>
+      <PagedGroup
+        query={pages}
+        empty={<Empty icon={ScrollText} title={t('empty')} message={t('emptyMessage')} />}
+      >
         {({ events }) =>
           events.map(({ id, action, subject, note, actorName, happenedAt }) => (
             <Row

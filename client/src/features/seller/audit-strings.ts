@@ -27,6 +27,7 @@ export const auditStrings = defineStrings({
     members_imported: 'Members’ permits issued',
     title: 'History',
     empty: 'Nothing has happened yet',
+    emptyMessage: 'Changes, refunds and issued permits are listed here, with who made them.',
   },
   sv: {
     seller_applied: 'Ansökte om att sälja',
@@ -54,6 +55,8 @@ export const auditStrings = defineStrings({
     members_imported: 'Medlemskort utfärdade',
     title: 'Historik',
     empty: 'Inget har hänt än',
+    emptyMessage:
+      'Här listas ändringar, återbetalningar och utfärdade kort, och vem som gjorde dem.',
   },
   de: {
     seller_applied: 'Antrag gestellt',
@@ -81,5 +84,7 @@ export const auditStrings = defineStrings({
     members_imported: 'Mitgliedskarten ausgestellt',
     title: 'Verlauf',
     empty: 'Noch ist nichts geschehen',
+    emptyMessage:
+      'Hier stehen Änderungen, Erstattungen und ausgestellte Karten, und von wem sie sind.',
   },
 });

@@ -7,7 +7,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/i18n/use-strings';
 import { useTextScale } from '@/platform/text-size';
 import { Icon } from '@/ui/icon';
@@ -96,6 +96,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
 
 const useStyles = themedStyles((colors) => ({
   bar: {
+    ...Platform.select({ web: { order: 1 } }),
     backgroundColor: colors.surface,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderColor: colors.separator,

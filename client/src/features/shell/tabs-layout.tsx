@@ -1,10 +1,14 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useProfile } from '@/data/session';
 import { useDropWithdrawnFiles } from '@/features/area/downloads';
 import { useKeepGuidePictures } from '@/features/guides/use-keep-pictures';
 import { useIsWide } from '@/ui/use-is-wide';
 import { TabBar } from './tab-bar';
+
+/** On the web it is drawn at the bottom but comes first, so that a keyboard need not pass a long list. */
+const BAR_POSITION = Platform.OS === 'web' ? 'top' : 'bottom';
 
 export function TabsLayout(): ReactNode {
   const isWide = useIsWide();
@@ -14,7 +18,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : BAR_POSITION }}
     >
       <Tabs.Screen name="index" />
       <Tabs.Screen name="map" />
