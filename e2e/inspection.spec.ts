@@ -1,12 +1,13 @@
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { refundLicense } from '@fishing-permits/domain/api/payments';
 import { listSales } from '@fishing-permits/domain/api/sales';
 import { getMe } from '@fishing-permits/domain/api/session';
 import type { Browser, Page } from '@playwright/test';
 import config from '../playwright.config.ts';
 import { type Account, DEMO_ACCOUNTS } from './support/api.ts';
-import { fakeCameraFlags, holdUpToCamera } from './support/camera.ts';
+import { fakeCameraFlags, holdUpCode, holdUpToCamera } from './support/camera.ts';
 import { expect, test } from './support/fixtures.ts';
 import { capture, expectAccessible, goOffline, goOnline, signIn } from './support/page.ts';
 import { buyThroughApi } from './support/purchase.ts';
@@ -74,6 +75,42 @@ test('a permit bought after the inspector lost coverage scans as Valid, with its
   await context.grantPermissions(['camera']);
   await page.goto('/inspect');
   await expect(verdictOn(page)).toHaveText(/^Valid\s*Nyss Köpt\s*offline check$/);
+});
+
+test('twenty people in a row are checked offline, with one tap for each', async ({
+  page,
+  context,
+  api,
+}) => {
+  const angler = await api.as(await api.createUser());
+  const admin = await api.as(DEMO_ACCOUNTS.admin);
+  const buy = (holderName: string) => buyThroughApi(angler, { holderName });
+  const queue: [code: string, verdict: RegExp][] = [];
+  for (let place = 1; place <= 17; place += 1)
+    queue.push([(await buy(`Person ${place}`)).qrCode, new RegExp(`^ValidPerson ${place}offline`)]);
+  const refunded = await buy('Återbetald');
+  await admin(refundLicense, { params: refunded, body: {} });
+  const prolonged = (await buy('Ändrad')).qrCode.replace(/\.1/, '.2');
+
+  await signIn(page, DEMO_ACCOUNTS.inspector, '/inspect');
+  await untilCached(page);
+  await page.getByRole('switch', { name: /^Log every check/ }).click();
+  await goOffline(page);
+  queue.splice(3, 0, [refunded.qrCode, /^Revoked/]);
+  queue.splice(9, 0, [prolonged, /has been altered/]);
+  queue.splice(15, 0, [(await buy('Nyss Köpt')).qrCode, /^ValidNyss Köptoffline/]);
+
+  await holdUpCode(VIDEO, queue[0]![0]);
+  await context.grantPermissions(['camera']);
+  await page.reload();
+  for (const [place, [, verdict]] of queue.entries()) {
+    await expect(verdictOn(page)).toHaveText(verdict);
+    await holdUpCode(VIDEO, queue[place + 1]?.[0] ?? 'the shore is empty');
+    await page.getByRole('button', { name: 'Log and scan next' }).click();
+  }
+  await expect(page.getByText('20 logs waiting')).toBeVisible();
+  await goOnline(page);
+  await expect(page.getByText(/logs? waiting/)).toHaveCount(0);
 });
 
 test('acceptance check 8: wrong organization', async ({ page, api }) => {

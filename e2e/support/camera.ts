@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
+import { renderSVG } from 'uqr';
 
 const [WIDTH, HEIGHT] = [640, 480];
 
@@ -21,4 +22,8 @@ export async function holdUpToCamera(file: string, picture: Buffer) {
     file,
     Buffer.concat([Buffer.from(header), luma, Buffer.alloc(luma.length / 2, 128)]),
   );
+}
+
+export function holdUpCode(file: string, text: string) {
+  return holdUpToCamera(file, Buffer.from(renderSVG(text, { ecc: 'M', border: 4 })));
 }
