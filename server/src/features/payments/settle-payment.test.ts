@@ -8,6 +8,7 @@ import { mailTo } from '../../../test/mailbox.ts';
 import { purchaseOf } from '../../../test/purchases.ts';
 import { expectMoneyAccountedFor } from '../../../test/stripe/money-check.ts';
 import { startServerOnStripe } from '../../../test/stripe/server.ts';
+import { publishAreas } from '../catalogue/publish-areas.ts';
 
 const { server, stripe, checkOut, post, deliverEvents, sweep } = await startServerOnStripe();
 const seller = await createSeller(server);
@@ -107,6 +108,23 @@ test('money after the order was cancelled yields the license, or a refund if its
     undefined,
     12_500,
   ]);
+});
+
+test('a checkout whose reply from Stripe was lost can be repeated after its water is renamed', async () => {
+  const { areaId, productId } = await createSeller(server);
+  const buyer = await createUser(server);
+  const body = purchaseOf(server, { productId });
+  const first = await buyer.api(createCheckout, { body });
+  await server.db.transaction().execute(async (trx) => {
+    await trx
+      .updateTable('payments')
+      .set({ providerRef: null })
+      .where('id', '=', first.paymentId)
+      .execute();
+    await trx.updateTable('areas').set({ name: 'Nya sjön' }).where('id', '=', areaId).execute();
+    await publishAreas(trx, [areaId]);
+  });
+  expect(await buyer.api(createCheckout, { body })).toEqual(first);
 });
 
 test('a wrong amount and a duplicate charge are returned, and the paid license stays valid', async () => {
