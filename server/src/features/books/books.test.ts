@@ -193,6 +193,25 @@ test('the dashboard sets a year under way against last year to the same date', a
   });
 });
 
+test('the days around New Year count in their own year, so that the weeks add up to it', async () => {
+  const seller = await createSeller(server);
+  // The first is in week 1 of 2026, and the last in week 53 of 2026.
+  for (const day of ['2025-12-30', '2026-01-02', '2026-12-30', '2027-01-02'])
+    await sellAt(`${day}T10:00:00Z`, seller);
+  const weeksOf = async (year: number) =>
+    (await seller.admin.api(api.getDashboard, { params: seller, query: { year } })).weeks;
+
+  expect(await weeksOf(2027)).toEqual([
+    { label: '1', ore: 12_500, lastYearOre: 12_500 },
+    { label: '53', ore: 0, lastYearOre: 12_500 },
+  ]);
+  expect(await weeksOf(2026)).toEqual([
+    { label: '1', ore: 12_500, lastYearOre: 0 },
+    { label: '52', ore: 0, lastYearOre: 12_500 },
+    { label: '53', ore: 12_500, lastYearOre: 0 },
+  ]);
+});
+
 test('a poster is one page, and only for the seller’s own area', async () => {
   const [seller, other] = [
     await createSeller(server, { area: { name: 'Långa '.repeat(16) } }),

@@ -1,5 +1,5 @@
 import type * as api from '@fishing-permits/domain/api/books';
-import { addDays, swedishDay } from '@fishing-permits/domain/swedish-time';
+import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { sql } from 'kysely';
 import { isDuring, swedishDayOf } from '../../db/swedish-day.ts';
 import type { Action } from '../../http/route.ts';
@@ -10,10 +10,17 @@ type Counted = api.Dashboard['checksByDay'];
 interface DaySales {
   day: string;
   week: number;
-  weekYear: number;
   area: string;
   product: string;
   ore: number;
+}
+
+/** Days that fall in another year's week join the nearest in their own, so that weeks add up to years. */
+const WEEK = sql`case extract(isoyear from day) - extract(year from day)
+  when -1 then 1 when 1 then 52 else extract(week from day) end`;
+
+function yearOf({ day }: DaySales): number {
+  return Number(day.slice(0, 4));
 }
 
 /** `year` says which year a row counts for, if any. */
@@ -37,14 +44,13 @@ export const getDashboard: Action<typeof api.getDashboard> = async (
   { db, now },
   { params: { orgId }, query: { year } },
 ) => {
-  // The first and last week of a year reach up to three days into its neighbours.
-  const bothYears = { from: addDays(`${year - 1}-01-01`, -3), to: addDays(`${year}-12-31`, 3) };
+  const bothYears = { from: `${year - 1}-01-01`, to: `${year}-12-31` };
   const checks = sql`inspection_logs left join users on users.id = inspector_id
     where org_id = ${orgId} and ${isDuring('checkedAt', { from: `${year}-01-01`, to: `${year}-12-31` })}`;
 
   const [{ rows: sales }, byDay, byInspector] = await Promise.all([
     sql<DaySales>`
-      select day, extract(week from day) as week, extract(isoyear from day) as week_year, a.name as area, p.name as product, ore
+      select day, ${WEEK} as week, a.name as area, p.name as product, ore
       from daily_takings t
       join permit_products p on p.id = product_id
       join areas a on a.id = p.area_id
@@ -63,15 +69,14 @@ export const getDashboard: Action<typeof api.getDashboard> = async (
 
   const today = swedishDay(now());
   const lastDate = today.startsWith(String(year)) ? today.slice(5) : '12-31';
-  const yearToDate = ({ day }: DaySales): number | null =>
-    day.slice(5) <= lastDate ? Number(day.slice(0, 4)) : null;
+  const yearToDate = (row: DaySales): number | null =>
+    row.day.slice(5) <= lastDate ? yearOf(row) : null;
   const largestFirst = (totals: Compared): Compared =>
     totals.sort((a, b) => b.ore - a.ore || b.lastYearOre - a.lastYearOre);
   return {
-    weeks: compare(sales, year, ({ week, weekYear }) => ({
-      label: String(week),
-      year: weekYear,
-    })).sort((a, b) => Number(a.label) - Number(b.label)),
+    weeks: compare(sales, year, (row) => ({ label: String(row.week), year: yearOf(row) })).sort(
+      (a, b) => Number(a.label) - Number(b.label),
+    ),
     products: largestFirst(
       compare(sales, year, (row) => ({
         label: `${row.product}, ${row.area}`,
