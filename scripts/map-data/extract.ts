@@ -42,11 +42,21 @@ async function baseMapLakes(waters: Ring[]): Promise<Feature[]> {
   return reshape(input, '-simplify interval=250 keep-shapes -each kind="lake"');
 }
 
-function baseMapLand(): Promise<Feature[]> {
+/** Russia's outline crosses the date line, and would cut back across the world if it jumped to -180. */
+function unwrap(ring: Ring): Ring {
+  return ring.map(([lon = 0, lat = 0]) => [lon < 0 ? lon + 360 : lon, lat]);
+}
+
+async function baseMapLand(): Promise<Feature[]> {
+  const input = join(temp.path, 'land.json');
+  const world = await reshape(installed('world-atlas/countries-10m.json'), '-target countries');
+  for (const { geometry } of world.filter(({ properties }) => properties?.name === 'Russia'))
+    geometry.coordinates = geometry.coordinates.map((land) => land.map(unwrap));
+  await writeFile(input, JSON.stringify({ type: 'FeatureCollection', features: world }));
   return reshape(
-    installed('world-atlas/countries-10m.json'),
-    '-target countries -clip bbox=-12,47,50,72 -filter-islands min-area=25km2 remove-empty ' +
-      '-simplify variable interval=name=="Sweden"?300:4000 ' +
+    input,
+    '-clip bbox=-12,47,50,72 -filter-islands min-area=25km2 remove-empty ' +
+      '-simplify variable interval=name=="Sweden"?300:4000 -filter remove-empty ' +
       '-each kind=name=="Sweden"?"sweden":"neighbour" -filter-fields kind',
   );
 }
