@@ -1,4 +1,5 @@
 import type { Language } from '@fishing-permits/domain/languages';
+import { lastDay, type Period } from '@fishing-permits/domain/validity';
 import { useLanguage } from './language';
 
 const LOCALES: Record<Language, string> = { sv: 'sv-SE', en: 'en-GB', de: 'de-DE' };
@@ -24,6 +25,8 @@ export interface Format {
   time: (moment: Moment) => string;
   /** 6 Jan 2027, 14:05 */
   dateTime: (moment: Moment) => string;
+  /** 6 Jan 2027 – 12 Jan 2027: the first and the last day that a period covers. */
+  days: (period: Period) => string;
   /** 1,250.5 */
   number: (value: number, maxDecimals?: number) => string;
   /** 850 m, 4.2 km, 37 km */
@@ -56,6 +59,7 @@ function createFormat(locale: string): Format {
     monthName: inSweden({ month: 'long' }),
     weekday: inSweden({ weekday: 'short' }),
     dateTime: (moment) => `${date(moment)}, ${time(moment)}`,
+    days: (period) => `${date(period.validFrom)} – ${date(lastDay(period))}`,
     distance: (metres) =>
       metres < 995
         ? `${Math.round(metres / 10) * 10}\u00a0m`

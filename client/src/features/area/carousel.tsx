@@ -5,10 +5,11 @@ import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { useStrings } from '@/i18n/use-strings';
 import { IconButton } from '@/ui/button';
+import { HeroFrame } from '@/ui/hero-frame';
 import { HStack } from '@/ui/layout';
 import { Picture } from '@/ui/picture';
 import { Text } from '@/ui/text';
-import { radius, space } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
 import { useIsWide } from '@/ui/use-is-wide';
 import { usePictureSource } from './kept-pictures';
 import { strings } from './strings';
@@ -27,7 +28,7 @@ export function Carousel({ area: { name, photos } }: { area: Area }): ReactNode 
 
   return (
     <View>
-      <View style={isWide && styles.inset}>
+      <HeroFrame>
         <ScrollView
           ref={scroller}
           horizontal
@@ -70,7 +71,7 @@ export function Carousel({ area: { name, photos } }: { area: Area }): ReactNode 
             />
           </HStack>
         )}
-      </View>
+      </HeroFrame>
       <HStack justify="space-between" align="flex-start" style={styles.caption}>
         <Text variant="caption" style={styles.credit}>
           {photos[index]?.credit}
@@ -96,7 +97,6 @@ function Slide({ photo, ...picture }: SlideProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  inset: { marginHorizontal: space.lg, borderRadius: radius.group, overflow: 'hidden' },
   arrows: { position: 'absolute', right: space.md, bottom: space.md },
   caption: { paddingHorizontal: space.lg, paddingTop: space.xs },
   credit: { flex: 1 },

@@ -1,7 +1,6 @@
 import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import {
-  lastDay,
   type Period,
   permitPeriod,
   type StartChoice,
@@ -72,9 +71,9 @@ export function StartFields(props: StartFieldsProps): ReactNode {
 
   if (product.kind === 'season') {
     const seasons = seasonsOnSale(product, now);
-    const options = seasons.map(({ startDate, validFrom, validTo }) => ({
-      value: startDate,
-      label: `${format.date(validFrom)} – ${format.date(lastDay({ validTo }))}`,
+    const options = seasons.map((season) => ({
+      value: season.startDate,
+      label: format.days(season),
     }));
     const chosen = seasons.find(({ validTo }) => validTo === quote?.period.validTo);
     return <RadioList label={t('season')} options={options} value={chosen?.startDate} {...notes} />;

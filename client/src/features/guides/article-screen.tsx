@@ -4,6 +4,7 @@ import { mediaUrl } from '@/data/api';
 import { useArticles } from '@/data/catalogue';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';
+import { HeroFrame } from '@/ui/hero-frame';
 import { Picture } from '@/ui/picture';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -23,7 +24,9 @@ export function ArticleScreen(): ReactNode {
 
   const { title, summary, body, imageUrl } = readableIn(stored, language);
   const hero = imageUrl ? (
-    <Picture source={mediaUrl(imageUrl)} alt="" aspectRatio={ARTICLE_PICTURE_RATIO} />
+    <HeroFrame>
+      <Picture source={mediaUrl(imageUrl)} alt="" aspectRatio={ARTICLE_PICTURE_RATIO} />
+    </HeroFrame>
   ) : undefined;
   return (
     <Screen title={title} subtitle={summary} hero={hero} backTo="/guides">

@@ -82,7 +82,7 @@ function Holders({
         <Row
           key={record.id}
           title={[record.holderName, ...record.companions].join(', ')}
-          subtitle={`${record.areaName} · ${format.date(record.validFrom)}`}
+          subtitle={`${record.areaName} · ${format.days(record)}`}
           trailing={<StateBadge state={licenseState(record, now)} />}
           href={`/inspection/result?code=${record.cardNumber}`}
         />
