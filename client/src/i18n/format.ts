@@ -59,7 +59,10 @@ function createFormat(locale: string): Format {
     monthName: inSweden({ month: 'long' }),
     weekday: inSweden({ weekday: 'short' }),
     dateTime: (moment) => `${date(moment)}, ${time(moment)}`,
-    days: (period) => `${date(period.validFrom)} – ${date(lastDay(period))}`,
+    days: (period) =>
+      [period.validFrom, lastDay(period)]
+        .map((day) => date(day).replaceAll(' ', '\u00a0'))
+        .join(' – '),
     distance: (metres) =>
       metres < 995
         ? `${Math.round(metres / 10) * 10}\u00a0m`

@@ -29,7 +29,7 @@ export function HoldersScreen(): ReactNode {
     <RequireMember>
       <Screen
         title={t('holders')}
-        subtitle={`${orgName} · ${cacheAge}`}
+        subtitle={`${orgName}\n${cacheAge}`}
         backTo="/inspect"
         onRefresh={syncNow}
       >
@@ -82,7 +82,7 @@ function Holders({
         <Row
           key={record.id}
           title={[record.holderName, ...record.companions].join(', ')}
-          subtitle={`${record.areaName} · ${format.days(record)}`}
+          subtitle={`${record.areaName}\n${format.days(record)}`}
           trailing={<StateBadge state={licenseState(record, now)} />}
           href={`/inspection/result?code=${record.cardNumber}`}
         />
