@@ -123,6 +123,21 @@ test('acceptance check 8: wrong organization', async ({ page, api }) => {
   await expect(verdictOn(page)).toContainText('Wrong organization');
   await expect(page.getByText('Hemlig Person')).toHaveCount(0);
   await capture(page, 'verdict-wrong');
+  await page.keyboard.press('Escape');
+  await expect(verdictOn(page)).toHaveCount(0);
+  await expect(page).toHaveTitle('Inspect · Fishing Permits');
+});
+
+test('a verdict that is left by the browser’s Back is gone on return', async ({ page }) => {
+  await signIn(page, DEMO_ACCOUNTS.inspector);
+  await page.getByText('Inspect', { exact: true }).click();
+  await typeNumber(page, '555555555');
+  await expect(verdictOn(page)).toContainText('Not found');
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Explore' })).toBeVisible();
+  await page.goForward();
+  await expect(page.getByRole('textbox', { name: 'Card number' })).toBeVisible();
+  await expect(verdictOn(page)).toHaveCount(0);
 });
 
 test('acceptance check 10: offline inspection log', async ({ page, api }) => {

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/i18n/use-strings';
 import { IconButton } from './button';
+import { Layer } from './layer';
 import { strings } from './strings';
 import { Text } from './text';
 import { themedStyles } from './theme';
@@ -19,23 +20,14 @@ export interface DialogProps {
   children: ReactNode;
 }
 
-/** The frame of a sheet or a question. Modal keeps the focus inside, and hands it back after. */
+/** The frame of a sheet or a question. */
 export function Dialog({ title, onClose, actions, children }: DialogProps): ReactNode {
   const t = useStrings(strings);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   return (
-    <Modal
-      aria-label={title}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // While one fades, the web gives it no focus, and iOS drops a modal that would replace it.
-      animationType={Platform.OS === 'android' ? 'fade' : 'none'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <Layer title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
           style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
@@ -61,7 +53,7 @@ export function Dialog({ title, onClose, actions, children }: DialogProps): Reac
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -18,15 +18,15 @@ interface ScreenBarProps {
   title: string | undefined;
   /** False when the title only repeats a large one that has scrolled away. */
   isHeading: boolean;
-  backTo: Href | undefined;
+  onBack: () => void;
   accessory: ReactNode;
 }
 
-export function ScreenBar({ title, isHeading, backTo, accessory }: ScreenBarProps): ReactNode {
+export function ScreenBar({ title, isHeading, onBack, accessory }: ScreenBarProps): ReactNode {
   const t = useStrings(strings);
   return (
     <View style={styles.bar}>
-      <IconButton label={t('back')} icon={ChevronLeft} onPress={() => goBack(backTo)} />
+      <IconButton label={t('back')} icon={ChevronLeft} onPress={onBack} />
       <Text
         variant="headline"
         heading={isHeading ? 1 : undefined}

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '@/i18n/use-strings';
 import { setPageTitle } from '@/platform/page';
 import { HStack, VStack } from './layout';
-import { ScreenBar } from './screen-bar';
+import { goBack, ScreenBar } from './screen-bar';
 import { strings } from './strings';
 import { Text } from './text';
 import { themedStyles } from './theme';
@@ -23,6 +23,8 @@ interface ScreenProps {
   tab?: boolean;
   /** Where Back leads when a link opened the app here. */
   backTo?: Href;
+  /** For a screen in a `Layer`. Back calls it, and the page keeps its title. */
+  onClose?: () => void;
   /** Puts the title in the bar, in place of a large one. A tab then shows none. */
   compact?: boolean;
   /** Beside the title, such as an icon button. */
@@ -44,6 +46,7 @@ export function Screen({
   subtitle,
   tab = false,
   backTo,
+  onClose,
   compact = false,
   accessory,
   hero,
@@ -61,9 +64,10 @@ export function Screen({
   const [titleBottom, setTitleBottom] = useState(Infinity);
   const [isTitleAway, setIsTitleAway] = useState(false);
 
+  const namesPage = isFocused && !onClose;
   useEffect(() => {
-    if (isFocused) setPageTitle(`${title} · ${t('appName')}`);
-  }, [isFocused, title, t]);
+    if (namesPage) setPageTitle(`${title} · ${t('appName')}`);
+  }, [namesPage, title, t]);
 
   const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   const bottomInset = tab ? 0 : insets.bottom;
@@ -100,7 +104,7 @@ export function Screen({
             <ScreenBar
               title={compact || isTitleAway ? title : undefined}
               isHeading={compact}
-              backTo={backTo}
+              onBack={onClose ?? (() => goBack(backTo))}
               accessory={accessory}
             />
           </View>

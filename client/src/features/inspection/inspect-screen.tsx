@@ -1,17 +1,21 @@
 import { warmUpProofs } from '@fishing-permits/domain/offline-proof';
 import { readCode } from '@fishing-permits/domain/qr-code';
-import { router, useFocusEffect } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { syncNow } from '@/data/sync-status';
 import { useStrings } from '@/i18n/use-strings';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { Layer } from '@/ui/layer';
 import { Columns, VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
+import { CheckResult } from './check-result';
 import { useChosenOrg } from './chosen-org';
 import { InspectorsLists } from './inspectors-lists';
 import { strings } from './strings';
+import { useCheck } from './use-check';
 import { Viewfinder } from './viewfinder';
 
 /** After a result the same phone is often still in front of the camera. */
@@ -32,13 +36,15 @@ function CodeInput(): ReactNode {
   const t = useStrings(strings);
   const [typed, setTyped] = useState('');
   const [isUnreadable, setIsUnreadable] = useState(false);
+  const [shown, setShown] = useState<string>();
   const latest = useRef({ code: '', isShowing: false, returnedMs: 0 });
 
-  useFocusEffect(
-    useCallback(() => {
-      latest.current = { ...latest.current, isShowing: false, returnedMs: Date.now() };
-    }, []),
-  );
+  const scanNext = useCallback(() => {
+    latest.current = { ...latest.current, isShowing: false, returnedMs: Date.now() };
+    setShown(undefined);
+  }, []);
+  // A verdict that was left behind must not be taken for the next person's.
+  useFocusEffect(useCallback(() => scanNext, [scanNext]));
 
   function check(code: string): void {
     if (latest.current.isShowing) return;
@@ -46,8 +52,9 @@ function CodeInput(): ReactNode {
     setIsUnreadable(!isReadable);
     if (!isReadable) return;
     latest.current = { ...latest.current, code, isShowing: true };
+    Keyboard.dismiss();
     setTyped('');
-    router.push({ pathname: '/inspection/result', params: { code } });
+    setShown(code);
   }
 
   function checkScan(code: string): void {
@@ -57,7 +64,7 @@ function CodeInput(): ReactNode {
 
   return (
     <VStack gap="lg">
-      <Viewfinder onScan={checkScan} />
+      <Viewfinder isPaused={shown !== undefined} onScan={checkScan} />
       {isUnreadable && (
         <Banner tone="danger" title={t('unreadable')} message={t('unreadableMessage')} />
       )}
@@ -76,6 +83,19 @@ function CodeInput(): ReactNode {
         disabled={typed === ''}
         onPress={() => check(typed)}
       />
+      {shown !== undefined && <ResultLayer code={shown} onClose={scanNext} />}
     </VStack>
+  );
+}
+
+/** Laid over the scanner, since navigating to it takes longer than the check itself. */
+function ResultLayer({ code, onClose }: { code: string; onClose: () => void }): ReactNode {
+  const t = useStrings(strings);
+  const progress = useCheck(code);
+  if (!progress) return null;
+  return (
+    <Layer title={t('result')} onClose={onClose}>
+      <CheckResult {...progress} onClose={onClose} />
+    </Layer>
   );
 }

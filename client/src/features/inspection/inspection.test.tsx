@@ -96,6 +96,34 @@ test('with the camera denied the field remains, and a hanging network falls back
   expect(screen.queryByLabelText(/^Camera/, { includeHiddenElements: true })).toBeNull();
 });
 
+test('a check that waits for the server can be left, and its late answer is not the next one’s', async () => {
+  await open();
+  let answerFirst;
+  const verdict = (result) => ({ result, judgedAt: hoursFromNow(0) });
+  fakeApi.on(verifyCard, ({ body }) =>
+    body.code === '555555555'
+      ? new Promise((resolve) => (answerFirst = resolve))
+      : verdict('wrong_org'),
+  );
+  await type('555555555');
+  await press('Scan next');
+  await type('666666666');
+  await screen.findByText('Wrong organization');
+  await act(async () => answerFirst(verdict('not_found')));
+  expect(screen.getByText('Wrong organization')).toBeVisible();
+  await press('Back');
+  expect(screen.queryByText('Wrong organization')).toBeNull();
+});
+
+test('a holder who is picked from the list is checked, and Scan next leads back to it', async () => {
+  await open('/inspection/holders');
+  await act(goOffline);
+  await userEvent.press(await screen.findByText('Åsa Öberg'));
+  expect(await screen.findByText('offline check')).toBeVisible();
+  await press('Scan next');
+  expect(await screen.findByLabelText('Find a holder by name')).toBeVisible();
+});
+
 test('on Android, a camera that was allowed only once can be asked for again', async () => {
   mockCamera.status = 'lapsed';
   await open();

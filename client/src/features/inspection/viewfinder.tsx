@@ -11,8 +11,13 @@ import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { strings } from './strings';
 
+interface ViewfinderProps {
+  isPaused: boolean;
+  onScan: (text: string) => void;
+}
+
 /** Shows nothing when the camera is denied or missing, which leaves the manual field. */
-export function Viewfinder({ onScan }: { onScan: (text: string) => void }): ReactNode {
+export function Viewfinder({ isPaused, onScan }: ViewfinderProps): ReactNode {
   const t = useStrings(strings);
   const styles = useStyles();
   const isFocused = useIsFocused();
@@ -35,7 +40,7 @@ export function Viewfinder({ onScan }: { onScan: (text: string) => void }): Reac
   }
   return (
     <View style={styles.frame}>
-      {isFocused && <Scanner isTorchOn={isTorchOn} onScan={onScan} onFailure={fail} />}
+      {isFocused && !isPaused && <Scanner isTorchOn={isTorchOn} onScan={onScan} onFailure={fail} />}
       <View accessible role="img" aria-label={t('viewfinder')} style={styles.aim} />
       <View style={styles.torch}>
         <IconButton
