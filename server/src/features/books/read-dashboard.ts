@@ -19,22 +19,13 @@ interface DaySales {
 const WEEK = sql`case extract(isoyear from day) - extract(year from day)
   when -1 then 1 when 1 then 52 else extract(week from day) end`;
 
-function yearOf({ day }: DaySales): number {
-  return Number(day.slice(0, 4));
-}
-
-/** `year` says which year a row counts for, if any. */
-function compare(
-  sales: DaySales[],
-  year: number,
-  place: (row: DaySales) => { label: string; year: number | null },
-): Compared {
+/** `sales` are from `year` and the year before it. */
+function compare(sales: DaySales[], year: number, labelOf: (row: DaySales) => string): Compared {
   const totals = new Map<string, Compared[number]>();
   for (const row of sales) {
-    const { label, year: rowYear } = place(row);
-    if (rowYear !== year && rowYear !== year - 1) continue;
+    const label = labelOf(row);
     const total = totals.get(label) ?? { label, ore: 0, lastYearOre: 0 };
-    total[rowYear === year ? 'ore' : 'lastYearOre'] += row.ore;
+    total[row.day.startsWith(String(year)) ? 'ore' : 'lastYearOre'] += row.ore;
     totals.set(label, total);
   }
   return [...totals.values()];
@@ -69,23 +60,15 @@ export const getDashboard: Action<typeof api.getDashboard> = async (
 
   const today = swedishDay(now());
   const lastDate = today.startsWith(String(year)) ? today.slice(5) : '12-31';
-  const yearToDate = (row: DaySales): number | null =>
-    row.day.slice(5) <= lastDate ? yearOf(row) : null;
+  const toDate = sales.filter(({ day }) => day.slice(5) <= lastDate);
   const largestFirst = (totals: Compared): Compared =>
     totals.sort((a, b) => b.ore - a.ore || b.lastYearOre - a.lastYearOre);
   return {
-    weeks: compare(sales, year, (row) => ({ label: String(row.week), year: yearOf(row) })).sort(
+    weeks: compare(sales, year, ({ week }) => String(week)).sort(
       (a, b) => Number(a.label) - Number(b.label),
     ),
-    products: largestFirst(
-      compare(sales, year, (row) => ({
-        label: `${row.product}, ${row.area}`,
-        year: yearToDate(row),
-      })),
-    ),
-    areas: largestFirst(
-      compare(sales, year, (row) => ({ label: row.area, year: yearToDate(row) })),
-    ),
+    products: largestFirst(compare(toDate, year, ({ product, area }) => `${product}, ${area}`)),
+    areas: largestFirst(compare(toDate, year, ({ area }) => area)),
     checksByDay: byDay.rows,
     checksByInspector: byInspector.rows,
   };
