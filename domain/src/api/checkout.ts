@@ -36,7 +36,7 @@ export const createCheckout = endpoint({
 export const getAvailability = endpoint({
   method: 'GET',
   path: '/products/:id/availability',
-  summary: 'Places left for the caller, on the days when some are taken',
+  summary: 'Permits left for the caller, on the days when some are taken',
   access: 'user',
   params: idParams,
   response: object({

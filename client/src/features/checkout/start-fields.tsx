@@ -61,11 +61,11 @@ export function StartFields(props: StartFieldsProps): ReactNode {
   const format = useFormat();
   const { onChange, error } = useField({ form, name: 'startDate' });
 
-  const { quote, placesLeft } = offerFor(start);
-  const soldOut = placesLeft === 0 ? t('soldOutHere') : undefined;
+  const { quote, permitsLeft } = offerFor(start);
+  const soldOut = permitsLeft === 0 ? t('soldOutHere') : undefined;
   const notes = {
     error: error ?? (quote ? soldOut : t('closedHere')),
-    hint: placesLeft ? t('placesLeft', { count: placesLeft }) : undefined,
+    hint: permitsLeft ? t('permitsLeft', { count: permitsLeft }) : undefined,
     onChange,
   };
 
@@ -82,9 +82,9 @@ export function StartFields(props: StartFieldsProps): ReactNode {
   function describeDay(startDate: string): { disabled?: boolean; note?: string } {
     const offer = offerFor({ ...start, startDate });
     if (!offer.quote) return { disabled: true, note: t('closedDay') };
-    if (offer.placesLeft === null) return {};
-    if (offer.placesLeft === 0) return { disabled: true, note: t('fullDay') };
-    return { note: t('leftDay', { count: offer.placesLeft }) };
+    if (offer.permitsLeft === null) return {};
+    if (offer.permitsLeft === 0) return { disabled: true, note: t('fullDay') };
+    return { note: t('leftDay', { count: offer.permitsLeft }) };
   }
 
   const { first, last } = startDateRange(now);

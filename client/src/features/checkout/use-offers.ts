@@ -10,7 +10,7 @@ export interface Offer {
   /** Null when the water is closed throughout. */
   quote: Quote | null;
   /** On its fullest day. Null without a quota, and until the server has said. */
-  placesLeft: number | null;
+  permitsLeft: number | null;
 }
 
 /** What each possible start would give. */
@@ -25,7 +25,7 @@ export function useOffers(product: PermitProduct, now: Date): (start: StartChoic
 
   return (start) => {
     const quote = quotePermit(product, start, now);
-    if (!quote || !quota) return { quote, placesLeft: null };
-    return { quote, placesLeft: Math.min(...quote.days.map((day) => leftOn.get(day) ?? quota)) };
+    if (!quote || !quota) return { quote, permitsLeft: null };
+    return { quote, permitsLeft: Math.min(...quote.days.map((day) => leftOn.get(day) ?? quota)) };
   };
 }

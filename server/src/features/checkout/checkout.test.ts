@@ -242,7 +242,7 @@ describe('a daily quota', () => {
     expect((await s.buy({ startDate }, other)).status).toBe('paid');
   });
 
-  test('a buyer who abandoned a payment retries at once, and holds one place only', async () => {
+  test('a buyer who abandoned a payment retries at once, and holds one share only', async () => {
     const s = await shop({ product: { dailyQuota: 1 } });
     const first = await s.start({ startDate });
     await s.start({ startDate: '2027-06-16' });
@@ -265,7 +265,7 @@ describe('a daily quota', () => {
     expect((await s.confirm(paymentId)).status).toBe('paid');
   });
 
-  test('one account cannot take all the free places', async () => {
+  test('one account cannot take all the free shares', async () => {
     const s = await shop({ product: { dailyQuota: 50, priceOre: 0 } });
     for (let taken = 0; taken < 5; taken++) await s.buy({ startDate });
     await refused(s.start({ startDate }), 'too_many_permits');
@@ -292,7 +292,7 @@ describe('a daily quota', () => {
   });
 
   test.runIf(onPostgres)(
-    'one place, twenty buyers: one sale, nineteen told it is sold out, none charged',
+    'one share, twenty buyers: one sale, nineteen told it is sold out, none charged',
     async () => {
       const s = await shop({ product: { dailyQuota: 1 } });
       const buyers = await Promise.all(Array.from({ length: 20 }, () => createUser(server)));

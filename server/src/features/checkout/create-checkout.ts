@@ -2,7 +2,6 @@ import type * as api from '@fishing-permits/domain/api/checkout';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import type { Context } from '../../context.ts';
-import { compileOnce } from '../../db/compile-once.ts';
 import { digestOf } from '../../digest.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action, Answer } from '../../http/route.ts';
@@ -15,16 +14,6 @@ import { type Offer, readOffer } from './read-offer.ts';
 type Started = Answer<typeof api.createCheckout>;
 
 const CHECKOUTS = { name: 'checkout', tries: 200, perMinutes: 60 };
-
-const storeReference = compileOnce(
-  (db, { id, providerRef }: Pick<PaymentRow, 'id' | 'providerRef'>) =>
-    db
-      .updateTable('payments')
-      .set({ providerRef })
-      .where('id', '=', id)
-      .where('status', 'in', ['open', 'paid'])
-      .returning('id'),
-);
 
 function lapsed(): Refusal {
   return new Refusal('checkout_lapsed');
@@ -53,7 +42,13 @@ async function startPayment(
       });
   if (state === 'cancelled') throw lapsed();
   if (state === 'succeeded') return nothingToPay(payment);
-  const [stored] = await storeReference(db, { id: payment.id, providerRef: id });
+  const stored = await db
+    .updateTable('payments')
+    .set({ providerRef: id })
+    .where('id', '=', payment.id)
+    .where('status', 'in', ['open', 'paid'])
+    .returning('id')
+    .executeTakeFirst();
   if (!stored) throw lapsed();
 
   const { name, publishableKey } = payments;
@@ -97,14 +92,14 @@ export const createCheckout: Action<typeof api.createCheckout> = async (
   await countTry(context, CHECKOUTS, userId);
   const offer = await readOffer(context.db, body.productId);
 
-  // A repeat is rare, so it is looked for only once a new checkout has been refused.
-  const opened = await openCheckout(context, offer, body, userId).catch((error: unknown) => {
-    if (error instanceof Refusal) return error;
-    throw error;
-  });
-  if (opened && !(opened instanceof Refusal)) return startPayment(context, opened, offer);
-
   const repeated = await resume(context, offer, body, userId);
   if (repeated) return repeated;
-  throw opened ?? new Refusal('payment_in_progress');
+
+  const opened = await openCheckout(context, offer, body, userId);
+  if (opened) return startPayment(context, opened, offer);
+
+  // Another call by this buyer got there first. It may have been this request, sent twice.
+  const twin = await resume(context, offer, body, userId);
+  if (!twin) throw new Refusal('payment_in_progress');
+  return twin;
 };

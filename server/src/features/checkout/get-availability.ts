@@ -1,7 +1,7 @@
 import type * as api from '@fishing-permits/domain/api/checkout';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import type { Action } from '../../http/route.ts';
-import { placesTaken } from './places.ts';
+import { sharesTaken } from '../licenses/quota.ts';
 import { readOffer } from './read-offer.ts';
 
 /** A permit can start a year ahead and last a year more. */
@@ -15,8 +15,8 @@ export const getAvailability: Action<typeof api.getAvailability> = async (
   if (dailyQuota === null || !isListed) return { dailyQuota: null, days: [] };
 
   const validTo = new Date(now().getTime() + HORIZON_MS).toISOString();
-  // The caller's own unpaid place counts as free: their next checkout takes it over.
-  const taken = await placesTaken(
+  // The caller's own unpaid share counts as free: their next checkout takes it over.
+  const taken = await sharesTaken(
     db,
     params.id,
     { validFrom: now().toISOString(), validTo },

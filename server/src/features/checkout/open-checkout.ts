@@ -1,37 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Period } from '@fishing-permits/domain/validity';
-import { type Insertable, sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { compileOnce } from '../../db/compile-once.ts';
+import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
-import type { Tables } from '../../db/tables.ts';
 import { digestOf } from '../../digest.ts';
 import { requireReports } from '../catch-reports/require-reports.ts';
 import { insertLicense, type LicenseRow } from '../licenses/write-license.ts';
 import { cancelOpenPayments } from '../payments/cancel-payment.ts';
 import { PAYMENT_COLUMNS, type PaymentRow } from '../payments/payment-row.ts';
 import { checkPurchase, type Purchase } from './check-purchase.ts';
-import { isFull, placesTaken, requirePlace, soldOut } from './places.ts';
+import { isFull, sharesTaken, requireShare, soldOut } from '../licenses/quota.ts';
 import type { Offer } from './read-offer.ts';
 
-/** Enough for a family. Free places cost nothing to take, so nothing else stops a hoarder. */
-const MAX_FREE_PLACES = 5;
+/** Enough for a family. Free permits cost nothing to take, so nothing else stops a hoarder. */
+const MAX_FREE_SHARES = 5;
 
 export interface Checkout {
   payment: PaymentRow;
   license: LicenseRow;
 }
-
-type NewPayment = Omit<Insertable<Tables['payments']>, 'timing'> & Pick<PaymentRow, 'timing'>;
-
-const insertUnlessRepeated = compileOnce((db, { timing, ...payment }: NewPayment) =>
-  db
-    .insertInto('payments')
-    .values({ ...payment, timing: sql`${timing}::jsonb` })
-    .onConflict((row) => row.doNothing())
-    .returning(PAYMENT_COLUMNS),
-);
 
 async function requireFairShare(trx: Trx, license: LicenseRow): Promise<void> {
   const held = await trx
@@ -42,10 +30,10 @@ async function requireFairShare(trx: Trx, license: LicenseRow): Promise<void> {
     .where('validFrom', '<', license.validTo)
     .where('validTo', '>', license.validFrom)
     .execute();
-  if (held.length > MAX_FREE_PLACES) throw new Refusal('too_many_permits');
+  if (held.length > MAX_FREE_SHARES) throw new Refusal('too_many_permits');
 }
 
-/** Frees the buyer's abandoned place, and turns latecomers away before they queue for the lock. */
+/** Frees the buyer's abandoned share, and turns latecomers away before they queue for the lock. */
 async function makeRoom(
   context: Context,
   offer: Offer,
@@ -53,7 +41,7 @@ async function makeRoom(
   buyer: { userId: string; requestId: string },
 ): Promise<void> {
   if (offer.dailyQuota === null) return;
-  const taken = await placesTaken(context.db, offer.id, period, { pendingFor: buyer.userId });
+  const taken = await sharesTaken(context.db, offer.id, period, { pendingFor: buyer.userId });
   if (isFull(taken, offer.dailyQuota)) throw soldOut();
   await cancelOpenPayments(context, buyer.userId, {
     productId: offer.id,
@@ -78,20 +66,25 @@ export async function openCheckout(
   await makeRoom(context, offer, period, { userId, requestId });
 
   return context.db.transaction().execute(async (trx) => {
-    const [payment] = await insertUnlessRepeated(trx, {
-      licenseId: randomUUID(),
-      orgId,
-      userId,
-      requestId,
-      requestDigest: digestOf(purchase),
-      heldProductId: hasQuota ? offer.id : null,
-      timing: { kind, durationHours, durationDays, season, startDate, startHour },
-      amountOre: priceOre,
-      vatRate: offer.vatRate,
-      account: priceOre > 0 ? offer.payoutAccount : null,
-      status: 'open',
-      createdAt,
-    });
+    const payment = await trx
+      .insertInto('payments')
+      .values({
+        licenseId: randomUUID(),
+        orgId,
+        userId,
+        requestId,
+        requestDigest: digestOf(purchase),
+        heldProductId: hasQuota ? offer.id : null,
+        timing: json({ kind, durationHours, durationDays, season, startDate, startHour }),
+        amountOre: priceOre,
+        vatRate: offer.vatRate,
+        account: priceOre > 0 ? offer.payoutAccount : null,
+        status: 'open',
+        createdAt,
+      })
+      .onConflict((row) => row.doNothing())
+      .returning(PAYMENT_COLUMNS)
+      .executeTakeFirst();
     if (!payment) return null;
 
     const license = await insertLicense(trx, context.keys.signer, {
@@ -111,7 +104,7 @@ export async function openCheckout(
       status: 'pending',
       createdAt,
     });
-    if (hasQuota) await requirePlace(trx, license);
+    if (hasQuota) await requireShare(trx, license);
     if (hasQuota && priceOre === 0) await requireFairShare(trx, license);
     return { payment, license };
   });

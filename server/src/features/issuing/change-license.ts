@@ -9,7 +9,7 @@ import type { Db, Trx } from '../../db/database.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action, Call } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
-import { requirePlace } from '../checkout/places.ts';
+import { requireShare } from '../licenses/quota.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
 import {
   insertLicense,
@@ -87,7 +87,7 @@ async function movedPeriod(
     { startDate, startHour: Math.max(0, hours.lastIndexOf(license.validFrom)) },
     now,
   );
-  await requirePlace(trx, { ...license, ...period });
+  await requireShare(trx, { ...license, ...period });
   return period;
 }
 

@@ -10,7 +10,7 @@ import { notFound } from '../../http/errors.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
-import { requirePlace } from '../checkout/places.ts';
+import { requireShare } from '../licenses/quota.ts';
 import { readOffer } from '../checkout/read-offer.ts';
 import { insertLicense } from '../licenses/write-license.ts';
 import { deliverIssued } from './deliver.ts';
@@ -112,7 +112,7 @@ export const issueLicenses: Action<typeof api.issueLicenses> = async (
         status: 'paid',
         createdAt: now,
       });
-      if (offer.dailyQuota !== null) await requirePlace(trx, license);
+      if (offer.dailyQuota !== null) await requireShare(trx, license);
       await deliverIssued(context, trx, license, { ...delivery, email, listedAs });
       licenses.push({ ...license, email });
     }

@@ -12,7 +12,7 @@ export async function cancelPayment(context: Context, payment: PaymentRow): Prom
 }
 
 /**
- * All of a user's unpaid checkouts, or those whose place a new request takes over. A request that
+ * All of a user's unpaid checkouts, or those whose share a new request takes over. A request that
  * has been seen before takes over nothing. Call it outside transactions.
  */
 export async function cancelOpenPayments(

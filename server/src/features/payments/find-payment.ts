@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { nullableJson } from '../../db/columns.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
-import { paidPeriod, rebuildPending } from './issue-license.ts';
+import { paidPeriod, rebuildPending } from './fulfil-payment.ts';
 import { openOrder, type Order } from './order.ts';
 import type { PaymentRow } from './payment-row.ts';
 import { rebuildProduct } from './rebuild-product.ts';

@@ -93,7 +93,7 @@ test('with no webhook and no app, the sweep issues what was paid and removes the
   ]).toEqual(['paid', undefined, 'canceled']);
 });
 
-test('money after the order was cancelled yields the license, or a refund if its place is taken', async () => {
+test('money after the order was cancelled yields the license, or a refund if its share is taken', async () => {
   const scarce = await createSeller(server, { product: { dailyQuota: 1 } });
   const [lucky, unlucky] = [await checkOut(seller.productId), await checkOut(scarce.productId)];
   const { cardNumber } = (await lucky.license())!;

@@ -5,13 +5,12 @@
 import { totalOre } from '@fishing-permits/domain/money';
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
 import type { Context } from '../../context.ts';
-import { compileOnce } from '../../db/compile-once.ts';
 import type { Trx } from '../../db/database.ts';
 import { notFound } from '../../http/errors.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
 import { purchaseMail } from '../receipts/mail-jobs.ts';
 import { applyReturns } from './apply-returns.ts';
-import { issueLicense } from './issue-license.ts';
+import { fulfilPayment } from './fulfil-payment.ts';
 import { addMoneyRows } from './money-rows.ts';
 import { PAYMENT_COLUMNS, type PaymentRow } from './payment-row.ts';
 
@@ -26,13 +25,6 @@ const SETTLEMENTS: Record<PaymentRow['status'], Settlement> = {
   returned: { status: 'declined', reason: 'returned' },
 };
 
-const lockPayment = compileOnce((db, { id }: Pick<PaymentRow, 'id'>) =>
-  db.selectFrom('payments').select(PAYMENT_COLUMNS).where('id', '=', id).forNoKeyUpdate(),
-);
-const setStatus = compileOnce((db, { id, status }: Pick<PaymentRow, 'id' | 'status'>) =>
-  db.updateTable('payments').set({ status }).where('id', '=', id),
-);
-
 /** One transaction in which nobody else can change the payment. */
 function withPayment<Result>(
   { db }: Context,
@@ -40,8 +32,12 @@ function withPayment<Result>(
   change: (trx: Trx, payment: PaymentRow) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    const [payment] = await lockPayment(trx, { id: paymentId });
-    if (!payment) throw notFound();
+    const payment = await trx
+      .selectFrom('payments')
+      .select(PAYMENT_COLUMNS)
+      .where('id', '=', paymentId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(notFound);
     return change(trx, payment);
   });
 }
@@ -52,7 +48,7 @@ async function close(
   payment: PaymentRow,
   status: PaymentRow['status'],
 ): Promise<PaymentRow> {
-  await setStatus(trx, { id: payment.id, status });
+  await trx.updateTable('payments').set({ status }).where('id', '=', payment.id).execute();
   if (status !== 'paid') {
     await trx.deleteFrom('licenses').where('id', '=', payment.licenseId).execute();
   }
@@ -66,7 +62,7 @@ async function deliver(
   money: Pick<CapturedPayment, 'amountOre' | 'currency' | 'paidAt' | 'sealedOrder'>,
 ): Promise<PaymentRow> {
   const isExact = money.currency === 'SEK' && money.amountOre === payment.amountOre;
-  const isIssued = isExact && (await issueLicense(trx, context.keys, payment, money));
+  const isIssued = isExact && (await fulfilPayment(trx, context.keys, payment, money));
   if (!isIssued) return close(trx, payment, money.amountOre > 0 ? 'returning' : 'cancelled');
   await context.jobs.enqueue(trx, purchaseMail, { licenseId: payment.licenseId });
   return close(trx, payment, 'paid');

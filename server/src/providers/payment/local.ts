@@ -1,12 +1,9 @@
 /** The demo's provider. It keeps its state in the database, so restarts and other instances share it. */
 import { timingSafeEqual } from 'node:crypto';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import type { Insertable } from 'kysely';
 import { json } from '../../db/columns.ts';
 import { batchedLookup } from '../../db/batched-lookup.ts';
-import { compileOnce } from '../../db/compile-once.ts';
 import type { Db } from '../../db/database.ts';
-import type { Tables } from '../../db/tables.ts';
 import { notFound } from '../../http/errors.ts';
 import { describeLocalPayment, type LocalPayment, localReturns } from './local-payment.ts';
 import type {
@@ -23,31 +20,7 @@ interface LocalParts {
   hmac: (text: string) => Uint8Array;
 }
 
-const COLUMNS = [
-  'id',
-  'account',
-  'amountOre',
-  'sealedOrder',
-  'state',
-  'declineReason',
-  'cardNumber',
-  'paidAt',
-  'refunds',
-  'changedAt',
-] as const;
-
-const findPayment = batchedLookup(
-  'id',
-  (db) => db.selectFrom('localPayments').select(COLUMNS),
-  'text',
-);
-const insertUnlessRepeated = compileOnce((db, payment: Insertable<Tables['localPayments']>) =>
-  db
-    .insertInto('localPayments')
-    .values(payment)
-    .onConflict((row) => row.doNothing())
-    .returning(COLUMNS),
-);
+const findPayment = batchedLookup('id', (db) => db.selectFrom('localPayments').selectAll(), 'text');
 
 function withRefund(
   payment: LocalPayment,
@@ -76,13 +49,12 @@ function localProvider({ db, now }: LocalParts, account: string): PaymentProvide
     confirm,
     async createPayment(licenseId, amountOre, { sealedOrder } = {}) {
       const id = `local_${licenseId}`;
-      const [created] = await insertUnlessRepeated(db, {
-        id,
-        account,
-        amountOre,
-        sealedOrder,
-        changedAt: now(),
-      });
+      const created = await db
+        .insertInto('localPayments')
+        .values({ id, account, amountOre, sealedOrder, changedAt: now() })
+        .onConflict((row) => row.doNothing())
+        .returningAll()
+        .executeTakeFirst();
       return created ? describeLocalPayment(created, now()) : confirm(id);
     },
     async refund(id, details = {}) {

@@ -1,7 +1,7 @@
 /**
- * Daily quotas. A place is held by each pending or paid license on every Swedish day that it
- * touches. Places are counted rather than stored, so removing, revoking or moving a license frees
- * its place with no further step.
+ * Daily quotas. Each pending or paid license holds one share of its product's quota on every Swedish
+ * day that it touches. Shares are counted from the licenses each time, so removing, revoking or
+ * moving a license frees its share with no further step.
  */
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
@@ -9,14 +9,14 @@ import { daysCovered, lastDay, type Period } from '@fishing-permits/domain/valid
 import { sql } from 'kysely';
 import type { Db, Trx } from '../../db/database.ts';
 
-/** Whose places to leave out of the count. */
+/** Whose shares to leave out of the count. */
 interface Except {
   licenseId?: string;
   pendingFor?: string;
 }
 
-/** How many places are taken on each of the period's days. Days with none are left out. */
-export async function placesTaken(
+/** How many shares are taken on each of the period's days. Days with none are left out. */
+export async function sharesTaken(
   db: Db,
   productId: string,
   { validFrom, validTo }: Period,
@@ -45,7 +45,7 @@ export async function placesTaken(
 }
 
 export function isFull(taken: Map<string, number>, dailyQuota: number): boolean {
-  return [...taken.values()].some((places) => places >= dailyQuota);
+  return [...taken.values()].some((shares) => shares >= dailyQuota);
 }
 
 type Claim = Period & { id: string; productId: string };
@@ -54,7 +54,7 @@ type Claim = Period & { id: string; productId: string };
  * Whether the others leave room for this license, stored or not, over this period. The answer
  * holds until `trx` ends, since the product stays locked.
  */
-export async function hasPlace(trx: Trx, license: Claim): Promise<boolean> {
+export async function fitsQuota(trx: Trx, license: Claim): Promise<boolean> {
   const product = await trx
     .selectFrom('permitProducts')
     .select('dailyQuota')
@@ -63,7 +63,7 @@ export async function hasPlace(trx: Trx, license: Claim): Promise<boolean> {
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!product?.dailyQuota) return true;
-  const taken = await placesTaken(trx, license.productId, license, { licenseId: license.id });
+  const taken = await sharesTaken(trx, license.productId, license, { licenseId: license.id });
   return !isFull(taken, product.dailyQuota);
 }
 
@@ -72,6 +72,6 @@ export function soldOut(): Refusal {
 }
 
 /** For the transaction that stores a license or moves its dates. */
-export async function requirePlace(trx: Trx, license: Claim): Promise<void> {
-  if (!(await hasPlace(trx, license))) throw soldOut();
+export async function requireShare(trx: Trx, license: Claim): Promise<void> {
+  if (!(await fitsQuota(trx, license))) throw soldOut();
 }

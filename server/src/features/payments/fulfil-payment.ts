@@ -1,9 +1,8 @@
 import { lastDay, type Period, permitPeriod } from '@fishing-permits/domain/validity';
-import { compileOnce } from '../../db/compile-once.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Keys } from '../../keys.ts';
 import type { CapturedPayment } from '../../providers/payment/provider.ts';
-import { hasPlace } from '../checkout/places.ts';
+import { fitsQuota } from '../licenses/quota.ts';
 import {
   insertLicense,
   LICENSE_COLUMNS,
@@ -12,10 +11,6 @@ import {
 } from '../licenses/write-license.ts';
 import { openOrder, type Order } from './order.ts';
 import type { PaymentRow } from './payment-row.ts';
-
-const findLicense = compileOnce((db, { id }: { id: string }) =>
-  db.selectFrom('licenses').select(LICENSE_COLUMNS).where('id', '=', id),
-);
 
 export function paidPeriod({ timing }: Pick<PaymentRow, 'timing'>, paidAt: string): Period | null {
   return timing && permitPeriod(timing, timing, new Date(paidAt));
@@ -49,9 +44,9 @@ export async function rebuildPending(
 
 /**
  * Makes the locked payment's license paid, from the moment of payment. False when that is no
- * longer possible: the season is over, the place is taken or the buyer's account is gone.
+ * longer possible: the season is over, the quota is full or the buyer's account is gone.
  */
-export async function issueLicense(
+export async function fulfilPayment(
   trx: Trx,
   keys: Keys,
   payment: PaymentRow,
@@ -65,13 +60,17 @@ export async function issueLicense(
   const order = isLate && userId ? openOrder(keys, sealedOrder) : null;
   const pending = order
     ? await rebuildPending(trx, keys, order, { userId, period })
-    : (await findLicense(trx, { id: licenseId }))[0];
+    : await trx
+        .selectFrom('licenses')
+        .select(LICENSE_COLUMNS)
+        .where('id', '=', licenseId)
+        .executeTakeFirst();
   if (!pending) return false;
 
-  // A payment that ends after midnight can reach a day for which no place was held.
+  // A payment that ends after midnight can reach a day for which no share was held.
   const license = { ...pending, ...period };
-  const needsPlace = isLate || lastDay(period) > lastDay(pending);
-  if (needsPlace && !(await hasPlace(trx, license))) return false;
+  const needsShare = isLate || lastDay(period) > lastDay(pending);
+  if (needsShare && !(await fitsQuota(trx, license))) return false;
 
   await markPaid(trx, keys.signer, license);
   return true;
