@@ -51,7 +51,7 @@ export async function capture(page: Page, name: string) {
   if (!folder) return;
   const phone = page.viewportSize()!;
   for (const [look, colorScheme, viewport] of [
-    ['wide', 'light', { width: 1280, height: 800 }],
+    ['wide', 'light', { width: 1440, height: 900 }],
     ['dark', 'dark', phone],
     ['light', 'light', phone],
   ] as const) {

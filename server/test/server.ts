@@ -5,7 +5,7 @@ import { createApiClient } from '@fishing-permits/domain/api/client';
 import { isErrorCode, Refusal } from '@fishing-permits/domain/api/refusal';
 import type { InjectOptions } from 'fastify';
 import { afterAll, inject } from 'vitest';
-import type { Context, Settings } from '../src/context.ts';
+import type { Context } from '../src/context.ts';
 import { openPglite, openPostgres } from '../src/db/database.ts';
 import { createDemoApp, openDemoContext } from '../src/demo/demo-app.ts';
 import { allJobs } from '../src/features/all.ts';
@@ -13,17 +13,9 @@ import { deriveKeys, newSecrets } from '../src/keys.ts';
 import { createLog } from '../src/log.ts';
 import { closeContext } from '../src/open-context.ts';
 import { createDatabase, isPostgresUrl } from './databases.ts';
+import { TEST_SETTINGS } from './settings.ts';
 
 const log = createLog(process.env.LOG_LEVEL ?? 'error');
-
-export const TEST_SETTINGS: Settings = {
-  mode: 'demo',
-  publicUrl: 'http://127.0.0.1:8080',
-  mapStyleUrl: 'http://127.0.0.1:8080/style.json',
-  rateLimits: false,
-  mapOrigins: [],
-  trustedProxies: [],
-};
 
 /** Races need several connections: `test.runIf(onPostgres)`. */
 export const onPostgres = isPostgresUrl(inject('template'));

@@ -19,8 +19,7 @@ export interface Order {
     LicenseRow,
     'cardNumber' | 'areaId' | 'productId' | 'snapshotId' | 'holderName' | 'companions' | 'answer'
   >;
-  /** Absent from the orders of release 0.1.0. */
-  names?: { area: string; product: string };
+  names: { area: string; product: string };
 }
 
 /** The same order always gives the same text, as a repeated request to the provider must. */
@@ -28,7 +27,7 @@ export function sealOrder(
   { order: [key] }: Keys,
   payment: PaymentRow,
   license: LicenseRow,
-  names: Required<Order>['names'],
+  names: Order['names'],
 ): string {
   const { id, licenseId, orgId, userId, amountOre, vatRate, timing, createdAt } = payment;
   const { cardNumber, areaId, productId, snapshotId, holderName, companions, answer } = license;

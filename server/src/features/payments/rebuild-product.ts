@@ -9,7 +9,7 @@ const UNKNOWN = { municipality: '', county: '', description: '', rules: '' };
 export async function rebuildProduct(trx: Trx, { payment, license, names }: Order): Promise<void> {
   const { orgId, timing, amountOre: priceOre } = payment;
   const { areaId, productId: id } = license;
-  if (!names || !timing) return;
+  if (!timing) return;
 
   await trx
     .insertInto('areas')
