@@ -12,6 +12,8 @@ const handlers = new Map<Endpoint, Handler<Endpoint>>();
 export const fakeApi = {
   /** `down` fails at once, `hanging` never answers, and `losing_replies` acts and then fails. */
   network: 'up' as 'up' | 'down' | 'hanging' | 'losing_replies',
+  /** How far the server's clock is ahead of the device's. */
+  clockAheadMs: 0,
   /** Every request that arrived, as `GET /api/sync`. */
   requests: [] as string[],
   /** Answers an endpoint for the rest of the test. Throw a `Refusal` to refuse. */
@@ -23,6 +25,7 @@ export const fakeApi = {
   reset() {
     handlers.clear();
     fakeApi.network = 'up';
+    fakeApi.clockAheadMs = 0;
     fakeApi.requests = [];
   },
 };
@@ -67,6 +70,11 @@ function refuse(error: unknown): Response {
 }
 
 function json(body: unknown, status: number): Response {
-  const headers = { 'content-type': 'application/json' };
+  const serverTime = new Date(Date.now() + fakeApi.clockAheadMs).toISOString();
+  const headers = {
+    'content-type': 'application/json',
+    'cache-control': 'no-store',
+    'server-time': serverTime,
+  };
   return new Response(JSON.stringify(body), { status, headers });
 }

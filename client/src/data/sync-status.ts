@@ -9,7 +9,7 @@ export { syncNow } from './sync/sync';
 export interface SyncStatus {
   /** False without a network, and also when requests hang or fail. */
   isOnline: boolean;
-  /** When the last sync ended well, by the device's clock. */
+  /** When the last sync ended well. */
   lastSyncedAt: string | null;
   /** The catalogue has not arrived whole yet, so an empty list means "wait" and not "none". */
   isFirstSyncPending: boolean;
@@ -19,8 +19,6 @@ export interface SyncStatus {
   mode: SyncHeads['mode'] | null;
   mapStyleUrl: string | null;
   publicKeys: readonly string[];
-  /** How far the device's clock was ahead of the server's. */
-  clockSkewMs: number;
 }
 
 const NO_KEYS: readonly string[] = [];
@@ -43,6 +41,5 @@ export function useSyncStatus(): SyncStatus {
     mode: contact?.mode ?? null,
     mapStyleUrl: contact?.mapStyleUrl ?? null,
     publicKeys: contact?.publicKeys ?? NO_KEYS,
-    clockSkewMs: contact?.clockSkewMs ?? 0,
   };
 }

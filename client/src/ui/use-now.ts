@@ -1,16 +1,19 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { serverNow, serverTimeHeard$ } from '@/platform/clock';
 
-/** The present moment, renewed every `intervalMs` and when the app comes back to the front. */
+/** The server's time, renewed every `intervalMs`, at each reply and when the app comes to the front. */
 export function useNow(intervalMs = 30_000): Date {
-  const [now, setNow] = useState(() => new Date());
+  const [now, setNow] = useState(serverNow);
   useEffect(() => {
-    const renew = (): void => setNow(new Date());
+    const renew = (): void => setNow(serverNow());
     const timer = setInterval(renew, intervalMs);
-    const subscription = AppState.addEventListener('change', renew);
+    const replies = serverTimeHeard$.subscribe(renew);
+    const appStates = AppState.addEventListener('change', renew);
     return () => {
       clearInterval(timer);
-      subscription.remove();
+      replies.unsubscribe();
+      appStates.remove();
     };
   }, [intervalMs]);
   return now;

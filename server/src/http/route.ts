@@ -62,6 +62,8 @@ export function route<E extends Endpoint>(endpoint: E, action: NoInfer<Action<E>
         };
         /* oxlint-disable typescript/no-unsafe-type-assertion -- the endpoint's schemas made the call, and say which answer it gets */
         const answer: unknown = await action(context, call as Call<E>);
+        // Taken last, so that nothing in the answer is later. The app keeps its clock by it.
+        reply.header('server-time', context.now().toISOString());
         return typeof response === 'string'
           ? sendDownload(reply, response, answer as Download)
           : answer;

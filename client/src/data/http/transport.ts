@@ -5,6 +5,7 @@ import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import { createFetch, type FetchResponse } from 'ofetch';
 import { getI18n } from 'react-i18next';
 import { BehaviorSubject } from 'rxjs';
+import { hearServerTime } from '@/platform/clock';
 import { SERVER_ADDRESS } from './server-address';
 
 const TIMEOUT_MS = 10_000;
@@ -50,7 +51,9 @@ async function fetchInTime(request: HttpRequest): Promise<FetchResponse<unknown>
   let timer = setTimeout(giveUp, movesFile ? BULK_TIMEOUT_MS : TIMEOUT_MS);
   const ofetch = createFetch({
     async fetch(address, init) {
+      const askedAtMs = Date.now();
       const response = await fetch(address, init);
+      hearServerTime(response.headers, askedAtMs);
       if (isBulk) {
         clearTimeout(timer);
         timer = setTimeout(giveUp, BULK_TIMEOUT_MS);

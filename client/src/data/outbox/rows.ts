@@ -1,6 +1,7 @@
 import { type Input, requestFor } from '@fishing-permits/domain/api/client';
 import type { Endpoint } from '@fishing-permits/domain/api/endpoint';
 import type { MangoQuerySelector } from 'rxdb';
+import { serverNow } from '@/platform/clock';
 import { outbox, type OutboxRow } from '../store/tables';
 import { noteUnsentCount } from './lost-writes';
 
@@ -27,7 +28,7 @@ export async function addWrite<E extends WriteEndpoint>(
     request: JSON.parse(JSON.stringify(request)),
     ...WAITING,
     version: 1,
-    queuedAt: new Date().toISOString(),
+    queuedAt: serverNow().toISOString(),
   };
   await outbox.put([row], (edit, earlier) => ({ ...edit, version: earlier.version + 1 }));
   await noteUnsentCount();

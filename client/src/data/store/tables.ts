@@ -95,7 +95,7 @@ export const orgLicenses: Table<OrgLicenseRow> = defineTable<OrgLicenseRow>('rec
 export interface OrgCheckpoint extends Checkpoint {
   /** The organization's. */
   id: string;
-  /** When the cache was last known to equal the server, by the device's clock. */
+  /** When the cache was last known to equal the server. */
   syncedAt: string | null;
 }
 

@@ -29,7 +29,6 @@ export async function pullOrg(
       await task();
     });
 
-  const syncedAt = new Date().toISOString();
   let cache = (await orgCheckpoints.get(orgId)) ?? unreadCache(orgId);
   await followFeed({
     head: { epoch, counter },
@@ -50,6 +49,6 @@ export async function pullOrg(
     const firstKeptDay = addDays(swedishDay(serverTime), -INSPECTION_CACHE_DAYS);
     const validTo = { $lt: swedishInstant(firstKeptDay).toISOString() };
     await orgLicenses.removeWhere({ orgId, validTo });
-    await orgCheckpoints.put([{ ...cache, syncedAt }]);
+    await orgCheckpoints.put([{ ...cache, syncedAt: serverTime }]);
   });
 }

@@ -1,4 +1,4 @@
-import { type SyncHeads, syncHeads } from '@fishing-permits/domain/api/sync';
+import { syncHeads } from '@fishing-permits/domain/api/sync';
 import { clearLeftoverCaches } from '../account/end-session';
 import { sendRevocations } from '../account/revocations';
 import { readToken } from '../account/session-state';
@@ -6,7 +6,7 @@ import { apiAs } from '../http/send';
 import { coalesce } from './coalesce';
 import { pullAreaDetails, pullCatalogue } from './pull-catalogue';
 import { ignoreEndedAccess, syncAccount } from './sync-account';
-import { type Contact, lastContact, lastSyncedAt, syncError$ } from './sync-state';
+import { lastContact, lastSyncedAt, syncError$ } from './sync-state';
 
 /**
  * Brings the device up to date, but for the areas' details, which follow behind.
@@ -34,12 +34,11 @@ export const syncAreaDetailsNow = coalesce('sync details', async () => {
 
 async function syncOnce(): Promise<void> {
   const token = await readToken();
-  const askedAtMs = Date.now();
   const heads = await apiAs(token)(syncHeads).catch((error: unknown) => {
     ignoreEndedAccess(error);
     return apiAs(null)(syncHeads);
   });
-  const contact = contactFrom(heads, (askedAtMs + Date.now()) / 2);
+  const { own: _own, orgs: _orgs, serverTime, ...contact } = heads;
 
   // Each part gets its chance, and has ended, before another's failure is reported.
   const parts = [
@@ -50,10 +49,5 @@ async function syncOnce(): Promise<void> {
   ];
   await Promise.allSettled(parts);
   await Promise.all(parts);
-  await lastSyncedAt.set(new Date().toISOString());
-}
-
-function contactFrom(heads: SyncHeads, deviceTimeMs: number): Contact {
-  const { own: _own, orgs: _orgs, serverTime, ...shared } = heads;
-  return { ...shared, clockSkewMs: Math.round(deviceTimeMs - Date.parse(serverTime)) };
+  await lastSyncedAt.set(serverTime);
 }

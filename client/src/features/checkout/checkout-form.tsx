@@ -12,6 +12,7 @@ import { PaymentSheet } from '@/features/payments/payment-sheet';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { useDescribeError } from '@/i18n/describe-error';
 import { useStrings } from '@/i18n/use-strings';
+import { serverNow } from '@/platform/clock';
 import { Banner } from '@/ui/banner';
 import { RadioList } from '@/ui/choices';
 import { SubmitButton } from '@/ui/form/submit-button';
@@ -58,8 +59,8 @@ export function CheckoutForm({
     defaultValues,
     onSubmit(values) {
       const chosen = productWith(values.productId);
-      const purchase = purchaseOf(chosen, values, new Date());
-      const fault = purchaseFault(chosen, purchase, new Date());
+      const purchase = purchaseOf(chosen, values, serverNow());
+      const fault = purchaseFault(chosen, purchase, serverNow());
       if (fault) throw new Refusal('invalid_input', fault);
       return startPurchase(purchase);
     },

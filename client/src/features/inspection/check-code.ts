@@ -5,6 +5,7 @@ import type { Verdict } from '@fishing-permits/domain/schemas/inspection';
 import { judge } from '@fishing-permits/domain/verdict';
 import { api } from '@/data/api';
 import { findLicenseRecord } from '@/data/org-licenses';
+import { serverNow } from '@/platform/clock';
 
 /** How long a queue at the shore waits for the server when the cache has an answer. */
 const PATIENCE_MS = 2000;
@@ -32,7 +33,7 @@ export async function checkCode(
   if (!code) throw new Refusal('unreadable_code');
   const { cardNumber } = code;
   const checked = { cardNumber, code: code.form === 'typed' ? cardNumber : text.trim() };
-  const now = new Date();
+  const now = serverNow();
   const record = await findLicenseRecord(cardNumber);
   const verdict = judge(code, { record, source: 'cache', orgIds, publicKeys, now });
   const offline = { ...verdict, ...checked, judgedAt: now.toISOString(), wasOffline: true };

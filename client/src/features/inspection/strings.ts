@@ -37,7 +37,7 @@ export const strings = defineStrings({
     closed_today: 'The water is closed today for this permit.',
     far_from_area: 'You are far from the water that this permit covers.',
     clockWrong:
-      'This device’s clock was {{minutes}} minutes off at its last sync. Check the dates yourself.',
+      'This device’s clock was {{minutes}} minutes off at its last sync. The check allows for that, unless the clock has been changed since.',
     area: 'Area',
     product: 'Product',
     from: 'Valid from',
@@ -113,7 +113,7 @@ export const strings = defineStrings({
     closed_today: 'Vattnet är stängt i dag för det här kortet.',
     far_from_area: 'Du är långt från vattnet som kortet gäller.',
     clockWrong:
-      'Enhetens klocka gick {{minutes}} minuter fel vid senaste synk. Kontrollera datumen själv.',
+      'Enhetens klocka gick {{minutes}} minuter fel vid senaste synk. Kontrollen tar hänsyn till det, om klockan inte har ställts om sedan dess.',
     area: 'Vatten',
     product: 'Korttyp',
     from: 'Gäller från',
@@ -191,7 +191,7 @@ export const strings = defineStrings({
     closed_today: 'Das Gewässer ist heute für diese Karte gesperrt.',
     far_from_area: 'Du bist weit von dem Gewässer entfernt, für das die Karte gilt.',
     clockWrong:
-      'Die Uhr dieses Geräts ging beim letzten Abgleich {{minutes}} Minuten falsch. Prüfe die Daten selbst.',
+      'Die Uhr dieses Geräts ging beim letzten Abgleich {{minutes}} Minuten falsch. Die Prüfung berücksichtigt das, sofern die Uhr seitdem nicht verstellt wurde.',
     area: 'Gewässer',
     product: 'Kartenart',
     from: 'Gültig ab',

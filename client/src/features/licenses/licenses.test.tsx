@@ -1,4 +1,4 @@
-import { goOffline, seedDevice, server, syncDevice } from '@test/device';
+import { fakeApi, goOffline, seedDevice, server, syncDevice } from '@test/device';
 import { currentHref, renderScreens } from '@test/render';
 import {
   hoursFromNow,
@@ -117,6 +117,16 @@ test('the badge of a pass that is left open changes by itself', async () => {
   await act(() => new Promise((resolve) => setTimeout(resolve, 1100)));
   jest.useRealTimers();
   expect(screen.getByText('Expired')).toBeVisible();
+});
+
+test('a permit that has just begun is active on a phone whose clock is slow, offline too', async () => {
+  fakeApi.clockAheadMs = 120_000;
+  await seed(
+    sampleLicense({ validFrom: new Date(Date.now() + fakeApi.clockAheadMs).toISOString() }),
+  );
+  await goOffline();
+  await open(DETAIL);
+  expect(await screen.findByText('Active')).toBeVisible();
 });
 
 test('changed rules are pointed out, and the earlier ones can be read', async () => {
