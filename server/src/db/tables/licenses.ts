@@ -40,6 +40,14 @@ export interface LicenseTables {
     /** Who the member list said that it was for, which later corrections do not change. */
     listedAs: string | null;
   };
+  /** How a license stood, in force, until it was corrected or revoked. */
+  earlierRevisions: {
+    licenseId: string;
+    revision: number;
+    validFrom: Timestamp;
+    validTo: Timestamp;
+    replacedAt: Timestamp;
+  };
   /** Kept by a trigger: each license's place in its organization's feed. */
   licenseChanges: { licenseId: string; orgId: string; counter: number };
 }

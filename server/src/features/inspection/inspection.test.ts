@@ -28,7 +28,7 @@ async function correct(id: string, changes: object) {
   const license = await readLicense(id);
   await server.db
     .transaction()
-    .execute((trx) => reviseLicense(trx, server.context.keys.signer, license, changes));
+    .execute((trx) => reviseLicense(trx, server.context, license, changes));
   return readLicense(id);
 }
 
@@ -111,7 +111,9 @@ test('online and offline verdicts agree', async () => {
       if (change === 'corrected')
         await correct(license.id, { holderName: 'Rättat Namn', validTo: at(startsInHours + 48) });
       if (change === 'revoked')
-        await server.db.transaction().execute((trx) => revokeLicense(trx, license.id));
+        await server.db
+          .transaction()
+          .execute((trx) => revokeLicense(trx, license.id, server.context.now()));
       const code = isAltered ? license[form]!.replace('.1', '.2') : license[form]!;
 
       const { judgedAt, ...online } = await verify(code);
@@ -137,7 +139,9 @@ test('guessing numbers is cut off, while the inspector’s own licenses still ve
 
 test('a log arrives once, and keeps what the inspector saw beside the server’s view', async () => {
   const { id: licenseId, qrCode, cardNumber, validFrom } = await createLicense(server, seller);
-  await server.db.transaction().execute((trx) => revokeLicense(trx, licenseId));
+  await server.db
+    .transaction()
+    .execute((trx) => revokeLicense(trx, licenseId, server.context.now()));
   const body = {
     orgId,
     code: qrCode!,

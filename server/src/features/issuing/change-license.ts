@@ -97,7 +97,7 @@ export const correctLicense: Action<typeof api.correctLicense> = (context, call)
       call.body;
     const isMoved = startDate !== swedishDay(license.validFrom);
     const period = isMoved && (await movedPeriod(trx, license, startDate, context.now()));
-    await reviseLicense(trx, context.keys.signer, license, { holderName, ...period });
+    await reviseLicense(trx, context, license, { holderName, ...period });
     return {
       action: 'license_corrected',
       note: isMoved ? `${swedishDay(license.validFrom)} → ${startDate}` : undefined,
@@ -106,7 +106,7 @@ export const correctLicense: Action<typeof api.correctLicense> = (context, call)
 
 export const revokeSoldLicense: Action<typeof api.revokeSoldLicense> = (context, call) =>
   changeLicense(context, call, async (trx, { id }) => {
-    await revokeLicense(trx, id);
+    await revokeLicense(trx, id, context.now());
     return { action: 'license_revoked', note: call.body.reason };
   });
 
@@ -121,7 +121,7 @@ export const reissueLicense: Action<typeof api.reissueLicense> = (context, call)
       .returning(['batchId', 'listedAs'])
       .executeTakeFirstOrThrow(() => new Refusal('not_issued_by_board'));
     await trx.deleteFrom('queuedMail').where('permitId', '=', old.id).execute();
-    await revokeLicense(trx, old.id);
+    await revokeLicense(trx, old.id, context.now());
 
     const { orgId, areaId, productId, snapshotId, holderName, holderPhone, validFrom, validTo } =
       old;

@@ -5,7 +5,7 @@ import { foldText } from '@fishing-permits/domain/fold-text';
 import { codeHash, type LicenseSigner, signCodes } from '@fishing-permits/domain/qr-code';
 import type { Period } from '@fishing-permits/domain/validity';
 import type { Insertable, Selectable } from 'kysely';
-import { compileOnce } from '../../db/compile-once.ts';
+import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 
@@ -57,14 +57,6 @@ function randomCardNumber(): string {
   return String(randomInt(CARD_NUMBERS.lowest, CARD_NUMBERS.highest + 1));
 }
 
-const insertUnlessTaken = compileOnce((db, license: Insertable<Tables['licenses']>) =>
-  db
-    .insertInto('licenses')
-    .values(license)
-    .onConflict((conflict) => conflict.column('cardNumber').doNothing())
-    .returning(LICENSE_COLUMNS),
-);
-
 /** Stores a license under a card number that no other has, signed unless it is pending. */
 export async function insertLicense(
   db: Db,
@@ -79,16 +71,14 @@ export async function insertLicense(
     holderSearch: foldText(license.holderName),
   };
   const codes = license.status === 'paid' && signedColumns(signer, numbered);
-  const [row] = await insertUnlessTaken(db, { ...numbered, ...codes });
+  const row = await db
+    .insertInto('licenses')
+    .values({ ...numbered, ...codes })
+    .onConflict((conflict) => conflict.column('cardNumber').doNothing())
+    .returning(LICENSE_COLUMNS)
+    .executeTakeFirst();
   return row ?? insertLicense(db, signer, license);
 }
-
-const setPaid = compileOnce((db, { id, ...columns }: Period & Codes & { id: string }) =>
-  db
-    .updateTable('licenses')
-    .set({ status: 'paid', ...columns })
-    .where('id', '=', id),
-);
 
 /** Signs a pending license, for the period that its payment gave it. */
 export async function markPaid(
@@ -97,16 +87,38 @@ export async function markPaid(
   license: LicenseRow,
 ): Promise<void> {
   const { id, validFrom, validTo } = license;
-  await setPaid(trx, { id, validFrom, validTo, ...signedColumns(signer, license) });
+  await trx
+    .updateTable('licenses')
+    .set({ status: 'paid', validFrom, validTo, ...signedColumns(signer, license) })
+    .where('id', '=', id)
+    .execute();
+}
+
+/** Keeps how a license stood until now, for checks that were made earlier and arrive later. */
+async function keepRevision(
+  trx: Trx,
+  {
+    id: licenseId,
+    revision,
+    validFrom,
+    validTo,
+  }: Pick<LicenseRow, 'id' | 'revision' | keyof Period>,
+  now: Date,
+): Promise<void> {
+  await trx
+    .insertInto('earlierRevisions')
+    .values({ licenseId, revision, validFrom, validTo, replacedAt: now })
+    .execute();
 }
 
 /** Corrects a license that the caller has locked with `forUpdate`, and signs it anew. */
 export async function reviseLicense(
   trx: Trx,
-  signer: LicenseSigner,
+  { keys, now }: Context,
   license: LicenseRow,
   changes: Partial<Period & { holderName: string }>,
 ): Promise<void> {
+  await keepRevision(trx, license, now());
   const revised = {
     ...changes,
     revision: license.revision + 1,
@@ -114,18 +126,20 @@ export async function reviseLicense(
   };
   await trx
     .updateTable('licenses')
-    .set({ ...revised, ...signedColumns(signer, { ...license, ...revised }) })
+    .set({ ...revised, ...signedColumns(keys.signer, { ...license, ...revised }) })
     .where('id', '=', license.id)
     .execute();
 }
 
 /** False when it was not in force. */
-export async function revokeLicense(trx: Trx, licenseId: string): Promise<boolean> {
-  const { numUpdatedRows } = await trx
+export async function revokeLicense(trx: Trx, licenseId: string, now: Date): Promise<boolean> {
+  const revoked = await trx
     .updateTable('licenses')
     .set((eb) => ({ status: 'revoked', revision: eb('revision', '+', 1) }))
     .where('id', '=', licenseId)
     .where('status', '=', 'paid')
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .returning(['id', 'revision', 'validFrom', 'validTo'])
+    .executeTakeFirst();
+  if (revoked) await keepRevision(trx, { ...revoked, revision: revoked.revision - 1 }, now);
+  return revoked !== undefined;
 }

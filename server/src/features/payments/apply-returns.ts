@@ -71,9 +71,9 @@ export async function applyReturns(
     await recordEvent(trx, { ...event, ...refund, action: 'license_refunded' });
   }
 
-  if (refundedOre === payment.amountOre) await revokeLicense(trx, payment.licenseId);
+  if (refundedOre === payment.amountOre) await revokeLicense(trx, payment.licenseId, now());
   const isLost = all.some(({ kind, status }) => kind === 'dispute' && status === 'completed');
-  if (isLost && (await revokeLicense(trx, payment.licenseId))) {
+  if (isLost && (await revokeLicense(trx, payment.licenseId, now()))) {
     await recordEvent(trx, { ...event, action: 'license_revoked', happenedAt: now() });
   }
 }

@@ -34,7 +34,9 @@ await sell('Čáhppes Oberg', '2027-06-02', {
   validTo: '2027-08-02T00:00:00Z',
 });
 const revoked = await sell('Dag Ek', '2027-06-03', { refundedOre: 10_000 });
-await server.db.transaction().execute((trx) => revokeLicense(trx, revoked.id));
+await server.db
+  .transaction()
+  .execute((trx) => revokeLicense(trx, revoked.id, server.context.now()));
 await sell('Obetald Öberg', '2027-06-04', { status: 'pending' });
 await createLicense(server, other, { holderName: 'Annans Öberg' });
 
@@ -113,7 +115,7 @@ test('the totals of any filter are the plain sum, through refunds, revocations a
     await server.db.transaction().execute(async (trx) => {
       if (n % 3 === 0)
         await trx.updateTable('licenses').set({ refundedOre: n }).where('id', '=', id).execute();
-      if (n % 5 === 0) await revokeLicense(trx, id);
+      if (n % 5 === 0) await revokeLicense(trx, id, server.context.now());
     });
   }
   const sold = await server.db

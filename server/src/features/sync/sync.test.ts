@@ -90,7 +90,7 @@ test('an inspector’s feed has what a check needs for 400 days after the end, a
     { orgId: seller.orgId, counter: page.counter },
   ]);
 
-  await db.transaction().execute((trx) => revokeLicense(trx, recent.id));
+  await db.transaction().execute((trx) => revokeLicense(trx, recent.id, server.context.now()));
   expect((await pull(page.counter)).licenses).toMatchObject([{ status: 'revoked', revision: 1 }]);
 });
 
