@@ -6,7 +6,11 @@ services:
     restart: unless-stopped
     stop_grace_period: 40s
     env_file: .env
+    # These win over `.env`, whose values for a run outside the container would be wrong inside it.
     environment:
+      HOST: 0.0.0.0
+      PORT: 8080
+      DATA_DIR: /data
       DATABASE_URL: postgres://permits:${POSTGRES_PASSWORD:?}@postgres/permits
     ports: ['127.0.0.1:8080:8080']
     volumes: ['uploads:/data']
