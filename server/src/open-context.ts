@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Context } from './context.ts';
 import type { Database } from './db/database.ts';
 import { stampMode } from './db/installation.ts';
@@ -6,7 +5,6 @@ import { migrate } from './db/migrate.ts';
 import { allJobs } from './features/all.ts';
 import { loadGuides } from './features/guides/load-guides.ts';
 import { openJobs } from './jobs/jobs.ts';
-import { StartupError } from './startup-error.ts';
 
 /** Readies a database for either mode. The mode supplies the rest. */
 export async function openContext(
@@ -14,11 +12,6 @@ export async function openContext(
   parts: Omit<Context, 'db' | 'jobs'>,
 ): Promise<Context> {
   const { db } = database;
-  await sql`select 1`.execute(db).catch((cause: unknown) => {
-    throw new StartupError(`Cannot reach the database. Check DATABASE_URL. (${String(cause)})`, {
-      cause,
-    });
-  });
   await migrate(db);
   await stampMode(db, parts.settings.mode);
   await loadGuides(db);

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, existsSync, globSync, mkdtempSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, globSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
@@ -22,15 +22,27 @@ export async function freePort(): Promise<number> {
   );
 }
 
-/** Postgres refuses to run as root. */
-function unprivilegedUser() {
+/** Postgres and PgBouncer refuse to run as root. */
+export function unprivilegedUser() {
   if (process.getuid?.() !== 0) return undefined;
   const idOf = (flag: string) => Number(execFileSync('id', [flag, 'nobody']));
   return { uid: idOf('-u'), gid: idOf('-g') };
 }
 
+/** As a managed database does: it takes only TLS, with a certificate that no public authority signed. */
+function requireTls(dir: string) {
+  const request = 'req -x509 -nodes -newkey rsa:2048 -keyout server.key -out server.crt';
+  const names = '-subj /CN=localhost -addext subjectAltName=DNS:localhost';
+  execFileSync('openssl', `${request} ${names}`.split(' '), {
+    ...unprivilegedUser(),
+    cwd: dir,
+    stdio: 'ignore',
+  });
+  writeFileSync(join(dir, 'pg_hba.conf'), 'hostssl all all 127.0.0.1/32 trust');
+}
+
 /** A Postgres of our own on loopback, in a temporary folder. */
-export async function startPostgres({ durable = false } = {}) {
+export async function startPostgres({ durable = false, tls = false } = {}) {
   const dir = mkdtempSync(join(tmpdir(), 'fishing-permits-postgres-'));
   const user = unprivilegedUser();
   if (user) chownSync(dir, user.uid, user.gid);
@@ -42,14 +54,16 @@ export async function startPostgres({ durable = false } = {}) {
     });
 
   const port = await freePort();
-  const options = `-h 127.0.0.1 -p ${port} -k ${dir} -c max_connections=200 -c fsync=${durable}`;
+  const options = `-h 127.0.0.1 -p ${port} -k ${dir} -c max_connections=200 -c fsync=${durable} -c ssl=${tls}`;
   const start = () => run('pg_ctl', 'start', '-l', join(dir, 'log'), '-o', options);
   const crash = () => run('pg_ctl', 'stop', '-m', 'immediate');
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  if (tls) requireTls(dir);
   start();
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    certificate: join(dir, 'server.crt'),
     start,
     crash,
     remove() {

@@ -1,15 +1,13 @@
-import { execFile } from 'node:child_process';
 import { createWriteStream, existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 import { sql } from 'kysely';
-import { type Db, openPostgres } from '../db/database.ts';
-import { createLog } from '../log.ts';
+import type { Db } from '../db/database.ts';
 import { checkedKey } from '../providers/files/file-store.ts';
 import { StartupError } from '../startup-error.ts';
 import { readEnvironment } from './environment.ts';
+import { reachPostgres, refusePooler, runPostgresTool } from './postgres.ts';
 import { openFileStore, storageEnvironment } from './storage.ts';
 
 const DUMP = 'database.dump';
@@ -20,37 +18,12 @@ elsewhere: without them everyone is signed out, and sales made after the backup 
 const AFTER_RESTORE = `Start the service with the secrets that it had. Then run "fishing-permits reconcile --repair",
 which rebuilds the sales and refunds that were made after the backup.`;
 
-async function runPostgresTool(
-  tool: 'pg_dump' | 'pg_restore',
-  databaseUrl: string,
-  args: string[],
-): Promise<void> {
-  // Other users of the machine can read a command line, so the password goes by the environment.
-  const url = new URL(databaseUrl);
-  const env = {
-    ...process.env,
-    ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }),
-  };
-  url.password = '';
-  try {
-    await promisify(execFile)(
-      tool,
-      ['--no-owner', '--no-privileges', '--dbname', url.href, ...args],
-      { env },
-    );
-  } catch (cause) {
-    const said = cause instanceof Error && 'stderr' in cause && cause.stderr;
-    throw new StartupError(
-      typeof said === 'string' && said
-        ? said
-        : `Install ${tool}, in the Postgres server's version or later.`,
-      { cause },
-    );
-  }
-}
-
-function openDb(databaseUrl: string): Db {
-  return openPostgres(databaseUrl, createLog('warn')).db;
+/** Leaves out what extensions bring, since a managed database comes with some. */
+async function hasTables(db: Db): Promise<boolean> {
+  const { rows } = await sql`select from pg_class
+    where relkind = 'r' and relnamespace = current_schema()::regnamespace
+      and oid not in (select objid from pg_depend where deptype = 'e')`.execute(db);
+  return rows.length > 0;
 }
 
 async function startNewEpoch(db: Db): Promise<void> {
@@ -63,6 +36,8 @@ async function startNewEpoch(db: Db): Promise<void> {
 /** Safe while the service runs. The dump takes its name last, so a backup that has one is whole. */
 export async function backup(folder: string): Promise<void> {
   const env = readEnvironment(storageEnvironment);
+  await using db = (await reachPostgres(env.DATABASE_URL)).db;
+  await refusePooler(db);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0) throw new StartupError(`${folder} is not empty.`);
   await mkdir(join(folder, FILES));
@@ -87,8 +62,9 @@ export async function restore(folder: string): Promise<void> {
   const env = readEnvironment(storageEnvironment);
   if (!existsSync(join(folder, DUMP)))
     throw new StartupError(`${folder} is not a finished backup: it has no ${DUMP}.`);
-  await using db = openDb(env.DATABASE_URL);
-  if ((await db.introspection.getTables()).length > 0) {
+  await using db = (await reachPostgres(env.DATABASE_URL)).db;
+  await refusePooler(db);
+  if (await hasTables(db)) {
     throw new StartupError(
       'The database is not empty. Restore into a new one, before starting the service on it.',
     );
@@ -107,7 +83,7 @@ export async function restore(folder: string): Promise<void> {
 }
 
 export async function markRestored(): Promise<void> {
-  await using db = openDb(readEnvironment(storageEnvironment).DATABASE_URL);
+  await using db = (await reachPostgres(readEnvironment(storageEnvironment).DATABASE_URL)).db;
   await startNewEpoch(db);
   console.log(`Devices will sync afresh.\n\n${AFTER_RESTORE}`);
 }

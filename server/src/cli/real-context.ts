@@ -1,13 +1,13 @@
 /** The service with its real providers. Nothing here has a default that would be unsafe to keep. */
 import { type InferType, number, string } from 'yup';
 import type { Context } from '../context.ts';
-import { openPostgres } from '../db/database.ts';
 import { deriveKeys, type Secrets } from '../keys.ts';
 import { createLog } from '../log.ts';
 import { openContext } from '../open-context.ts';
 import { createSmtp } from '../providers/mail/smtp.ts';
 import { createStripeGateway } from '../providers/payment/stripe.ts';
 import { commonSettings, list, port, webAddress } from './environment.ts';
+import { reachPostgres } from './postgres.ts';
 import { openFileStore, storageEnvironment } from './storage.ts';
 
 const MIN_SECRET_LENGTH = 32;
@@ -74,7 +74,7 @@ export async function openRealContext(env: InferType<typeof realEnvironment>): P
     apiUrl: env.STRIPE_API_URL,
     fee: { percent: env.PLATFORM_FEE_PERCENT, fixedOre: env.PLATFORM_FEE_ORE },
   };
-  return openContext(openPostgres(env.DATABASE_URL, log), {
+  return openContext(await reachPostgres(env.DATABASE_URL, log), {
     log,
     now: () => new Date(),
     settings: { ...commonSettings(env), mode: 'serve', rateLimits: true },

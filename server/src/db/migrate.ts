@@ -18,7 +18,14 @@ import { lateLogs } from './migrations/013-late-logs.ts';
 function migration(statements: string[]): Migration {
   return {
     up: async (db) => {
-      for (const statement of statements) await sql.raw(statement).execute(db);
+      await sql`savepoint migration`.execute(db);
+      try {
+        for (const statement of statements) await sql.raw(statement).execute(db);
+      } catch (error) {
+        // In a failed transaction Kysely could not release its lock, and would report that instead.
+        await sql`rollback to savepoint migration`.execute(db);
+        throw error;
+      }
     },
   };
 }
@@ -39,9 +46,15 @@ const MIGRATIONS = {
   '013-late-logs': migration(lateLogs),
 };
 
-/** Runs in one transaction under a lock, so several instances may start together. */
+/**
+ * Runs under a lock, so several instances may start together. All of it is one transaction, since
+ * a pooler could otherwise take Kysely's own lock on one connection and release it on another.
+ */
 export async function migrate(db: Db): Promise<void> {
   const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
-  if (error) throw error;
+  await db.transaction().execute(async (trx) => {
+    await sql`select pg_advisory_xact_lock(hashtext('migrate'))`.execute(trx);
+    const { error } = await new Migrator({ db: trx.withoutPlugins(), provider }).migrateToLatest();
+    if (error) throw error;
+  });
 }

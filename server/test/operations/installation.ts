@@ -94,8 +94,9 @@ async function startSmtp() {
 }
 
 /** The services and settings of an installation whose database is still empty. */
-export async function startServices() {
-  const [postgres, stripe, smtp] = [await startPostgres(), await startStripe(), await startSmtp()];
+export async function startServices(options?: Parameters<typeof startPostgres>[0]) {
+  const postgres = await startPostgres(options);
+  const [stripe, smtp] = [await startStripe(), await startSmtp()];
   onTestFinished(() => {
     stripe.stop();
     postgres.remove();

@@ -3,7 +3,6 @@ import { foldText } from '@fishing-permits/domain/fold-text';
 import { addDays, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
-import { PLAN_EACH_TIME } from '../../db/prepare-statements.ts';
 import type { Tables } from '../../db/tables.ts';
 
 type Condition = RawBuilder<boolean>;
@@ -44,7 +43,7 @@ export function isSaleOf(
     ...(areaId ? [sql`area_id = ${areaId}`] : []),
     ...(q ? matches(q) : []),
   ];
-  return sql`${sql.raw(PLAN_EACH_TIME)} ${sql.join(conditions, sql` and `)}`;
+  return sql`${sql.join(conditions, sql` and `)}`;
 }
 
 /** The latest sold first, from just after the license `after`. */
