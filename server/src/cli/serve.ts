@@ -1,4 +1,5 @@
 import { allRoutes } from '../features/all.ts';
+import { measureBacklog } from '../features/health/measure-backlog.ts';
 import { createApp } from '../http/create-app.ts';
 import { createMetricsApp } from '../http/metrics.ts';
 import { closeContext } from '../open-context.ts';
@@ -13,7 +14,8 @@ export async function serve(): Promise<void> {
   const context = running.adopt(await openRealContext(env), closeContext);
   const app = running.use(await createApp(context, allRoutes));
   if (env.METRICS_PORT !== undefined) {
-    await listen(running.use(createMetricsApp(app, context)), env.METRICS_HOST, env.METRICS_PORT);
+    const metrics = createMetricsApp(app, () => measureBacklog(context));
+    await listen(running.use(metrics), env.METRICS_HOST, env.METRICS_PORT);
   }
   await context.jobs.startWorkers(context);
   const stopped = stopSignal();

@@ -14,13 +14,12 @@ import { healthRoutes } from './health/routes.ts';
 import { inspectionRoutes } from './inspection/routes.ts';
 import { issuingRoutes } from './issuing/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
-import { deliverMail } from './mail/queue-mail.ts';
 import { memberRoutes } from './members/routes.ts';
 import { catchUp, catchUpSeller } from './payments/catch-up.ts';
 import { paymentRoutes } from './payments/routes.ts';
 import { sweepPayments } from './payments/sweep.ts';
 import { payoutRoutes } from './payouts/routes.ts';
-import { creditNoteMail, purchaseMail } from './receipts/mail-jobs.ts';
+import { deliverMail, receiptJobs } from './receipts/mail-jobs.ts';
 import { receiptRoutes } from './receipts/routes.ts';
 import { salesRoutes } from './sales/routes.ts';
 import { sellerRoutes } from './sellers/routes.ts';
@@ -65,9 +64,8 @@ export const allJobs: Job[] = [
   pruneExpired,
   remindOfReports,
   publishCatchTotals,
+  ...receiptJobs,
   deliverMail,
-  purchaseMail,
-  creditNoteMail,
   sweepPayments,
   catchUp,
   catchUpSeller,

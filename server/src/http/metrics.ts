@@ -1,9 +1,11 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-import type { Context } from '../context.ts';
 
 /** Measures `app`, and gives a server of its own for Prometheus, so that no public port shows them. */
-export function createMetricsApp(app: FastifyInstance, { db }: Context): FastifyInstance {
+export function createMetricsApp(
+  app: FastifyInstance,
+  measureBacklog: () => Promise<Record<string, number>>,
+): FastifyInstance {
   const register = new Registry();
   collectDefaultMetrics({ register });
 
@@ -27,24 +29,11 @@ export function createMetricsApp(app: FastifyInstance, { db }: Context): Fastify
     labelNames: ['kind'],
     registers: [register],
   });
-  async function measureBacklog(): Promise<void> {
-    const counted = db.fn.countAll<number>().as('count');
-    const paymentsThatAre = (status: 'open' | 'returning'): Promise<{ count: number }> =>
-      db
-        .selectFrom('payments')
-        .select(counted)
-        .where('status', '=', status)
-        .executeTakeFirstOrThrow();
-    backlog.set({ kind: 'open_payments' }, (await paymentsThatAre('open')).count);
-    backlog.set({ kind: 'money_to_return' }, (await paymentsThatAre('returning')).count);
-    backlog.set(
-      { kind: 'mail' },
-      (await db.selectFrom('queuedMail').select(counted).executeTakeFirstOrThrow()).count,
-    );
-  }
 
   return Fastify().get('/metrics', async (_request, reply) => {
-    await measureBacklog().catch(() => backlog.reset());
+    const counts = await measureBacklog().catch(() => ({}));
+    backlog.reset();
+    for (const [kind, count] of Object.entries<number>(counts)) backlog.set({ kind }, count);
     return reply.type(register.contentType).send(await register.metrics());
   });
 }

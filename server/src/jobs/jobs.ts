@@ -1,19 +1,32 @@
-import { fromKysely, type JobResult, PgBoss } from 'pg-boss';
+import { fromKysely, type JobResult, PgBoss, type SendOptions } from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Context } from '../context.ts';
 import type { Database, Db } from '../db/database.ts';
 
-/** Work done outside a request, by any instance. It may run twice, so it must be safe to repeat. */
-export interface Job<Data extends object = object> {
+export interface Queue {
   name: string;
+  /** The most that run at the same time, over all instances. */
+  atOnce?: number;
+  /** For about how long a job that fails is tried again. One day, if left out. */
+  retryDays?: number;
+}
+
+/** Work done outside a request, by any instance. It may run twice, so it must be safe to repeat. */
+export interface Job<Data extends object = object> extends Queue {
   /** A cron expression in Swedish time, for a job that starts by itself. */
   schedule?: string;
   run(context: Context, data: Data): Promise<void>;
 }
 
 export interface Jobs {
-  /** Queues the job if `db`'s transaction commits. */
-  enqueue<Data extends object>(db: Db, job: Job<Data>, data: Data): Promise<void>;
+  /** Queues the job if `db`'s transaction commits. Jobs with a higher priority run first. */
+  enqueue<Data extends object>(
+    db: Db,
+    job: Queue & Partial<Job<Data>>,
+    data: Data,
+    priority?: number,
+  ): Promise<void>;
+  countWaiting(queue: Queue): Promise<number>;
   /** Runs what is waiting now rather than at the workers' next poll, and awaits what they took. */
   runWaiting(context: Context, job: Job): Promise<void>;
   startWorkers(context: Context): Promise<void>;
@@ -21,15 +34,24 @@ export interface Jobs {
 }
 
 const BATCH_SIZE = 20;
-/** Retries for about a day. */
 const QUEUE = {
-  retryLimit: 30,
   retryDelay: 5,
   retryBackoff: true,
   retryDelayMax: 3600,
   expireInSeconds: 300,
   deleteAfterSeconds: 3600,
 };
+/** The jobs of an instance that died count toward `atOnce` until their missing heartbeat is seen. */
+const HEARTBEAT_SECONDS = 15;
+
+function sendOptions({ name, atOnce, retryDays = 1 }: Queue): SendOptions {
+  return {
+    // The first ten tries take about an hour, and then there is one an hour.
+    retryLimit: 10 + 24 * retryDays,
+    retentionSeconds: (14 + retryDays) * 86_400,
+    ...(atOnce && { group: { id: name }, heartbeatSeconds: HEARTBEAT_SECONDS }),
+  };
+}
 
 function runBatch(
   context: Context,
@@ -50,7 +72,11 @@ function runBatch(
 }
 
 export async function openJobs(database: Database, allJobs: Job[], log: Logger): Promise<Jobs> {
-  const boss = new PgBoss(database.queueOptions);
+  const boss = new PgBoss({
+    ...database.queueOptions,
+    superviseIntervalSeconds: HEARTBEAT_SECONDS,
+    monitorIntervalSeconds: HEARTBEAT_SECONDS,
+  });
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
   await boss.start();
   for (const { name, schedule } of allJobs) {
@@ -65,8 +91,11 @@ export async function openJobs(database: Database, allJobs: Job[], log: Logger):
   const working = new Map<string, Promise<JobResult[]>>();
 
   return {
-    async enqueue(db, job, data) {
-      await boss.send(job.name, data, { db: fromKysely(db) });
+    async enqueue(db, job, data, priority = 0) {
+      await boss.send(job.name, data, { ...sendOptions(job), priority, db: fromKysely(db) });
+    },
+    async countWaiting({ name }) {
+      return (await boss.findJobs(name, { queued: true, limit: 100_000 })).length;
     },
     async runWaiting(context, job) {
       const batch = await boss.fetch<object>(job.name, { batchSize: 1000 });
@@ -81,7 +110,8 @@ export async function openJobs(database: Database, allJobs: Job[], log: Logger):
           await boss.schedule(job.name, job.schedule, {}, { tz: 'Europe/Stockholm' });
         const polling = {
           pollingIntervalSeconds: job.schedule ? 15 : 1,
-          batchSize: BATCH_SIZE,
+          batchSize: job.atOnce ?? BATCH_SIZE,
+          groupConcurrency: job.atOnce,
           burstWhenBatchFull: true,
         };
         await boss.work<object>(job.name, { ...polling, perJobResults: true }, (batch) => {

@@ -65,7 +65,12 @@ export async function mailCode(
     .where('email', '=', email)
     .executeTakeFirst();
   const letter = write(code, user !== undefined);
-  await queueMail(context, trx, { to: email, language: user?.language ?? language, letter });
+  await queueMail(context, trx, {
+    to: email,
+    language: user?.language ?? language,
+    letter,
+    kind: 'code',
+  });
 }
 
 /**

@@ -62,6 +62,7 @@ async function remindBatch(context: Context, trx: Trx): Promise<number> {
     await queueMail(context, trx, {
       to: email,
       language,
+      kind: 'bulk',
       letter: reminder(name, catchReporting === 'required', link),
     });
   }

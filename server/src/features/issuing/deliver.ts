@@ -5,12 +5,13 @@ import type { Trx } from '../../db/database.ts';
 import { newLinkToken } from '../../link-token.ts';
 import type { LicenseRow } from '../licenses/write-license.ts';
 import type { Letter } from '../mail/letter.ts';
-import { queueMail } from '../mail/queue-mail.ts';
+import { type MailKind, queueMail } from '../mail/queue-mail.ts';
 
 export interface Delivery {
   batchId: string;
   sellerName: string;
   language: Language;
+  mailKind?: MailKind;
 }
 
 function permitLetter(
@@ -52,7 +53,12 @@ export async function deliverIssued(
   context: Context,
   trx: Trx,
   license: LicenseRow,
-  { sellerName, language, ...issue }: Delivery & { email: string | null; listedAs: string | null },
+  {
+    sellerName,
+    language,
+    mailKind,
+    ...issue
+  }: Delivery & { email: string | null; listedAs: string | null },
 ): Promise<void> {
   const { email } = issue;
   const { token, tokenDigest } = newLinkToken();
@@ -62,5 +68,11 @@ export async function deliverIssued(
     .execute();
   if (!email) return;
   const letter = permitLetter(sellerName, license, `${context.settings.publicUrl}/claim/${token}`);
-  await queueMail(context, trx, { to: email, language, letter, permitId: license.id });
+  await queueMail(context, trx, {
+    to: email,
+    language,
+    letter,
+    kind: mailKind,
+    permitId: license.id,
+  });
 }

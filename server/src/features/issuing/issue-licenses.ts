@@ -13,7 +13,7 @@ import { recordEvent } from '../audit/record-event.ts';
 import { requireShare } from '../licenses/quota.ts';
 import { readOffer } from '../checkout/read-offer.ts';
 import { insertLicense } from '../licenses/write-license.ts';
-import { deliverIssued } from './deliver.ts';
+import { deliverIssued, type Delivery } from './deliver.ts';
 import { identityOf } from './identity.ts';
 
 const BATCHES = { name: 'issue', tries: 300, perMinutes: 24 * 60 };
@@ -81,10 +81,11 @@ export const issueLicenses: Action<typeof api.issueLicenses> = async (
   const { areaId, snapshotId } = offer;
 
   return context.db.transaction().execute(async (trx) => {
-    const delivery = {
+    const delivery: Delivery = {
       batchId: randomUUID(),
       sellerName: await lockApprovedSeller(trx, orgId),
       language: caller.language,
+      mailKind: holders.length > 1 ? 'bulk' : 'ordinary',
     };
     const held = await readHeld(trx, productId, period);
     const listed = new Map(holders.map((each) => [identityOf(each), each]));

@@ -1,67 +1,58 @@
+/** The one way out for all mail. A mail waits in `queued_mail` until `deliver-mail.ts` has sent it. */
+import { hash } from 'node:crypto';
 import type { Language } from '@fishing-permits/domain/languages';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
-import type { Job } from '../../jobs/jobs.ts';
-import { selectLicenses } from '../licenses/read-licenses.ts';
-import { permitFile } from '../receipts/permit-file.ts';
-import type { Letter } from './letter.ts';
-import { sendMail, textOf } from './send-mail.ts';
+import { mailQueue } from './deliver-mail.ts';
+import type { Letter, Message } from './letter.ts';
 
-export const deliverMail: Job<{ mailId: string }> = {
-  name: 'deliver-mail',
-  async run(context, { mailId }) {
-    const { db } = context;
-    const queued = await db
-      .selectFrom('queuedMail')
-      .selectAll()
-      .where('id', '=', mailId)
-      .executeTakeFirst();
-    if (!queued) return;
-    const { recipient, subject, text, language, permitId } = queued;
-    const permits = permitId
-      ? await selectLicenses(db).where('licenses.id', '=', permitId).execute()
-      : [];
-    const attachments = permits.map((license) => permitFile(context, license, language));
-    await sendMail(context, {
-      id: mailId,
-      date: queued.queuedAt,
-      to: recipient,
-      subject,
-      text,
-      attachments,
-    });
-    await db.deleteFrom('queuedMail').where('id', '=', mailId).execute();
-  },
-};
+const PRIORITIES = { code: 1, ordinary: 0, bulk: -1 };
 
-interface MailToQueue {
+export type MailKind = keyof typeof PRIORITIES;
+
+interface Envelope {
   to: string;
   language: Language;
-  letter: Letter;
+  /** Use `bulk` for mail that goes to many at once, so that it holds up nobody who is waiting. */
+  kind?: MailKind;
   /** A license whose printable permit is attached. */
   permitId?: string;
+  /** For a job, which may run twice: the same event always gives the same `Message-ID` and date. */
+  event?: { name: string; at: string };
 }
 
 /** Sends the mail if the transaction commits. Its address and text are kept only until then. */
-export async function queueMail(
+export async function queueMessage(
   { jobs, now }: Context,
   trx: Trx,
-  { to, language, letter, permitId }: MailToQueue,
+  { to, language, kind = 'ordinary', permitId, event }: Envelope,
+  { subject, paragraphs }: Message,
 ): Promise<void> {
-  const message = letter[language];
-  const { id } = await trx
+  const queued = await trx
     .insertInto('queuedMail')
     .values({
+      // Postgres reads 32 hexadecimal digits as a UUID.
+      id: event && hash('sha256', event.name).slice(0, 32),
       recipient: to,
-      subject: message.subject,
-      text: textOf(message),
+      subject,
+      text: `${paragraphs.filter(Boolean).join('\n\n')}\n`,
       language,
       permitId,
-      queuedAt: now(),
+      queuedAt: event?.at ?? now(),
     })
+    .onConflict((conflict) => conflict.doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow();
-  await jobs.enqueue(trx, deliverMail, { mailId: id });
+    .executeTakeFirst();
+  if (queued) await jobs.enqueue(trx, mailQueue, { mailId: queued.id }, PRIORITIES[kind]);
+}
+
+/** Queues a letter in its reader's language. */
+export function queueMail(
+  context: Context,
+  trx: Trx,
+  { letter, ...envelope }: Envelope & { letter: Letter },
+): Promise<void> {
+  return queueMessage(context, trx, envelope, letter[envelope.language]);
 }
 
 /** Cancels what is still queued for an address, and empties its demo mailbox. */

@@ -1,24 +1,22 @@
-/** These jobs hold only an id, and look the buyer up when they run. A deleted account gets no mail. */
+/** A receipt is written by a job that holds only an id, so a deleted account gets no mail. */
 import type { Context } from '../../context.ts';
-import { batchedLookup } from '../../db/batched-lookup.ts';
 import type { Job } from '../../jobs/jobs.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
-import { sendMail, textOf } from '../mail/send-mail.ts';
+import { mailDelivery } from '../mail/deliver-mail.ts';
+import { queueMessage } from '../mail/queue-mail.ts';
 import { creditNoteMessage, type Purchase, purchaseMessage } from './letters.ts';
 import { permitFile } from './permit-file.ts';
 import { readReceipts } from './read-receipts.ts';
-
-const findWithBuyer = batchedLookup('licenses.id', (db) =>
-  selectLicenses(db)
-    .innerJoin('users', 'users.id', 'licenses.userId')
-    .select(['users.email', 'users.language']),
-);
 
 async function readPurchase(
   { db, settings }: Context,
   licenseId: string,
 ): Promise<(Purchase & { to: string }) | null> {
-  const [row] = await findWithBuyer(db, licenseId);
+  const row = await selectLicenses(db)
+    .innerJoin('users', 'users.id', 'licenses.userId')
+    .select(['users.email', 'users.language'])
+    .where('licenses.id', '=', licenseId)
+    .executeTakeFirst();
   if (!row) return null;
   const { email, language, ...license } = row;
   return { to: email, language, license, settings };
@@ -32,14 +30,12 @@ export const purchaseMail: Job<{ licenseId: string }> = {
     const { to, license, language } = purchase;
     const [receipt] = await readReceipts(context.db, license, language);
     const message = purchaseMessage(purchase, receipt);
-    await sendMail(context, {
-      id: `purchase-${licenseId}`,
-      date: license.createdAt,
-      to,
-      subject: message.subject,
-      text: textOf(message),
-      attachments: [permitFile(context, license, language)],
-    });
+    const event = { name: `purchase-${licenseId}`, at: license.createdAt };
+    await context.db
+      .transaction()
+      .execute((trx) =>
+        queueMessage(context, trx, { to, language, event, permitId: licenseId }, message),
+      );
   },
 };
 
@@ -58,13 +54,18 @@ export const creditNoteMail: Job<{ moneyRowId: number }> = {
     const creditNote = receipts.find(({ movementId }) => movementId === moneyRowId);
     if (!creditNote) return;
     const message = creditNoteMessage(purchase, creditNote);
-    await sendMail(context, {
-      id: `credit-note-${creditNote.number}`,
-      date: bookedAt,
-      to: purchase.to,
-      subject: message.subject,
-      text: textOf(message),
-      attachments: [],
-    });
+    const { to, language } = purchase;
+    const event = { name: `credit-note-${creditNote.number}`, at: bookedAt };
+    await context.db
+      .transaction()
+      .execute((trx) => queueMessage(context, trx, { to, language, event }, message));
   },
 };
+
+export const receiptJobs: Job[] = [purchaseMail, creditNoteMail];
+
+/** Sends all mail. It is put together here, where the printable permit is made. */
+export const deliverMail = mailDelivery(async (context, licenseId, language) => {
+  const licenses = await selectLicenses(context.db).where('licenses.id', '=', licenseId).execute();
+  return licenses.map((license) => permitFile(context, license, language));
+});

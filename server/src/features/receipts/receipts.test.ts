@@ -2,14 +2,17 @@ import { spawnSync } from 'node:child_process';
 import { refundLicense } from '@fishing-permits/domain/api/payments';
 import { listReceipts } from '@fishing-permits/domain/api/receipts';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { expect, test } from 'vitest';
 import { createLicense, createSeller, createUser } from '../../../test/factories.ts';
 import { mailTo } from '../../../test/mailbox.ts';
 import { buy } from '../../../test/purchases.ts';
 import { startServer } from '../../../test/server.ts';
 import type { Mail } from '../../providers/mail/mail-provider.ts';
-import { deliverMail, queueMail } from '../mail/queue-mail.ts';
-import { purchaseMail } from './mail-jobs.ts';
+import { measureBacklog } from '../health/measure-backlog.ts';
+import { queueMail } from '../mail/queue-mail.ts';
+import { pruneExpired } from '../sessions/prune-expired.ts';
+import { deliverMail, purchaseMail } from './mail-jobs.ts';
 
 const server = await startServer();
 server.clock.set('2027-06-30T22:30:00Z');
@@ -110,6 +113,7 @@ test('queued mail waits out a provider that is down, and can carry a permit', as
   const { id: mailId } = await server.db
     .selectFrom('queuedMail')
     .select('id')
+    .where('recipient', '=', queued.to)
     .executeTakeFirstOrThrow();
   const sent: Mail[] = [];
   const deliver = (send: typeof server.context.mail.send) =>
@@ -119,6 +123,27 @@ test('queued mail waits out a provider that is down, and can carry a permit', as
   for (const _ of ['retry', 'repeat']) await deliver(async (mail) => (sent.push(mail), 'sent'));
   expect(sent).toMatchObject([{ to: queued.to, text: 'Ett\n\nTvå\n' }]);
   expect(String(await sent[0]?.attachments[0]?.render())).toMatch(/^%PDF/);
+});
+
+test('a receipt outlasts weeks of a provider that is down', async () => {
+  const buyer = await createUser(server);
+  await buy(server, buyer, { productId });
+  await server.context.jobs.runWaiting(server.context, purchaseMail);
+
+  const weeksLater = new Date(server.clock.now().getTime() + 29 * DAY_MS);
+  await pruneExpired.run({ ...server.context, now: () => weeksLater }, {});
+  expect(await mailTo(server, buyer.email)).toMatchObject([{ fileNames: [expect.any(String)] }]);
+});
+
+test('the backlog counts a receipt from the sale until it is sent', async () => {
+  const countMail = async () => (await measureBacklog(server.context)).mail;
+  await server.runJobs();
+  await buy(server, await createUser(server), { productId });
+  expect(await countMail()).toBe(1);
+  await server.context.jobs.runWaiting(server.context, purchaseMail);
+  expect(await countMail()).toBe(1);
+  await server.runJobs();
+  expect(await countMail()).toBe(0);
 });
 
 test('the PDF and receipts are for the owner and the seller’s admin only', async () => {

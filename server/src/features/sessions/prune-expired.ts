@@ -1,10 +1,11 @@
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import type { Job } from '../../jobs/jobs.ts';
+import { KEEP_DAYS } from '../mail/deliver-mail.ts';
 
 export const pruneExpired: Job = {
   name: 'prune-expired',
   schedule: '17 * * * *',
-  async run({ db, now }) {
+  async run({ db, now, log }) {
     const daysAgo = (days: number): string =>
       new Date(now().getTime() - days * DAY_MS).toISOString();
     await db.deleteFrom('sessions').where('expiresAt', '<', daysAgo(0)).execute();
@@ -12,7 +13,11 @@ export const pruneExpired: Job = {
     await db.deleteFrom('rateCounters').where('resetsAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('emailCodes').where('expiresAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('signUps').where('requestedAt', '<', daysAgo(1)).execute();
-    // Its job has given up by then.
-    await db.deleteFrom('queuedMail').where('queuedAt', '<', daysAgo(2)).execute();
+    const unsent = await db
+      .deleteFrom('queuedMail')
+      .where('queuedAt', '<', daysAgo(KEEP_DAYS))
+      .returning('id')
+      .execute();
+    for (const { id } of unsent) log.error({ mailId: id }, 'gave up on a mail');
   },
 };

@@ -11,10 +11,18 @@ export interface SmtpSettings {
 
 const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
 
-/** 5.7.x refuses us, as when relaying is denied, and the operator can mend that before a retry. */
+/** The status codes of RFC 3463 and 7505 for a recipient that is unknown, malformed or gone. */
+const BAD_RECIPIENT_CODE = /^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/;
+/** For servers that give no status code. */
+const BAD_RECIPIENT_WORDS =
+  /^5\d\d[ -](?!\d).*((unknown|no such) (user|recipient|mailbox)|user unknown)/i;
+
+/** Servers also answer a recipient with refusals of the sender, its relaying or its quota. Those pass. */
 function isUnknownRecipient(error: unknown): boolean {
   if (!(error instanceof Error && 'command' in error && 'response' in error)) return false;
-  return error.command === 'RCPT TO' && /^55[013][ -](?!5\.7\.)/.test(String(error.response));
+  const response = String(error.response);
+  if (error.command !== 'RCPT TO' || /sender (address|verify)/i.test(response)) return false;
+  return BAD_RECIPIENT_CODE.test(response) || BAD_RECIPIENT_WORDS.test(response);
 }
 
 export function createSmtp({ url, from, timeoutMs = 20_000 }: SmtpSettings): MailProvider {

@@ -4,12 +4,8 @@ import { SMTPServer } from 'smtp-server';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createSmtp } from './smtp.ts';
 
-const REFUSALS: Record<string, [number, string]> = {
-  'nobody@example.com': [550, '5.1.1 No such user'],
-  'later@example.com': [451, '4.3.0 Try later'],
-  'relay@example.com': [550, '5.7.1 Relaying denied'],
-};
-
+/** What the server answers to the next recipient. */
+const refusals: string[] = [];
 const received: { recipients: string[]; source: string }[] = [];
 const smtpServer = new SMTPServer({
   disabledCommands: ['STARTTLS'],
@@ -17,9 +13,10 @@ const smtpServer = new SMTPServer({
   disableReverseLookup: true,
   onAuth: ({ username, password }, _session, done) =>
     password === 'p@ss word' ? done(null, { user: username }) : done(new Error('Wrong password')),
-  onRcptTo({ address }, _session, done) {
-    const refusal = REFUSALS[address];
-    done(refusal && Object.assign(new Error(refusal[1]), { responseCode: refusal[0] }));
+  onRcptTo(_address, _session, done) {
+    const refusal = refusals.pop();
+    if (!refusal) return done();
+    done(Object.assign(new Error(refusal.slice(4)), { responseCode: Number.parseInt(refusal) }));
   },
   onData(stream, { envelope }, done) {
     const message = { recipients: envelope.rcptTo.map(({ address }) => address), source: '' };
@@ -59,10 +56,34 @@ test('delivers a mail with its attachment, and a subject cannot add a header', a
   expect(source).not.toMatch(/^Bcc:/m);
 });
 
-test('gives up on an unknown recipient, and fails for a retry on anything else', async () => {
-  expect(await smtp.send({ ...mail, to: 'nobody@example.com' })).toBe('rejected');
-  await expect(smtp.send({ ...mail, to: 'later@example.com' })).rejects.toThrow('Try later');
-  await expect(smtp.send({ ...mail, to: 'relay@example.com' })).rejects.toThrow('Relaying');
+test.for([
+  '550 5.1.1 The email account that you tried to reach does not exist',
+  '550 5.1.10 RESOLVER.ADR.RecipientNotFound',
+  '553 5.1.2 We were unable to find the recipient domain',
+  '501 5.1.3 Bad recipient address syntax',
+  '550 No such user here',
+  '550 Unknown user',
+])('gives up when the answer is "%s"', async (refusal) => {
+  refusals.push(refusal);
+  expect(await smtp.send(mail)).toBe('rejected');
+});
+
+test.for([
+  '450 4.1.1 User unknown, try later',
+  '550 relay not permitted',
+  '550 5.7.1 Relaying denied',
+  '553 5.1.8 Domain of sender address does not exist',
+  '550 5.1.0 Sender address rejected: User unknown in virtual mailbox table',
+  '550 Sender verify failed: unknown user',
+  '550 5.4.5 Daily sending quota exceeded',
+  '552 5.2.2 Mailbox full',
+  '550 Administrative prohibition',
+])('fails for a retry when the answer is "%s"', async (refusal) => {
+  refusals.push(refusal);
+  await expect(smtp.send(mail)).rejects.toThrow(refusal.slice(4));
+});
+
+test('fails for a retry when our password is wrong', async () => {
   const misconfigured = createSmtp({ url: `smtp://kort:wrong@127.0.0.1:${port}`, from });
   await expect(misconfigured.send(mail)).rejects.toThrow('Wrong password');
 });
