@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { email, id, line, listOf, plain, timestamp } from '../schemas/fields.ts';
+import { email, flag, id, line, listOf, plain, timestamp } from '../schemas/fields.ts';
 import { role } from '../schemas/profile.ts';
 import { endpoint, nothing, orgAndIdParams, orgParams } from './endpoint.ts';
 
@@ -13,7 +13,18 @@ export const listMembers = endpoint({
   summary: 'List a seller’s admins and inspectors, and its open invitations',
   response: object({
     members: listOf(object({ id, displayName: plain, email: plain, role }).required()),
-    invitations: listOf(object({ id, email: plain, role, expiresAt: timestamp }).required()),
+    invitations: listOf(
+      object({
+        id,
+        email: plain,
+        role,
+        expiresAt: timestamp,
+        /** Null if the sender is no longer an admin. */
+        senderName: plain.nullable(),
+        /** Its links work only once it has been sent again. */
+        isPaused: flag,
+      }).required(),
+    ),
   }),
 });
 
@@ -44,7 +55,7 @@ export const inviteMember = endpoint({
   ...ofSeller,
   method: 'POST',
   path: '/orgs/:orgId/invitations',
-  summary: 'Mail an invitation, in place of any earlier one to that address',
+  summary: 'Mail an invitation. An open one to that address is renewed, and its links keep working',
   body: object({ email, role }),
 });
 

@@ -4,13 +4,11 @@ import {
   listMembers,
   removeMember,
   setMemberRole,
-  withdrawInvitation,
 } from '@fishing-permits/domain/api/members';
 import type { Role } from '@fishing-permits/domain/schemas/profile';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation, useApiQuery } from '@/data/api-query';
-import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -27,6 +25,7 @@ import { Sheet } from '@/ui/sheet';
 import { QueryState } from '@/ui/states';
 import { useToast } from '@/ui/toast';
 import { adminPage } from './admin-page';
+import { Invitations } from './invitations';
 import { strings } from './strings';
 
 type Member = Reply<typeof listMembers>['members'][number];
@@ -42,9 +41,7 @@ function useRoleOptions(): Option<Role>[] {
 
 export const MembersScreen = adminPage(function Members({ orgId }) {
   const t = useStrings(strings);
-  const format = useFormat();
   const query = useApiQuery(listMembers, { params: { orgId } });
-  const withdraw = useApiMutation(withdrawInvitation);
   const [open, setOpen] = useState<Member | 'invitation'>();
   const close = (): void => setOpen(undefined);
 
@@ -71,25 +68,7 @@ export const MembersScreen = adminPage(function Members({ orgId }) {
                 />
               ))}
             </Group>
-            <ErrorBanner error={withdraw.error} />
-            {invitations.length > 0 && (
-              <Group title={t('invitations')}>
-                {invitations.map(({ id, email, role, expiresAt }) => (
-                  <Row
-                    key={id}
-                    title={email}
-                    subtitle={t('until', { role: t(role), date: format.date(expiresAt) })}
-                    trailing={
-                      <Button
-                        variant="plain"
-                        label={t('withdraw')}
-                        onPress={() => withdraw.mutate({ params: { orgId, id } })}
-                      />
-                    }
-                  />
-                ))}
-              </Group>
-            )}
+            <Invitations orgId={orgId} invitations={invitations} />
           </>
         )}
       </QueryState>
@@ -141,7 +120,7 @@ function MemberChanges({
   async function askToRemove(): Promise<void> {
     const question = {
       title: t('removeQuestion', { name: member.displayName }),
-      message: t('removeMessage'),
+      message: t(member.role === 'admin' ? 'removeAdminMessage' : 'removeMessage'),
       confirmLabel: t('remove'),
       destructive: true,
     };

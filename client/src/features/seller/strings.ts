@@ -62,6 +62,17 @@ export const strings = defineStrings({
     removeQuestion: 'Remove {{name}}?',
     removeMessage:
       'They lose access at once, and their phone forgets your licenses when it next has coverage.',
+    removeAdminMessage:
+      'They lose access at once. Invitations that they sent are paused until you send them again.',
+    openInvitation: 'Invitation',
+    sender: 'Sent by',
+    resend: 'Send again',
+    paused: 'Paused',
+    pausedNote:
+      'The admin who sent this was removed, so its link does not work. Send it again if you want this person to join.',
+    senderLeft: 'Check',
+    senderLeftNote:
+      'Whoever sent this is no longer an admin. Its link works until you withdraw it.',
     invitation: 'You are invited',
     invitationMessage: 'Accept to join the association with the account {{email}}.',
     accept: 'Accept',
@@ -127,6 +138,17 @@ export const strings = defineStrings({
     removeQuestion: 'Ta bort {{name}}?',
     removeMessage:
       'Personen förlorar åtkomsten direkt, och telefonen glömmer era kort nästa gång den har täckning.',
+    removeAdminMessage:
+      'Personen förlorar åtkomsten direkt. Inbjudningar som hen har skickat pausas tills du skickar dem igen.',
+    openInvitation: 'Inbjudan',
+    sender: 'Skickad av',
+    resend: 'Skicka igen',
+    paused: 'Pausad',
+    pausedNote:
+      'Administratören som skickade den har tagits bort, så länken fungerar inte. Skicka den igen om ni vill att personen går med.',
+    senderLeft: 'Se över',
+    senderLeftNote:
+      'Den som skickade den är inte längre administratör. Länken fungerar tills du drar tillbaka den.',
     invitation: 'Du är inbjuden',
     invitationMessage: 'Tacka ja för att gå med i föreningen med kontot {{email}}.',
     accept: 'Tacka ja',
@@ -193,6 +215,17 @@ export const strings = defineStrings({
     removeQuestion: '{{name}} entfernen?',
     removeMessage:
       'Der Zugang endet sofort, und das Telefon vergisst eure Karten beim nächsten Empfang.',
+    removeAdminMessage:
+      'Die Person verliert sofort den Zugang. Ihre Einladungen pausieren, bis du sie erneut sendest.',
+    openInvitation: 'Einladung',
+    sender: 'Gesendet von',
+    resend: 'Erneut senden',
+    paused: 'Pausiert',
+    pausedNote:
+      'Der Admin, der sie gesendet hat, wurde entfernt, daher gilt der Link nicht. Sende sie erneut, wenn die Person beitreten soll.',
+    senderLeft: 'Prüfen',
+    senderLeftNote:
+      'Wer sie gesendet hat, ist nicht mehr Admin. Der Link gilt, bis du sie zurückziehst.',
     invitation: 'Du bist eingeladen',
     invitationMessage: 'Nimm an, um dem Verein mit dem Konto {{email}} beizutreten.',
     accept: 'Annehmen',

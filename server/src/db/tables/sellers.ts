@@ -29,10 +29,14 @@ export interface SellerTables {
   invitations: {
     id: Generated<string>;
     orgId: string;
-    senderId: string;
+    /** Who sent it last. Null once their account is deleted. */
+    senderId: string | null;
     email: string;
     role: Role;
-    tokenDigest: string;
+    tokenDigests: string[];
+    /** Its sender was removed, or made an inspector, by another admin. */
+    isPaused: Generated<boolean>;
+    acceptedBy: string | null;
     expiresAt: Timestamp;
   };
   auditEvents: {

@@ -1,48 +1,20 @@
 import type * as api from '@fishing-permits/domain/api/members';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import type { Role } from '@fishing-permits/domain/schemas/profile';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
-import { digestOf } from '../../digest.ts';
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import type { Trx } from '../../db/database.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action } from '../../http/route.ts';
 import { newLinkToken } from '../../link-token.ts';
 import { recordEvent } from '../audit/record-event.ts';
-import type { Letter } from '../mail/letter.ts';
 import { queueMail } from '../mail/queue-mail.ts';
+import { invitationLetter, leftBehindLetter, VALID_DAYS } from './letters.ts';
+import { mailAdmins } from './mail-admins.ts';
 
-const VALID_DAYS = 14;
 const INVITATIONS = { name: 'invite', tries: 60, perMinutes: 24 * 60 };
 
-function invitationLetter(sender: string, seller: string, role: Role, link: string): Letter {
-  const isAdmin = role === 'admin';
-  return {
-    sv: {
-      subject: `Inbjudan till ${seller}`,
-      paragraphs: [
-        `${sender} bjuder in dig att ${isAdmin ? 'sköta försäljningen av' : 'kontrollera'} fiskekort för ${seller}.`,
-        link,
-        `Länken fungerar en gång, inom ${VALID_DAYS} dagar.`,
-      ],
-    },
-    en: {
-      subject: `Invitation to ${seller}`,
-      paragraphs: [
-        `${sender} invites you to ${isAdmin ? 'manage the sale of' : 'inspect'} fishing permits for ${seller}.`,
-        link,
-        `The link works once, within ${VALID_DAYS} days.`,
-      ],
-    },
-    de: {
-      subject: `Einladung zu ${seller}`,
-      paragraphs: [
-        `${sender} lädt dich ein, für ${seller} Angelkarten zu ${isAdmin ? 'verwalten' : 'kontrollieren'}.`,
-        link,
-        `Der Link funktioniert einmal, innerhalb von ${VALID_DAYS} Tagen.`,
-      ],
-    },
-  };
-}
-
+/** Inviting an address again renews its open invitation, whose earlier links keep working. */
 export const inviteMember: Action<typeof api.inviteMember> = async (
   context,
   { params: { orgId }, body: { email, role }, caller },
@@ -52,21 +24,34 @@ export const inviteMember: Action<typeof api.inviteMember> = async (
   const { token, tokenDigest } = newLinkToken();
   const invitation = {
     role,
-    tokenDigest,
     senderId: caller.userId,
+    isPaused: false,
     expiresAt: new Date(now.getTime() + VALID_DAYS * DAY_MS),
   };
 
   await context.db.transaction().execute(async (trx) => {
-    const { name } = await trx
-      .selectFrom('organizations')
-      .select('name')
-      .where('id', '=', orgId)
-      .executeTakeFirstOrThrow();
+    // Locked, so that an admin who is being removed cannot slip one past the pause.
+    const seller = await trx
+      .selectFrom('orgMemberships')
+      .innerJoin('organizations', 'organizations.id', 'orgId')
+      .select(['name', 'orgNumber', 'active'])
+      .where((eb) => eb.and({ orgId, userId: caller.userId, role: 'admin' }))
+      .forShare('orgMemberships')
+      .executeTakeFirstOrThrow(() => new Refusal('not_an_admin'));
+    await trx
+      .deleteFrom('invitations')
+      .where((eb) => eb.and({ orgId, email }))
+      .where((eb) => eb('acceptedBy', 'is not', null).or('expiresAt', '<=', now.toISOString()))
+      .execute();
     await trx
       .insertInto('invitations')
-      .values({ ...invitation, orgId, email })
-      .onConflict((row) => row.columns(['orgId', 'email']).doUpdateSet(invitation))
+      .values({ ...invitation, orgId, email, tokenDigests: [tokenDigest] })
+      .onConflict((row) =>
+        row.columns(['orgId', 'email']).doUpdateSet({
+          ...invitation,
+          tokenDigests: sql`invitations.token_digests || excluded.token_digests`,
+        }),
+      )
       .execute();
     await recordEvent(trx, {
       orgId,
@@ -75,12 +60,8 @@ export const inviteMember: Action<typeof api.inviteMember> = async (
       subject: email,
       happenedAt: now,
     });
-    const letter = invitationLetter(
-      caller.displayName,
-      name,
-      role,
-      `${context.settings.publicUrl}/invitations/${token}`,
-    );
+    const link = `${context.settings.publicUrl}/invitations/${token}`;
+    const letter = invitationLetter({ seller, senderName: caller.displayName, role, link });
     await queueMail(context, trx, { to: email, language: caller.language, letter });
   });
   return {};
@@ -97,35 +78,22 @@ export const withdrawInvitation: Action<typeof api.withdrawInvitation> = async (
   return {};
 };
 
-/** Any account may use the link, since people often sign in with another address than the board's list has. */
-export const acceptInvitation: Action<typeof api.acceptInvitation> = (
-  { db, now },
-  { body, caller: { userId, email } },
-) =>
-  db.transaction().execute(async (trx) => {
-    const { orgId, role: offered } = await trx
-      .deleteFrom('invitations')
-      .where('tokenDigest', '=', digestOf(body.token))
-      .where('expiresAt', '>', now().toISOString())
-      .returning(['orgId', 'role'])
-      .executeTakeFirstOrThrow(() => new Refusal('link_spent'));
-    // An invitation never lowers a role, which could leave the seller with no admin.
-    const { role } = await trx
-      .insertInto('orgMemberships')
-      .values({ userId, orgId, role: offered })
-      .onConflict((row) =>
-        row.columns(['userId', 'orgId']).doUpdateSet((eb) => ({
-          role: offered === 'admin' ? offered : eb.ref('orgMemberships.role'),
-        })),
-      )
-      .returning('role')
-      .executeTakeFirstOrThrow();
-    await recordEvent(trx, {
-      orgId,
-      actorId: userId,
-      action: 'member_joined',
-      subject: email,
-      happenedAt: now(),
-    });
-    return { orgId, role };
-  });
+/**
+ * Tells a seller's admins of the open invitations of someone who has ceased to be one of them.
+ * If that was another's decision they are paused, since one may be meant for an accomplice.
+ */
+export async function handOverInvitations(
+  context: Context,
+  trx: Trx,
+  { orgId, senderId, wasOusted }: { orgId: string; senderId: string; wasOusted: boolean },
+): Promise<void> {
+  const open = await trx
+    .updateTable('invitations')
+    .set({ isPaused: wasOusted })
+    .where((eb) => eb.and({ orgId, senderId, isPaused: false, acceptedBy: null }))
+    .where('expiresAt', '>', context.now().toISOString())
+    .returning('id')
+    .execute();
+  const link = `${context.settings.publicUrl}/orgs/${orgId}/members`;
+  if (open.length > 0) await mailAdmins(context, trx, orgId, leftBehindLetter(wasOusted, link));
+}

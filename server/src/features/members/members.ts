@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action, Call } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
+import { handOverInvitations } from './invitations.ts';
 
 export const listMembers: Action<typeof api.listMembers> = async (
   { db, now },
@@ -21,7 +22,16 @@ export const listMembers: Action<typeof api.listMembers> = async (
   invitations: await db
     .selectFrom('invitations')
     .selectAll()
-    .where('orgId', '=', orgId)
+    .select((eb) =>
+      eb
+        .selectFrom('orgMemberships as sender')
+        .innerJoin('users', 'users.id', 'userId')
+        .select('displayName')
+        .whereRef('userId', '=', 'senderId')
+        .where((sender) => sender.and({ 'sender.orgId': orgId, 'sender.role': 'admin' }))
+        .as('senderName'),
+    )
+    .where((eb) => eb.and({ orgId, acceptedBy: null }))
     .where('expiresAt', '>', now().toISOString())
     .orderBy('email')
     .execute(),
@@ -32,11 +42,11 @@ export const leaveOrganization: Action<typeof api.leaveOrganization> = (context,
 
 /** Gives a member another role, or none. */
 export function changeRole(
-  { db, now }: Context,
+  context: Context,
   { params: { orgId, id: userId }, caller }: Call<typeof api.removeMember>,
   role: Role | null,
 ): Promise<object> {
-  return db.transaction().execute(async (trx) => {
+  return context.db.transaction().execute(async (trx) => {
     // Locked, so that two admins who remove each other at once cannot both succeed.
     const members = await trx
       .selectFrom('orgMemberships')
@@ -48,15 +58,9 @@ export function changeRole(
       .execute();
     const member = members.find((each) => each.userId === userId);
     if (!member) throw notFound();
-    if (role !== 'admin') {
-      if (!members.some((each) => each !== member && each.role === 'admin'))
-        throw new Refusal('only_admin');
-      // Or they could let themselves back in.
-      await trx
-        .deleteFrom('invitations')
-        .where((eb) => eb.and({ orgId, senderId: userId }))
-        .execute();
-    }
+    if (member.role === role) return {};
+    if (role !== 'admin' && !members.some((each) => each !== member && each.role === 'admin'))
+      throw new Refusal('only_admin');
 
     if (role)
       await trx
@@ -74,8 +78,11 @@ export function changeRole(
       actorId: caller.userId,
       action: role ? `made_${role}` : 'member_removed',
       subject: member.email,
-      happenedAt: now(),
+      happenedAt: context.now(),
     });
+    const wasOusted = caller.userId !== userId;
+    if (role !== 'admin' && (wasOusted || member.role === 'admin'))
+      await handOverInvitations(context, trx, { orgId, senderId: userId, wasOusted });
     return {};
   });
 }

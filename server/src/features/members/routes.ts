@@ -1,6 +1,7 @@
 import * as api from '@fishing-permits/domain/api/members';
 import { route } from '../../http/route.ts';
-import { acceptInvitation, inviteMember, withdrawInvitation } from './invitations.ts';
+import { acceptInvitation } from './accept-invitation.ts';
+import { inviteMember, withdrawInvitation } from './invitations.ts';
 import { changeRole, leaveOrganization, listMembers } from './members.ts';
 
 export const memberRoutes = [

@@ -6,7 +6,7 @@ import type { Action } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
 import { lockCatalogue } from '../catalogue/entries.ts';
 import { publishSeller } from '../catalogue/publish-areas.ts';
-import { queueMail } from '../mail/queue-mail.ts';
+import { mailAdmins } from '../members/mail-admins.ts';
 import { requireFreeOrgNumber } from './apply.ts';
 import { STATUS_LETTERS } from './letters.ts';
 
@@ -52,14 +52,7 @@ export const setSellerStatus: Action<typeof api.setSellerStatus> = (
       seller.name,
       `${context.settings.publicUrl}/orgs/${orgId}`,
     );
-    const admins = await trx
-      .selectFrom('orgMemberships')
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['email', 'language'])
-      .where((eb) => eb.and({ orgId, role: 'admin' }))
-      .execute();
-    for (const { email, language } of admins)
-      await queueMail(context, trx, { to: email, language, letter });
+    await mailAdmins(context, trx, orgId, letter);
     await publishSeller(trx, orgId);
     return {};
   });
