@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { deleteAccount, forgotPassword } from '@fishing-permits/domain/api/accounts';
 import { createCheckout } from '@fishing-permits/domain/api/checkout';
+import { issueLicenses, reissueLicense } from '@fishing-permits/domain/api/issuing';
 import { getMe } from '@fishing-permits/domain/api/session';
+import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { createMember, createSeller, createUser } from '../../../test/factories.ts';
@@ -30,30 +32,31 @@ async function everythingStored() {
   return JSON.stringify(tables);
 }
 
+const CHECK = {
+  orgId: seller.orgId,
+  result: 'valid',
+  serverResult: 'valid',
+  wasOffline: false,
+  checkedAt: new Date(),
+  lat: 59.0123,
+  lon: 15.0456,
+} as const;
+
 /** An inspector who has bought a permit, been checked, made a check and reported a catch. */
 async function createBusyUser() {
   const user = await createMember(server, seller.orgId, 'inspector');
   const license = await buy(server, user, details);
-  const check = {
-    orgId: seller.orgId,
-    result: 'valid',
-    serverResult: 'valid',
-    wasOffline: false,
-    checkedAt: new Date(),
-    lat: 59.0123,
-    lon: 15.0456,
-  } as const;
   await db
     .insertInto('inspectionLogs')
     .values([
       {
-        ...check,
+        ...CHECK,
         id: randomUUID(),
         inspectorId: seller.inspector.userId,
         cardNumber: license.cardNumber,
       },
       {
-        ...check,
+        ...CHECK,
         id: randomUUID(),
         inspectorId: user.userId,
         cardNumber: '987654321',
@@ -118,6 +121,34 @@ test('the export holds what is kept about the user, and deletion leaves only wha
   expect((await feed.executeTakeFirstOrThrow()).counter, 'inspectors’ devices').toBeGreaterThan(
     counter,
   );
+});
+
+test('deletion also reaches a board permit that was never claimed, and the card that it replaced', async () => {
+  const user = await createUser(server);
+  const { orgId, productId, admin, inspector } = seller;
+  const holders = [
+    { holderName: 'Bo Ek', email: user.email, holderPhone: '0731112233' },
+    { holderName: 'Bo Ek', email: 'annan@example.com', holderPhone: '0739998877' },
+  ];
+  const { licenseIds } = await admin.api(issueLicenses, {
+    params: { orgId },
+    body: { productId, startDate: swedishDay(server.clock.now()), holders },
+  });
+  const { cardNumber } = await admin.api(reissueLicense, {
+    params: { orgId, id: licenseIds[0]! },
+    body: { email: user.email },
+  });
+  await db
+    .insertInto('inspectionLogs')
+    .values({ ...CHECK, id: randomUUID(), inspectorId: inspector.userId, cardNumber })
+    .execute();
+
+  await user.api(deleteAccount);
+
+  const stored = await everythingStored();
+  for (const trace of [user.email, '0731112233', '59.0123'])
+    expect(stored.includes(trace), trace).toBe(false);
+  expect(stored).toContain('0739998877');
 });
 
 test('a user whom a restored backup lacks is not called deleted', async () => {

@@ -1,8 +1,11 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Action } from '../../http/route.ts';
+import type { Caller } from '../../http/session.ts';
 import { forgetMail } from '../mail/queue-mail.ts';
+import { handOverInvitations } from '../members/invitations.ts';
 import { cancelOpenPayments } from '../payments/cancel-payment.ts';
 
 /** Locks the admins, so that two who leave at once cannot both go. An applicant may simply leave. */
@@ -26,37 +29,59 @@ async function requireOtherAdmins(trx: Trx, userId: string): Promise<void> {
   if ([...bySeller.values()].some(({ length }) => length === 1)) throw new Refusal('last_admin');
 }
 
+/** The account's licenses, those mailed to it and never claimed, and the cards that these replaced. */
+async function findLicenses(trx: Trx, { userId, email }: Caller): Promise<string[]> {
+  const licenses = trx.selectFrom('licenses').leftJoin('issuedLicenses', 'licenseId', 'id');
+  const mailed = trx.selectFrom('issuedLicenses').select('licenseId').where('email', '=', email);
+  const held = licenses
+    .where(
+      'id',
+      'in',
+      mailed.union(
+        trx.selectFrom('licenses').select('id as licenseId').where('userId', '=', userId),
+      ),
+    )
+    .where((eb) => eb('userId', '=', userId).or('userId', 'is', null));
+  const replaced = licenses
+    .where('listedAs', 'in', held.select('listedAs'))
+    .where((eb) => eb.and({ status: 'revoked', userId: null }));
+  return (await held.select('id').union(replaced.select('id')).execute()).map(({ id }) => id);
+}
+
 /** The books keep the holder's name, the period and the money. */
-async function anonymizeLicenses(trx: Trx, userId: string): Promise<void> {
-  const own = trx.selectFrom('licenses').select('id').where('userId', '=', userId);
+async function anonymizeLicenses(trx: Trx, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const own = trx.selectFrom('licenses').where('id', 'in', ids);
+  // A check's position tells where the angler was.
   await trx
-    .updateTable('issuedLicenses')
-    .set({ email: null, listedAs: null })
-    .where('licenseId', 'in', own)
-    .execute();
-  const sellers = await trx
-    .selectFrom('licenses')
-    .select('orgId')
-    .distinct()
-    .where('userId', '=', userId)
-    .orderBy('orgId')
+    .updateTable('inspectionLogs')
+    .set({ lat: null, lon: null })
+    .where('cardNumber', 'in', own.select('cardNumber'))
     .execute();
   // Seller by seller, since their sync counters must be taken in that order.
-  for (const { orgId } of sellers) {
+  for (const { orgId } of await own.select('orgId').distinct().orderBy('orgId').execute()) {
     await trx
       .updateTable('licenses')
       .set({ userId: null, holderPhone: null, companions: [], answer: null })
-      .where((eb) => eb.and({ userId, orgId }))
+      .where('id', 'in', ids)
+      .where('orgId', '=', orgId)
       .execute();
   }
+  await trx
+    .updateTable('issuedLicenses')
+    .set({ email: null, listedAs: null, tokenDigest: null })
+    .where('licenseId', 'in', ids)
+    .execute();
 }
 
-/** A check's position tells where both the inspector and the angler were. */
-async function forgetPositions(trx: Trx, userId: string): Promise<void> {
-  const ownCards = trx.selectFrom('licenses').select('cardNumber').where('userId', '=', userId);
-  const forget = trx.updateTable('inspectionLogs').set({ lat: null, lon: null });
-  await forget.where('inspectorId', '=', userId).execute();
-  await forget.where('cardNumber', 'in', ownCards).execute();
+async function leaveTeams(context: Context, trx: Trx, userId: string): Promise<void> {
+  const left = await trx
+    .deleteFrom('orgMemberships')
+    .where((eb) => eb.and({ userId, role: 'admin' }))
+    .returning('orgId')
+    .execute();
+  for (const { orgId } of left)
+    await handOverInvitations(context, trx, { orgId, senderId: userId, wasOusted: false });
 }
 
 async function forgetAddress(trx: Trx, email: string): Promise<void> {
@@ -84,14 +109,19 @@ export const deleteAccount: Action<typeof api.deleteAccount> = async (context, {
     // Holds off new rows that would refer to the user.
     await trx.selectFrom('users').select('id').where('id', '=', userId).forUpdate().execute();
     await requireOtherAdmins(trx, userId);
-    await forgetPositions(trx, userId);
+    await leaveTeams(context, trx, userId);
+    await trx
+      .updateTable('inspectionLogs')
+      .set({ lat: null, lon: null })
+      .where('inspectorId', '=', userId)
+      .execute();
     // The digest was made from the holder's phone number, among other things.
     await trx
       .updateTable('payments')
       .set({ requestDigest: null })
       .where('userId', '=', userId)
       .execute();
-    await anonymizeLicenses(trx, userId);
+    await anonymizeLicenses(trx, await findLicenses(trx, caller));
     await trx
       .updateTable('catchReports')
       .set({ licenseId: null })
