@@ -27,12 +27,15 @@ export interface ProofFacts {
   holderName: string;
 }
 
-export interface OfflineProof {
+interface OfflineProof {
   keyId: string;
   facts: ProofFacts;
   message: Uint8Array;
   signature: Uint8Array;
 }
+
+/** An `unknown` proof has a newer layout, or a key that is not among ours. It may be genuine. */
+type Flaw = 'forged' | 'unknown';
 
 export interface ProofSigner {
   /** The raw Ed25519 public key in base64url. */
@@ -75,12 +78,14 @@ export function writeProof(qrPayload: string, facts: ProofFacts, signer: ProofSi
   return base64urlnopad.encode(concatBytes(body, signature));
 }
 
-/** Takes a proof apart without trusting it. Null unless it is the one spelling of a whole proof. */
-export function readProof(qrPayload: string, proof: string): OfflineProof | null {
+/** Takes a proof apart without trusting it. Only the one spelling of a whole proof is read. */
+function readProof(qrPayload: string, proof: string): OfflineProof | Flaw {
   try {
     const bytes = base64urlnopad.decode(proof);
+    const [version = 0] = bytes;
+    if (version > VERSION) return 'unknown';
     const body = bytes.slice(0, -SIGNATURE_BYTES);
-    if (body.length <= AT.name || body[0] !== VERSION) return null;
+    if (body.length <= AT.name || version !== VERSION) return 'forged';
     const numbers = new DataView(body.buffer);
     return {
       keyId: hex.encode(body.subarray(AT.keyId, AT.orgId)),
@@ -96,19 +101,24 @@ export function readProof(qrPayload: string, proof: string): OfflineProof | null
       signature: bytes.subarray(-SIGNATURE_BYTES),
     };
   } catch {
-    return null;
+    return 'forged';
   }
 }
 
-export function checkProof(
-  { keyId, message, signature }: OfflineProof,
+/** What a genuine proof says. */
+export function openProof(
+  qrPayload: string,
+  text: string,
   publicKeys: readonly string[],
-): 'genuine' | 'forged' | 'unknown_key' {
+): ProofFacts | Flaw {
+  const proof = readProof(qrPayload, text);
+  if (typeof proof === 'string') return proof;
+  const { keyId, facts, message, signature } = proof;
   const publicKey = publicKeys.find((key) => keyIdOf(key) === keyId);
-  if (!publicKey) return 'unknown_key';
+  if (!publicKey) return 'unknown';
   const strictly = { zip215: false };
   return ed25519.verify(signature, message, base64urlnopad.decode(publicKey), strictly)
-    ? 'genuine'
+    ? facts
     : 'forged';
 }
 

@@ -4,7 +4,7 @@ import { readCardNumber } from './card-number.ts';
 import { type ProofFacts, type ProofSigner, writeProof } from './offline-proof.ts';
 
 const DIGEST_BYTES = 16;
-const SCANNED_CODE = /^((\d{9})\.(\d{10})\.[\w-]{22})(?:\.([\w-]{1,240}))?$/;
+const SCANNED_CODE = /^((\d{9})\.(\d{10})\.[\w-]{22})(?:\.([\w-]+))?$/;
 
 export interface LicenseSigner extends ProofSigner {
   /** HMAC-SHA256 under a key that only the server holds. */

@@ -100,6 +100,7 @@ describe('the verdict', () => {
   const renamed = { ...facts, holderName: 'Rättat Namn', revision: 1 };
   const newerCode = signCodes(renamed, signer).qrCode;
   const strangersKey = signCodes(facts, testSigner('unknown')).qrCode;
+  const revoked = { ...record, status: 'revoked', revision: 1 };
   const laterEnd = (code: string) => code.replace('1812708000', '1912708000');
 
   test.for([
@@ -155,6 +156,58 @@ describe('the verdict', () => {
     expect(check(strangersKey, { source: 'server' })).toEqual({
       result: 'not_found',
       doubt: 'altered',
+    });
+  });
+
+  describe.for([
+    ['a newer layout', `${qrPayload}.Ag${'A'.repeat(398)}`],
+    ['a newer layout of the same length', `${qrPayload}.Ag${qrCode.slice(qrPayload.length + 3)}`],
+    ['an unknown key', strangersKey],
+  ])('on a proof of %s', ([, code]) => {
+    test('cannot be confirmed offline, unless the cache has the card as revoked or expired', () => {
+      const unconfirmed = { result: 'not_found', doubt: 'unconfirmed' };
+      expect(check(code)).toEqual(unconfirmed);
+      expect(check(code, { record })).toEqual(unconfirmed);
+      expect(check(code, { record: revoked }).result).toBe('revoked');
+      expect(check(code, { record, now: new Date(facts.validTo) }).result).toBe('expired');
+    });
+
+    test('is altered once the server answers', () => {
+      const answer = check(code, { record, source: 'server' });
+      expect(answer).toEqual({ result: 'not_found', doubt: 'altered' });
+      expect(check(code, { record, answer })).toEqual(answer);
+    });
+  });
+
+  describe('when a restored server and the cache disagree', () => {
+    const moved = { ...record, revision: 1, validFrom: '2027-06-10T18:00:00.000Z' };
+    const combined = (code: string, onServer: object | undefined, cached: object | undefined) =>
+      check(code, { record: cached, answer: check(code, { record: onServer, source: 'server' }) });
+
+    test.for([
+      ['valid', undefined, record],
+      ['revoked', undefined, revoked],
+      ['revoked', record, revoked],
+      ['revoked', { ...moved, revision: 5 }, revoked],
+      ['not_yet_valid', record, moved],
+    ] as const)('is %s in every form, whichever of them knows more', ([result, less, more]) => {
+      for (const code of [qrCode, qrPayload, facts.cardNumber]) {
+        expect(combined(code, less, more).result).toBe(result);
+        expect(combined(code, more, less).result).toBe(result);
+      }
+    });
+
+    test('takes a code that only the cache recognises, but never an altered one', () => {
+      expect(combined(qrPayload, { ...record, codeHashes: [] }, record).result).toBe('valid');
+      for (const code of [qrCode, qrPayload])
+        expect(combined(laterEnd(code), record, record).doubt).toBe('altered');
+      expect(combined(facts.cardNumber, undefined, undefined)).toEqual({ result: 'not_found' });
+    });
+
+    test('leaves it to the server whose licenses the inspector may see', () => {
+      expect(check(qrCode, { record, answer: { result: 'wrong_org' } })).toEqual({ result: 'wrong_org' });
+      const answer = check(qrCode, { record, source: 'server' });
+      expect(check(qrCode, { orgIds: [THEIRS], answer })).toEqual(answer);
     });
   });
 

@@ -1,4 +1,4 @@
-import { checkProof, readProof } from './offline-proof.ts';
+import { openProof } from './offline-proof.ts';
 import type { Code } from './qr-code.ts';
 import type {
   CheckedLicense,
@@ -21,8 +21,10 @@ const UNCONFIRMED: Verdict = { result: 'not_found', doubt: 'unconfirmed' };
 export interface Evidence {
   /** What is stored under the code's card number. Never a pending license. */
   record: LicenseRecord | undefined;
-  /** The server knows every license. A phone's cache may lack the newest. */
+  /** A phone's cache may lack the newest licenses and keys, so it cannot rule out a code. */
   source: 'server' | 'cache';
+  /** On a phone, the server's verdict on the same code, once it has come. */
+  answer?: Verdict;
   /** Every organization that the inspector belongs to. */
   orgIds: readonly string[];
   publicKeys: readonly string[];
@@ -31,31 +33,52 @@ export interface Evidence {
 
 /** The one rule for checking a permit, online and offline. `docs/inspection.md` has it as a table. */
 export function judge(code: Code, evidence: Evidence): Verdict {
-  const { record, source, publicKeys } = evidence;
-  const isOffline = source === 'cache';
+  const { record, answer, now } = evidence;
+  // Only the server knows whose licenses the inspector may see today.
+  if (answer?.result === 'wrong_org') return answer;
+  if (answer?.license) return judgeLicense(reconcile(record && shownPart(record), answer.license), now);
 
+  // A server that was restored from a backup may have forgotten what the cache knows.
   if (record && (code.form === 'typed' || record.codeHashes.includes(code.hash))) {
     return judgeGenuine(shownPart(record), evidence);
   }
+  return answer ?? judgeUnrecognised(code, evidence);
+}
+
+function judgeUnrecognised(code: Code, evidence: Evidence): Verdict {
+  const record = evidence.record && shownPart(evidence.record);
+  const isOffline = evidence.source === 'cache';
   if (code.form === 'typed' || code.proof === undefined) {
     if (record) return ALTERED;
     return isOffline ? UNCONFIRMED : { result: 'not_found' };
   }
 
-  const proof = readProof(code.qrPayload, code.proof);
-  const finding = proof && checkProof(proof, publicKeys);
-  if (finding === 'unknown_key' && isOffline) return UNCONFIRMED;
-  if (!proof || finding !== 'genuine') return ALTERED;
+  const facts = openProof(code.qrPayload, code.proof, evidence.publicKeys);
+  if (facts === 'unknown' && isOffline) {
+    // Spoiling a proof must not turn a permit that has ended into a doubt.
+    const cached = record && judgeGenuine(record, evidence);
+    return cached?.result === 'revoked' || cached?.result === 'expired' ? cached : UNCONFIRMED;
+  }
+  if (typeof facts === 'string') return ALTERED;
 
   const { cardNumber, validTo } = code;
-  const proven = { ...proof.facts, cardNumber, validTo, status: 'paid' as const };
-  if (!record) return judgeGenuine(proven, evidence);
-  const recordWins = record.status === 'revoked' || record.revision >= proven.revision;
-  return judgeGenuine({ ...shownPart(record), ...(recordWins ? {} : proven) }, evidence);
+  const proven = { ...facts, cardNumber, validTo, status: 'paid' as const };
+  return judgeGenuine(record ? reconcile(proven, record) : proven, evidence);
+}
+
+/** Revoked wins, then the higher revision, then `fresher`. The loser adds details that only it has. */
+function reconcile(other: CheckedLicense | undefined, fresher: CheckedLicense): CheckedLicense {
+  if (!other) return fresher;
+  const otherWins =
+    other.status === fresher.status ? other.revision > fresher.revision : other.status === 'revoked';
+  return otherWins ? { ...fresher, ...other } : { ...other, ...fresher };
 }
 
 function judgeGenuine(license: CheckedLicense, { orgIds, now }: Evidence): Verdict {
-  if (!orgIds.includes(license.orgId)) return { result: 'wrong_org' };
+  return orgIds.includes(license.orgId) ? judgeLicense(license, now) : { result: 'wrong_org' };
+}
+
+function judgeLicense(license: CheckedLicense, now: Date): Verdict {
   return { result: RESULTS[licenseState(license, now)], license };
 }
 

@@ -82,3 +82,8 @@ export function writesHook<E extends WriteEndpoint>(
 export const useUnsentCount = liveHook(() =>
   watchOwnRows({ state: { $ne: 'sent' } }).pipe(map((rows) => rows.length)),
 );
+
+/** How many writes were still on the device when their user was removed from the organization. */
+export const useStrandedCount = liveHook(() =>
+  watchOwnRows({ state: 'refused', refusal: 'not_a_member' }).pipe(map((rows) => rows.length)),
+);

@@ -38,8 +38,10 @@ const check = object({
 const inspectionLog = check.shape({
   id,
   cardNumber: plain,
-  /** How the server judged the same code, at the same moment, when the log arrived. */
+  /** How the server judges the same code, as things stood when the check was made. */
   serverResult: inspectionResult,
+  /** The device's date, if that lay in the future. `checkedAt` is then the log's arrival. */
+  misdatedAs: timestamp.nullable(),
 });
 
 export const putInspectionLog = endpoint({

@@ -9,7 +9,7 @@ import { noteUnsentCount } from './lost-writes';
 const KEEP_SENT_DAYS = 90;
 
 /** These say nothing about the write itself, and the writes after it would fare no better. */
-const STOPS_DELIVERY: ErrorCode[] = ['unauthenticated', 'rate_limited', 'unavailable'];
+const STOPS_DELIVERY: ErrorCode[] = ['unauthenticated', 'unavailable'];
 
 type Outcome = Pick<OutboxRow, 'state' | 'reply' | 'refusal'>;
 
@@ -36,7 +36,8 @@ async function attempt({ request }: OutboxRow, token: string): Promise<Outcome |
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     if (STOPS_DELIVERY.includes(error.code)) return 'stop';
-    if (error.status >= 500) return 'later';
+    // A limit may count only one kind of write, so the rest get their turn.
+    if (error.status >= 500 || error.code === 'rate_limited') return 'later';
     const isAlreadyGone = request.method === 'DELETE' && error.status === 404;
     return isAlreadyGone
       ? { state: 'sent', reply: null, refusal: null }

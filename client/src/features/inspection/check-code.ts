@@ -1,7 +1,7 @@
 import { verifyCard } from '@fishing-permits/domain/api/inspection';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { readCode } from '@fishing-permits/domain/qr-code';
-import type { Verdict } from '@fishing-permits/domain/schemas/inspection';
+import type { InspectionResult, Verdict } from '@fishing-permits/domain/schemas/inspection';
 import { judge } from '@fishing-permits/domain/verdict';
 import { api } from '@/data/api';
 import { findLicenseRecord } from '@/data/org-licenses';
@@ -16,6 +16,8 @@ export interface Check extends Verdict {
   cardNumber: string;
   judgedAt: string;
   wasOffline: boolean;
+  /** What the cache had made the screen show, if the server's answer says otherwise. */
+  overturned?: InspectionResult;
 }
 
 export interface Device {
@@ -24,30 +26,53 @@ export interface Device {
   publicKeys: readonly string[];
 }
 
-/** Asks the server, and judges from the cache by the same rule if it is silent, slow or failing. */
+/** The server has answered, and this person may check nothing. */
+function isTurnedAway(error: unknown): boolean {
+  return error instanceof Refusal && ['not_a_member', 'unauthenticated'].includes(error.code);
+}
+
+/**
+ * Asks the server, and shows the cache's verdict if it is silent, slow or failing. An answer that
+ * comes after that is shown too.
+ */
 export async function checkCode(
   text: string,
   { isOnline, orgIds, publicKeys }: Device,
-): Promise<Check> {
+  show: (check: Check) => void,
+): Promise<void> {
   const code = readCode(text);
   if (!code) throw new Refusal('unreadable_code');
   const { cardNumber } = code;
   const checked = { cardNumber, code: code.form === 'typed' ? cardNumber : text.trim() };
-  const now = serverNow();
   const record = await findLicenseRecord(cardNumber);
-  const verdict = judge(code, { record, source: 'cache', orgIds, publicKeys, now });
-  const offline = { ...verdict, ...checked, judgedAt: now.toISOString(), wasOffline: true };
-  const isUnconfirmed = verdict.doubt === 'unconfirmed';
-  if (!isOnline && !isUnconfirmed) return offline;
-
-  const online = api(verifyCard, { body: { code: text } }).then(
-    (answer) => ({ ...answer, ...checked, wasOffline: false }),
-    () => offline,
-  );
-  // What the cache cannot tell is worth the whole timeout, unless the network has just failed.
-  if (isOnline && isUnconfirmed) return online;
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(offline), PATIENCE_MS);
-    void online.then(resolve).finally(() => clearTimeout(timer));
+  const judgeAt = (now: Date, answer?: Verdict): Check => ({
+    ...judge(code, { record, answer, source: 'cache', orgIds, publicKeys, now }),
+    ...checked,
+    judgedAt: now.toISOString(),
+    wasOffline: !answer,
   });
+
+  const offline = judgeAt(serverNow());
+  let isShown = false;
+  function showOffline(): void {
+    isShown = true;
+    show(offline);
+  }
+
+  // What the cache cannot tell is worth the whole timeout, unless the network has just failed.
+  const isUnconfirmed = offline.doubt === 'unconfirmed';
+  let timer;
+  if (!isOnline && !isUnconfirmed) showOffline();
+  else if (!isOnline || !isUnconfirmed) timer = setTimeout(showOffline, PATIENCE_MS);
+  try {
+    const answer = await api(verifyCard, { body: { code: text } });
+    const online = judgeAt(new Date(answer.judgedAt), answer);
+    const isChanged = online.result !== offline.result;
+    show({ ...online, overturned: isShown && isChanged ? offline.result : undefined });
+  } catch (error) {
+    if (isTurnedAway(error)) throw error;
+    if (!isShown) showOffline();
+  } finally {
+    clearTimeout(timer);
+  }
 }

@@ -1,14 +1,11 @@
-import { putInspectionLog } from '@fishing-permits/domain/api/inspection';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { LIMITS } from '@fishing-permits/domain/schemas/fields';
 import { verdictWarnings } from '@fishing-permits/domain/verdict-warnings';
-import { randomUUID } from 'expo-crypto';
 import CheckIcon from 'lucide-react-native/icons/check';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useStoredArea } from '@/data/catalogue';
 import { deviceValue, useDeviceValue } from '@/data/device-value';
-import { queueWrite } from '@/data/outbox';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { clockErrorMs } from '@/platform/clock';
@@ -30,6 +27,7 @@ import { useCacheAge } from './inspectors-lists';
 import { logsEveryCheck } from './logs';
 import { strings } from './strings';
 import type { Progress } from './use-check';
+import { useLog } from './use-log';
 import { VerdictPanel } from './verdict-panel';
 
 const TOLERATED_SKEW_MINUTES = 5;
@@ -68,45 +66,35 @@ function ScanNextButton({ onClose }: Exit): ReactNode {
 function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const { code, cardNumber, result, license, judgedAt, wasOffline } = check;
+  const { code, cardNumber, result, license, judgedAt, wasOffline, overturned } = check;
   const area = useStoredArea(license?.areaId ?? '') ?? undefined;
   const cacheAge = useCacheAge(orgId);
   const minutes = Math.round(Math.abs(clockErrorMs()) / 60_000);
   const { position } = useLocation();
   const withPosition = useDeviceValue(logsPosition);
   const logsEvery = useDeviceValue(logsEveryCheck);
-  const [id] = useState(randomUUID);
   const [note, setNote] = useState('');
   const [isLeaving, setIsLeaving] = useState(false);
-  const [isLogged, setIsLogged] = useState(false);
   const [failure, setFailure] = useState<unknown>(null);
+  const logsOnLeaving = logsEvery || note.trim() !== '';
+  const { id, isLogged, log } = useLog(
+    { orgId, code, result, wasOffline, checkedAt: judgedAt, note, ...(withPosition && position) },
+    logsOnLeaving,
+  );
 
   // As an effect, so that a slow write cannot close the next person's result.
   const leave = useEffectEvent(onClose ?? leaveRoute);
   useEffect(() => {
-    if (logsEvery && isLogged) leave();
-  }, [logsEvery, isLogged]);
+    if (isLeaving && isLogged) leave();
+  }, [isLeaving, isLogged]);
 
-  async function log(): Promise<void> {
-    const body = {
-      orgId,
-      code,
-      result,
-      wasOffline,
-      checkedAt: judgedAt,
-      note,
-      ...(withPosition && position),
-    };
+  function startLog({ thenLeave }: { thenLeave: boolean }): void {
     setFailure(null);
-    await queueWrite(putInspectionLog, { params: { id }, body });
-    setIsLogged(true);
-  }
-
-  function logAndLeave(): void {
-    setIsLeaving(true);
-    log()
-      .catch(setFailure)
-      .finally(() => setIsLeaving(false));
+    setIsLeaving(thenLeave);
+    log().catch((error: unknown) => {
+      setFailure(error);
+      setIsLeaving(false);
+    });
   }
 
   function choosePosition(isWanted: boolean): void {
@@ -117,30 +105,31 @@ function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string 
   const actions = (
     <>
       <ErrorBanner error={failure} />
-      {logsEvery ? (
+      {!logsEvery && (
+        <Button
+          variant="tinted"
+          icon={isLogged ? CheckIcon : undefined}
+          label={t(isLogged ? 'logged' : 'logCheck')}
+          disabled={isLogged}
+          onPress={() => startLog({ thenLeave: false })}
+        />
+      )}
+      {isLeaving || (logsOnLeaving && !isLogged) ? (
         <Button
           icon={ScanLine}
           label={t('logAndScanNext')}
           busy={isLeaving}
-          onPress={logAndLeave}
+          onPress={() => startLog({ thenLeave: true })}
         />
       ) : (
-        <>
-          <Button
-            variant="tinted"
-            icon={isLogged ? CheckIcon : undefined}
-            label={t(isLogged ? 'logged' : 'logCheck')}
-            disabled={isLogged}
-            onPress={() => void log().catch(setFailure)}
-          />
-          <ScanNextButton onClose={onClose} />
-        </>
+        <ScanNextButton onClose={onClose} />
       )}
     </>
   );
   return (
     <Screen compact title={t('result')} backTo="/inspect" onClose={onClose} actions={actions}>
       <VerdictPanel check={check} />
+      {overturned && <Banner tone="warning" message={t('overturned', { result: t(overturned) })} />}
       {verdictWarnings(check, { area, position, now: new Date(judgedAt) }).map((warning) => (
         <Banner key={warning} tone="warning" message={t(warning)} />
       ))}
@@ -154,7 +143,7 @@ function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string 
           <Row title={t('judgedAt')} value={format.dateTime(judgedAt)} />
           {wasOffline && <Row title={t('offlineList')} value={cacheAge} />}
         </Group>
-        {license && <EarlierChecks license={license} before={judgedAt} />}
+        {license && <EarlierChecks license={license} exceptId={id} />}
         {!isLogged && (
           <>
             <Group title={t('forTheLog')}>

@@ -45,22 +45,20 @@ export function LicenseFacts({
 /** The organization's latest, and this device's own that the server has not passed on yet. */
 export function EarlierChecks({
   license,
-  before,
+  exceptId,
 }: {
   license: CheckedLicense;
-  before: string;
+  /** The log of the check that is on screen. */
+  exceptId: string;
 }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const own = (useOwnLogs() ?? []).flatMap(({ body }) =>
-    body &&
-    body.result !== 'not_found' &&
-    body.checkedAt !== before &&
-    body.code.startsWith(license.cardNumber)
-      ? [body]
+  const own = (useOwnLogs() ?? []).flatMap(({ id, body, reply }) =>
+    id !== exceptId && body && body.result !== 'not_found' && body.code.startsWith(license.cardNumber)
+      ? [reply ?? body]
       : [],
   );
-  const checks = latestChecks([...(license.recentChecks ?? []), ...own]);
+  const checks = latestChecks([...own, ...(license.recentChecks ?? [])]);
   return (
     <Group title={t('earlier')}>
       {checks.length === 0 && <Row title={t('noEarlier')} color="secondaryText" />}

@@ -1,13 +1,10 @@
 import { listInspectionLogs } from '@fishing-permits/domain/api/inspection';
-import { formatCardNumber } from '@fishing-permits/domain/card-number';
-import type { InspectionResult } from '@fishing-permits/domain/schemas/inspection';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { type ReactNode, useState } from 'react';
 import { useApiPages } from '@/data/api-query';
 import { discardWrite } from '@/data/outbox';
 import { syncNow } from '@/data/sync-status';
-import { RequireMember } from '@/features/shell/guards';
-import { useFormat } from '@/i18n/format';
+import { RequireSignIn } from '@/features/shell/guards';
 import { useStrings } from '@/i18n/use-strings';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
@@ -19,8 +16,11 @@ import { SegmentedControl } from '@/ui/segmented-control';
 import { Empty, Loading } from '@/ui/states';
 import { useChosenOrg } from './chosen-org';
 import { useOwnLogs } from './logs';
+import { StrandedLogs } from './stranded-logs';
 import { strings } from './strings';
+import { type ShownLog, useLogWords } from './use-log-words';
 
+/** Open to whoever is signed in, since a removed inspector's logs are still on their device. */
 export function LogScreen(): ReactNode {
   const t = useStrings(strings);
   const org = useChosenOrg();
@@ -30,12 +30,13 @@ export function LogScreen(): ReactNode {
     { value: false, label: t('everyone') },
   ];
   return (
-    <RequireMember>
-      <Screen title={t('log')} backTo="/inspect" onRefresh={syncNow}>
-        <SegmentedControl label={t('log')} options={views} value={isOwn} onChange={setIsOwn} />
+    <RequireSignIn>
+      <Screen title={t('log')} backTo={org ? '/inspect' : '/account'} onRefresh={syncNow}>
+        <StrandedLogs />
+        {org && <SegmentedControl label={t('log')} options={views} value={isOwn} onChange={setIsOwn} />}
         {isOwn || !org ? <OwnLogs /> : <OrgLogs orgId={org.orgId} />}
       </Screen>
-    </RequireMember>
+    </RequireSignIn>
   );
 }
 
@@ -52,7 +53,7 @@ function OwnLogs(): ReactNode {
     <LongGroup items={logs} empty={<NoLogs />}>
       {({ key, body, state, reply }) =>
         body && (
-          <LogRow key={key} log={{ ...body, cardNumber: body.code.slice(0, 9), ...reply }}>
+          <LogRow key={key} log={reply ?? body}>
             {state === 'sent' && <Badge tone="valid" label={t('synced')} />}
             {state === 'waiting' && <Badge tone="warning" label={t('unsent')} />}
             {state === 'refused' && (
@@ -84,40 +85,7 @@ function OrgLogs({ orgId }: { orgId: string }): ReactNode {
   );
 }
 
-interface ShownLog {
-  cardNumber: string;
-  result: InspectionResult;
-  serverResult?: InspectionResult;
-  wasOffline: boolean;
-  checkedAt: string;
-  note?: string | null;
-  inspectorName?: string | null;
-}
-
 function LogRow({ log, children }: { log: ShownLog; children?: ReactNode }): ReactNode {
-  const t = useStrings(strings);
-  const format = useFormat();
-  const {
-    cardNumber,
-    result,
-    serverResult = result,
-    wasOffline,
-    checkedAt,
-    note,
-    inspectorName,
-  } = log;
-  const lines = [
-    [format.dateTime(checkedAt), inspectorName, wasOffline && t('offlineCheck')]
-      .filter(Boolean)
-      .join(' · '),
-    serverResult !== result && t('serverSaid', { result: t(serverResult) }),
-    note,
-  ];
-  return (
-    <Row
-      title={`${t(result)} · ${formatCardNumber(cardNumber)}`}
-      subtitle={lines.filter(Boolean).join('\n')}
-      trailing={children}
-    />
-  );
+  const [title, ...lines] = useLogWords()(log);
+  return <Row title={title} subtitle={lines.join('\n')} trailing={children} />;
 }

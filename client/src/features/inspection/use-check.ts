@@ -12,19 +12,16 @@ export interface Progress {
   failure?: unknown;
 }
 
-/** Judges once, so that what is logged is what the inspector saw. Null while there is nothing to show. */
+/** Checks the code once, however the cache changes afterwards. Null while there is nothing to show. */
 export function useCheck(code: string): Progress | null {
   const { isOnline, publicKeys } = useSyncStatus();
   const orgIds = useProfile()?.memberships.map(({ orgId }) => orgId) ?? [];
   const [progress, setProgress] = useState<Progress | null>(null);
 
-  const start = useEffectEvent(() => checkCode(code, { isOnline, orgIds, publicKeys }));
+  const start = useEffectEvent(() => checkCode(code, { isOnline, orgIds, publicKeys }, (check) => setProgress({ check })));
   // Before the browser paints, so that the cache is read meanwhile.
   useLayoutEffect(() => {
-    start().then(
-      (check) => setProgress({ check }),
-      (failure: unknown) => setProgress({ failure }),
-    );
+    start().catch((failure: unknown) => setProgress({ failure }));
     const timer = setTimeout(() => setProgress((known) => known ?? {}), SPINNER_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);

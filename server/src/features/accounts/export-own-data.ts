@@ -1,6 +1,7 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import type { Action } from '../../http/route.ts';
+import { checksOfLicenses } from '../inspection/own-checks.ts';
 import { readReceipts } from '../receipts/read-receipts.ts';
 import { readOwn } from '../sync/read-own.ts';
 
@@ -15,7 +16,6 @@ export const exportOwnData: Action<typeof api.exportOwnData> = async ({ db, now 
     .selectFrom('inspectionLogs')
     .select(['orgId', 'checkedAt', 'result', 'lat', 'lon'])
     .orderBy('checkedAt');
-  const ownCards = db.selectFrom('licenses').select('cardNumber').where('userId', '=', userId);
   const data = {
     exportedAt: now(),
     profile,
@@ -30,7 +30,7 @@ export const exportOwnData: Action<typeof api.exportOwnData> = async ({ db, now 
       .execute(),
     checksOfMyLicenses: await checks
       .select(['cardNumber', 'note'])
-      .where('cardNumber', 'in', ownCards)
+      .where(checksOfLicenses(userId))
       .execute(),
     // Without card numbers and notes, which are about other people.
     checksThatIMade: await checks.where('inspectorId', '=', userId).execute(),

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
+import { deleteAccount } from '@fishing-permits/domain/api/accounts';
 import {
   listInspectionLogs,
   putInspectionLog,
   verifyCard,
 } from '@fishing-permits/domain/api/inspection';
+import { reissueLicense } from '@fishing-permits/domain/api/issuing';
 import { refundLicense } from '@fishing-permits/domain/api/payments';
 import { syncHeads, syncOrg } from '@fishing-permits/domain/api/sync';
 import { readCode } from '@fishing-permits/domain/qr-code';
-import { HOUR_MS } from '@fishing-permits/domain/swedish-time';
+import { DAY_MS, HOUR_MS } from '@fishing-permits/domain/swedish-time';
 import { judge } from '@fishing-permits/domain/verdict';
 import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
@@ -30,6 +32,23 @@ async function correct(id: string, changes: object) {
     .transaction()
     .execute((trx) => reviseLicense(trx, server.context, license, changes));
   return readLicense(id);
+}
+
+/** Logs a check that a phone made offline, as Valid. */
+function log(code: string, checkedAt: Date, more = {}) {
+  const body = { orgId, code, result: 'valid' as const, wasOffline: true, ...more };
+  return inspector.api(putInspectionLog, {
+    params: { id: randomUUID() },
+    body: { ...body, checkedAt: checkedAt.toISOString() },
+  });
+}
+
+/** Gives the present moment, and lets a minute pass. */
+function passMinute(): Date {
+  const before = server.context.now();
+  server.clock.advance(60_000);
+  onTestFinished(() => server.clock.set(new Date()));
+  return before;
 }
 
 /** What a phone that has just synced would say. */
@@ -138,16 +157,17 @@ test('guessing numbers is cut off, while the inspector’s own licenses still ve
 });
 
 test('a log arrives once, and keeps what the inspector saw beside the server’s view', async () => {
-  const { id: licenseId, qrCode, cardNumber, validFrom } = await createLicense(server, seller);
+  const { id: licenseId, qrCode, cardNumber } = await createLicense(server, seller);
   await server.db
     .transaction()
     .execute((trx) => revokeLicense(trx, licenseId, server.context.now()));
+  const checkedAt = server.context.now().toISOString();
   const body = {
     orgId,
     code: qrCode!,
     result: 'valid' as const,
     wasOffline: true,
-    checkedAt: validFrom,
+    checkedAt,
     lat: 59,
     lon: 15,
     note: 'Vid bryggan',
@@ -176,7 +196,7 @@ test('a log arrives once, and keeps what the inspector saw beside the server’s
     },
   ]);
   expect((await judgeOffline(cardNumber, new Date())).license!.recentChecks).toEqual([
-    { checkedAt: validFrom, result: 'valid' },
+    { checkedAt, result: 'valid' },
   ]);
 });
 
@@ -195,4 +215,65 @@ test('a number that could not be confirmed offline is logged with its own seller
   expect((await verify(code, both)).license!.recentChecks).toEqual([
     { checkedAt, result: 'valid' },
   ]);
+});
+
+test('a late log is judged as its license stood at the check, through corrections and a refund', async () => {
+  const bought = await buy(server, await createUser(server), { productId: seller.productId });
+  const whileValid = passMinute();
+  await correct(bought.id, { validFrom: new Date(Date.now() + HOUR_MS).toISOString() });
+  const whileMoved = passMinute();
+  await seller.admin.api(refundLicense, { params: bought, body: {} });
+  const afterRefund = passMinute();
+
+  for (const code of [bought.qrCode, bought.qrPayload, bought.cardNumber]) {
+    const logs = await Promise.all([whileValid, whileMoved, afterRefund].map((at) => log(code, at)));
+    expect(logs.map(({ serverResult }) => serverResult)).toEqual(['valid', 'not_yet_valid', 'revoked']);
+  }
+});
+
+test('a check from before a reissue stays valid, and whoever got the old permit keeps no phone number', async () => {
+  const stranger = await createUser(server);
+  const { id, cardNumber } = await createLicense(server, seller, { userId: stranger.userId, holderPhone: '0701740699' });
+  await server.db.insertInto('issuedLicenses').values({ licenseId: id, batchId: randomUUID() }).execute();
+  const before = passMinute();
+  await seller.admin.api(reissueLicense, { params: { orgId, id }, body: { email: 'ny@example.com' } });
+  expect((await log(cardNumber, before)).serverResult).toBe('valid');
+  expect((await log(cardNumber, passMinute())).serverResult).toBe('revoked');
+  expect((await stranger.send({ url: '/api/me/export' })).json().licenses).toMatchObject([{ id, holderPhone: null }]);
+});
+
+test('a log that is dated ahead takes the time of its arrival, says so, and is not held against the holder', async () => {
+  const { cardNumber } = await createLicense(server, seller);
+  const ahead = new Date(Date.now() + 3 * DAY_MS);
+  const logged = await log(cardNumber, ahead, { result: 'expired' });
+  expect(logged).toMatchObject({ serverResult: 'valid', misdatedAs: ahead.toISOString() });
+  expect(Date.parse(logged.checkedAt)).toBeLessThanOrEqual(server.context.now().getTime());
+  expect((await verify(cardNumber)).license!.recentChecks).toEqual([
+    { checkedAt: logged.checkedAt, result: 'valid' },
+  ]);
+  expect((await log(cardNumber, new Date(Date.now() + 5000))).misdatedAs).toBeNull();
+});
+
+test('a check of a forged code is about somebody else, so the holder neither exports nor erases it', async () => {
+  const angler = await createUser(server);
+  const { qrCode } = await buy(server, angler, { productId: seller.productId });
+  const now = server.context.now();
+  await log(qrCode, now, { lat: 58.1111, lon: 15, note: 'Trevlig' });
+  const forged = { result: 'not_found', lat: 58.2222, lon: 15, note: 'Man i röd båt' };
+  await log(qrCode.replace('.1', '.2'), now, forged);
+
+  const exported = await angler.send({ url: '/api/me/export' });
+  expect(exported.json().checksOfMyLicenses).toMatchObject([{ lat: 58.1111, note: 'Trevlig' }]);
+  expect(exported.body).not.toMatch(/58\.2222|röd båt/);
+
+  await angler.api(deleteAccount);
+  const { logs } = await inspector.api(listInspectionLogs, { params: { orgId }, query: {} });
+  expect(logs).toContainEqual(expect.objectContaining(forged));
+  expect(logs).toContainEqual(expect.objectContaining({ note: 'Trevlig', lat: null }));
+});
+
+test('a reply tells the server’s time', async () => {
+  passMinute();
+  const { headers } = await inspector.send({ url: '/api/me' });
+  expect(Date.parse(String(headers['server-time'])) - Date.now()).toBeGreaterThan(50_000);
 });

@@ -8,6 +8,16 @@ import { requireAccess } from '../../http/membership.ts';
 import type { Action, Answer } from '../../http/route.ts';
 import { judgeCode } from './judge-code.ts';
 
+/** More than a clock that is kept by the server's can run ahead between two contacts. */
+const TOLERATED_LEAD_MS = 60_000;
+
+/** A check cannot be later than its log's arrival. It is kept all the same, with the date it bore. */
+function dateCheck(claimed: string, now: Date): { checkedAt: string; misdatedAs: string | null } {
+  return Date.parse(claimed) > now.getTime() + TOLERATED_LEAD_MS
+    ? { checkedAt: now.toISOString(), misdatedAs: claimed }
+    : { checkedAt: claimed, misdatedAs: null };
+}
+
 /** Kept on the license, so that they reach every inspector's cache with it. */
 async function noteCheck(
   trx: Trx,
@@ -20,8 +30,8 @@ async function noteCheck(
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (!license) return;
-  // A phone that could not confirm a genuine permit must not mark its holder as not found.
-  const result = seen === 'not_found' ? serverResult : seen;
+  // What a phone got wrong must not be held against the holder.
+  const result = seen === 'valid' ? seen : serverResult;
   const recentChecks = json(latestChecks([...license.recentChecks, { checkedAt, result }]));
   await trx.updateTable('licenses').set({ recentChecks }).where('id', '=', license.id).execute();
 }
@@ -35,17 +45,19 @@ export const putInspectionLog: Action<typeof api.putInspectionLog> = async (
     throw new Refusal('invalid_input', { field: 'lon', message: 'lat and lon go together' });
   }
   const inspectorId = caller.userId;
+  const dates = dateCheck(check.checkedAt, context.now());
   const {
     cardNumber,
     result: serverResult,
     license,
-  } = await judgeCode(context, caller, code, new Date(check.checkedAt));
+  } = await judgeCode(context, caller, code, dates.checkedAt);
 
   return context.db.transaction().execute(async (trx) => {
     const added = await trx
       .insertInto('inspectionLogs')
       .values({
         ...check,
+        ...dates,
         orgId: license?.orgId ?? check.orgId,
         id,
         inspectorId,

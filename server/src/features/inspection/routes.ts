@@ -5,10 +5,7 @@ import { listInspectionLogs } from './list-logs.ts';
 import { putInspectionLog } from './put-log.ts';
 
 export const inspectionRoutes = [
-  route(api.verifyCard, async (context, { body, caller }) => {
-    const now = context.now();
-    return { ...(await judgeCode(context, caller, body.code, now)), judgedAt: now.toISOString() };
-  }),
+  route(api.verifyCard, (context, { body, caller }) => judgeCode(context, caller, body.code)),
   route(api.putInspectionLog, putInspectionLog),
   route(api.listInspectionLogs, listInspectionLogs),
 ];

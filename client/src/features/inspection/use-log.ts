@@ -1,0 +1,44 @@
+import type { Input } from '@fishing-permits/domain/api/client';
+import { putInspectionLog } from '@fishing-permits/domain/api/inspection';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { queueWrite } from '@/data/outbox';
+import { useDescribeError } from '@/i18n/describe-error';
+import { useStrings } from '@/i18n/use-strings';
+import { useConfirm } from '@/ui/confirm';
+import { strings } from './strings';
+
+interface Log {
+  id: string;
+  isLogged: boolean;
+  log: () => Promise<void>;
+}
+
+/** One check's log. One that `isWanted` is written however the result is left. */
+export function useLog(body: Input<typeof putInspectionLog>['body'], isWanted: boolean): Log {
+  const t = useStrings(strings);
+  const confirm = useConfirm();
+  const describeError = useDescribeError();
+  const [id] = useState(randomUUID);
+  const [isLogged, setIsLogged] = useState(false);
+
+  async function log(): Promise<void> {
+    await queueWrite(putInspectionLog, { params: { id }, body });
+    setIsLogged(true);
+  }
+
+  // The screen that would show a failure is gone by then.
+  function logOrAsk(): Promise<void> {
+    return log().catch(async (error: unknown) => {
+      const question = { title: t('notLogged'), message: describeError(error) };
+      if (await confirm({ ...question, confirmLabel: t('tryAgain') })) await logOrAsk();
+    });
+  }
+
+  const onLeave = useEffectEvent(() => {
+    if (isWanted && !isLogged) void logOrAsk();
+  });
+  useEffect(() => () => onLeave(), []);
+
+  return { id, isLogged, log };
+}
