@@ -1,5 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { serveFiles } from '@test/files';
 import { openShelf, saveFile } from './files';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -17,6 +18,7 @@ test('a saved file goes to the share sheet under a safe name, and replaces the l
 
 test('a download that no app can show goes to the share sheet', async () => {
   jest.spyOn(File.prototype, 'canPreview').mockResolvedValueOnce(false);
+  serveFiles();
   const shelf = openShelf('downloads');
   const file = { url: 'http://localhost/djup.pdf', mimeType: 'application/pdf' };
   await shelf.download(file, { signal: new AbortController().signal, onProgress() {} });
@@ -25,4 +27,13 @@ test('a download that no app can show goes to the share sheet', async () => {
     mimeType: 'application/pdf',
     dialogTitle: 'Djupkarta',
   });
+});
+
+test('a page that comes in place of a file is not kept', async () => {
+  serveFiles(() => '<!doctype html><h1>Campsite Wi-Fi</h1>');
+  const shelf = openShelf('downloads');
+  const file = { url: 'http://localhost/karta.pdf', mimeType: 'application/pdf' };
+  const options = { signal: new AbortController().signal, onProgress() {} };
+  await expect(shelf.download(file, options)).rejects.toThrow('did not answer with');
+  expect(await shelf.has(file)).toBe(false);
 });

@@ -1,5 +1,6 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { requireKind, SIGNATURE_BYTES } from './file-kind';
 import type { FileShelf, NamedFile, RemoteFile, Shelf } from './files.types';
 
 /** iOS picks a viewer by the extension, which for PDFs and pictures is the type's second half. */
@@ -21,6 +22,8 @@ export function openShelf(shelf: Shelf): FileShelf {
         signal,
         onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
       });
+      const handle = partial.open(FileMode.ReadOnly);
+      requireKind(file, await handle.readBytes(SIGNATURE_BYTES).finally(() => handle.close()));
       directory().create({ idempotent: true });
       await partial.move(copyOf(file), { overwrite: true });
     },

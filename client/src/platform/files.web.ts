@@ -1,3 +1,4 @@
+import { requireKind, SIGNATURE_BYTES } from './file-kind';
 import type { FileShelf, NamedFile, RemoteFile, Shelf } from './files.types';
 
 /** Anything else, SVG and HTML above all, could run scripts as this site if a tab showed it. */
@@ -31,7 +32,8 @@ export function openShelf(shelf: Shelf): FileShelf {
   }
 
   return {
-    async download({ url }, { signal, onProgress }) {
+    async download(file, { signal, onProgress }) {
+      const { url } = file;
       const response = await fetch(url, { signal });
       if (!response.ok || !response.body) throw new Error(`${url} answered ${response.status}`);
       let receivedBytes = 0;
@@ -42,8 +44,9 @@ export function openShelf(shelf: Shelf): FileShelf {
           controller.enqueue(chunk);
         },
       });
-      // The cache stores nothing from a stream that breaks.
-      await (await cache()).put(url, new Response(response.body.pipeThrough(counter)));
+      const content = await new Response(response.body.pipeThrough(counter)).blob();
+      requireKind(file, new Uint8Array(await content.slice(0, SIGNATURE_BYTES).arrayBuffer()));
+      await (await cache()).put(url, new Response(content));
     },
     has: async ({ url }) => (await (await cache()).keys(url)).length > 0,
     localPath,

@@ -24,6 +24,9 @@ export interface Endpoint {
   response: AnySchema | `${string}/${string}`;
 }
 
+/** Gives a file's size, which `Content-Length` does not when the reply is compressed. */
+export const FILE_SIZE_HEADER = 'x-file-size';
+
 type Part = 'params' | 'query' | 'body';
 
 /** A request's parts once they have been checked and their defaults filled in. */

@@ -92,6 +92,7 @@ test('a download gives the bytes and the name, or the refusal', async () => {
   const bytes = Uint8Array.of(0x25, 0x50, 0xff, 0x00);
   const headers = {
     'content-type': 'application/pdf',
+    'x-file-size': '4',
     'content-disposition': `attachment; filename="Vanern.pdf"; filename*=UTF-8''V%C3%A4nern.pdf`,
   };
   fakeApi.on(getReceipt, () => new Response(bytes, { headers }));
@@ -103,6 +104,23 @@ test('a download gives the bytes and the name, or the refusal', async () => {
 
   fakeApi.on(getReceipt, () => Promise.reject(new Refusal('not_an_admin')));
   await expect(download(getReceipt, { params })).rejects.toMatchObject({ code: 'not_an_admin' });
+});
+
+test.each([
+  ['in the middle', '{"userId":"'],
+  ['before its first byte', ''],
+])('a reply that is cut off %s is no answer', async (_, text) => {
+  const headers = { 'content-type': 'application/json' };
+  fakeApi.on(getMe, () => new Response(text, { headers }));
+  await expect(api(getMe)).rejects.toBeInstanceOf(Unreachable);
+});
+
+test.each([
+  ['half a file', { 'content-type': 'application/pdf', 'x-file-size': '20' }],
+  ['a stranger’s page', { 'content-type': 'text/html' }],
+])('%s is not taken for a download', async (_, headers) => {
+  fakeApi.on(getReceipt, () => new Response('ten bytes.', { headers }));
+  await expect(download(getReceipt, { params })).rejects.toBeInstanceOf(Unreachable);
 });
 
 test('an upload travels as a form with one file', async () => {

@@ -1,5 +1,6 @@
 /** Sends one request, and turns whatever comes back into a reply, a `Refusal` or `Unreachable`. */
 import type { ApiRequest } from '@fishing-permits/domain/api/client';
+import { FILE_SIZE_HEADER } from '@fishing-permits/domain/api/endpoint';
 import { isErrorCode, Refusal, type RefusalDetails } from '@fishing-permits/domain/api/refusal';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import { createFetch, type FetchResponse } from 'ofetch';
@@ -63,7 +64,7 @@ async function fetchInTime(request: HttpRequest): Promise<FetchResponse<unknown>
   });
 
   try {
-    return await ofetch.raw<unknown, 'json' | 'arrayBuffer'>(SERVER_ADDRESS + path, {
+    return await ofetch.raw<unknown, 'text' | 'arrayBuffer'>(SERVER_ADDRESS + path, {
       method,
       query,
       body,
@@ -71,7 +72,7 @@ async function fetchInTime(request: HttpRequest): Promise<FetchResponse<unknown>
         ...(token && { authorization: `Bearer ${token}` }),
         ...(language && { 'accept-language': language }),
       },
-      responseType: wantsFile ? 'arrayBuffer' : 'json',
+      responseType: wantsFile ? 'arrayBuffer' : 'text',
       signal: controller.signal,
       retry: false,
       ignoreResponseError: true,
@@ -81,15 +82,21 @@ async function fetchInTime(request: HttpRequest): Promise<FetchResponse<unknown>
   }
 }
 
+/** Expo's `fetch` on Android gives a body that was cut short as a success, so each is checked. */
 function interpret(response: FetchResponse<unknown>, { wantsFile }: HttpRequest): HttpReply {
-  const { ok, status, headers, _data: data } = response;
-  const isJson = headers.get('content-type')?.includes('json') ?? false;
-  if (ok && (isJson || wantsFile || status === 204)) return { data: data ?? {}, headers };
+  const { ok, status, headers, _data: body } = response;
+  if (ok && wantsFile) {
+    if (headers.get(FILE_SIZE_HEADER) === String(bytesOf(body).length))
+      return { data: body, headers };
+    throw new Error('The file is not whole, or not from our server');
+  }
 
-  if (isJson && !ok) {
-    const { code, ...details }: RefusalDetails & { code?: unknown } = wantsFile
-      ? JSON.parse(new TextDecoder().decode(bytesOf(data)))
-      : Object(data);
+  if (headers.get('content-type')?.includes('json')) {
+    const data: unknown = JSON.parse(
+      wantsFile ? new TextDecoder().decode(bytesOf(body)) : String(body),
+    );
+    if (ok) return { data, headers };
+    const { code, ...details }: RefusalDetails & { code?: unknown } = Object(data);
     // A code that only a newer server knows is treated as a failure that may pass.
     if (typeof code === 'string') throw new Refusal(isErrorCode(code) ? code : 'internal', details);
   }

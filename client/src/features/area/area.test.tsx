@@ -17,6 +17,7 @@ import { Linking, Platform, Share } from 'react-native';
 import { signOut } from '@/data/session';
 import { setLanguage } from '@/i18n/language';
 import { AreaScreen } from './area-screen';
+import { serveFiles } from '@test/files';
 import { useDropWithdrawnFiles } from './downloads';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -25,6 +26,8 @@ jest.mock('@/data/http/server-address', () => ({
   SERVER_ADDRESS: '',
   mediaUrl: (path) => `http://localhost${path}`,
 }));
+
+beforeEach(() => serveFiles());
 
 const depthMap = {
   id: sampleId(30),

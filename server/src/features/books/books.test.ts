@@ -224,3 +224,14 @@ test('a poster is one page, and only for the seller’s own area', async () => {
     code: 'not_found',
   });
 });
+
+test.for(['sales/csv', 'sales/xlsx', 'books/sie?from=2027-01-01&to=2027-12-31'])(
+  '%s states its size, so that a phone can tell a whole file from half of one',
+  async (path) => {
+    const { admin, orgId } = await createSeller(server);
+    const { statusCode, headers, rawPayload } = await admin.send({
+      path: `/api/orgs/${orgId}/${path}`,
+    });
+    expect([statusCode, headers['x-file-size']]).toEqual([200, String(rawPayload.length)]);
+  },
+);
