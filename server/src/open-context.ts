@@ -1,6 +1,6 @@
 import type { Context } from './context.ts';
 import type { Database } from './db/database.ts';
-import { stampMode } from './db/installation.ts';
+import { refuseUnfinishedRestore, stampMode } from './db/installation.ts';
 import { migrate } from './db/migrate.ts';
 import { allJobs } from './features/all.ts';
 import { loadGuides } from './features/guides/load-guides.ts';
@@ -12,6 +12,7 @@ export async function openContext(
   parts: Omit<Context, 'db' | 'jobs'>,
 ): Promise<Context> {
   const { db } = database;
+  await refuseUnfinishedRestore(db);
   await migrate(db);
   await stampMode(db, parts.settings.mode);
   await loadGuides(db);

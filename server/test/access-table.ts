@@ -92,6 +92,7 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'GET /orgs/:orgId/payouts': ADMIN,
   'PATCH /orgs/:orgId/payouts': ADMIN,
   'POST /orgs/:orgId/payouts/onboarding': ADMIN,
+  'DELETE /orgs/:orgId/restore-notice': ADMIN,
   'GET /orgs/:orgId/sales': MEMBERS,
   'GET /orgs/:orgId/sales/csv': ADMIN,
   'GET /orgs/:orgId/sales/xlsx': ADMIN,

@@ -3,6 +3,7 @@ import { syncOwn } from '@fishing-permits/domain/api/sync';
 import type { Profile } from '@fishing-permits/domain/schemas/profile';
 import { askToKeepStorage } from '@/platform/storage';
 import { clearSession } from './account/end-session';
+import { inheritLostAccount } from './account/remade-account';
 import { revokeLater } from './account/revocations';
 import { ownerId, profile, readToken, withSessionLock, writeToken } from './account/session-state';
 import { storeOwn } from './account/store-own';
@@ -26,6 +27,7 @@ export async function startSession(token: string): Promise<void> {
   const own = await apiAs(token)(syncOwn);
   await withSessionLock(async () => {
     await revokeCurrentToken();
+    await inheritLostAccount(own);
     const owner = await ownerId.read();
     if (owner && owner !== own.profile.userId) await clearSession('signed_out');
     await writeToken(token);

@@ -30,6 +30,14 @@ export const saveSellerSettings = endpoint({
   response: nothing,
 });
 
+export const dismissRestoreNotice = endpoint({
+  ...ofSeller,
+  method: 'DELETE',
+  path: '/orgs/:orgId/restore-notice',
+  summary: 'Say that the team and the revocations have been checked after a restore',
+  response: nothing,
+});
+
 export const listAuditEvents = endpoint({
   ...ofSeller,
   method: 'GET',

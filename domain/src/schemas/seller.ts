@@ -57,5 +57,8 @@ export const seller = sellerFacts.concat(sellerSettings).shape({
   hasPublished: flag,
   /** Failed refunds and disputes. */
   problemCount: count,
+  /** After a restore: until lost sales are rebuilt, and until an admin has checked the rest. */
+  salesWait: flag,
+  mustCheckRestore: flag,
 });
 export type Seller = InferType<typeof seller>;

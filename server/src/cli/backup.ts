@@ -3,7 +3,13 @@ import { mkdir, readdir, readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { sql } from 'kysely';
-import type { Db } from '../db/database.ts';
+import type { Database, Db } from '../db/database.ts';
+import { UNFINISHED_RESTORE } from '../db/installation.ts';
+import { migrate } from '../db/migrate.ts';
+import { allJobs } from '../features/all.ts';
+import { markRestored as markDatabaseRestored } from '../features/restore/mark-restored.ts';
+import { openJobs } from '../jobs/jobs.ts';
+import { createLog } from '../log.ts';
 import { checkedKey } from '../providers/files/file-store.ts';
 import { StartupError } from '../startup-error.ts';
 import { readEnvironment } from './environment.ts';
@@ -15,8 +21,9 @@ const FILES = 'files';
 
 const ABOUT_KEYS = `The backup holds no secrets. Keep SESSION_SECRETS, HMAC_SECRETS and PROOF_SECRETS safe
 elsewhere: without them everyone is signed out, and sales made after the backup cannot be rebuilt.`;
-const AFTER_RESTORE = `Start the service with the secrets that it had. Then run "fishing-permits reconcile --repair",
-which rebuilds the sales and refunds that were made after the backup.`;
+const AFTER_RESTORE = `Everyone is signed out, and sales wait. Start the service with the secrets that it had. It then
+rebuilds the later sales and refunds, reopens each seller, and asks the admins to check the rest.
+"fishing-permits reconcile" shows what is left, and with --repair it does that work at once.`;
 
 /** Leaves out what extensions bring, since a managed database comes with some. */
 async function hasTables(db: Db): Promise<boolean> {
@@ -26,11 +33,15 @@ async function hasTables(db: Db): Promise<boolean> {
   return rows.length > 0;
 }
 
-async function startNewEpoch(db: Db): Promise<void> {
-  await db
-    .updateTable('installation')
-    .set({ epoch: sql`gen_random_uuid()` })
-    .execute();
+async function finishRestore(database: Database): Promise<void> {
+  const { db } = database;
+  await migrate(db);
+  await using open = new AsyncDisposableStack();
+  const jobs = await openJobs(database, allJobs, createLog('warn'));
+  open.defer(() => jobs.stop());
+  await markDatabaseRestored({ db, jobs, now: () => new Date() });
+  await db.schema.dropSchema(UNFINISHED_RESTORE).ifExists().execute();
+  console.log(AFTER_RESTORE);
 }
 
 /** Safe while the service runs. The dump takes its name last, so a backup that has one is whole. */
@@ -62,7 +73,8 @@ export async function restore(folder: string): Promise<void> {
   const env = readEnvironment(storageEnvironment);
   if (!existsSync(join(folder, DUMP)))
     throw new StartupError(`${folder} is not a finished backup: it has no ${DUMP}.`);
-  await using db = (await reachPostgres(env.DATABASE_URL)).db;
+  const database = await reachPostgres(env.DATABASE_URL);
+  await using db = database.db;
   await refusePooler(db);
   if (await hasTables(db)) {
     throw new StartupError(
@@ -70,6 +82,7 @@ export async function restore(folder: string): Promise<void> {
     );
   }
 
+  await db.schema.createSchema(UNFINISHED_RESTORE).ifNotExists().execute();
   // The files first, so that a restore that fails can simply be run again.
   const files = await openFileStore(env);
   for (const key of await readdir(join(folder, FILES)))
@@ -78,12 +91,13 @@ export async function restore(folder: string): Promise<void> {
     '--single-transaction',
     join(folder, DUMP),
   ]);
-  await startNewEpoch(db);
-  console.log(`Restored from ${folder}.\n\n${AFTER_RESTORE}`);
+  console.log(`Restored from ${folder}.\n`);
+  await finishRestore(database);
 }
 
 export async function markRestored(): Promise<void> {
-  await using db = (await reachPostgres(readEnvironment(storageEnvironment).DATABASE_URL)).db;
-  await startNewEpoch(db);
-  console.log(`Devices will sync afresh.\n\n${AFTER_RESTORE}`);
+  const database = await reachPostgres(readEnvironment(storageEnvironment).DATABASE_URL);
+  await using db = database.db;
+  if (!(await hasTables(db))) throw new StartupError('The database is empty. Check DATABASE_URL.');
+  await finishRestore(database);
 }

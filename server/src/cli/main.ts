@@ -60,7 +60,7 @@ program
 
 program
   .command('mark-restored')
-  .description('make devices sync afresh, after Postgres itself was rolled back')
+  .description('end all sessions and start the repair, after Postgres itself was rolled back')
   .action(async () => (await import('./backup.ts')).markRestored());
 
 try {

@@ -1,5 +1,6 @@
 import { DAY_MS, isDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import { reconcile as compareWithProvider } from '../features/payments/reconcile.ts';
+import { repairSeller, waitingSellers } from '../features/restore/repair.ts';
 import { closeContext } from '../open-context.ts';
 import { StartupError } from '../startup-error.ts';
 import { readEnvironment } from './environment.ts';
@@ -29,5 +30,14 @@ export async function reconcile(options: { since?: string; repair?: boolean }): 
   }
   const left = differences.filter(({ isRepaired }) => !isRepaired).length;
   console.log(`Differences found: ${differences.length}. Left: ${left}.`);
-  if (left > 0) process.exitCode = 1;
+
+  for (const seller of options.repair ? await waitingSellers(context.db) : []) {
+    await repairSeller
+      .run(context, seller)
+      .catch((error: unknown) => console.log(`${seller.name}: ${String(error)}`));
+  }
+  const waiting = await waitingSellers(context.db);
+  for (const { name } of waiting)
+    console.log(`${name}: sales wait for the repair after a restore.`);
+  if (left > 0 || waiting.length > 0) process.exitCode = 1;
 }

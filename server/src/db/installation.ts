@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { StartupError } from '../startup-error.ts';
 import type { Db, Trx } from './database.ts';
 
@@ -12,6 +13,19 @@ export async function stampMode(db: Db, mode: 'demo' | 'serve'): Promise<void> {
   if (stamp.mode !== mode) {
     throw new StartupError(
       `This database was created by "${stamp.mode}", so "${mode}" cannot use it.`,
+    );
+  }
+}
+
+/** An empty schema of this name stands in the database from the start of a restore to its end. */
+export const UNFINISHED_RESTORE = 'unfinished_restore';
+
+export async function refuseUnfinishedRestore(db: Db): Promise<void> {
+  const { rows } =
+    await sql`select from pg_namespace where nspname = ${UNFINISHED_RESTORE}`.execute(db);
+  if (rows.length > 0) {
+    throw new StartupError(
+      'A restore into this database has not finished. If it has stopped, run it again. If it then says that the database is not empty, run "fishing-permits mark-restored".',
     );
   }
 }

@@ -21,6 +21,8 @@ import { sweepPayments } from './payments/sweep.ts';
 import { payoutRoutes } from './payouts/routes.ts';
 import { deliverMail, receiptJobs } from './receipts/mail-jobs.ts';
 import { receiptRoutes } from './receipts/routes.ts';
+import { repairSeller, resumeRepairs } from './restore/repair.ts';
+import { restoreRoutes } from './restore/routes.ts';
 import { salesRoutes } from './sales/routes.ts';
 import { sellerRoutes } from './sellers/routes.ts';
 import { pruneExpired } from './sessions/prune-expired.ts';
@@ -52,6 +54,7 @@ export const allRoutes: Route[] = [
   ...boundaryRoutes,
   ...issuingRoutes,
   ...bookRoutes,
+  ...restoreRoutes,
 
   // Money
   ...checkoutRoutes,
@@ -69,5 +72,7 @@ export const allJobs: Job[] = [
   sweepPayments,
   catchUp,
   catchUpSeller,
+  repairSeller,
+  resumeRepairs,
   deleteMedia,
 ];

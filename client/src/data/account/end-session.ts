@@ -9,6 +9,7 @@ import {
   unreadCache,
 } from '../store/tables';
 import { unfinishedPayment } from '../unfinished-payment';
+import { rememberAccount } from './remade-account';
 import {
   ifStillSignedIn,
   ownCheckpoint,
@@ -28,6 +29,7 @@ export type Ending = 'refused' | 'signed_out' | 'deleted';
 
 /** Call it with the session lock held. */
 export async function clearSession(ending: Ending): Promise<void> {
+  if (ending !== 'deleted') await rememberAccount();
   await writeToken(null);
   await profile.reset();
   if (ending !== 'refused') await removeOwnRecords(ending);

@@ -23,6 +23,7 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
 import { adminPage } from './admin-page';
+import { RestoreNotice } from './restore-notice';
 import { strings } from './strings';
 
 /** Each page's key is its path and the name of its words. */
@@ -75,6 +76,7 @@ export const SellerHomeScreen = adminPage(function SellerHome({ orgId }) {
                 action={{ label: t('show'), href: `/orgs/${orgId}/payouts` }}
               />
             )}
+            <RestoreNotice seller={seller} />
             <Checklist seller={seller} />
             <Grid minWidth={300}>
               {SECTIONS.map(({ title, pages }) => (

@@ -17,6 +17,11 @@ export const paymentMessages: Messages<typeof paymentErrors> = {
     sv: 'Säljaren kan inte ta betalt just nu. Försök igen senare.',
     de: 'Der Verkäufer kann gerade keine Zahlungen annehmen. Versuche es später erneut.',
   },
+  sales_wait: {
+    en: 'New permits are paused while the service recovers from a fault. Nothing has been charged. Try again in a few minutes.',
+    sv: 'Nya fiskekort är pausade medan tjänsten återställs efter ett fel. Inga pengar har dragits. Försök igen om några minuter.',
+    de: 'Neue Angelkarten gibt es erst wieder, wenn der Dienst nach einer Störung repariert ist. Es wurde nichts abgebucht. Versuche es in einigen Minuten erneut.',
+  },
   price_changed: {
     en: 'The price has changed. Check the new total before you pay.',
     sv: 'Priset har ändrats. Kontrollera det nya beloppet innan du betalar.',

@@ -2,6 +2,7 @@ export const paymentErrors = {
   bad_signature: [400, 'The event’s signature does not match.'],
   not_on_sale: [409, 'This permit is not on sale.'],
   payments_paused: [409, 'The seller cannot take payments right now.'],
+  sales_wait: [409, 'Sales are paused while the service is repaired after a restore.'],
   price_changed: [409, 'The price has changed.'],
   terms_changed: [409, 'The rules or the permit’s terms have changed.'],
   closed_period: [409, 'The water is closed for the whole of that time.'],

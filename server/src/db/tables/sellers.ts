@@ -20,6 +20,12 @@ export interface SellerTables {
     payoutAccount: string | null;
     /** Until when all that happened on that account has been booked. */
     caughtUpAt: TimestampWithDefault;
+    restoredAt: Timestamp | null;
+    mustCheckRestore: Generated<boolean>;
+    repairBegunAt: Timestamp | null;
+    /** Sales since this moment may be missing. Null once they have been rebuilt. */
+    repairFrom: Timestamp | null;
+    salesWait: GeneratedAlways<boolean>;
     takesPayments: Generated<boolean>;
     offersSwish: Generated<boolean>;
     bookAccounts: JsonWithDefault<Partial<BookAccounts>>;

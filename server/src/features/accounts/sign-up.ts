@@ -2,6 +2,7 @@ import type * as api from '@fishing-permits/domain/api/accounts';
 import { sql } from 'kysely';
 import type { Action } from '../../http/route.ts';
 import { startSession } from '../../http/session.ts';
+import { returnLostSales } from '../payments/lost-buyers.ts';
 import { hashPassword, isPassword } from '../sessions/passwords.ts';
 import { checkCode, mailCode, throttleCodeRequest, wrongCode } from './email-codes.ts';
 import { hasAccountLetter, signUpLetter } from './letters.ts';
@@ -70,6 +71,7 @@ export const confirmEmail: Action<typeof api.confirmEmail> = async (context, { b
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(wrongCode);
+    await returnLostSales(trx, body.email);
     const token = await startSession({ ...context, db: trx }, user.id);
     return { token, hasPassword: passwordHash !== null };
   });

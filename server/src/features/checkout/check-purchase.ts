@@ -10,6 +10,7 @@ export type Purchase = Call<typeof api.createCheckout>['body'];
 /** The period that the buyer would get. Refuses what is not sold, or not as the buyer saw it. */
 export function checkPurchase(offer: Offer, purchase: Purchase, now: Date): Period {
   if (!offer.isListed) throw new Refusal('not_on_sale');
+  if (offer.salesWait) throw new Refusal('sales_wait');
   if (offer.priceOre > 0 && !offer.takesPayments) throw new Refusal('payments_paused');
   if ((purchase.expectedPriceOre ?? offer.priceOre) !== offer.priceOre)
     throw new Refusal('price_changed');

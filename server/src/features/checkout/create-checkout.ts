@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import { digestOf } from '../../digest.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action, Answer } from '../../http/route.ts';
+import type { Caller } from '../../http/session.ts';
 import { sealOrder } from '../payments/order.ts';
 import { hasLapsed, type PaymentRow } from '../payments/payment-row.ts';
 import type { Purchase } from './check-purchase.ts';
@@ -28,6 +29,7 @@ async function startPayment(
   { db, keys, payments }: Context,
   { payment, license }: Checkout,
   { offersSwish, areaName, terms }: Pick<Offer, 'offersSwish' | 'areaName' | 'terms'>,
+  buyerEmail: string,
 ): Promise<Started> {
   const { account, providerRef } = payment;
   if (!account) return nothingToPay(payment);
@@ -38,7 +40,10 @@ async function startPayment(
     : await provider.createPayment(license.id, payment.amountOre, {
         description: `Fiskekort ${formatCardNumber(license.cardNumber)}`,
         offersSwish,
-        sealedOrder: sealOrder(keys, payment, license, { area: areaName, product: terms.name }),
+        sealedOrder: sealOrder(keys, payment, license, {
+          names: { area: areaName, product: terms.name },
+          buyerEmail,
+        }),
       });
   if (state === 'cancelled') throw lapsed();
   if (state === 'succeeded') return nothingToPay(payment);
@@ -61,7 +66,7 @@ async function resume(
   context: Context,
   offer: Offer,
   purchase: Purchase,
-  userId: string,
+  { userId, email }: Caller,
 ): Promise<Started | null> {
   const { db, now } = context;
   const payment = await db
@@ -82,24 +87,25 @@ async function resume(
     .select(['areaName', 'product as terms'])
     .where('licenses.id', '=', payment.licenseId)
     .executeTakeFirstOrThrow(lapsed);
-  return startPayment(context, { payment, license }, { ...offer, areaName, terms });
+  return startPayment(context, { payment, license }, { ...offer, areaName, terms }, email);
 }
 
 export const createCheckout: Action<typeof api.createCheckout> = async (
   context,
-  { body, caller: { userId } },
+  { body, caller },
 ) => {
+  const { userId, email } = caller;
   await countTry(context, CHECKOUTS, userId);
   const offer = await readOffer(context.db, body.productId);
 
-  const repeated = await resume(context, offer, body, userId);
+  const repeated = await resume(context, offer, body, caller);
   if (repeated) return repeated;
 
   const opened = await openCheckout(context, offer, body, userId);
-  if (opened) return startPayment(context, opened, offer);
+  if (opened) return startPayment(context, opened, offer, email);
 
   // Another call by this buyer got there first. It may have been this request, sent twice.
-  const twin = await resume(context, offer, body, userId);
+  const twin = await resume(context, offer, body, caller);
   if (!twin) throw new Refusal('payment_in_progress');
   return twin;
 };

@@ -17,6 +17,7 @@ export interface Offer extends Pick<
   vatRate: VatRate;
   payoutAccount: string | null;
   takesPayments: boolean;
+  salesWait: boolean;
   offersSwish: boolean;
   requiresReports: boolean;
 }
@@ -42,6 +43,7 @@ const findOffer = batchedLookup('permitProducts.id', (db) =>
       'vatRate',
       'payoutAccount',
       'takesPayments',
+      'salesWait',
       'offersSwish',
       sql<boolean>`permit_products.active and published and organizations.active`.as('isListed'),
       sql<boolean>`catch_reporting = 'required'`.as('requiresReports'),

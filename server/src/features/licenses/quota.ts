@@ -73,5 +73,15 @@ export function soldOut(): Refusal {
 
 /** For the transaction that stores a license or moves its dates. */
 export async function requireShare(trx: Trx, license: Claim): Promise<void> {
+  // After a restore, the count lacks the lost sales until they have been rebuilt.
+  const uncounted = await trx
+    .selectFrom('permitProducts')
+    .innerJoin('areas', 'areas.id', 'areaId')
+    .innerJoin('organizations', 'organizations.id', 'orgId')
+    .select('orgId')
+    .where((eb) => eb.and({ 'permitProducts.id': license.productId, salesWait: true }))
+    .where('dailyQuota', 'is not', null)
+    .executeTakeFirst();
+  if (uncounted) throw new Refusal('sales_wait');
   if (!(await fitsQuota(trx, license))) throw soldOut();
 }

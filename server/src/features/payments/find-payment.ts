@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
-import { nullableJson } from '../../db/columns.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
-import { paidPeriod, rebuildPending } from './fulfil-payment.ts';
 import { openOrder, type Order } from './order.ts';
 import type { PaymentRow } from './payment-row.ts';
-import { rebuildProduct } from './rebuild-product.ts';
+import { rebuildCheckout } from './rebuild-checkout.ts';
 
 export interface AtProvider {
   account: string;
@@ -28,29 +26,6 @@ async function recordDuplicate(trx: Trx, { payment }: Order, at: AtProvider): Pr
   await trx
     .insertInto('payments')
     .values({ ...copied, ...at, licenseId: randomUUID(), status: 'returning' })
-    .execute();
-}
-
-async function rebuildCheckout(
-  trx: Trx,
-  { keys }: Context,
-  order: Order,
-  { paidAt, ...at }: AtProvider & { paidAt: string },
-): Promise<void> {
-  const { payment } = order;
-  const buyer = await trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', payment.userId)
-    .executeTakeFirst();
-  const userId = buyer?.id ?? null;
-  const period = paidPeriod(payment, paidAt);
-  await rebuildProduct(trx, order);
-  // Its buyer may be fishing on it, so a sale that cannot be rebuilt is reported, not refunded.
-  if (period && !(await rebuildPending(trx, keys, order, { userId, period }))) return;
-  await trx
-    .insertInto('payments')
-    .values({ ...payment, ...at, userId, timing: nullableJson(payment.timing), status: 'open' })
     .execute();
 }
 

@@ -20,6 +20,8 @@ export interface Order {
     'cardNumber' | 'areaId' | 'productId' | 'snapshotId' | 'holderName' | 'companions' | 'answer'
   >;
   names: { area: string; product: string };
+  /** Absent from the orders of release 0.1.0. */
+  buyerEmail?: string;
 }
 
 /** The same order always gives the same text, as a repeated request to the provider must. */
@@ -27,7 +29,7 @@ export function sealOrder(
   { order: [key] }: Keys,
   payment: PaymentRow,
   license: LicenseRow,
-  names: Order['names'],
+  { names, buyerEmail }: Required<Pick<Order, 'names' | 'buyerEmail'>>,
 ): string {
   const { id, licenseId, orgId, userId, amountOre, vatRate, timing, createdAt } = payment;
   const { cardNumber, areaId, productId, snapshotId, holderName, companions, answer } = license;
@@ -35,6 +37,7 @@ export function sealOrder(
     payment: { id, licenseId, orgId, userId, amountOre, vatRate, timing, createdAt },
     license: { cardNumber, areaId, productId, snapshotId, holderName, companions, answer },
     names,
+    buyerEmail,
   } satisfies Order);
 
   const iv = createHmac('sha256', key).update(text).digest().subarray(0, IV_BYTES);

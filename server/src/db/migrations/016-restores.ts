@@ -1,0 +1,16 @@
+export const restores = [
+  // `repair_from` is set from a restore until the seller's lost sales have been rebuilt.
+  `alter table organizations
+    add restored_at timestamptz,
+    add must_check_restore boolean not null default false,
+    add repair_begun_at timestamptz,
+    add repair_from timestamptz,
+    add sales_wait boolean not null generated always as (repair_from is not null) stored`,
+
+  // A rebuilt sale whose buyer has no account here, until one is made with that address.
+  `create table lost_buyers (
+    payment_id uuid primary key references payments,
+    email_digest text not null
+  )`,
+  `create index on lost_buyers (email_digest)`,
+];

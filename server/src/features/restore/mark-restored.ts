@@ -1,0 +1,31 @@
+import { sql } from 'kysely';
+import type { Context } from '../../context.ts';
+import { queueRepairs } from './repair.ts';
+
+/** Distrusts what may have changed since the database was saved, and starts the repair. */
+export function markRestored({
+  db,
+  jobs,
+  now,
+}: Pick<Context, 'db' | 'jobs' | 'now'>): Promise<void> {
+  return db.transaction().execute(async (trx) => {
+    // Devices keep their permits, sync afresh and send their writes again when the epoch changes.
+    await trx
+      .updateTable('installation')
+      .set({ epoch: sql`gen_random_uuid()` })
+      .execute();
+    // Nothing tells which of these had been ended or spent.
+    for (const table of ['sessions', 'emailCodes', 'signUps'] as const)
+      await trx.deleteFrom(table).execute();
+    await trx
+      .updateTable('organizations')
+      .set((eb) => ({
+        restoredAt: now(),
+        mustCheckRestore: true,
+        repairBegunAt: null,
+        repairFrom: eb.fn.coalesce('repairFrom', 'caughtUpAt'),
+      }))
+      .execute();
+    await queueRepairs({ db: trx, jobs });
+  });
+}

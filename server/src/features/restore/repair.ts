@@ -1,0 +1,91 @@
+/** After a restore, each seller's sales wait until its lost sales have been rebuilt from the provider. */
+import type { Context } from '../../context.ts';
+import type { Db } from '../../db/database.ts';
+import type { Job } from '../../jobs/jobs.ts';
+import { mailAdmins } from '../members/mail-admins.ts';
+import { findPayment } from '../payments/find-payment.ts';
+import { reconcileSeller } from '../payments/reconcile.ts';
+import { restoreLetter } from './letters.ts';
+
+const HOUR_MS = 3_600_000;
+/** After this long, a closed shop does more harm than a sale that may be missing. */
+const PATIENCE_MS = 6 * HOUR_MS;
+
+export function waitingSellers(db: Db): Promise<{ orgId: string; name: string }[]> {
+  return db
+    .selectFrom('organizations')
+    .select(['id as orgId', 'name'])
+    .where('salesWait', '=', true)
+    .execute();
+}
+
+/** Tells the admins at the first try, since someone whom they removed may be back in their team. */
+function begin(context: Context, orgId: string): Promise<void> {
+  return context.db.transaction().execute(async (trx) => {
+    const seller = await trx
+      .updateTable('organizations')
+      .set({ repairBegunAt: context.now() })
+      .where((eb) => eb.and({ id: orgId, salesWait: true }))
+      .where('repairBegunAt', 'is', null)
+      .returning('name')
+      .executeTakeFirst();
+    const link = `${context.settings.publicUrl}/orgs/${orgId}`;
+    if (seller) await mailAdmins(context, trx, orgId, restoreLetter(seller.name, link));
+  });
+}
+
+/** Rejects while the provider may hold a sale that we lack. Other differences cannot oversell. */
+async function rebuildSales(
+  context: Context,
+  seller: { id: string; account: string },
+  from: string,
+): Promise<void> {
+  // An hour early, to allow for the provider's clock.
+  const since = new Date(Date.parse(from) - HOUR_MS);
+  const findings = await reconcileSeller(context, seller, { since, repair: true });
+  for (const { providerRef, problem, isRepaired } of findings ?? []) {
+    if (!isRepaired && !(await findPayment(context.db, { account: seller.account, providerRef })))
+      throw new Error(`Payment ${providerRef} could not be rebuilt: ${problem}`);
+  }
+}
+
+export const repairSeller: Job<{ orgId: string }> = {
+  name: 'repair-seller',
+  async run(context, { orgId }) {
+    const { db, log, now } = context;
+    await begin(context, orgId);
+    const {
+      payoutAccount: account,
+      repairFrom,
+      repairBegunAt,
+    } = await db
+      .selectFrom('organizations')
+      .select(['payoutAccount', 'repairFrom', 'repairBegunAt'])
+      .where('id', '=', orgId)
+      .executeTakeFirstOrThrow();
+    if (!repairFrom || !repairBegunAt) return;
+
+    try {
+      if (account) await rebuildSales(context, { id: orgId, account }, repairFrom);
+    } catch (err) {
+      if (now().getTime() - Date.parse(repairBegunAt) < PATIENCE_MS) throw err;
+      log.error({ err, orgId }, 'sales were reopened although the repair is incomplete');
+    }
+    await db
+      .updateTable('organizations')
+      .set({ repairFrom: null })
+      .where('id', '=', orgId)
+      .execute();
+  },
+};
+
+export async function queueRepairs({ db, jobs }: Pick<Context, 'db' | 'jobs'>): Promise<void> {
+  for (const { orgId } of await waitingSellers(db)) await jobs.enqueue(db, repairSeller, { orgId });
+}
+
+/** The queue drops jobs that are old or keep failing, and that must not leave a seller closed. */
+export const resumeRepairs: Job = {
+  name: 'resume-repairs',
+  schedule: '40 * * * *',
+  run: queueRepairs,
+};
