@@ -205,7 +205,9 @@ describe('the verdict', () => {
     });
 
     test('leaves it to the server whose licenses the inspector may see', () => {
-      expect(check(qrCode, { record, answer: { result: 'wrong_org' } })).toEqual({ result: 'wrong_org' });
+      expect(check(qrCode, { record, answer: { result: 'wrong_org' } })).toEqual({
+        result: 'wrong_org',
+      });
       const answer = check(qrCode, { record, source: 'server' });
       expect(check(qrCode, { orgIds: [THEIRS], answer })).toEqual(answer);
     });

@@ -36,7 +36,8 @@ export function judge(code: Code, evidence: Evidence): Verdict {
   const { record, answer, now } = evidence;
   // Only the server knows whose licenses the inspector may see today.
   if (answer?.result === 'wrong_org') return answer;
-  if (answer?.license) return judgeLicense(reconcile(record && shownPart(record), answer.license), now);
+  if (answer?.license)
+    return judgeLicense(reconcile(record && shownPart(record), answer.license), now);
 
   // A server that was restored from a backup may have forgotten what the cache knows.
   if (record && (code.form === 'typed' || record.codeHashes.includes(code.hash))) {
@@ -70,7 +71,9 @@ function judgeUnrecognised(code: Code, evidence: Evidence): Verdict {
 function reconcile(other: CheckedLicense | undefined, fresher: CheckedLicense): CheckedLicense {
   if (!other) return fresher;
   const otherWins =
-    other.status === fresher.status ? other.revision > fresher.revision : other.status === 'revoked';
+    other.status === fresher.status
+      ? other.revision > fresher.revision
+      : other.status === 'revoked';
   return otherWins ? { ...fresher, ...other } : { ...other, ...fresher };
 }
 

@@ -113,7 +113,9 @@ test.each([
 });
 
 test('a write that is over a limit holds up no other, and leaves later', async () => {
-  fakeApi.on(putNote, ({ body }) => (body.text === 'miss' ? Promise.reject(new Refusal('rate_limited')) : body));
+  fakeApi.on(putNote, ({ body }) =>
+    body.text === 'miss' ? Promise.reject(new Refusal('rate_limited')) : body,
+  );
   await saveNote(1, 'miss');
   await saveNote(2);
   await syncDevice();

@@ -54,7 +54,10 @@ export function EarlierChecks({
   const t = useStrings(strings);
   const format = useFormat();
   const own = (useOwnLogs() ?? []).flatMap(({ id, body, reply }) =>
-    id !== exceptId && body && body.result !== 'not_found' && body.code.startsWith(license.cardNumber)
+    id !== exceptId &&
+    body &&
+    body.result !== 'not_found' &&
+    body.code.startsWith(license.cardNumber)
       ? [reply ?? body]
       : [],
   );

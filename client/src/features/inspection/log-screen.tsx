@@ -33,7 +33,9 @@ export function LogScreen(): ReactNode {
     <RequireSignIn>
       <Screen title={t('log')} backTo={org ? '/inspect' : '/account'} onRefresh={syncNow}>
         <StrandedLogs />
-        {org && <SegmentedControl label={t('log')} options={views} value={isOwn} onChange={setIsOwn} />}
+        {org && (
+          <SegmentedControl label={t('log')} options={views} value={isOwn} onChange={setIsOwn} />
+        )}
         {isOwn || !org ? <OwnLogs /> : <OrgLogs orgId={org.orgId} />}
       </Screen>
     </RequireSignIn>
@@ -51,7 +53,7 @@ function OwnLogs(): ReactNode {
   if (!logs) return <Loading />;
   return (
     <LongGroup items={logs} empty={<NoLogs />}>
-      {({ key, body, state, reply }) =>
+      {({ key, body, state, reply, refusal }) =>
         body && (
           <LogRow key={key} log={reply ?? body}>
             {state === 'sent' && <Badge tone="valid" label={t('synced')} />}
@@ -59,11 +61,13 @@ function OwnLogs(): ReactNode {
             {state === 'refused' && (
               <VStack gap="xs" align="flex-end">
                 <Badge tone="danger" label={t('refused')} />
-                <Button
-                  variant="plain"
-                  label={t('discard')}
-                  onPress={() => void discardWrite(key)}
-                />
+                {refusal !== 'not_a_member' && (
+                  <Button
+                    variant="plain"
+                    label={t('discard')}
+                    onPress={() => void discardWrite(key)}
+                  />
+                )}
               </VStack>
             )}
           </LogRow>

@@ -70,13 +70,16 @@ export const strings = defineStrings({
     discard: 'Discard',
     serverSaid: 'The server found: {{result}}',
     overturned: 'The server’s answer has changed the result. It was: {{result}}.',
-    misdated: 'The device’s clock was wrong, and said {{time}}. The time above is when the log arrived.',
+    misdated:
+      'The device’s clock was wrong, and said {{time}}. The time above is when the log arrived.',
     notLogged: 'The check was not logged',
     tryAgain: 'Try again',
-    stranded: 'You were removed from the organization before these checks were sent. Save them for its board. They are sent by themselves if you are invited back.',
+    stranded:
+      'You were removed from the organization before these checks were sent. Save them for its board. They are sent by themselves if you are invited back.',
     saveAsFile: 'Save as a file',
     discardAll: 'Discard all',
-    discardAllMessage: 'The checks that were not accepted exist only on this device, and cannot be brought back.',
+    discardAllMessage:
+      'The checks that were not accepted exist only on this device, and cannot be brought back.',
     findHolder: 'Find a holder by name',
     today_one: '{{count}} license is valid today',
     today_other: '{{count}} licenses are valid today',
@@ -158,10 +161,12 @@ export const strings = defineStrings({
     misdated: 'Enhetens klocka gick fel och visade {{time}}. Tiden ovan är när loggen kom fram.',
     notLogged: 'Kontrollen loggades inte',
     tryAgain: 'Försök igen',
-    stranded: 'Du togs bort från föreningen innan de här kontrollerna hade skickats. Spara dem åt styrelsen. De skickas av sig själva om du bjuds in igen.',
+    stranded:
+      'Du togs bort från föreningen innan de här kontrollerna hade skickats. Spara dem åt styrelsen. De skickas av sig själva om du bjuds in igen.',
     saveAsFile: 'Spara som fil',
     discardAll: 'Släng alla',
-    discardAllMessage: 'Kontrollerna som inte togs emot finns bara på den här enheten och går inte att få tillbaka.',
+    discardAllMessage:
+      'Kontrollerna som inte togs emot finns bara på den här enheten och går inte att få tillbaka.',
     findHolder: 'Sök innehavare på namn',
     today_one: '{{count}} kort gäller i dag',
     today_other: '{{count}} kort gäller i dag',
@@ -241,13 +246,16 @@ export const strings = defineStrings({
     discard: 'Verwerfen',
     serverSaid: 'Der Server fand: {{result}}',
     overturned: 'Die Antwort des Servers hat das Ergebnis geändert. Es war: {{result}}.',
-    misdated: 'Die Uhr des Geräts ging falsch und zeigte {{time}}. Oben steht, wann der Eintrag ankam.',
+    misdated:
+      'Die Uhr des Geräts ging falsch und zeigte {{time}}. Oben steht, wann der Eintrag ankam.',
     notLogged: 'Die Kontrolle wurde nicht protokolliert',
     tryAgain: 'Erneut versuchen',
-    stranded: 'Du wurdest aus dem Verein entfernt, bevor diese Kontrollen gesendet waren. Speichere sie für den Vorstand. Wirst du wieder eingeladen, werden sie von selbst gesendet.',
+    stranded:
+      'Du wurdest aus dem Verein entfernt, bevor diese Kontrollen gesendet waren. Speichere sie für den Vorstand. Wirst du wieder eingeladen, werden sie von selbst gesendet.',
     saveAsFile: 'Als Datei speichern',
     discardAll: 'Alle verwerfen',
-    discardAllMessage: 'Die nicht angenommenen Kontrollen gibt es nur auf diesem Gerät. Sie lassen sich nicht wiederherstellen.',
+    discardAllMessage:
+      'Die nicht angenommenen Kontrollen gibt es nur auf diesem Gerät. Sie lassen sich nicht wiederherstellen.',
     findHolder: 'Inhaber nach Namen suchen',
     today_one: '{{count}} Karte gilt heute',
     today_other: '{{count}} Karten gelten heute',

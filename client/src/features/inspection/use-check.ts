@@ -18,7 +18,9 @@ export function useCheck(code: string): Progress | null {
   const orgIds = useProfile()?.memberships.map(({ orgId }) => orgId) ?? [];
   const [progress, setProgress] = useState<Progress | null>(null);
 
-  const start = useEffectEvent(() => checkCode(code, { isOnline, orgIds, publicKeys }, (check) => setProgress({ check })));
+  const start = useEffectEvent(() =>
+    checkCode(code, { isOnline, orgIds, publicKeys }, (check) => setProgress({ check })),
+  );
   // Before the browser paints, so that the cache is read meanwhile.
   useLayoutEffect(() => {
     start().catch((failure: unknown) => setProgress({ failure }));

@@ -25,6 +25,9 @@ export function useLogWords(): (log: ShownLog) => [string, ...string[]] {
       serverResult !== result && t('serverSaid', { result: t(serverResult) }),
       note,
     ];
-    return [`${t(result)} · ${formatCardNumber(cardNumber)}`, ...lines.flatMap((line) => line || [])];
+    return [
+      `${t(result)} · ${formatCardNumber(cardNumber)}`,
+      ...lines.flatMap((line) => line || []),
+    ];
   };
 }

@@ -14,11 +14,13 @@ import { useColors, useScheme } from '@/ui/theme';
 import { ToastProvider } from '@/ui/toast';
 import { LostWritesNotice } from './lost-writes-notice';
 import { OfflineBanner } from './offline-banner';
+import { StrandedLogsNotice } from './stranded-logs-notice';
 
 const NOTICE = (
   <>
     <OfflineBanner />
     <LostWritesNotice />
+    <StrandedLogsNotice />
   </>
 );
 

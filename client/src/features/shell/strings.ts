@@ -21,6 +21,9 @@ export const strings = defineStrings({
     lost_other:
       '{{count}} unsent logs or reports were lost when this device’s storage was cleared.',
     dismiss: 'Dismiss',
+    stranded_one: '{{count}} check was not accepted, since you are no longer on the team.',
+    stranded_other: '{{count}} checks were not accepted, since you are no longer on the team.',
+    showLog: 'Show the log',
   },
   sv: {
     explore: 'Utforska',
@@ -42,6 +45,9 @@ export const strings = defineStrings({
     lost_other:
       '{{count}} oskickade kontroller eller rapporter försvann när enhetens lagring rensades.',
     dismiss: 'Stäng',
+    stranded_one: '{{count}} kontroll togs inte emot, eftersom du inte längre har uppdraget.',
+    stranded_other: '{{count}} kontroller togs inte emot, eftersom du inte längre har uppdraget.',
+    showLog: 'Visa loggen',
   },
   de: {
     explore: 'Entdecken',
@@ -64,5 +70,9 @@ export const strings = defineStrings({
     lost_other:
       '{{count}} nicht gesendete Einträge gingen verloren, als der Gerätespeicher geleert wurde.',
     dismiss: 'Schließen',
+    stranded_one: '{{count}} Kontrolle wurde nicht angenommen, weil du nicht mehr im Team bist.',
+    stranded_other:
+      '{{count}} Kontrollen wurden nicht angenommen, weil du nicht mehr im Team bist.',
+    showLog: 'Protokoll anzeigen',
   },
 });

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Action } from '../../http/route.ts';
 import type { Caller } from '../../http/session.ts';
+import { isOfHolder } from '../inspection/is-of-holder.ts';
 import { forgetMail } from '../mail/queue-mail.ts';
 import { handOverInvitations } from '../members/invitations.ts';
 import { cancelOpenPayments } from '../payments/cancel-payment.ts';
@@ -57,6 +58,7 @@ async function anonymizeLicenses(trx: Trx, ids: string[]): Promise<void> {
     .updateTable('inspectionLogs')
     .set({ lat: null, lon: null })
     .where('cardNumber', 'in', own.select('cardNumber'))
+    .where(isOfHolder)
     .execute();
   // Seller by seller, since their sync counters must be taken in that order.
   for (const { orgId } of await own.select('orgId').distinct().orderBy('orgId').execute()) {

@@ -1,7 +1,7 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import type { Action } from '../../http/route.ts';
-import { checksOfLicenses } from '../inspection/own-checks.ts';
+import { isOfHolder } from '../inspection/is-of-holder.ts';
 import { readReceipts } from '../receipts/read-receipts.ts';
 import { readOwn } from '../sync/read-own.ts';
 
@@ -16,6 +16,7 @@ export const exportOwnData: Action<typeof api.exportOwnData> = async ({ db, now 
     .selectFrom('inspectionLogs')
     .select(['orgId', 'checkedAt', 'result', 'lat', 'lon'])
     .orderBy('checkedAt');
+  const ownCards = db.selectFrom('licenses').select('cardNumber').where('userId', '=', userId);
   const data = {
     exportedAt: now(),
     profile,
@@ -30,7 +31,8 @@ export const exportOwnData: Action<typeof api.exportOwnData> = async ({ db, now 
       .execute(),
     checksOfMyLicenses: await checks
       .select(['cardNumber', 'note'])
-      .where(checksOfLicenses(userId))
+      .where('cardNumber', 'in', ownCards)
+      .where(isOfHolder)
       .execute(),
     // Without card numbers and notes, which are about other people.
     checksThatIMade: await checks.where('inspectorId', '=', userId).execute(),
