@@ -1,3 +1,4 @@
+import type { ListedArea } from '@fishing-permits/domain/catalogue-list';
 import { distanceMeters } from '@fishing-permits/domain/geo';
 import { formatOre } from '@fishing-permits/domain/money';
 import type { Point } from '@fishing-permits/domain/schemas/fields';
@@ -16,7 +17,6 @@ import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { radius, size, space } from '@/ui/tokens';
-import type { ListedArea } from './catalogue-list';
 import { FavouriteButton } from './favourites';
 import { placeOf } from './place-of';
 import { strings } from './strings';

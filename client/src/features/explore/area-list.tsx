@@ -1,3 +1,4 @@
+import type { ListedArea } from '@fishing-permits/domain/catalogue-list';
 import type { Point } from '@fishing-permits/domain/schemas/fields';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { syncNow } from '@/data/sync-status';
 import { useTextScale } from '@/platform/text-size';
 import { space } from '@/ui/tokens';
 import { AreaCard } from './area-card';
-import type { ListedArea } from './catalogue-list';
 
 const MIN_CARD_WIDTH = 320;
 /** Large text widens a card only this much, or one picture would fill a wide window. */

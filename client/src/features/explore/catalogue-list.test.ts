@@ -1,5 +1,6 @@
+import { listCatalogue } from '@fishing-permits/domain/catalogue-list';
 import { sampleArea } from '@test/samples';
-import { listCatalogue, nearestFirst, reorderMatches } from './catalogue-list';
+import { nearestFirst, reorderMatches } from './catalogue-list';
 
 test('sorted by distance, the lakes of the very name still come before the rest', () => {
   const lakes = ['Lilla Storsjön', 'Storsjön', 'Storsjön'].map((name, index) =>

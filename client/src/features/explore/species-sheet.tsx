@@ -1,3 +1,4 @@
+import type { ListedArea } from '@fishing-permits/domain/catalogue-list';
 import type { Species } from '@fishing-permits/domain/schemas/guides';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -11,7 +12,6 @@ import { Group } from '@/ui/group';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
-import type { ListedArea } from './catalogue-list';
 import { strings } from './strings';
 
 interface SpeciesSheetProps {

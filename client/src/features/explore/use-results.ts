@@ -1,8 +1,9 @@
+import { type ListedArea, listCatalogue } from '@fishing-permits/domain/catalogue-list';
 import type { Point } from '@fishing-permits/domain/schemas/fields';
 import { isSearchable } from '@fishing-permits/domain/search';
 import { useEffect, useMemo } from 'react';
 import { useAreas, useSpecies } from '@/data/catalogue';
-import { type ListedArea, listCatalogue, nearestFirst, reorderMatches } from './catalogue-list';
+import { nearestFirst, reorderMatches } from './catalogue-list';
 import { useFavouriteIds } from './favourites';
 
 /** Long enough for the cards to have been drawn, and for a sync's next page to have come. */

@@ -1,10 +1,10 @@
+import { listCatalogue } from '@fishing-permits/domain/catalogue-list';
 import type { AreaSummary } from '@fishing-permits/domain/schemas/area';
 import type { Point } from '@fishing-permits/domain/schemas/fields';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSpecies } from '@/data/catalogue';
 import { AreaCard } from '@/features/explore/area-card';
-import { listCatalogue } from '@/features/explore/catalogue-list';
 import { useStrings } from '@/i18n/use-strings';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
