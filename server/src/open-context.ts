@@ -3,6 +3,7 @@ import type { Database } from './db/database.ts';
 import { refuseUnfinishedRestore, stampMode } from './db/installation.ts';
 import { migrate } from './db/migrate.ts';
 import { allJobs } from './features/all.ts';
+import { republishCatalogue } from './features/catalogue/republish.ts';
 import { loadGuides } from './features/guides/load-guides.ts';
 import { openJobs } from './jobs/jobs.ts';
 
@@ -16,6 +17,7 @@ export async function openContext(
   await migrate(db);
   await stampMode(db, parts.settings.mode);
   await loadGuides(db);
+  await republishCatalogue(db);
   return { ...parts, db, jobs: await openJobs(database, allJobs, parts.log) };
 }
 

@@ -15,9 +15,13 @@ import { endpoint, orgParams } from './endpoint.ts';
 /** How long after its end a license stays in inspectors' caches. */
 export const INSPECTION_CACHE_DAYS = 400;
 
+/** The version of the documents that the server gives. */
+const version = count;
+
 const heads = object({
   /** Changes when the database is restored from a backup. Counters from another epoch mean nothing. */
   epoch: id,
+  version,
   serverTime: timestamp,
   mode: oneOf(['demo', 'serve']),
   mapStyleUrl: plain,
@@ -36,7 +40,12 @@ const pageQuery = object({
   /** Only there to keep a shared cache from answering with another epoch's page. */
   epoch: id.optional(),
 });
-const page = object({ epoch: id, /** The next page's `since`. */ counter: count, hasMore: flag });
+const page = object({
+  epoch: id,
+  version,
+  /** The next page's `since`. */ counter: count,
+  hasMore: flag,
+});
 
 export const syncHeads = endpoint({
   method: 'GET',
@@ -76,6 +85,7 @@ export const syncOwn = endpoint({
   access: 'user',
   response: object({
     epoch: id,
+    version,
     digest: plain,
     profile,
     licenses: listOf(license),

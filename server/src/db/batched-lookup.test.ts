@@ -10,7 +10,7 @@ const findUser = batchedLookup('id', (db) => db.selectFrom('users').select('disp
 test('callers who ask together share one query, and each gets only its own rows', async () => {
   const asa = await createUser(server, { displayName: 'Åsa' });
   const bo = await createUser(server, { displayName: 'Bo' });
-  const queries = vi.spyOn(server.db, 'executeQuery');
+  const queries = vi.spyOn(server.db, 'selectFrom');
   const ids = [bo.userId, randomUUID(), asa.userId, bo.userId];
   expect(await Promise.all(ids.map((id) => findUser(server.db, id)))).toStrictEqual([
     [{ displayName: 'Bo' }],

@@ -1,6 +1,5 @@
 import DataLoader from 'dataloader';
 import { type SelectQueryBuilder, sql } from 'kysely';
-import { compileOnce } from './compile-once.ts';
 import type { Db } from './database.ts';
 import type { Tables } from './tables.ts';
 
@@ -14,16 +13,13 @@ export function batchedLookup<From extends keyof Tables, Row extends object>(
   keyType: 'uuid' | 'text' = 'uuid',
 ): (db: Db, key: string) => Promise<Row[]> {
   const keyArray = sql.raw(`${keyType}[]`);
-  const read = compileOnce((db, { keys }: { keys: readonly string[] }) =>
-    select(db)
-      // The subquery hides how many keys there are, or Postgres would plan each call anew.
-      .where(sql<boolean>`${sql.ref(column)} = any((select ${keys}::${keyArray})::${keyArray})`)
-      .select(sql.ref(column).as('lookupKey'))
-      .$castTo<Row & { lookupKey?: string }>(),
-  );
 
   async function readAll(db: Db, keys: readonly string[]): Promise<Row[][]> {
-    const rows = await read(db, { keys });
+    const rows = await select(db)
+      .where(sql<boolean>`${sql.ref(column)} = any(${keys}::${keyArray})`)
+      .select(sql.ref(column).as('lookupKey'))
+      .$castTo<Row & { lookupKey?: string }>()
+      .execute();
     const byKey = Map.groupBy(rows, ({ lookupKey }) => String(lookupKey));
     for (const row of rows) delete row.lookupKey;
     return keys.map((key) => byKey.get(key) ?? []);

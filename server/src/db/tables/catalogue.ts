@@ -73,6 +73,7 @@ export interface CatalogueTables {
     area: Json<LicenseSnapshot['area']>;
     product: Json<LicenseSnapshot['product']>;
     areaName: GeneratedAlways<string>;
+    version: Generated<number>;
   };
   currentSnapshots: { productId: string; snapshotId: string };
   catalogueEntries: {
@@ -82,5 +83,6 @@ export interface CatalogueTables {
     counter: number;
     /** What devices get. Null is a tombstone. */
     document: NullableJson<object>;
+    version: Generated<number>;
   };
 }

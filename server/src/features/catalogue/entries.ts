@@ -1,4 +1,5 @@
 /** The catalogue as devices get it: finished documents in two feeds, each paged on its own counter. */
+import { documentVersion } from '@fishing-permits/domain/documents';
 import { sql } from 'kysely';
 import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
@@ -6,9 +7,13 @@ import type { Tables } from '../../db/tables.ts';
 import type { Feed } from '../../db/tables/catalogue.ts';
 
 /** A null document withdraws the entry. */
-export interface Entry {
+interface Entry {
   id: string;
   document: object | null;
+}
+
+export function entriesOf(documents: { id: string }[]): Entry[] {
+  return documents.map((document) => ({ id: document.id, document }));
 }
 
 /** Lets one publisher work at a time, so that each sees what the one before it committed. */
@@ -24,12 +29,14 @@ export async function writeEntries(
   entries: Entry[],
 ): Promise<void> {
   await sql`
-    insert into catalogue_entries (feed, id, kind, counter, document)
-    select ${feed}, given.id, ${kind}, advance_sync_counter(${feed}, 1), given.document
+    insert into catalogue_entries (feed, id, kind, counter, document, version)
+    select ${feed}, given.id, ${kind}, advance_sync_counter(${feed}, 1), given.document,
+      ${documentVersion()}
     from jsonb_to_recordset(${json(entries)}) as given (id uuid, document jsonb)
     left join catalogue_entries as known on known.feed = ${feed} and known.id = given.id
     where given.document is distinct from known.document
-    on conflict (feed, id) do update set counter = excluded.counter, document = excluded.document
+    on conflict (feed, id) do update
+    set counter = excluded.counter, document = excluded.document, version = excluded.version
   `.execute(trx);
 }
 

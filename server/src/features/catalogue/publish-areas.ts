@@ -1,12 +1,10 @@
+import { documentVersion } from '@fishing-permits/domain/documents';
+import { pickFields } from '@fishing-permits/domain/pick-fields';
+import { areaSummary } from '@fishing-permits/domain/schemas/area';
 import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import { lockCatalogue, writeEntries } from './entries.ts';
 import { type AreaState, readAreas } from './read-areas.ts';
-
-function summaryOf({ area }: AreaState): object {
-  const { id, name, municipality, county, center, thumbnailUrl, speciesIds, lowestPriceOre } = area;
-  return { id, name, municipality, county, center, thumbnailUrl, speciesIds, lowestPriceOre };
-}
 
 async function storeSnapshots(trx: Trx, products: AreaState['products']): Promise<void> {
   if (products.length === 0) return;
@@ -18,6 +16,7 @@ async function storeSnapshots(trx: Trx, products: AreaState['products']): Promis
         seller: json(seller),
         area: json(area),
         product: json(product),
+        version: documentVersion(),
       })),
     )
     .onConflict((row) => row.doNothing())
@@ -51,7 +50,10 @@ export async function publishAreas(trx: Trx, areaIds: string[]): Promise<void> {
     trx,
     'catalogue',
     'area',
-    entries.map(({ id, state }) => ({ id, document: state ? summaryOf(state) : null })),
+    entries.map(({ id, state }) => ({
+      id,
+      document: state ? pickFields(areaSummary, state.area) : null,
+    })),
   );
   await writeEntries(
     trx,

@@ -1,7 +1,10 @@
+import { LANGUAGES } from '@fishing-permits/domain/languages';
+import { pickFields } from '@fishing-permits/domain/pick-fields';
 import type { Area } from '@fishing-permits/domain/schemas/area';
 import type { LicenseSnapshot } from '@fishing-permits/domain/schemas/license';
-import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
-import type { Selectable } from 'kysely';
+import { type PermitProduct, productTerms } from '@fishing-permits/domain/schemas/product';
+import { CamelCasePlugin, type Selectable } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { digestOf } from '../../digest.ts';
@@ -19,100 +22,62 @@ export interface AreaState {
   products: (PermitProduct & { snapshot: LicenseSnapshot })[];
 }
 
-const PRESENCE_ORDER = ['common', 'occasional', 'rare'];
-
 function snapshotOf(
   org: Row<'organizations'>,
-  area: Row<'areas'>,
+  { name, rules, translations }: Row<'areas'>,
   product: Row<'permitProducts'>,
 ): LicenseSnapshot {
   const { orgNumber, vatRate, vatExemption, isSample } = org;
-  const {
-    name,
-    kind,
-    durationHours,
-    durationDays,
-    season,
-    closedPeriods,
-    condition,
-    question,
-    translations,
-  } = product;
-  const { en, de } = area.translations;
+  const translatedRules = LANGUAGES.flatMap((language) =>
+    language === 'sv' ? [] : [[language, { rules: translations[language]?.rules }]],
+  );
   return {
     seller: { name: org.name, orgNumber, vatRate, vatExemption, isSample },
-    area: {
-      name: area.name,
-      rules: area.rules,
-      translations: { en: { rules: en?.rules }, de: { rules: de?.rules } },
-    },
-    product: {
-      name,
-      kind,
-      durationHours,
-      durationDays,
-      season,
-      closedPeriods,
-      condition,
-      question,
-      translations,
-    },
+    area: { name, rules, translations: Object.fromEntries(translatedRules) },
+    product: pickFields(productTerms, product),
   };
-}
-
-function byArea<Part extends { areaId: string }>(parts: Part[]): (areaId: string) => Part[] {
-  const groups = Map.groupBy(parts, ({ areaId }) => areaId);
-  return (areaId) => groups.get(areaId) ?? [];
 }
 
 export async function readAreas(db: Db, areaIds: string[]): Promise<AreaState[]> {
   if (areaIds.length === 0) return [];
-  const areas = await db.selectFrom('areas').selectAll().where('id', 'in', areaIds).execute();
-  const orgRows = await db
-    .selectFrom('organizations')
+  const rows = await db
+    .selectFrom('areas')
     .selectAll()
-    .where('id', 'in', db.selectFrom('areas').select('orgId').where('id', 'in', areaIds))
+    .select((eb) => {
+      const id = eb.ref('areas.id');
+      const org = eb
+        .selectFrom('organizations')
+        .selectAll('organizations')
+        .whereRef('id', '=', 'areas.orgId');
+      const species = eb
+        .selectFrom('areaSpecies')
+        .selectAll('areaSpecies')
+        .where('areaId', '=', id);
+      const points = eb
+        .selectFrom('pointsOfInterest')
+        .selectAll('pointsOfInterest')
+        .where('areaId', '=', id);
+      const files = eb.selectFrom('areaFiles').selectAll('areaFiles').where('areaId', '=', id);
+      const products = eb
+        .selectFrom('permitProducts')
+        .selectAll('permitProducts')
+        .where('areaId', '=', id);
+      return [
+        jsonObjectFrom(org).$notNull().as('org'),
+        // The commonest first, which is also the alphabet's order.
+        jsonArrayFrom(species.orderBy('presence').orderBy('speciesId')).as('species'),
+        jsonArrayFrom(points.orderBy('name').orderBy('id')).as('pointsOfInterest'),
+        jsonArrayFrom(files.orderBy('title').orderBy('id')).as('files'),
+        jsonArrayFrom(products.orderBy('position')).as('products'),
+      ];
+    })
+    .where('id', 'in', areaIds)
+    // The database's own plugin leaves keys inside JSON alone, and here they are columns' names.
+    .withPlugin(new CamelCasePlugin())
     .execute();
-  const orgs = new Map(orgRows.map((org) => [org.id, org]));
-  const speciesOf = byArea(
-    await db
-      .selectFrom('areaSpecies')
-      .selectAll()
-      .where('areaId', 'in', areaIds)
-      .orderBy('speciesId')
-      .execute(),
-  );
-  const pointsOf = byArea(
-    await db
-      .selectFrom('pointsOfInterest')
-      .selectAll()
-      .where('areaId', 'in', areaIds)
-      .orderBy('name')
-      .orderBy('id')
-      .execute(),
-  );
-  const filesOf = byArea(
-    await db
-      .selectFrom('areaFiles')
-      .selectAll()
-      .where('areaId', 'in', areaIds)
-      .orderBy('title')
-      .orderBy('id')
-      .execute(),
-  );
-  const productsOf = byArea(
-    await db
-      .selectFrom('permitProducts')
-      .selectAll()
-      .where('areaId', 'in', areaIds)
-      .orderBy('position')
-      .execute(),
-  );
 
-  return areas.flatMap((row) => {
-    const org = orgs.get(row.orgId);
-    if (!org) return [];
-    const products = productsOf(row.id).map((product) => {
+  return rows.map(({ org, ...row }) => {
+    const products = row.products.map((product) => {
       const snapshot = snapshotOf(org, row, product);
       return { ...product, snapshot, snapshotId: digestOf(snapshot) };
     });
@@ -121,9 +86,6 @@ export async function readAreas(db: Db, areaIds: string[]): Promise<AreaState[]>
       .map(({ snapshot: _snapshot, ...product }) => product);
     const paidPricesOre = onSale.map(({ priceOre }) => priceOre).filter((priceOre) => priceOre > 0);
     const freeOrNothing = onSale.length > 0 ? 0 : null;
-    const species = speciesOf(row.id).toSorted(
-      (a, b) => PRESENCE_ORDER.indexOf(a.presence) - PRESENCE_ORDER.indexOf(b.presence),
-    );
     const area = {
       ...row,
       orgName: org.name,
@@ -131,10 +93,7 @@ export async function readAreas(db: Db, areaIds: string[]): Promise<AreaState[]>
       takesPayments: org.takesPayments,
       thumbnailUrl: row.photos[0]?.thumbnailUrl ?? null,
       photoUrls: row.photos.map(({ url }) => url),
-      species,
-      speciesIds: species.map(({ speciesId }) => speciesId),
-      pointsOfInterest: pointsOf(row.id),
-      files: filesOf(row.id),
+      speciesIds: row.species.map(({ speciesId }) => speciesId),
       products: onSale,
       // A free youth permit must not make a water look free.
       lowestPriceOre: paidPricesOre.length > 0 ? Math.min(...paidPricesOre) : freeOrNothing,

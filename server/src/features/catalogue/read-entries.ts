@@ -1,9 +1,11 @@
+import type { DocumentKind } from '@fishing-permits/domain/documents';
 import type { Area, AreaSummary } from '@fishing-permits/domain/schemas/area';
 import type { Article, Species } from '@fishing-permits/domain/schemas/guides';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import type { Feed } from '../../db/tables/catalogue.ts';
+import { upgrading } from '../../db/upgrading.ts';
 
 interface Documents {
   catalogue:
@@ -15,14 +17,20 @@ interface Documents {
 
 type StoredEntry<F extends Feed> = Documents[F] & { id: string; counter: number };
 
+function documentKind(feed: Feed, kind: unknown): DocumentKind {
+  if (kind === 'species' || kind === 'article') return kind;
+  return feed === 'catalogue' ? 'areaSummary' : 'area';
+}
+
 export function selectEntries<F extends Feed>(
   db: Db,
   feed: F,
 ): SelectQueryBuilder<Tables, 'catalogueEntries', StoredEntry<F>> {
   return db
     .selectFrom('catalogueEntries')
-    .select(['id', 'kind', 'counter', 'document'])
+    .select(['id', 'kind', 'counter', 'document', 'version'])
     .where('feed', '=', feed)
+    .withPlugin(upgrading('document', ({ kind }) => documentKind(feed, kind)))
     .$castTo<StoredEntry<F>>();
 }
 

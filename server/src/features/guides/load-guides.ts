@@ -1,12 +1,8 @@
 import { json } from '../../db/columns.ts';
 import type { Db } from '../../db/database.ts';
 import { once } from '../../db/installation.ts';
-import { type Entry, publishGuides } from '../catalogue/entries.ts';
+import { entriesOf, publishGuides } from '../catalogue/entries.ts';
 import { readBundledArticles, readBundledSpecies } from './bundled-guides.ts';
-
-function entriesOf(documents: { id: string }[]): Entry[] {
-  return documents.map((document) => ({ id: document.id, document }));
-}
 
 /** Fills a new database with the bundled guides. From then on they are the operator's. */
 export async function loadGuides(db: Db): Promise<void> {

@@ -6,6 +6,7 @@ import { swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time
 import { licenseState, type Period } from '@fishing-permits/domain/validity';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
+import { upgrading } from '../../db/upgrading.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action, Call } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
@@ -74,7 +75,8 @@ async function movedPeriod(
 ): Promise<Period> {
   const { product } = await trx
     .selectFrom('snapshots')
-    .select('product')
+    .select(['product', 'version'])
+    .withPlugin(upgrading('product', () => 'product'))
     .where('id', '=', license.snapshotId)
     .executeTakeFirstOrThrow();
   if (product.kind === 'season' || licenseState({ ...license, status: 'paid' }, now) !== 'upcoming')

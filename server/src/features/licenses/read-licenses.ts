@@ -3,6 +3,7 @@ import type { License, LicenseSnapshot } from '@fishing-permits/domain/schemas/l
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
+import { upgrading } from '../../db/upgrading.ts';
 
 type LicenseQuery<Row> = SelectQueryBuilder<Tables, 'licenses' | 'snapshots', Row>;
 
@@ -29,6 +30,7 @@ function selectIssued(
     .selectFrom('licenses')
     .innerJoin('snapshots', 'snapshots.id', 'licenses.snapshotId')
     .select(SHARED_COLUMNS)
+    .select('snapshots.version')
     .where('licenses.status', '<>', sql.lit('pending'))
     .$narrowType<{ status: License['status'] }>();
 }
@@ -51,18 +53,15 @@ export function selectLicenses(db: Db): LicenseQuery<License> {
         'snapshot',
       ),
     )
+    .withPlugin(upgrading('snapshot', () => 'snapshot'))
     .$narrowType<{ qrPayload: NotNull; qrCode: NotNull }>();
 }
 
 /** Licenses as an inspector sees them. */
 export function selectLicenseRecords(db: Db): LicenseQuery<LicenseRecord> {
-  return selectIssued(db).select([
-    'areaName',
-    'product',
-    'hasReported',
-    'recentChecks',
-    'codeHashes',
-  ]);
+  return selectIssued(db)
+    .select(['areaName', 'product', 'hasReported', 'recentChecks', 'codeHashes'])
+    .withPlugin(upgrading('product', () => 'product'));
 }
 
 export function readOwnLicenses(db: Db, userId: string): Promise<License[]> {

@@ -1,4 +1,5 @@
 import type * as api from '@fishing-permits/domain/api/sync';
+import { documentVersion } from '@fishing-permits/domain/documents';
 import type { Action } from '../../http/route.ts';
 import { authenticate } from '../../http/session.ts';
 import { readOwn } from './read-own.ts';
@@ -23,6 +24,7 @@ export const readHeads: Action<typeof api.syncHeads> = async (context, { request
 
   return {
     epoch,
+    version: documentVersion(),
     serverTime: now().toISOString(),
     mode: settings.mode,
     mapStyleUrl: settings.mapStyleUrl,

@@ -1,4 +1,5 @@
 import type * as api from '@fishing-permits/domain/api/sync';
+import { documentVersion } from '@fishing-permits/domain/documents';
 import type { Db } from '../../db/database.ts';
 import { digestOf } from '../../digest.ts';
 import type { Answer } from '../../http/route.ts';
@@ -15,6 +16,6 @@ export async function readOwn(
     readOwnLicenses(db, profile.userId),
     readOwnReports(db, profile.userId),
   ]);
-  const records = { profile, licenses, catchReports };
+  const records = { version: documentVersion(), profile, licenses, catchReports };
   return { ...records, digest: digestOf(records) };
 }

@@ -1,4 +1,5 @@
 import * as api from '@fishing-permits/domain/api/sync';
+import { documentVersion } from '@fishing-permits/domain/documents';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import type { FastifyReply } from 'fastify';
 import type { Db } from '../../db/database.ts';
@@ -11,6 +12,7 @@ const PAGE_SIZES = { catalogue: 250, areaDetails: 40, licenses: 1000 };
 
 interface Page<Row> {
   epoch: string;
+  version: number;
   counter: number;
   hasMore: boolean;
   rows: Row[];
@@ -27,7 +29,8 @@ async function readPage<Row extends { counter: number }>(
   const rows = await query.limit(size).execute();
   const lastCounter = rows.at(-1)?.counter ?? 0;
   const hasMore = rows.length === size;
-  return { epoch, rows, hasMore, counter: hasMore ? lastCounter : Math.max(head, lastCounter) };
+  const counter = hasMore ? lastCounter : Math.max(head, lastCounter);
+  return { epoch, version: documentVersion(), rows, hasMore, counter };
 }
 
 function removedIds(rows: { id: string; document: unknown }[]): string[] {

@@ -94,6 +94,16 @@ test('an inspector’s feed has what a check needs for 400 days after the end, a
   expect((await pull(page.counter)).licenses).toMatchObject([{ status: 'revoked', revision: 1 }]);
 });
 
+test('a change to a column that is added later reaches inspectors', async () => {
+  const seller = await createSeller(server);
+  const { id } = await createLicense(server, seller);
+  const [{ counter: since }] = (await seller.inspector.api(syncHeads)).orgs;
+  await sql`alter table licenses add boat_name text`.execute(db);
+  await sql`update licenses set boat_name = 'Gäddan' where id = ${id}`.execute(db);
+  const page = await seller.inspector.api(syncOrg, { params: seller, query: { since } });
+  expect(page.licenses).toMatchObject([{ id }]);
+});
+
 test.runIf(onPostgres)('writers that commit out of order make sync skip nothing', async () => {
   const seller = await createSeller(server);
   const written: string[] = [];
