@@ -65,8 +65,8 @@ function refuse(error: unknown): Response {
     return refuse(new Refusal('invalid_input', { field: error.path, reason: error.type }));
   }
   if (!(error instanceof Refusal)) throw error;
-  const { code, message, field, reason, status } = error;
-  return json({ code, message, field, reason }, status);
+  const { code, message, field, reason, saved, status } = error;
+  return json({ code, message, field, reason, saved }, status);
 }
 
 function json(body: unknown, status: number): Response {

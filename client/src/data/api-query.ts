@@ -1,6 +1,7 @@
 /** Hooks for screens that need a connection. They bring their own client, so no provider is needed. */
 import type { Input, InputArgs } from '@fishing-permits/domain/api/client';
 import type { Endpoint, Reply } from '@fishing-permits/domain/api/endpoint';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import {
   type InfiniteData,
   keepPreviousData,
@@ -84,6 +85,16 @@ export function useApiPages<E extends Endpoint>(
   );
 }
 
+function refresh(): Promise<void> {
+  requestSync();
+  return queryClient.invalidateQueries();
+}
+
+/** For a removal's `catch`. What is gone already, as after a lost reply, needs no removing. */
+export function unlessGone(error: unknown): void {
+  if (!(error instanceof Refusal && error.code === 'not_found')) throw error;
+}
+
 /** Any change on the server, such as an upload. Lists in view and the device's store follow it. */
 export function useServerChange<Variables, Result>(
   change: (variables: Variables) => Promise<Result>,
@@ -91,10 +102,10 @@ export function useServerChange<Variables, Result>(
   return useMutation(
     {
       mutationFn: (variables) => change(variables),
-      onSuccess: () => {
-        requestSync();
-        return queryClient.invalidateQueries();
-      },
+      onSuccess: refresh,
+      // What is missing or in the way shows that the page is stale.
+      onError: (error) =>
+        error instanceof Refusal && [404, 409].includes(error.status) && refresh(),
     },
     queryClient,
   );

@@ -1,8 +1,9 @@
 import { object } from 'yup';
+import { base, requestId } from '../edits.ts';
 import { areaSpecies, pointOfInterest } from '../schemas/area.ts';
 import { areaDraft, areaNames, areaTexts, mapFile, productInput } from '../schemas/area-draft.ts';
 import { boundary } from '../schemas/boundary.ts';
-import { id, line, listOf, name, optionalLine } from '../schemas/fields.ts';
+import { flag, id, line, listOf, name, optionalLine } from '../schemas/fields.ts';
 import { MEGABYTE, UPLOAD_LIMITS } from '../upload-limits.ts';
 import { endpoint, nothing, orgAndIdParams, orgParams } from './endpoint.ts';
 
@@ -13,6 +14,9 @@ const ofSeller = { access: 'admin', params: orgParams } as const;
 /** Every change answers with the whole area as it then is. */
 const ofArea = { access: 'admin', params: orgAndIdParams, response: areaDraft } as const;
 const ofPart = { ...ofArea, params: orgAndIdParams.shape({ partId: id }) } as const;
+const place = pointOfInterest.omit(['id', 'areaId']);
+/** Adds nothing if the area has the same file already, so that an upload can safely be repeated. */
+const once = flag.optional();
 
 export const importBoundaries = endpoint({
   ...ofSeller,
@@ -40,7 +44,7 @@ export const createArea = endpoint({
   method: 'POST',
   path: AREAS,
   summary: 'Start an area as a draft',
-  body: areaNames,
+  body: areaNames.shape({ requestId, base }),
   response: areaDraft,
 });
 
@@ -56,8 +60,8 @@ export const saveAreaTexts = endpoint({
   method: 'PUT',
   path: AREA,
   summary: 'Change an area’s names, description, rules and catch reporting',
-  body: areaTexts,
-  maxBodyBytes: MEGABYTE / 2,
+  body: areaTexts.shape({ base }),
+  maxBodyBytes: MEGABYTE,
 });
 
 export const deleteArea = endpoint({
@@ -87,8 +91,8 @@ export const saveBoundary = endpoint({
   method: 'PUT',
   path: `${AREA}/boundary`,
   summary: 'Join shapes in WGS 84 into the area’s boundary',
-  body: object({ shapes: listOf(boundary).min(1).max(UPLOAD_LIMITS.boundaryShapes) }),
-  maxBodyBytes: MEGABYTE,
+  body: object({ shapes: listOf(boundary).min(1).max(UPLOAD_LIMITS.boundaryShapes), base }),
+  maxBodyBytes: 2 * MEGABYTE,
 });
 
 export const saveAreaSpecies = endpoint({
@@ -96,7 +100,7 @@ export const saveAreaSpecies = endpoint({
   method: 'PUT',
   path: `${AREA}/species`,
   summary: 'Replace an area’s species',
-  body: object({ species: listOf(areaSpecies).max(200) }),
+  body: object({ species: listOf(areaSpecies).max(200), base }),
 });
 
 export const savePointsOfInterest = endpoint({
@@ -105,11 +109,24 @@ export const savePointsOfInterest = endpoint({
   path: `${AREA}/points-of-interest`,
   summary: 'Replace an area’s points of interest',
   body: object({
-    pointsOfInterest: listOf(pointOfInterest.omit(['id', 'areaId'])).max(
-      UPLOAD_LIMITS.pointsOfInterestPerArea,
-    ),
+    pointsOfInterest: listOf(place).max(UPLOAD_LIMITS.pointsOfInterestPerArea),
   }),
   maxBodyBytes: MEGABYTE / 10,
+});
+
+export const savePointOfInterest = endpoint({
+  ...ofPart,
+  method: 'PUT',
+  path: `${AREA}/points-of-interest/:partId`,
+  summary: 'Add a point of interest under a new id, or change one',
+  body: place.shape({ base }),
+});
+
+export const removePointOfInterest = endpoint({
+  ...ofPart,
+  method: 'DELETE',
+  path: `${AREA}/points-of-interest/:partId`,
+  summary: 'Remove a point of interest',
 });
 
 export const addPhoto = endpoint({
@@ -118,7 +135,7 @@ export const addPhoto = endpoint({
   path: `${AREA}/photos`,
   summary: 'Add a photo after the others',
   upload: true,
-  query: object({ credit: optionalLine }),
+  query: object({ credit: optionalLine, once }),
 });
 
 export const arrangePhotos = endpoint({
@@ -131,6 +148,15 @@ export const arrangePhotos = endpoint({
       UPLOAD_LIMITS.photosPerArea,
     ),
   }),
+});
+
+export const savePhoto = endpoint({
+  ...ofArea,
+  method: 'PATCH',
+  path: `${AREA}/photos`,
+  summary: 'Credit a photo, or put it first',
+  query: object({ url: line }),
+  body: object({ credit: optionalLine, isFirst: flag, base }),
 });
 
 export const removePhoto = endpoint({
@@ -147,7 +173,7 @@ export const addAreaFile = endpoint({
   path: `${AREA}/files`,
   summary: 'Add a PDF or a picture, such as a depth map. The title defaults to its name',
   upload: true,
-  query: object({ title: name.optional() }),
+  query: object({ title: name.optional(), once }),
 });
 
 export const renameAreaFile = endpoint({
@@ -155,7 +181,7 @@ export const renameAreaFile = endpoint({
   method: 'PUT',
   path: `${AREA}/files/:partId`,
   summary: 'Change a file’s title',
-  body: object({ title: name }),
+  body: object({ title: name, base }),
 });
 
 export const removeAreaFile = endpoint({
@@ -170,7 +196,7 @@ export const createProduct = endpoint({
   method: 'POST',
   path: `${AREA}/products`,
   summary: 'Add a permit product',
-  body: productInput,
+  body: productInput.shape({ requestId, base }),
 });
 
 export const saveProduct = endpoint({
@@ -178,5 +204,5 @@ export const saveProduct = endpoint({
   method: 'PUT',
   path: `${AREA}/products/:partId`,
   summary: 'Change a product, or retire it with `active: false`. Sold licenses never change',
-  body: productInput,
+  body: productInput.shape({ base }),
 });

@@ -1,4 +1,5 @@
 import { type InferType, object, string } from 'yup';
+import { base } from '../edits.ts';
 import { count, day, integer, listOf, plain } from '../schemas/fields.ts';
 import { catchFilter } from './catch-reports.ts';
 import { endpoint, nothing, orgAndIdParams, orgParams } from './endpoint.ts';
@@ -77,7 +78,7 @@ export const saveBookAccounts = endpoint({
   method: 'PUT',
   path: '/orgs/:orgId/books/accounts',
   summary: 'Choose the accounts that SIE files use',
-  body: bookAccounts,
+  body: bookAccounts.shape({ base }),
   response: nothing,
 });
 

@@ -1,8 +1,9 @@
+import { base } from '../edits.ts';
 import { article, articleFields, species, speciesFields } from '../schemas/guides.ts';
 import { endpoint, idParams, nothing } from './endpoint.ts';
 
-/** Room for the longest texts in three languages. */
-const maxBodyBytes = 1024 * 1024;
+/** Room for the longest texts in three languages, and for their base. */
+const maxBodyBytes = 2 * 1024 * 1024;
 
 export const updateSpecies = endpoint({
   method: 'PUT',
@@ -10,7 +11,7 @@ export const updateSpecies = endpoint({
   summary: 'Change a species’ names or text',
   access: 'operator',
   params: idParams,
-  body: speciesFields,
+  body: speciesFields.shape({ base }),
   maxBodyBytes,
   response: species,
 });
@@ -21,7 +22,7 @@ export const saveArticle = endpoint({
   summary: 'Publish an article under a new id, or change one',
   access: 'operator',
   params: idParams,
-  body: articleFields,
+  body: articleFields.shape({ base }),
   maxBodyBytes,
   response: article,
 });

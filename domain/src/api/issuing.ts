@@ -1,4 +1,5 @@
 import { type InferType, object } from 'yup';
+import { base } from '../edits.ts';
 import {
   count,
   day,
@@ -93,7 +94,7 @@ export const correctLicense = endpoint({
   method: 'PATCH',
   path: LICENSE,
   summary: 'Correct the holder’s name, or a start that is still to come',
-  body: object({ holderName: name.optional(), startDate: day.optional() }),
+  body: object({ holderName: name.optional(), startDate: day.optional(), base }),
 });
 
 export const revokeSoldLicense = endpoint({

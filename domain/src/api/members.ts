@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { base } from '../edits.ts';
 import { email, flag, id, line, listOf, plain, timestamp } from '../schemas/fields.ts';
 import { role } from '../schemas/profile.ts';
 import { endpoint, nothing, orgAndIdParams, orgParams } from './endpoint.ts';
@@ -33,7 +34,7 @@ export const setMemberRole = endpoint({
   method: 'PUT',
   path: '/orgs/:orgId/members/:id',
   summary: 'Change a member’s role',
-  body: object({ role }),
+  body: object({ role, base }),
 });
 
 export const removeMember = endpoint({

@@ -1,3 +1,4 @@
+import type { Values } from '../edits.ts';
 import { accountErrors } from './errors/accounts.ts';
 import { catchReportErrors } from './errors/catch-reports.ts';
 import { generalErrors } from './errors/general.ts';
@@ -27,6 +28,8 @@ export interface RefusalDetails {
   field?: string;
   /** The name of the rule that it broke. */
   reason?: string;
+  /** With `edit_conflict`: what is stored, or null if it was removed. */
+  saved?: Values | null;
 }
 
 /** An expected "no". The server sends it as `{code, message}` and the app translates the code. */
@@ -35,14 +38,16 @@ export class Refusal extends Error {
   readonly status: number;
   readonly field: string | undefined;
   readonly reason: string | undefined;
+  readonly saved: RefusalDetails['saved'];
 
-  constructor(code: ErrorCode, { message, field, reason }: RefusalDetails = {}) {
+  constructor(code: ErrorCode, { message, field, reason, saved }: RefusalDetails = {}) {
     const [status, defaultMessage] = ERRORS[code];
     super(message ?? defaultMessage);
     this.code = code;
     this.status = status;
     this.field = field;
     this.reason = reason;
+    this.saved = saved;
   }
 }
 

@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { base } from '../edits.ts';
 import { auditAction } from '../schemas/audit.ts';
 import { count, id, listOf, oneOf, plain, timestamp } from '../schemas/fields.ts';
 import { seller, sellerApplication, sellerFacts, sellerSettings } from '../schemas/seller.ts';
@@ -26,7 +27,7 @@ export const saveSellerSettings = endpoint({
   ...ofSeller,
   method: 'PUT',
   summary: 'Change a seller’s name or VAT. Sold licenses keep what they were sold with',
-  body: sellerSettings,
+  body: sellerSettings.shape({ base }),
   response: nothing,
 });
 

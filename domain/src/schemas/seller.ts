@@ -36,6 +36,13 @@ export const VAT_CHOICES = {
   non_profit: { vatRate: 0, vatExemption: 'non_profit' },
 } as const satisfies Record<string, Partial<LicenseSnapshot['seller']>>;
 
+export function vatChoiceOf({
+  vatRate,
+  vatExemption,
+}: Pick<LicenseSnapshot['seller'], 'vatRate' | 'vatExemption'>): keyof typeof VAT_CHOICES {
+  return vatExemption ?? (vatRate === VAT_CHOICES.reduced.vatRate ? 'reduced' : 'standard');
+}
+
 export const sellerSettings = object({
   name,
   vat: oneOf(['standard', 'reduced', 'small_turnover', 'non_profit']),

@@ -17,14 +17,14 @@ function toRefusal(error: FastifyError): Refusal {
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, field, reason } = toRefusal(error);
+  const { status, code, message, field, reason, saved } = toRefusal(error);
   if (status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
   void reply
     .status(status)
     .type('application/json')
     .header('cache-control', 'no-store')
-    .send({ code, message, field, reason });
+    .send({ code, message, field, reason, saved });
 }
 
 /** For `executeTakeFirstOrThrow`. */

@@ -6,11 +6,15 @@ import { toJsonSchema } from './json-schema.ts';
 
 const TEXT = { type: 'string' };
 const FILE = { type: 'string', format: 'binary' };
+const SAVED = {
+  description:
+    'With `edit_conflict`: the stored values, or null. An edit’s optional `base` is the values as they were read.',
+};
 const REFUSAL = {
   description:
     'A refusal. `field` and `reason` name the input at fault and the rule that it broke.',
   type: 'object',
-  properties: { code: TEXT, message: TEXT, field: TEXT, reason: TEXT },
+  properties: { code: TEXT, message: TEXT, field: TEXT, reason: TEXT, saved: SAVED },
   required: ['code', 'message'],
 };
 

@@ -1,5 +1,7 @@
 import * as editor from '@fishing-permits/domain/api/area-editor';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { differingFields } from '@fishing-permits/domain/edits';
+import { productInput } from '@fishing-permits/domain/schemas/area-draft';
 import { fakeApi, seedDevice } from '@test/device';
 import { fakeMap } from '@test/maplibre';
 import { currentHref, renderScreens } from '@test/render';
@@ -105,7 +107,7 @@ test('an import names what is wrong with a file, and saves only the chosen shape
   expect(screen.getByText(/^2 lines in the file/)).toBeVisible();
   expect(screen.queryByText(/outside Sweden/)).toBeNull();
   await press('Save');
-  expect(await sentTo(save)).toEqual({ shapes: [pond] });
+  expect(await sentTo(save)).toEqual({ shapes: [pond], base: { shapes: [draft.boundary] } });
 });
 
 test('a photo picker that fails says so, and the next try sends each photo as JPEG', async () => {
@@ -128,16 +130,20 @@ test('a photo picker that fails says so, and the next try sends each photo as JP
 });
 
 test('a place is added where the map is tapped', async () => {
-  const save = fakeApi.on(editor.savePointsOfInterest, () => draft);
+  const save = fakeApi.on(editor.savePointOfInterest, () => draft);
   await openOverview();
   await press('Parking, ramps and shelters');
   await screen.findByLabelText('Zoom in');
   await act(() => fakeMap.press(58.912_345_6, 13.2));
   await userEvent.type(await screen.findByLabelText('Name'), 'Rampen');
   for (const text of ['Boat launch', 'Save']) await press(text);
-  expect((await sentTo(save)).pointsOfInterest).toEqual([
-    { name: 'Rampen', kind: 'launch', lat: 58.912_35, lon: 13.2 },
-  ]);
+  expect(await sentTo(save)).toEqual({
+    name: 'Rampen',
+    kind: 'launch',
+    lat: 58.912_35,
+    lon: 13.2,
+    base: null,
+  });
 });
 
 test('a tap on a pin opens that place, and adds none', async () => {
@@ -169,4 +175,87 @@ test('publishing too early says what is needed', async () => {
   await press('Publish');
   expect(await screen.findByText(/needs a boundary, a description and rules/)).toBeVisible();
   expect(screen.getAllByText('Needed')).toHaveLength(1);
+});
+
+/** Answers a product's saves as the server does, from `stored.product`. */
+function storeProduct(endpoint, product) {
+  const stored = {
+    product: product && productInput.cast(product, { stripUnknown: true }),
+    requestIds: new Set(),
+  };
+  fakeApi.on(endpoint, ({ body: { base, requestId, ...values } }) => {
+    const saved = stored.product;
+    if ([base, values].every((each) => differingFields(each, saved).length > 0))
+      throw new Refusal('edit_conflict', { saved });
+    stored.product = values;
+    stored.requestIds.add(requestId);
+    return draft;
+  });
+  return stored;
+}
+const isClosed = () => waitFor(() => expect(screen.queryByLabelText(/^Price/)).toBeNull());
+
+test.each([
+  ['Save mine', 9000],
+  ['Keep theirs', 15_000],
+])(
+  'whoever saves second sees both prices, and “%s” loses no other change',
+  async (choice, priceOre) => {
+    const stored = storeProduct(editor.saveProduct, {
+      ...sampleProduct(),
+      priceOre: 15_000,
+      dailyQuota: 20,
+    });
+    await openOverview();
+    await press('125,00 kr');
+    await userEvent.paste(screen.getByLabelText(/^Price/), '90');
+    for (const text of ['On sale', 'Save']) await press(text);
+    expect(await screen.findByText('150,00 kr')).toBeVisible();
+    expect(screen.getByText('90,00 kr')).toBeVisible();
+
+    await userEvent.press(screen.getAllByLabelText('Close').at(-1));
+    expect(screen.getByLabelText(/^Price/)).toHaveDisplayValue('90');
+    for (const text of ['Save', choice]) await press(text);
+    await isClosed();
+    expect(stored.product).toMatchObject({ priceOre, dailyQuota: 20, active: false });
+  },
+);
+
+test('another’s change to another field is kept without a question', async () => {
+  const stored = storeProduct(editor.saveProduct, { ...sampleProduct(), priceOre: 15_000 });
+  await openOverview();
+  for (const text of ['125,00 kr', 'On sale', 'Save']) await press(text);
+  await isClosed();
+  expect(stored.product).toMatchObject({ priceOre: 15_000, active: false });
+});
+
+test('a permit whose reply was lost is added once, at the price last typed, with no conflict', async () => {
+  const stored = storeProduct(editor.createProduct, null);
+  await openOverview();
+  for (const text of ['Add a permit', 'Day permit']) await press(text);
+  await userEvent.paste(screen.getByLabelText(/^Price/), '50');
+  fakeApi.network = 'losing_replies';
+  await press('Save');
+  await screen.findByText(/could not be reached/);
+
+  fakeApi.network = 'up';
+  await userEvent.paste(screen.getByLabelText(/^Price/), '60');
+  await press('Save');
+  await isClosed();
+  expect(stored.product.priceOre).toBe(6000);
+  expect([...stored.requestIds]).toEqual([expect.any(String)]);
+});
+
+test('a place that someone removed comes back only by a second Save', async () => {
+  const ramp = { id: IDS.area, name: 'Rampen', kind: 'launch', lat: 58.9, lon: 13.2 };
+  const save = fakeApi
+    .on(editor.savePointOfInterest, () => draft)
+    .mockRejectedValueOnce(new Refusal('edit_conflict', { saved: null }));
+  await openOverview({ ...draft, pointsOfInterest: [ramp] });
+  for (const text of ['Parking, ramps and shelters', 'Boat launch', 'Save']) await press(text);
+  expect(await screen.findByText(/Someone removed this/)).toBeVisible();
+  await press('Save');
+  await waitFor(() =>
+    expect(save.mock.lastCall[0].body).toMatchObject({ name: 'Rampen', base: null }),
+  );
 });

@@ -1,4 +1,5 @@
 import { createArea, listOwnAreas } from '@fishing-permits/domain/api/area-editor';
+import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import MapIcon from 'lucide-react-native/icons/map';
 import Plus from 'lucide-react-native/icons/plus';
@@ -9,7 +10,7 @@ import { useStrings } from '@/i18n/use-strings';
 import { Button } from '@/ui/button';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { LongGroup } from '@/ui/long-group';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -55,10 +56,12 @@ export const AreasScreen = adminPage(function Areas({ orgId }) {
 function NewAreaSheet({ orgId, onClose }: { orgId: string; onClose: () => void }): ReactNode {
   const t = useStrings(strings);
   const create = useApiMutation(createArea);
-  const form = useSchemaForm(createArea.body, {
+  const [requestId] = useState(randomUUID);
+  const form = useEditForm(createArea.body, {
+    isNew: true,
     defaultValues: { name: '', municipality: '', county: '' },
     async onSubmit(body) {
-      const { id } = await create.mutateAsync({ params: { orgId }, body });
+      const { id } = await create.mutateAsync({ params: { orgId }, body: { ...body, requestId } });
       onClose();
       router.push(`/orgs/${orgId}/areas/${id}`);
     },

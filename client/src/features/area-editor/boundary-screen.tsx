@@ -16,7 +16,8 @@ import { useStrings } from '@/i18n/use-strings';
 import { pickFiles } from '@/platform/pick-files';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Checkbox } from '@/ui/choices';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
+import { useFieldWords } from '@/ui/form/use-field';
 import { Group } from '@/ui/group';
 import { LongGroup } from '@/ui/long-group';
 import { Row } from '@/ui/row';
@@ -30,10 +31,16 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
   const { area, params } = page;
   const current = area.boundary ? [area.boundary] : [];
   const save = useApiMutation(saveBoundary);
-  const form = useSchemaForm(saveBoundary.body, {
+  const form = useEditForm(saveBoundary.body, {
     defaultValues: { shapes: current },
     onSubmit: (body) => save.mutateAsync({ params, body }),
   });
+  const format = useFormat();
+  const show = (all: Boundary[]): string =>
+    all
+      .map((shape) => t('hectares', { number: format.number(areaHectares(shape), 1) }))
+      .join(' + ');
+  useFieldWords({ form, name: 'shapes' }, { label: t('boundary'), show });
   const [imported, setImported] = useState<MapFile & { chosen: NamedShape[] }>();
   const [corners, setCorners] = useState<Position[]>();
   const shapes = useWatch({ control: form.control, name: 'shapes' });
@@ -90,6 +97,8 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
         label={t('boundary')}
         around={imported?.shapes.map(({ geometry }) => geometry) ?? current}
         shapes={[
+          // Once the shapes are changed, what is saved stays in view behind them.
+          ...(form.formState.isDirty ? current : []).map((geometry) => ({ geometry, muted: true })),
           ...leftOut.map(({ geometry }) => ({ geometry, muted: true })),
           ...shapes.map((geometry) => ({ geometry })),
         ]}

@@ -16,7 +16,7 @@ import { useStrings } from '@/i18n/use-strings';
 import { pickFiles } from '@/platform/pick-files';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { Row } from '@/ui/row';
 import type { AreaPageProps } from './area-page';
 import { RemoveButton } from './remove-button';
@@ -32,7 +32,7 @@ export function Files({ area, params }: AreaPageProps): ReactNode {
     ({ name, content }) =>
       upload(content, addAreaFile, {
         params,
-        query: { title: name.replace(/(.)\.\w+$/, '$1').slice(0, LIMITS.name) },
+        query: { title: name.replace(/(.)\.\w+$/, '$1').slice(0, LIMITS.name), once: true },
       }),
   );
   return (
@@ -70,14 +70,14 @@ function FileSheet({
 }): ReactNode {
   const t = useStrings(strings);
   const rename = useApiMutation(renameAreaFile);
-  const form = useSchemaForm(renameAreaFile.body, {
+  const form = useEditForm(renameAreaFile.body, {
     defaultValues: { title },
     onSubmit: (body) => rename.mutateAsync({ params, body }).then(onClose),
   });
   return (
     <FormSheet form={form} title={title} submitLabel={t('save')} onClose={onClose}>
       <FormText form={form} name="title" label={t('fileTitle')} submits />
-      <RemoveButton remove={() => api(removeAreaFile, { params }).then(onClose)} />
+      <RemoveButton remove={() => api(removeAreaFile, { params })} onRemoved={onClose} />
     </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import TextIcon from 'lucide-react-native/icons/text-align-start';
 import type { ReactNode } from 'react';
 import { api, download } from '@/data/api';
-import { useApiMutation, useServerChange } from '@/data/api-query';
+import { unlessGone, useApiMutation, useServerChange } from '@/data/api-query';
 import { DownloadRow } from '@/features/books/download-row';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
@@ -124,7 +124,9 @@ function Withdrawal({ area: { published }, params }: AreaPageProps): ReactNode {
   const withdraw = useServerChange(async () => {
     const message = t(published ? 'unpublishMessage' : 'cannotUndo');
     if (!(await confirm({ title: label, message, confirmLabel: label, destructive: true }))) return;
-    await (published ? api(unpublishArea, { params }) : api(deleteArea, { params }));
+    await (published
+      ? api(unpublishArea, { params })
+      : api(deleteArea, { params }).catch(unlessGone));
     if (!published) goBack(`/orgs/${params.orgId}/areas`);
   });
   return (

@@ -1,9 +1,7 @@
-import { addPhoto, arrangePhotos, removePhoto } from '@fishing-permits/domain/api/area-editor';
+import { addPhoto, removePhoto, savePhoto } from '@fishing-permits/domain/api/area-editor';
 import type { AreaPhoto } from '@fishing-permits/domain/schemas/area';
-import { flag, optionalLine } from '@fishing-permits/domain/schemas/fields';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { type ReactNode, useState } from 'react';
-import { object } from 'yup';
 import { api, mediaUrl, upload } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
 import { useUpload } from '@/data/use-upload';
@@ -12,7 +10,7 @@ import { pickPictures } from '@/platform/pick-pictures';
 import { FormToggle } from '@/ui/form/form-choices';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { Group } from '@/ui/group';
 import { Picture } from '@/ui/picture';
 import { Row } from '@/ui/row';
@@ -21,14 +19,12 @@ import { RemoveButton } from './remove-button';
 import { strings } from './strings';
 import { UploadGroup } from './upload-group';
 
-const photoForm = object({ credit: optionalLine, goesFirst: flag });
-
 export function Photos(page: AreaPageProps): ReactNode {
   const t = useStrings(strings);
   const [open, setOpen] = useState<AreaPhoto>();
   const adding = useUpload(
     () => pickPictures({ multiple: true }),
-    ({ content }) => upload(content, addPhoto, { params: page.params, query: {} }),
+    ({ content }) => upload(content, addPhoto, { params: page.params, query: { once: true } }),
   );
   return (
     <>
@@ -71,27 +67,26 @@ function PhotoSheet({
   onClose: () => void;
 }): ReactNode {
   const t = useStrings(strings);
-  const arrange = useApiMutation(arrangePhotos);
+  const save = useApiMutation(savePhoto);
   const { url } = photo;
-  const form = useSchemaForm(photoForm, {
-    defaultValues: { credit: photo.credit, goesFirst: false },
-    onSubmit({ credit, goesFirst }) {
-      const photos = goesFirst
-        ? [{ url, credit }]
-        : area.photos.map((each) => (each.url === url ? { url, credit } : each));
-      return arrange.mutateAsync({ params, body: { photos } }).then(onClose);
-    },
+  const isFirst = area.photos[0]?.url === url;
+  const form = useEditForm(savePhoto.body, {
+    defaultValues: { credit: photo.credit, isFirst },
+    onSubmit: (body) => save.mutateAsync({ params, query: { url }, body }).then(onClose),
   });
   return (
     <FormSheet form={form} title={t('photos')} submitLabel={t('save')} onClose={onClose}>
       <Picture source={mediaUrl(url)} alt="" aspectRatio={1.5} />
       <FormText form={form} name="credit" label={t('credit')} submits />
-      {area.photos[0]?.url !== url && (
+      {!isFirst && (
         <Group>
-          <FormToggle form={form} name="goesFirst" label={t('makeFirst')} />
+          <FormToggle form={form} name="isFirst" label={t('makeFirst')} />
         </Group>
       )}
-      <RemoveButton remove={() => api(removePhoto, { params, query: { url } }).then(onClose)} />
+      <RemoveButton
+        remove={() => api(removePhoto, { params, query: { url } })}
+        onRemoved={onClose}
+      />
     </FormSheet>
   );
 }

@@ -1,8 +1,12 @@
-import { savePointsOfInterest } from '@fishing-permits/domain/api/area-editor';
-import { pointOfInterest } from '@fishing-permits/domain/schemas/area';
+import {
+  removePointOfInterest,
+  savePointOfInterest,
+} from '@fishing-permits/domain/api/area-editor';
+import type { PointOfInterest } from '@fishing-permits/domain/schemas/area';
+import { randomUUID } from 'expo-crypto';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import type { InferType } from 'yup';
+import { api } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
 import { PLACE_ICONS } from '@/features/area/places';
 import { strings as areaStrings } from '@/features/area/strings';
@@ -11,7 +15,7 @@ import { FormChoice } from '@/ui/form/form-choices';
 import { FormNumber } from '@/ui/form/form-number';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { Group } from '@/ui/group';
 import { Grid } from '@/ui/layout';
 import { Row } from '@/ui/row';
@@ -21,8 +25,7 @@ import { EditorMap } from './editor-map';
 import { RemoveButton } from './remove-button';
 import { strings } from './strings';
 
-const placeForm = pointOfInterest.omit(['id', 'areaId']);
-type Place = Partial<InferType<typeof placeForm>> & { id?: string };
+type Place = Partial<PointOfInterest>;
 
 export const PlacesScreen = areaPage(function Places(page) {
   const t = useStrings(strings);
@@ -63,7 +66,7 @@ export const PlacesScreen = areaPage(function Places(page) {
 });
 
 function PlaceSheet({
-  page: { area, params },
+  page: { params },
   place,
   onClose,
 }: {
@@ -73,13 +76,14 @@ function PlaceSheet({
 }): ReactNode {
   const t = useStrings(strings);
   const tArea = useStrings(areaStrings);
-  const save = useApiMutation(savePointsOfInterest);
-  const others = area.pointsOfInterest.filter(({ id }) => id !== place.id);
-  const saveWith = (added: InferType<typeof placeForm>[]): Promise<void> =>
-    save.mutateAsync({ params, body: { pointsOfInterest: [...others, ...added] } }).then(onClose);
-  const form = useSchemaForm(placeForm, {
+  const save = useApiMutation(savePointOfInterest);
+  const [partId] = useState(() => place.id ?? randomUUID());
+  const ofPlace = { ...params, partId };
+  const form = useEditForm(savePointOfInterest.body, {
+    isNew: !place.id,
+    together: ['lat', 'lon'],
     defaultValues: { name: '', kind: 'parking', ...place },
-    onSubmit: (values) => saveWith([values]),
+    onSubmit: (body) => save.mutateAsync({ params: ofPlace, body }).then(onClose),
   });
   const kinds = (['parking', 'launch', 'shelter', 'other'] as const).map((value) => ({
     value,
@@ -93,7 +97,12 @@ function PlaceSheet({
         <FormNumber form={form} name="lat" kind="decimal" label={t('latitude')} />
         <FormNumber form={form} name="lon" kind="decimal" label={t('longitude')} />
       </Grid>
-      {place.id && <RemoveButton remove={() => saveWith([])} />}
+      {place.id && (
+        <RemoveButton
+          remove={() => api(removePointOfInterest, { params: ofPlace })}
+          onRemoved={onClose}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,11 +1,14 @@
 import { createProduct, saveProduct } from '@fishing-permits/domain/api/area-editor';
 import { localize } from '@fishing-permits/domain/languages';
 import { type ProductInput, productInput } from '@fishing-permits/domain/schemas/area-draft';
+import type { YearlyRange } from '@fishing-permits/domain/schemas/product';
+import { randomUUID } from 'expo-crypto';
 import Plus from 'lucide-react-native/icons/plus';
 import { Fragment, type ReactNode, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { api } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
+import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';
 import { Banner } from '@/ui/banner';
@@ -14,7 +17,9 @@ import { FormChoice, FormToggle } from '@/ui/form/form-choices';
 import { FormNumber } from '@/ui/form/form-number';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
-import { type SchemaForm, useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
+import { useFieldWords } from '@/ui/form/use-field';
+import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Group, Section } from '@/ui/group';
 import type { AreaPageProps } from './area-page';
 import { LanguageTabs } from './language-tabs';
@@ -36,15 +41,26 @@ export function ProductForm({ params, product, onClose }: ProductFormProps): Rea
   const language = useLanguage();
   const partId = product.id;
   const [showsAll, setShowsAll] = useState(partId !== undefined);
+  const [requestId] = useState(randomUUID);
   const save = useServerChange((body: ProductInput) =>
     partId
       ? api(saveProduct, { params: { ...params, partId }, body })
-      : api(createProduct, { params, body }),
+      : api(createProduct, { params, body: { ...body, requestId } }),
   );
-  const form = useSchemaForm(productInput, {
+  const form = useEditForm(productInput, {
+    isNew: !partId,
+    together: ['kind', 'durationHours', 'durationDays', 'season', 'buyerChoosesHour'],
     defaultValues: { ...product, season: product.season ?? { from: '01-01', to: '12-31' } },
     onSubmit: (body) => save.mutateAsync(body).then(onClose),
   });
+  const format = useFormat();
+  const showRange = ({ from, to }: YearlyRange): string =>
+    [from, to].map((day) => format.dayAndMonth(`2028-${day}`)).join(' – ');
+  useFieldWords({ form, name: 'season' }, { label: t('season'), show: showRange });
+  useFieldWords(
+    { form, name: 'closedPeriods' },
+    { label: t('closed'), show: (ranges: YearlyRange[]) => ranges.map(showRange).join('\n') },
+  );
   return (
     <FormSheet
       form={form}

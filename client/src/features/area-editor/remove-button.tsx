@@ -1,12 +1,18 @@
 import type { ReactNode } from 'react';
-import { useServerChange } from '@/data/api-query';
+import { unlessGone, useServerChange } from '@/data/api-query';
 import { useStrings } from '@/i18n/use-strings';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { strings } from './strings';
 
-export function RemoveButton({ remove }: { remove: () => Promise<unknown> }): ReactNode {
+export function RemoveButton({
+  remove,
+  onRemoved,
+}: {
+  remove: () => Promise<unknown>;
+  onRemoved: () => void;
+}): ReactNode {
   const t = useStrings(strings);
   const confirm = useConfirm();
   const removal = useServerChange(async () => {
@@ -16,7 +22,7 @@ export function RemoveButton({ remove }: { remove: () => Promise<unknown> }): Re
       confirmLabel: t('remove'),
       destructive: true,
     };
-    if (await confirm(question)) await remove();
+    if (await confirm(question)) await remove().catch(unlessGone).then(onRemoved);
   });
   return (
     <>

@@ -9,7 +9,8 @@ import { speciesName } from '@/features/guides/species-name';
 import { useLanguage } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';
 import { Checkbox } from '@/ui/choices';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
+import { useFieldWords } from '@/ui/form/use-field';
 import { Group } from '@/ui/group';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { space } from '@/ui/tokens';
@@ -24,7 +25,7 @@ export const SpeciesScreen = areaPage(function Species(page) {
   const tArea = useStrings(areaStrings);
   const language = useLanguage();
   const save = useApiMutation(saveAreaSpecies);
-  const form = useSchemaForm(saveAreaSpecies.body, {
+  const form = useEditForm(saveAreaSpecies.body, {
     defaultValues: { species: page.area.species },
     onSubmit: (body) => save.mutateAsync({ params: page.params, body }),
   });
@@ -36,6 +37,15 @@ export const SpeciesScreen = areaPage(function Species(page) {
     value,
     label: tArea(value),
   }));
+  const show = (chosen: AreaSpecies[]): string =>
+    guide
+      .flatMap(({ id, name }) =>
+        chosen
+          .filter(({ speciesId }) => speciesId === id)
+          .map(({ presence }) => `${name}: ${tArea(presence)}`),
+      )
+      .join('\n');
+  useFieldWords({ form, name: 'species' }, { label: t('species'), show });
 
   function choose(speciesId: string, presence: Presence): void {
     const others = present.filter((each) => each.speciesId !== speciesId);

@@ -3,7 +3,7 @@ import { useApiMutation } from '@/data/api-query';
 import { useStrings } from '@/i18n/use-strings';
 import { FormChoice } from '@/ui/form/form-choices';
 import { FormText } from '@/ui/form/form-text';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { Grid } from '@/ui/layout';
 import { areaPage } from './area-page';
 import { FormPage } from './form-page';
@@ -13,7 +13,7 @@ import { strings } from './strings';
 export const TextsScreen = areaPage(function Texts(page) {
   const t = useStrings(strings);
   const save = useApiMutation(saveAreaTexts);
-  const form = useSchemaForm(saveAreaTexts.body, {
+  const form = useEditForm(saveAreaTexts.body, {
     defaultValues: saveAreaTexts.body.cast(page.area, { stripUnknown: true }),
     onSubmit: (body) => save.mutateAsync({ params: page.params, body }),
   });

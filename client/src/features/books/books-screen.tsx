@@ -18,7 +18,7 @@ import { Chip, Chips } from '@/ui/chips';
 import { DateField } from '@/ui/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { Group } from '@/ui/group';
 import { Grid, VStack } from '@/ui/layout';
 import { Row } from '@/ui/row';
@@ -147,7 +147,7 @@ function AccountsSheet({
 }): ReactNode {
   const t = useStrings(strings);
   const save = useApiMutation(saveBookAccounts);
-  const form = useSchemaForm(saveBookAccounts.body, {
+  const form = useEditForm(saveBookAccounts.body, {
     defaultValues: accounts,
     onSubmit: (body) => save.mutateAsync({ params: { orgId }, body }).then(onClose),
   });

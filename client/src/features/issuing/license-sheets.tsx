@@ -14,6 +14,7 @@ import { Banner } from '@/ui/banner';
 import { FormDate } from '@/ui/form/form-date';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { useNow } from '@/ui/use-now';
 import { strings } from './strings';
@@ -28,7 +29,7 @@ export function CorrectSheet({ license, onClose }: Props): ReactNode {
   const now = useNow();
   const { first, last } = startDateRange(now);
   const correct = useApiMutation(correctLicense);
-  const form = useSchemaForm(correctLicense.body, {
+  const form = useEditForm(correctLicense.body, {
     defaultValues: { holderName: license.holderName, startDate: swedishDay(license.validFrom) },
     onSubmit: (body) => correct.mutateAsync({ params: license, body }).then(onClose),
   });

@@ -8,20 +8,21 @@ import {
 import type { Role } from '@fishing-permits/domain/schemas/profile';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
-import { useApiMutation, useApiQuery } from '@/data/api-query';
+import { api } from '@/data/api';
+import { unlessGone, useApiMutation, useApiQuery, useServerChange } from '@/data/api-query';
 import { useStrings } from '@/i18n/use-strings';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { type Option, RadioList } from '@/ui/choices';
+import type { Option } from '@/ui/choices';
 import { useConfirm } from '@/ui/confirm';
 import { FormChoice } from '@/ui/form/form-choices';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { Sheet } from '@/ui/sheet';
 import { QueryState } from '@/ui/states';
 import { useToast } from '@/ui/toast';
 import { adminPage } from './admin-page';
@@ -74,9 +75,7 @@ export const MembersScreen = adminPage(function Members({ orgId }) {
       </QueryState>
       {open === 'invitation' && <InviteSheet orgId={orgId} onClose={close} />}
       {typeof open === 'object' && (
-        <Sheet title={open.displayName} onClose={close}>
-          <MemberChanges orgId={orgId} member={open} onDone={close} />
-        </Sheet>
+        <MemberSheet params={{ orgId, id: open.id }} member={open} onClose={close} />
       )}
     </Screen>
   );
@@ -102,46 +101,45 @@ function InviteSheet({ orgId, onClose }: { orgId: string; onClose: () => void })
   );
 }
 
-function MemberChanges({
-  orgId,
-  member,
-  onDone,
-}: {
-  orgId: string;
+interface MemberSheetProps {
+  params: { orgId: string; id: string };
   member: Member;
-  onDone: () => void;
-}): ReactNode {
+  onClose: () => void;
+}
+
+function MemberSheet(props: MemberSheetProps): ReactNode {
+  const { params, member, onClose } = props;
+  const t = useStrings(strings);
+  const change = useApiMutation(setMemberRole);
+  const form = useEditForm(setMemberRole.body, {
+    defaultValues: { role: member.role },
+    onSubmit: (body) => change.mutateAsync({ params, body }).then(onClose),
+  });
+  return (
+    <FormSheet form={form} title={member.displayName} submitLabel={t('save')} onClose={onClose}>
+      <FormChoice form={form} name="role" label={t('role')} options={useRoleOptions()} />
+      <MemberRemoval {...props} />
+    </FormSheet>
+  );
+}
+
+function MemberRemoval({ params, member, onClose }: MemberSheetProps): ReactNode {
   const t = useStrings(strings);
   const confirm = useConfirm();
-  const change = useApiMutation(setMemberRole);
-  const remove = useApiMutation(removeMember);
-  const params = { orgId, id: member.id };
-
-  async function askToRemove(): Promise<void> {
+  const removal = useServerChange(async () => {
     const question = {
       title: t('removeQuestion', { name: member.displayName }),
       message: t(member.role === 'admin' ? 'removeAdminMessage' : 'removeMessage'),
       confirmLabel: t('remove'),
       destructive: true,
     };
-    if (await confirm(question)) remove.mutate({ params }, { onSuccess: onDone });
-  }
-
+    if (await confirm(question))
+      await api(removeMember, { params }).catch(unlessGone).then(onClose);
+  });
   return (
     <>
-      <RadioList
-        label={t('role')}
-        options={useRoleOptions()}
-        value={member.role}
-        onChange={(role) => change.mutate({ params, body: { role } }, { onSuccess: onDone })}
-      />
-      <ErrorBanner error={change.error ?? remove.error} />
-      <Button
-        variant="danger"
-        label={t('remove')}
-        busy={remove.isPending}
-        onPress={() => void askToRemove()}
-      />
+      <ErrorBanner error={removal.error} />
+      <Button variant="danger" label={t('remove')} onPress={() => removal.mutate(undefined)} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { FormChoice } from '@/ui/form/form-choices';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { useLeaveGuard } from '@/ui/form/use-leave-guard';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
 import { useToast } from '@/ui/toast';
@@ -28,7 +28,7 @@ function SettingsForm({ seller: { id: orgId, name, vat } }: { seller: Seller }):
   const t = useStrings(strings);
   const toast = useToast();
   const save = useApiMutation(saveSellerSettings);
-  const form = useSchemaForm(saveSellerSettings.body, {
+  const form = useEditForm(saveSellerSettings.body, {
     defaultValues: { name, vat },
     onSubmit: (body) => save.mutateAsync({ params: { orgId }, body }).then(() => toast(t('saved'))),
   });

@@ -32,6 +32,11 @@ export const generalMessages: Messages<typeof generalErrors> = {
     sv: 'Det här gick inte att hitta. Det kan ha tagits bort.',
     de: 'Das wurde nicht gefunden. Vielleicht wurde es entfernt.',
   },
+  edit_conflict: {
+    en: 'Someone removed this while you were editing it. Save again to bring it back.',
+    sv: 'Någon tog bort det här medan du ändrade. Spara igen om du vill ha tillbaka det.',
+    de: 'Jemand hat das entfernt, während du es bearbeitet hast. Speichere erneut, um es zurückzuholen.',
+  },
   too_large: {
     en: 'That is too large to send.',
     sv: 'Det är för stort för att skicka.',

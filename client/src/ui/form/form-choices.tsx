@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useStrings } from '@/i18n/use-strings';
 import { Checkbox, type Option, RadioList, Switch, type ToggleProps } from '../choices';
 import { Field, type FieldProps } from '../field';
 import { Group } from '../group';
 import { Select } from '../select';
-import { type Binding, useField } from './use-field';
+import { strings } from '../strings';
+import { type Binding, useField, useFieldWords } from './use-field';
 
 type FormChoiceProps<Values extends FieldValues> = Binding<Values> &
   Omit<FieldProps, 'error'> & {
@@ -22,6 +24,9 @@ export function FormChoice<Values extends FieldValues>({
 }: FormChoiceProps<Values>): ReactNode {
   const { value, onChange, error } = useField({ form, name, messages });
   const Control = as === 'list' ? RadioList : Select;
+  const show = (held: unknown): string | undefined =>
+    field.options.find((option) => option.value === held)?.label;
+  useFieldWords({ form, name }, { label: field.label, show });
   return <Control {...field} {...{ value, onChange, error }} />;
 }
 
@@ -40,6 +45,8 @@ export function FormToggle<Values extends FieldValues>({
 }: FormToggleProps<Values>): ReactNode {
   const { value, onChange, error } = useField({ form, name, messages });
   const Control = as === 'switch' ? Switch : Checkbox;
+  const t = useStrings(strings);
+  useFieldWords({ form, name }, { label: toggle.label, show: (isOn) => t(isOn ? 'yes' : 'no') });
   return (
     <Field error={error}>
       <Group>

@@ -5,7 +5,7 @@ import { useLanguage } from '@/i18n/language';
 import { TextField } from '../text-field';
 import type { FormTextProps } from './form-text';
 import { parseNumber, parseOre } from './parse-number';
-import { useField } from './use-field';
+import { useField, useFieldWords } from './use-field';
 
 type FormNumberProps<Values extends FieldValues> = Omit<
   FormTextProps<Values>,
@@ -31,6 +31,7 @@ export function FormNumber<Values extends FieldValues>({
   const decimalMark = useLanguage() === 'en' && !isMoney ? '.' : ',';
   const parse = isMoney ? parseOre : parseNumber;
   const [typed, setTyped] = useState('');
+  useFieldWords({ form, name }, { label: field.label, show: isMoney ? formatOre : String });
 
   // What was typed stays as it is, "12," included, until something else changes the value.
   const held: number | null = value ?? null;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from '../text-field';
-import { type Binding, useField } from './use-field';
+import { type Binding, useField, useFieldWords } from './use-field';
 
 export type FormTextProps<Values extends FieldValues> = Binding<Values> &
   Omit<TextFieldProps, 'value' | 'onChange' | 'error'> & {
@@ -20,6 +20,7 @@ export function FormText<Values extends FieldValues>({
   ...field
 }: FormTextProps<Values>): ReactNode {
   const { value, onChange, onBlur, ref, error } = useField({ form, name, messages });
+  useFieldWords({ form, name }, { label: field.label, show: String });
   return (
     <TextField
       {...(submits && { enterKeyHint: 'go', onSubmitEditing: form.submit })}

@@ -23,6 +23,7 @@ export function SubmitButton<Values extends FieldValues>({
         <ErrorBanner error={form.failure} />
       )}
       <Button {...button} busy={isSubmitting || button.busy} onPress={form.submit} />
+      {form.question}
     </VStack>
   );
 }

@@ -8,7 +8,7 @@ import {
 import { reach, Schema } from 'yup';
 import { useDescribeError } from '@/i18n/describe-error';
 import { type BrokenRule, useDescribeRule } from '@/i18n/describe-rule';
-import type { SchemaForm } from './use-schema-form';
+import type { FieldWords, SchemaForm } from './use-schema-form';
 
 export interface Binding<Values extends FieldValues> {
   form: SchemaForm<Values>;
@@ -29,6 +29,14 @@ function ruleOf<Values extends FieldValues>(
   const { type, tests } = field.describe();
   const limit = tests.find((each) => each.name === test)?.params?.[test];
   return { name: test, type, limit: typeof limit === 'number' ? limit : undefined };
+}
+
+/** Says how a field reads when someone else has saved another value in it. */
+export function useFieldWords<Values extends FieldValues, Value>(
+  { form: { fieldWords }, name }: Binding<Values>,
+  words: FieldWords<Value>,
+): void {
+  useEffect(() => void fieldWords.set(name, words));
 }
 
 /** Binds any control to a form, and gives its error in the reader's language. */

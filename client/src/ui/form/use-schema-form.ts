@@ -1,6 +1,6 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import {
   type DefaultValues,
   type FieldValues,
@@ -9,6 +9,13 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { AnyObjectSchema, InferType } from 'yup';
+
+/** How a field and its values read outside its control. */
+export interface FieldWords<Value = unknown> {
+  label: string | undefined;
+  /** Never gets an empty value. */
+  show(value: Value): string | undefined;
+}
 
 export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Values> {
   schema: AnyObjectSchema;
@@ -19,9 +26,13 @@ export interface SchemaForm<Values extends FieldValues> extends UseFormReturn<Va
   hasUnsavedChanges: boolean;
   /** How each field on screen shows a refusal from the server, by the field's name. */
   refusalHandlers: Map<string, (refusal: Refusal) => void>;
+  /** Of every field that has been on screen, by its name. */
+  fieldWords: Map<string, FieldWords>;
+  /** A question that must be answered before the form is saved. `SubmitButton` shows it. */
+  question?: ReactNode;
 }
 
-interface SchemaFormOptions<Values> {
+export interface SchemaFormOptions<Values> {
   defaultValues: DefaultValues<Values>;
   /**
    * Gets the values as the schema cleaned them. What it throws is shown, and nothing typed is lost.
@@ -39,6 +50,7 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
   const form = useForm<InferType<Schema>>({ defaultValues, resolver });
   const [failure, setFailure] = useState<unknown>();
   const [refusalHandlers] = useState(() => new Map<string, (refusal: Refusal) => void>());
+  const [fieldWords] = useState(() => new Map<string, FieldWords>());
   const isUnderWay = useRef(false);
 
   const show = (error: unknown): void => {
@@ -76,6 +88,7 @@ export function useSchemaForm<Schema extends AnyObjectSchema>(
     submit,
     failure,
     refusalHandlers,
+    fieldWords,
     hasUnsavedChanges: isDirty && !isSubmitting,
   };
 }

@@ -5,6 +5,7 @@ export const generalErrors = {
   not_an_admin: [403, 'This is only for the organization’s admins.'],
   not_an_operator: [403, 'This is only for the service’s operators.'],
   not_found: [404, 'There is no such thing.'],
+  edit_conflict: [409, 'It has changed since `base` was read. `saved` holds its values.'],
   too_large: [413, 'The request is too large.'],
   unsupported_media_type: [415, 'The request has the wrong content type.'],
   rate_limited: [429, 'Too many tries. Wait a while and try again.'],

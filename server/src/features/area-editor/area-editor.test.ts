@@ -170,7 +170,9 @@ test('nobody but the seller’s admin reaches its areas, under any path', async 
   const [own, other] = [await openSeller(), await openSeller()];
   const pdf = '%PDF-1.4 %%EOF';
   const { files } = (await upload(other.admin, api.addAreaFile, pdf, other)).json();
-  const before = await other.admin.api(api.getOwnArea, other);
+  const ramp = { name: 'Rampen', kind: 'launch', lat: 59, lon: 15 } as const;
+  const ofPlace = { ...other.params, partId: other.productId };
+  const before = await other.admin.api(api.savePointOfInterest, { params: ofPlace, body: ramp });
   const body = {
     ...texts,
     ...dayPermit,
@@ -179,13 +181,14 @@ test('nobody but the seller’s admin reaches its areas, under any path', async 
     species: [],
     pointsOfInterest: [],
     photos: [],
+    isFirst: true,
   };
 
   for (const endpoint of Object.values<Endpoint>(api)) {
     const partId = endpoint.path.includes('/files') ? files[0].id : other.productId;
     const codeFor = async ({ send }: typeof own.admin, params: object) => {
       const path = pathOf(endpoint, { partId, ...params });
-      const given = endpoint.body && body;
+      const given = endpoint.body && (endpoint === api.savePointOfInterest ? ramp : body);
       return (
         await send({ method: endpoint.method, path, query: { url: 'x' }, body: given })
       ).json().code;

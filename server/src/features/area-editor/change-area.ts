@@ -17,7 +17,7 @@ export interface AreaCall {
 }
 
 /** What a change did, beyond writing to the area's other tables. */
-interface Change {
+export interface Change {
   columns?: UpdateObject<Tables, 'areas'>;
   action?: AuditAction;
   /** For the audit trail. The area's name unless given. */
@@ -51,15 +51,20 @@ export async function lockDraft(trx: Trx, params: AreaCall['params']): Promise<A
   return readDraft(trx, params);
 }
 
-/** The one way to change an area: it stays whole while published, is audited, and reaches anglers. */
+/**
+ * The one way to change an area: it stays whole while published, is audited, and reaches anglers.
+ * `change` gives null if there was nothing to do.
+ */
 export function changeArea(
   { db, now }: Context,
   { caller, params }: AreaCall,
-  change: (trx: Trx, before: AreaDraft) => Promise<Change> | Change,
+  change: (trx: Trx, before: AreaDraft) => Promise<Change | null> | Change | null,
 ): Promise<AreaDraft> {
   return db.transaction().execute(async (trx) => {
     const before = await lockDraft(trx, params);
-    const { columns, action = 'area_changed', subject, note } = await change(trx, before);
+    const changed = await change(trx, before);
+    if (!changed) return before;
+    const { columns, action = 'area_changed', subject, note } = changed;
     await trx
       .updateTable('areas')
       .set({ ...columns, updatedAt: now() })

@@ -5,7 +5,8 @@ import { createArea } from './create-area.ts';
 import { deleteArea } from './delete-area.ts';
 import * as area from './edit-area.ts';
 import { addAreaFile, removeAreaFile, renameAreaFile } from './edit-files.ts';
-import { addPhoto, arrangePhotos, removePhoto } from './edit-photos.ts';
+import { addPhoto, arrangePhotos, removePhoto, savePhoto } from './edit-photos.ts';
+import * as places from './edit-places.ts';
 import { createProduct, saveProduct } from './edit-products.ts';
 import { listOwnAreas } from './list-own-areas.ts';
 
@@ -17,11 +18,14 @@ export const areaEditorRoutes = [
   route(api.saveAreaTexts, area.saveAreaTexts),
   route(api.saveBoundary, area.saveBoundary),
   route(api.saveAreaSpecies, area.saveAreaSpecies),
-  route(api.savePointsOfInterest, area.savePointsOfInterest),
+  route(api.savePointsOfInterest, places.savePointsOfInterest),
+  route(api.savePointOfInterest, places.savePointOfInterest),
+  route(api.removePointOfInterest, places.removePointOfInterest),
   route(api.publishArea, area.publishArea),
   route(api.unpublishArea, area.unpublishArea),
   route(api.addPhoto, addPhoto),
   route(api.arrangePhotos, arrangePhotos),
+  route(api.savePhoto, savePhoto),
   route(api.removePhoto, removePhoto),
   route(api.addAreaFile, addAreaFile),
   route(api.renameAreaFile, renameAreaFile),

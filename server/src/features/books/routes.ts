@@ -1,12 +1,12 @@
 import * as api from '@fishing-permits/domain/api/books';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
-import { json } from '../../db/columns.ts';
 import { route } from '../../http/route.ts';
 import { exportCatches } from './export-catches.ts';
 import { exportSales } from './export-sales.ts';
 import { printPoster } from './print-poster.ts';
 import { readBooks } from './read-books.ts';
 import { getDashboard } from './read-dashboard.ts';
+import { saveBookAccounts } from './save-accounts.ts';
 import { writeSie } from './sie.ts';
 
 export const bookRoutes = [
@@ -20,14 +20,7 @@ export const bookRoutes = [
     }
     return totals;
   }),
-  route(api.saveBookAccounts, async ({ db }, { params, body }) => {
-    await db
-      .updateTable('organizations')
-      .set({ bookAccounts: json(body) })
-      .where('id', '=', params.orgId)
-      .execute();
-    return {};
-  }),
+  route(api.saveBookAccounts, saveBookAccounts),
   route(api.exportSie, async ({ db, now }, { params, query }) => ({
     fileName: `fiskekort-${query.from}-${query.to}.si`,
     content: writeSie(await readBooks(db, params.orgId, query), swedishDay(now())),

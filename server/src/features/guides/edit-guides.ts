@@ -1,5 +1,6 @@
 import type * as api from '@fishing-permits/domain/api/guides';
 import { json } from '../../db/columns.ts';
+import { checkEdit } from '../../http/edits.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action } from '../../http/route.ts';
 import { publishGuides } from '../catalogue/entries.ts';
@@ -7,12 +8,20 @@ import { discardMedia } from '../uploads/media.ts';
 
 export const updateSpecies: Action<typeof api.updateSpecies> = ({ db }, { params: { id }, body }) =>
   db.transaction().execute(async (trx) => {
+    const stored = await trx
+      .selectFrom('species')
+      .selectAll()
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(notFound);
+    const edit = checkEdit(body, stored);
+    if (!edit) return stored;
     const document = await trx
       .updateTable('species')
-      .set({ ...body, translations: json(body.translations) })
+      .set({ ...edit, translations: json(edit.translations) })
       .where('id', '=', id)
       .returningAll()
-      .executeTakeFirstOrThrow(notFound);
+      .executeTakeFirstOrThrow();
     await publishGuides(trx, 'species', [{ id, document }]);
     return document;
   });
@@ -33,7 +42,15 @@ export const saveArticle: Action<typeof api.saveArticle> = (
       .executeTakeFirst();
     if (otherKind) throw notFound();
 
-    const columns = { ...body, translations: json(body.translations) };
+    const stored = await trx
+      .selectFrom('articles')
+      .selectAll()
+      .where('id', '=', id)
+      .forNoKeyUpdate()
+      .executeTakeFirst();
+    checkEdit(body, stored);
+    const { title, summary, body: text, translations } = body;
+    const columns = { title, summary, body: text, translations: json(translations) };
     const document = await trx
       .insertInto('articles')
       .values({ ...columns, id, publishedAt: now() })

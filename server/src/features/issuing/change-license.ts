@@ -7,6 +7,7 @@ import { licenseState, type Period } from '@fishing-permits/domain/validity';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import { upgrading } from '../../db/upgrading.ts';
+import { checkEdit } from '../../http/edits.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action, Call } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
@@ -44,7 +45,7 @@ function changeLicense(
   change: (
     trx: Trx,
     license: LicenseRow,
-  ) => Promise<{ action: AuditAction; note?: string; replacedBy?: string }>,
+  ) => Promise<{ action: AuditAction; note?: string; replacedBy?: string } | null>,
 ): Promise<api.SoldLicense> {
   return db.transaction().execute(async (trx) => {
     const license = await trx
@@ -55,7 +56,9 @@ function changeLicense(
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(notFound);
     if (license.status === 'revoked') throw new Refusal('license_not_in_force');
-    const { replacedBy = license.id, ...event } = await change(trx, license);
+    const changed = await change(trx, license);
+    if (!changed) return readSoldLicense(trx, params);
+    const { replacedBy = license.id, ...event } = changed;
     await recordEvent(trx, {
       ...event,
       orgId: license.orgId,
@@ -95,14 +98,15 @@ async function movedPeriod(
 
 export const correctLicense: Action<typeof api.correctLicense> = (context, call) =>
   changeLicense(context, call, async (trx, license) => {
-    const { holderName = license.holderName, startDate = swedishDay(license.validFrom) } =
-      call.body;
-    const isMoved = startDate !== swedishDay(license.validFrom);
+    const stored = { holderName: license.holderName, startDate: swedishDay(license.validFrom) };
+    if (!checkEdit(call.body, stored)) return null;
+    const { holderName = stored.holderName, startDate = stored.startDate } = call.body;
+    const isMoved = startDate !== stored.startDate;
     const period = isMoved && (await movedPeriod(trx, license, startDate, context.now()));
     await reviseLicense(trx, context, license, { holderName, ...period });
     return {
       action: 'license_corrected',
-      note: isMoved ? `${swedishDay(license.validFrom)} → ${startDate}` : undefined,
+      note: isMoved ? `${stored.startDate} → ${startDate}` : undefined,
     };
   });
 

@@ -3,22 +3,23 @@ import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { digestOf } from '../../digest.ts';
 import type { Action } from '../../http/route.ts';
 
+/** The link is spent for everyone but the account that has the license, which may try again. */
 export const claimLicense: Action<typeof api.claimLicense> = (
   { db },
   { body, caller: { userId } },
 ) =>
-  db.transaction().execute(async (trx) => {
-    const tokenDigest = digestOf(body.token);
-    const link = trx
-      .selectFrom('issuedLicenses')
-      .select('licenseId')
-      .where('tokenDigest', '=', tokenDigest);
-    // The license first, in the order that a reissue locks them. A spent link undoes it.
-    await trx.updateTable('licenses').set({ userId }).where('id', '=', link).execute();
-    return trx
-      .updateTable('issuedLicenses')
-      .set({ tokenDigest: null })
-      .where('tokenDigest', '=', tokenDigest)
-      .returning('licenseId')
-      .executeTakeFirstOrThrow(() => new Refusal('link_spent'));
-  });
+  db
+    .updateTable('licenses')
+    .set({ userId })
+    .where(
+      'id',
+      '=',
+      db
+        .selectFrom('issuedLicenses')
+        .select('licenseId')
+        .where('tokenDigest', '=', digestOf(body.token)),
+    )
+    .where('status', '=', 'paid')
+    .where((eb) => eb('userId', '=', userId).or('userId', 'is', null))
+    .returning('id as licenseId')
+    .executeTakeFirstOrThrow(() => new Refusal('link_spent'));

@@ -29,7 +29,8 @@ async function createBoard(columns = {}) {
 async function claimBy(email: string) {
   const token = /claim\/(\S+)/.exec((await mailTo(server, email))[0]!.text)![1]!;
   const user = await createUser(server);
-  await user.api(api.claimLicense, { body: { token } });
+  const claim = () => user.api(api.claimLicense, { body: { token } });
+  expect(await claim(), 'as after a lost reply').toEqual(await claim());
   return (await user.api(listLicenses)).licenses;
 }
 

@@ -1,7 +1,8 @@
 import type * as api from '@fishing-permits/domain/api/members';
+import type { Checked } from '@fishing-permits/domain/api/endpoint';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import type { Role } from '@fishing-permits/domain/schemas/profile';
 import type { Context } from '../../context.ts';
+import { checkEdit } from '../../http/edits.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action, Call } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
@@ -44,7 +45,7 @@ export const leaveOrganization: Action<typeof api.leaveOrganization> = (context,
 export function changeRole(
   context: Context,
   { params: { orgId, id: userId }, caller }: Call<typeof api.removeMember>,
-  role: Role | null,
+  edit: Checked<typeof api.setMemberRole>['body'] | null,
 ): Promise<object> {
   return context.db.transaction().execute(async (trx) => {
     // Locked, so that two admins who remove each other at once cannot both succeed.
@@ -58,7 +59,8 @@ export function changeRole(
       .execute();
     const member = members.find((each) => each.userId === userId);
     if (!member) throw notFound();
-    if (member.role === role) return {};
+    if (edit && !checkEdit(edit, member)) return {};
+    const role = edit?.role;
     if (role !== 'admin' && !members.some((each) => each !== member && each.role === 'admin'))
       throw new Refusal('only_admin');
 

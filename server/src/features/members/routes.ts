@@ -6,7 +6,7 @@ import { changeRole, leaveOrganization, listMembers } from './members.ts';
 
 export const memberRoutes = [
   route(api.listMembers, listMembers),
-  route(api.setMemberRole, (context, call) => changeRole(context, call, call.body.role)),
+  route(api.setMemberRole, (context, call) => changeRole(context, call, call.body)),
   route(api.removeMember, (context, call) => changeRole(context, call, null)),
   route(api.leaveOrganization, leaveOrganization),
   route(api.inviteMember, inviteMember),

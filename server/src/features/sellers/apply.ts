@@ -34,7 +34,10 @@ export const applyAsSeller: Action<typeof api.applyAsSeller> = async (
       .where((eb) => eb.and({ userId, role: 'admin', status: 'applied' }))
       .execute();
     const repeated = waiting.find(({ orgNumber }) => orgNumber === body.orgNumber);
-    if (repeated) return repeated;
+    if (repeated) {
+      await trx.updateTable('organizations').set(body).where('id', '=', repeated.orgId).execute();
+      return repeated;
+    }
     if (waiting.length >= MAX_WAITING) throw new Refusal('too_many_applications');
     await requireFreeOrgNumber(trx, body.orgNumber);
 

@@ -1,5 +1,6 @@
 import type * as api from '@fishing-permits/domain/api/sellers';
-import { VAT_CHOICES } from '@fishing-permits/domain/schemas/seller';
+import { VAT_CHOICES, vatChoiceOf } from '@fishing-permits/domain/schemas/seller';
+import { checkEdit } from '../../http/edits.ts';
 import type { Action } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
 import { publishSeller } from '../catalogue/publish-areas.ts';
@@ -30,7 +31,7 @@ export const getSeller: Action<typeof api.getSeller> = async ({ db }, { params: 
     .execute();
   return {
     ...org,
-    vat: org.vatExemption ?? (org.vatRate === VAT_CHOICES.reduced.vatRate ? 'reduced' : 'standard'),
+    vat: vatChoiceOf(org),
     firstAreaId: areas[0]?.id ?? null,
     hasProduct: areas.some(({ hasProduct }) => hasProduct),
     hasPublished: areas.some(({ published }) => published),
@@ -41,9 +42,17 @@ export const getSeller: Action<typeof api.getSeller> = async ({ db }, { params: 
 
 export const saveSellerSettings: Action<typeof api.saveSellerSettings> = (
   { db, now },
-  { params: { orgId }, body: { name, vat }, caller },
+  { params: { orgId }, body, caller },
 ) =>
   db.transaction().execute(async (trx) => {
+    const org = await trx
+      .selectFrom('organizations')
+      .selectAll()
+      .where('id', '=', orgId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    if (!checkEdit(body, { ...org, vat: vatChoiceOf(org) })) return {};
+    const { name, vat } = body;
     await trx
       .updateTable('organizations')
       .set({ name, ...VAT_CHOICES[vat] })

@@ -1,5 +1,5 @@
 /** Uploads as the rest of the server knows them: by their address. */
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
@@ -11,11 +11,19 @@ export interface Media {
   content: Buffer;
 }
 
+const DIGEST_LENGTH = 24;
+
 /** Gives an address that is never used for anything else, so it can be cached for good. */
 export async function storeMedia({ files }: Context, media: Media): Promise<string> {
-  const key = `${randomUUID()}.${media.extension}`;
+  const digest = hash('sha256', media.content).slice(0, DIGEST_LENGTH);
+  const key = `${digest}-${randomUUID()}.${media.extension}`;
   await files.put(key, media.content);
   return MEDIA_PATH + key;
+}
+
+/** An address begins with a digest of what it holds. */
+export function haveSameContent(url: string, otherUrl: string): boolean {
+  return url.startsWith(otherUrl.slice(0, MEDIA_PATH.length + DIGEST_LENGTH));
 }
 
 export const deleteMedia: Job<{ keys: string[] }> = {

@@ -3,7 +3,7 @@ import type { Article } from '@fishing-permits/domain/schemas/guides';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { api, mediaUrl } from '@/data/api';
-import { useApiMutation } from '@/data/api-query';
+import { unlessGone, useServerChange } from '@/data/api-query';
 import { useArticles } from '@/data/catalogue';
 import { syncNow, useSyncStatus } from '@/data/sync-status';
 import { RequireOperator } from '@/features/shell/guards';
@@ -14,7 +14,7 @@ import { useConfirm } from '@/ui/confirm';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { useLeaveGuard } from '@/ui/form/use-leave-guard';
-import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { Picture } from '@/ui/picture';
 import { Screen } from '@/ui/screen';
 import { goBack } from '@/ui/screen-bar';
@@ -36,7 +36,8 @@ function ArticleEditor({ id, article }: { id: string; article: Article | undefin
   const toast = useToast();
   const confirm = useConfirm();
   const [preview, setPreview] = useState<string>();
-  const form = useSchemaForm(saveArticle.body, {
+  const form = useEditForm(saveArticle.body, {
+    isNew: !article,
     defaultValues: article ?? BLANK,
     async onSubmit(body) {
       await api(saveArticle, { params: { id }, body });
@@ -44,7 +45,7 @@ function ArticleEditor({ id, article }: { id: string; article: Article | undefin
       toast(t('saved'));
     },
   });
-  const removal = useApiMutation(deleteArticle);
+  const removal = useServerChange(() => api(deleteArticle, { params: { id } }).catch(unlessGone));
   useLeaveGuard(form.hasUnsavedChanges && !removal.isSuccess);
   // In an effect, so that the guard has let go first.
   useEffect(() => {
@@ -54,7 +55,7 @@ function ArticleEditor({ id, article }: { id: string; article: Article | undefin
   async function askToDelete({ title }: Article): Promise<void> {
     const question = { title: t('deleteTitle'), message: t('deleteMessage', { title }) };
     if (await confirm({ ...question, confirmLabel: t('delete'), destructive: true }))
-      removal.mutate({ params: { id } }, { onSuccess: () => toast(t('deleted')) });
+      removal.mutate(undefined, { onSuccess: () => toast(t('deleted')) });
   }
 
   return (

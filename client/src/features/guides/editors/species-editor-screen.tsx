@@ -2,6 +2,7 @@ import { setSpeciesPicture, updateSpecies } from '@fishing-permits/domain/api/gu
 import { type Species, SPECIES_TOPICS } from '@fishing-permits/domain/schemas/guides';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { InferType } from 'yup';
 import { api } from '@/data/api';
 import { useSpecies } from '@/data/catalogue';
@@ -12,9 +13,10 @@ import { useStrings } from '@/i18n/use-strings';
 import { FormNumber } from '@/ui/form/form-number';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
-import { useField } from '@/ui/form/use-field';
+import { useField, useFieldWords } from '@/ui/form/use-field';
 import { useLeaveGuard } from '@/ui/form/use-leave-guard';
-import { type SchemaForm, useSchemaForm } from '@/ui/form/use-schema-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
+import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { useToast } from '@/ui/toast';
@@ -26,23 +28,31 @@ import { fieldIn, LanguageSections } from './language-sections';
 import { PictureUpload } from './picture-upload';
 import { strings } from './strings';
 
+const splitNames = (text: string): string[] =>
+  text.split(/[,;]/).flatMap((name) => name.trim() || []);
+const joinNames = (names: string[]): string => names.join(', ');
+
 function OtherNames({
   form,
 }: {
   form: SchemaForm<InferType<typeof updateSpecies.body>>;
 }): ReactNode {
   const t = useStrings(strings);
-  const { onChange, ref, error } = useField({ form, name: 'otherNames' });
-  const [typed, setTyped] = useState(() => form.getValues('otherNames').join(', '));
+  const binding = { form, name: 'otherNames' } as const;
+  const { onChange, ref, error } = useField(binding);
+  useFieldWords(binding, { label: t('otherNames'), show: joinNames });
+  const [typed, setTyped] = useState('');
   const type = (text: string): void => {
     setTyped(text);
-    onChange(text.split(/[,;]/).flatMap((name) => name.trim() || []));
+    onChange(splitNames(text));
   };
+  // What was typed stays as it is, until something else changes the names.
+  const held = joinNames(useWatch({ control: form.control, name: 'otherNames' }));
   return (
     <TextField
       label={t('otherNames')}
       hint={t('otherNamesHint')}
-      value={typed}
+      value={joinNames(splitNames(typed)) === held ? typed : held}
       onChange={type}
       {...{ ref, error }}
     />
@@ -53,7 +63,7 @@ function SpeciesEditor({ species }: { species: Species }): ReactNode {
   const t = useStrings(strings);
   const topicLabel = useStrings(guideStrings);
   const toast = useToast();
-  const form = useSchemaForm(updateSpecies.body, {
+  const form = useEditForm(updateSpecies.body, {
     defaultValues: species,
     async onSubmit(body) {
       await api(updateSpecies, { params: { id: species.id }, body });

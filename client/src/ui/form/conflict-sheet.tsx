@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { LANGUAGE_NAMES } from '@/i18n/language';
+import { useStrings } from '@/i18n/use-strings';
+import { Button } from '../button';
+import { Card } from '../card';
+import { Section } from '../group';
+import { VStack } from '../layout';
+import { Sheet } from '../sheet';
+import { strings } from '../strings';
+import { Text } from '../text';
+import type { FieldWords } from './use-schema-form';
+
+/** A field that two people changed. */
+export interface Clash {
+  path: string;
+  /** Missing if the form has not shown the field. */
+  words: FieldWords | undefined;
+  saved: unknown;
+  mine: unknown;
+}
+
+interface ConflictSheetProps {
+  clashes: Clash[];
+  settle: (keepsMine: boolean) => void;
+  onClose: () => void;
+}
+
+function titleOf({ path, words }: Clash): string {
+  const language = Object.entries(LANGUAGE_NAMES).find(([code]) =>
+    path.startsWith(`translations.${code}.`),
+  );
+  return [words?.label, language?.[1]].filter(Boolean).join(' · ');
+}
+
+function inWords(clash: Clash, side: 'saved' | 'mine'): string | undefined {
+  const value = clash[side] ?? null;
+  return value === null ? undefined : clash.words?.show(value);
+}
+
+export function ConflictSheet({ clashes, settle, onClose }: ConflictSheetProps): ReactNode {
+  const t = useStrings(strings);
+  const actions = (
+    <>
+      <Button label={t('keepMine')} onPress={() => settle(true)} />
+      <Button variant="tinted" label={t('keepTheirs')} onPress={() => settle(false)} />
+    </>
+  );
+  return (
+    <Sheet title={t('conflictTitle')} actions={actions} onClose={onClose}>
+      <Text variant="secondary">{t('conflictMessage')}</Text>
+      {clashes.map(
+        (clash) =>
+          clash.words && (
+            <Section key={clash.path} title={titleOf(clash)}>
+              <Card>
+                {(['saved', 'mine'] as const).map((side) => (
+                  <VStack key={side} gap="xs">
+                    <Text variant="caption">{t(`${side}Version`)}</Text>
+                    <Text selectable>{inWords(clash, side) || t('nothing')}</Text>
+                  </VStack>
+                ))}
+              </Card>
+            </Section>
+          ),
+      )}
+    </Sheet>
+  );
+}
