@@ -4,9 +4,11 @@ import type { Keys } from '../keys.ts';
 export interface Session {
   id: string;
   userId: string;
+  /** In seconds. Zero for the tokens of release 0.1.0, which do not say. */
+  issuedAt: number;
 }
 
-type Verifier = (token: string) => { sub: string; sid: string };
+type Verifier = (token: string) => { sub: string; sid: string; iat?: number };
 
 /** Making a verifier costs more than using it. */
 const verifiers = new WeakMap<Uint8Array, Verifier>();
@@ -20,15 +22,15 @@ function verifierFor(key: Uint8Array): Verifier {
 
 /** The token has no expiry of its own. Its session row slides, and is deleted to revoke it. */
 export function signSessionToken({ session: [key] }: Keys, session: Session): string {
-  const sign = createSigner({ key: Buffer.from(key), algorithm: 'HS256', noTimestamp: true });
-  return sign({ sub: session.userId, sid: session.id });
+  const sign = createSigner({ key: Buffer.from(key), algorithm: 'HS256' });
+  return sign({ sub: session.userId, sid: session.id, iat: session.issuedAt });
 }
 
 export function readSessionToken(keys: Keys, token: string): Session | null {
   for (const key of keys.session) {
     try {
-      const { sid, sub } = verifierFor(key)(token);
-      return { id: sid, userId: sub };
+      const { sid, sub, iat = 0 } = verifierFor(key)(token);
+      return { id: sid, userId: sub, issuedAt: iat };
     } catch (error) {
       if (!(error instanceof TokenError)) throw error;
     }

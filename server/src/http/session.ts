@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { batchedLookup } from '../db/batched-lookup.ts';
 import type { Db } from '../db/database.ts';
-import { readSessionToken, signSessionToken } from './session-token.ts';
+import { readSessionToken, type Session, signSessionToken } from './session-token.ts';
 
 const SESSION_MS = 180 * DAY_MS;
 
@@ -28,17 +28,25 @@ export async function startSession({ db, keys, now }: Context, userId: string): 
     .values({ userId, expiresAt })
     .returning(['id', 'userId'])
     .executeTakeFirstOrThrow();
-  return signSessionToken(keys, session);
+  return signSessionToken(keys, { ...session, issuedAt: now().getTime() / 1000 });
 }
 
-/** A device removes the user's permits only when it is told that the account was deleted. */
-async function whyEnded(db: Db, userId: string): Promise<Refusal> {
+/** The reason decides what a device keeps: nothing of a deleted account, and all after a restore. */
+async function whyEnded(db: Db, { userId, issuedAt }: Session): Promise<Refusal> {
   const deleted = await db
     .selectFrom('deletedUsers')
     .select('id')
     .where('id', '=', userId)
     .executeTakeFirst();
-  return new Refusal('unauthenticated', { reason: deleted && 'account_deleted' });
+  if (deleted) return new Refusal('unauthenticated', { reason: 'account_deleted' });
+
+  const restored = await db
+    .selectFrom('organizations')
+    .select('id')
+    .where('restoredAt', '>', new Date(issuedAt * 1000).toISOString())
+    .limit(1)
+    .executeTakeFirst();
+  return new Refusal('unauthenticated', { reason: restored && 'restored' });
 }
 
 const findSession = batchedLookup('sessions.id', (db) =>
@@ -59,8 +67,7 @@ export async function authenticate(
   const sessionId = claimed.id;
 
   const [session] = await findSession(db, sessionId);
-  if (!session || session.expiresAt <= now().toISOString())
-    throw await whyEnded(db, claimed.userId);
+  if (!session || session.expiresAt <= now().toISOString()) throw await whyEnded(db, claimed);
 
   // Sliding at most once a day keeps ordinary requests free of writes.
   const { expiresAt, ...profile } = session;

@@ -1,4 +1,6 @@
 /** What leaves the device, and what stays, when a session or a membership ends. */
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
+import { deviceValue } from '../device-value';
 import { noteUnsentCount } from '../outbox/lost-writes';
 import {
   catchReports,
@@ -22,16 +24,23 @@ import {
 
 /**
  * - `refused`: the server answered 401. Permits stay readable.
+ * - `restored`: the same, because the server was restored. An inspector's cache also waits for the
+ *   next sign-in, since it may be all that knows of a later permit or revocation.
  * - `signed_out`: by choice, or someone else signs in. Unsent writes wait for their user.
  * - `deleted`: the account is gone, and nothing of it stays.
  */
-export type Ending = 'refused' | 'signed_out' | 'deleted';
+export type Ending = 'refused' | 'restored' | 'signed_out' | 'deleted';
+
+const KEEP_CACHES_MS = 7 * DAY_MS;
+const cachesKeptUntil = deviceValue('cachesKeptUntil', 0);
 
 /** Call it with the session lock held. */
 export async function clearSession(ending: Ending): Promise<void> {
   if (ending !== 'deleted') await rememberAccount();
+  await cachesKeptUntil.set(ending === 'restored' ? Date.now() + KEEP_CACHES_MS : 0);
   await writeToken(null);
   await profile.reset();
+  if (ending === 'restored') return;
   if (ending !== 'refused') await removeOwnRecords(ending);
   // Last, since a large cache takes seconds.
   await keepOnlyOrgCaches([]);
@@ -58,6 +67,7 @@ export async function endSession(token: string, ending: Ending): Promise<void> {
 /** Finishes a sign-out during which the app was closed. */
 export function clearLeftoverCaches(): Promise<void> {
   return withSessionLock(async () => {
+    if (Date.now() < (await cachesKeptUntil.read())) return;
     if (!(await readToken())) await keepOnlyOrgCaches([]);
   });
 }

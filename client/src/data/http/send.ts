@@ -1,8 +1,10 @@
 import { type ApiClient, createApiClient } from '@fishing-permits/domain/api/client';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import { dropMembership, endSession } from '../account/end-session';
+import { dropMembership, type Ending, endSession } from '../account/end-session';
 import { requestSync } from '../sync/sync-requests';
 import { type HttpReply, type HttpRequest, transmit } from './transport';
+
+const ENDINGS: Record<string, Ending> = { account_deleted: 'deleted', restored: 'restored' };
 
 /** Sends a request, and lets the two refusals that change what the device may hold take effect. */
 export async function send(request: HttpRequest): Promise<HttpReply> {
@@ -17,7 +19,7 @@ export async function send(request: HttpRequest): Promise<HttpReply> {
 
 async function obey({ code, reason }: Refusal, token: string, request: HttpRequest): Promise<void> {
   if (code === 'unauthenticated') {
-    await endSession(token, reason === 'account_deleted' ? 'deleted' : 'refused');
+    await endSession(token, ENDINGS[reason ?? ''] ?? 'refused');
   }
   if (code === 'not_a_member') {
     const orgId = orgIdOf(request);
