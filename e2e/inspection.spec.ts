@@ -4,11 +4,12 @@ import { join } from 'node:path';
 import { refundLicense } from '@fishing-permits/domain/api/payments';
 import { listSales } from '@fishing-permits/domain/api/sales';
 import { getMe } from '@fishing-permits/domain/api/session';
-import type { Browser, Page } from '@playwright/test';
+import type { Browser } from '@playwright/test';
 import config from '../playwright.config.ts';
 import { type Account, DEMO_ACCOUNTS } from './support/api.ts';
 import { fakeCameraFlags, holdUpCode, holdUpToCamera } from './support/camera.ts';
 import { expect, test } from './support/fixtures.ts';
+import { typeNumber, untilCached, verdictOn } from './support/inspection.ts';
 import { capture, expectAccessible, goOffline, goOnline, signIn } from './support/page.ts';
 import { buyThroughApi } from './support/purchase.ts';
 
@@ -27,17 +28,6 @@ async function showPermit(browser: Browser, angler: Account, licenseId: string) 
   await holdUpToCamera(VIDEO, await page.getByRole('img', { name: /^QR code/ }).screenshot());
   await phone.close();
 }
-
-async function typeNumber(page: Page, cardNumber: string) {
-  await page
-    .getByRole('textbox', { name: 'Card number' })
-    .fill(cardNumber.replace(/\d{3}/g, '$& '));
-  await page.getByRole('button', { name: 'Check', exact: true }).click();
-}
-
-const verdictOn = (page: Page) =>
-  page.getByRole('alert').filter({ has: page.getByRole('heading') });
-const untilCached = (page: Page) => expect(page.getByText(/^Updated /)).toBeVisible();
 
 test('acceptance check 7: valid QR scan', async ({ page, context, browser, api }) => {
   const angler = await api.createUser();
