@@ -21,7 +21,7 @@ test('a refunded permit turns red when a slow server answers', async ({ page, co
   )(refundLicense, { params: license, body: {} });
 
   await typeNumber(page, license.cardNumber);
-  await expect(page.getByText('has changed the result. It was: Valid')).toBeVisible();
+  await expect(page.getByText('from “Valid” to “Revoked”')).toBeVisible();
   await expect(verdictOn(page)).toHaveText(/^Revoked\s*Åsa Testsson$/);
   await expectAccessible(page);
   await capture(page, 'verdict-overturned');

@@ -104,6 +104,13 @@ function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string 
 
   const actions = (
     <>
+      {/* Beside the buttons, since the verdict may have been scrolled out of sight. */}
+      {overturned && (
+        <Banner
+          tone="warning"
+          message={t('overturned', { before: t(overturned), result: t(result) })}
+        />
+      )}
       <ErrorBanner error={failure} />
       {!logsEvery && (
         <Button
@@ -129,7 +136,6 @@ function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string 
   return (
     <Screen compact title={t('result')} backTo="/inspect" onClose={onClose} actions={actions}>
       <VerdictPanel check={check} />
-      {overturned && <Banner tone="warning" message={t('overturned', { result: t(overturned) })} />}
       {verdictWarnings(check, { area, position, now: new Date(judgedAt) }).map((warning) => (
         <Banner key={warning} tone="warning" message={t(warning)} />
       ))}

@@ -69,13 +69,13 @@ export const strings = defineStrings({
     refused: 'Not accepted',
     discard: 'Discard',
     serverSaid: 'The server found: {{result}}',
-    overturned: 'The server’s answer has changed the result. It was: {{result}}.',
+    overturned: 'The server’s answer has changed the result from “{{before}}” to “{{result}}”.',
     misdated:
       'The device’s clock was wrong, and said {{time}}. The time above is when the log arrived.',
     notLogged: 'The check was not logged',
     tryAgain: 'Try again',
     stranded:
-      'You were removed from the organization before these checks were sent. Save them for its board. They are sent by themselves if you are invited back.',
+      'The checks marked “Not accepted” were still here when you left the team. Save them for the board. They are sent by themselves if you are invited back.',
     saveAsFile: 'Save as a file',
     discardAll: 'Discard all',
     discardAllMessage:
@@ -157,12 +157,12 @@ export const strings = defineStrings({
     refused: 'Togs inte emot',
     discard: 'Släng',
     serverSaid: 'Servern fann: {{result}}',
-    overturned: 'Serverns svar har ändrat resultatet. Det var: {{result}}.',
+    overturned: 'Serverns svar har ändrat resultatet från ”{{before}}” till ”{{result}}”.',
     misdated: 'Enhetens klocka gick fel och visade {{time}}. Tiden ovan är när loggen kom fram.',
     notLogged: 'Kontrollen loggades inte',
     tryAgain: 'Försök igen',
     stranded:
-      'Du togs bort från föreningen innan de här kontrollerna hade skickats. Spara dem åt styrelsen. De skickas av sig själva om du bjuds in igen.',
+      'Kontrollerna märkta ”Togs inte emot” låg kvar här när ditt uppdrag tog slut. Spara dem åt styrelsen. De skickas av sig själva om du bjuds in igen.',
     saveAsFile: 'Spara som fil',
     discardAll: 'Släng alla',
     discardAllMessage:
@@ -245,13 +245,14 @@ export const strings = defineStrings({
     refused: 'Nicht angenommen',
     discard: 'Verwerfen',
     serverSaid: 'Der Server fand: {{result}}',
-    overturned: 'Die Antwort des Servers hat das Ergebnis geändert. Es war: {{result}}.',
+    overturned:
+      'Die Antwort des Servers hat das Ergebnis von „{{before}}“ zu „{{result}}“ geändert.',
     misdated:
       'Die Uhr des Geräts ging falsch und zeigte {{time}}. Oben steht, wann der Eintrag ankam.',
     notLogged: 'Die Kontrolle wurde nicht protokolliert',
     tryAgain: 'Erneut versuchen',
     stranded:
-      'Du wurdest aus dem Verein entfernt, bevor diese Kontrollen gesendet waren. Speichere sie für den Vorstand. Wirst du wieder eingeladen, werden sie von selbst gesendet.',
+      'Die als „Nicht angenommen“ markierten Kontrollen lagen noch hier, als du aus dem Team ausgeschieden bist. Speichere sie für den Vorstand. Wirst du wieder eingeladen, werden sie von selbst gesendet.',
     saveAsFile: 'Als Datei speichern',
     discardAll: 'Alle verwerfen',
     discardAllMessage:
