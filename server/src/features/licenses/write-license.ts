@@ -9,7 +9,7 @@ import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 
-/** All that is needed to sell, sign and rebuild a license. Named, so that queries can be prepared. */
+/** All that is needed to sell, sign and rebuild a license. */
 export const LICENSE_COLUMNS = [
   'id',
   'cardNumber',
