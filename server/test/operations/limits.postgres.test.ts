@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { verifyCard } from '@fishing-permits/domain/api/inspection';
 import { MEGABYTE, UPLOAD_LIMITS } from '@fishing-permits/domain/upload-limits';
-import { expect, test } from 'vitest';
+import sharp from 'sharp';
+import { expect, onTestFinished, test } from 'vitest';
 import { createLicense, createMember, createSeller } from '../factories.ts';
 import { memberListOf, photoOf, sendFile, shoreOf } from '../heavy-files.ts';
 import { geoJson, kml, zip } from '../map-files.ts';
@@ -11,7 +13,25 @@ import { connect, startInstance, startServices } from './installation.ts';
 /** Of each process. It counts memory that is only reserved, too. */
 const MEMORY_CAP_BYTES = 1500 * MEGABYTE;
 
+/** What docs/limits.md promises for an instance that is converting pictures. */
+const PICTURES_PEAK_BYTES = 800 * MEGABYTE;
+
 const { bytes, pixels, unpackedBytes, boundaryPoints, membersPerList } = UPLOAD_LIMITS;
+
+/** The resident memory of a process and its children. */
+function memoryOf(pid: number | string): number {
+  try {
+    const kilobytes = /VmRSS:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8'))?.[1];
+    const children = readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').match(/\d+/g) ?? [];
+    return [...children].reduce(
+      (sum, child) => sum + memoryOf(child),
+      Number(kilobytes ?? 0) * 1024,
+    );
+  } catch {
+    // It ended while it was being read.
+    return 0;
+  }
+}
 
 async function startCapped() {
   const { env } = await startServices();
@@ -62,7 +82,7 @@ test.runIf(postgresBinDir && process.platform === 'linux')(
         expect(await send()).toMatchObject({ code });
       }
 
-      // The heaviest files that are allowed, as many at once as an instance works on.
+      // The heaviest files that are allowed, sent two at once.
       const photos = await Promise.all([1, 2].map(() => upload('photos', largestPhoto)));
       for (const { photos: stored } of photos) expect(stored).not.toHaveLength(0);
       const maps = [geoJson([shoreOf(boundaryPoints)]), kml([shoreOf(boundaryPoints)])];
@@ -80,5 +100,39 @@ test.runIf(postgresBinDir && process.platform === 'linux')(
     }
     await Promise.all([tryEverything().finally(() => (uploads.areDone = true)), keepChecking()]);
     expect(instance.isRunning(), instance.log()).toBe(true);
+  },
+);
+
+test.runIf(postgresBinDir && process.platform === 'linux')(
+  'no picture takes an instance past its documented memory, and cameras’ photos are accepted',
+  { timeout: 180_000 },
+  async () => {
+    const { instance, upload } = await startCapped();
+    const blank = (width: number) =>
+      sharp({
+        create: { width, height: Math.floor(pixels / width), channels: 4, background: 'teal' },
+      });
+    const [interlaced, wide, upright, panorama] = await Promise.all([
+      blank(8366).toColourspace('rgb16').png({ progressive: true, compressionLevel: 1 }).toBuffer(),
+      blank(700_000).toColourspace('rgb16').png({ compressionLevel: 1 }).toBuffer(),
+      blank(10_000)
+        .withMetadata({ orientation: 6 })
+        .jpeg({ chromaSubsampling: '4:4:4' })
+        .toBuffer(),
+      blank(16_382).jpeg().toBuffer(),
+    ]);
+    let peakBytes = 0;
+    const meter = setInterval(() => (peakBytes = Math.max(peakBytes, memoryOf(instance.pid))), 10);
+    onTestFinished(() => clearInterval(meter));
+    const uploadAll = (...files: Buffer[]) =>
+      Promise.all(files.map((file) => upload('photos', file)));
+
+    const refused = { code: 'too_many_pixels' };
+    expect
+      .soft(await uploadAll(interlaced, interlaced, wide))
+      .toMatchObject([refused, refused, refused]);
+    for (const { photos } of await uploadAll(upright, panorama)) expect(photos).not.toHaveLength(0);
+    expect(peakBytes).toBeLessThan(PICTURES_PEAK_BYTES);
+    expect(peakBytes).toBeGreaterThan(PICTURES_PEAK_BYTES / 2);
   },
 );

@@ -4,7 +4,7 @@ import { notFound } from '../../http/errors.ts';
 import type { Call } from '../../http/route.ts';
 import { publishGuides } from '../catalogue/entries.ts';
 import { discardMedia } from '../uploads/media.ts';
-import { storePicture } from '../uploads/store-photo.ts';
+import { storePhoto } from '../uploads/store-photo.ts';
 import { withUpload } from '../uploads/with-upload.ts';
 
 const TABLES = { species: 'species', article: 'articles' } as const;
@@ -18,8 +18,8 @@ export async function setPicture(
 ): Promise<Record<string, never>> {
   const { db } = context;
   const { id } = call.params;
-  const imageUrl = await withUpload(context, call, ({ content }) =>
-    storePicture(context, content, SIDE_PIXELS),
+  const { url: imageUrl } = await withUpload(context, call, ({ content }) =>
+    storePhoto(context, content, { sidePixels: SIDE_PIXELS }),
   );
   const isSet = await db.transaction().execute(async (trx) => {
     const before = await trx

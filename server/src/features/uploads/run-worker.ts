@@ -1,9 +1,13 @@
 import { fork } from 'node:child_process';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import { inTurn, MAX_WORK_SECONDS } from './heavy-work.ts';
+import pLimit from 'p-limit';
+import { inTurn } from './heavy-work.ts';
 import type { WorkerAnswer } from './worker-task.ts';
 
-const LIMITS = { heapMb: 384, seconds: MAX_WORK_SECONDS };
+/** A worker may take half a gigabyte, so an instance has room for one. */
+const alone = pLimit(1);
+
+const LIMITS = { heapMb: 384, seconds: 30 };
 
 /** Node's exit code for a script that cannot be loaded. Past a limit, it ends in other ways. */
 const NOT_LOADED = 1;
@@ -42,7 +46,9 @@ export async function runWorker<Task extends (input: never) => unknown>(
   input: Parameters<Task>[0],
   limits = LIMITS,
 ): Promise<Awaited<ReturnType<Task>>> {
-  const answer = await inTurn(() => ask<Awaited<ReturnType<Task>>>(path, input, limits));
+  const answer = await inTurn(() =>
+    alone(() => ask<Awaited<ReturnType<Task>>>(path, input, limits)),
+  );
   if ('refusal' in answer) throw new Refusal(answer.refusal.code, answer.refusal);
   if ('error' in answer) throw answer.error;
   return answer.result;

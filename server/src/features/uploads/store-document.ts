@@ -3,7 +3,7 @@ import type { AreaFile } from '@fishing-permits/domain/schemas/area';
 import type { Context } from '../../context.ts';
 import { MEDIA_TYPES } from '../../http/serve-uploads.ts';
 import { type Media, storeMedia } from './media.ts';
-import { convertPicture, kindOf, requirePicture } from './pictures.ts';
+import { convert, kindOf, requirePicture } from './pictures.ts';
 
 /** The largest picture that every phone draws. A scanned map's depth figures stay legible at it. */
 const SIDE_PIXELS = 4096;
@@ -19,12 +19,7 @@ async function forPhones(upload: Buffer): Promise<Media> {
   requirePicture(kind, 'not_a_document');
   // Android opens no TIFF. Scans and drawings become PNG, which keeps thin lines sharp.
   const extension = kind === 'jpg' ? 'jpg' : 'png';
-  const content = await convertPicture(upload, SIDE_PIXELS, (picture) => {
-    const onPaper = picture.flatten({ background: 'white' });
-    return extension === 'jpg'
-      ? onPaper.jpeg({ quality: 85 }).toBuffer()
-      : onPaper.png({ palette: true, effort: 1, dither: 0 }).toBuffer();
-  });
+  const { content } = await convert({ content: upload, sidePixels: SIDE_PIXELS, extension });
   return { extension, content };
 }
 

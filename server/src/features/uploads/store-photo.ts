@@ -1,29 +1,23 @@
 import type { AreaPhoto } from '@fishing-permits/domain/schemas/area';
 import type { Context } from '../../context.ts';
+import type { Conversion } from './convert-picture.ts';
 import { storeMedia } from './media.ts';
-import { convertPicture, kindOf, requirePicture } from './pictures.ts';
+import { convert, kindOf, requirePicture } from './pictures.ts';
 
-const SIDE_PIXELS = { large: 1600, thumbnail: 720 };
+const PHOTO_SIZES = { sidePixels: 1600, thumbnailPixels: 720 };
 
-/** Stores an uploaded picture at one size, and gives its address. */
-export async function storePicture(
-  context: Context,
-  upload: Buffer,
-  sidePixels = SIDE_PIXELS.large,
-): Promise<string> {
-  requirePicture(await kindOf(upload), 'not_a_picture');
-  const content = await convertPicture(upload, sidePixels, (picture) =>
-    picture.webp({ quality: 78 }).toBuffer(),
-  );
-  return storeMedia(context, { extension: 'webp', content });
-}
-
+/** Stores an uploaded picture, and gives its addresses. Without a thumbnail they are the same. */
 export async function storePhoto(
   context: Context,
   upload: Buffer,
+  sizes: Pick<Conversion, 'sidePixels' | 'thumbnailPixels'> = PHOTO_SIZES,
 ): Promise<Omit<AreaPhoto, 'credit'>> {
+  requirePicture(await kindOf(upload), 'not_a_picture');
+  const { content, thumbnail } = await convert({ ...sizes, content: upload, extension: 'webp' });
+  const url = await storeMedia(context, { extension: 'webp', content });
+  if (!thumbnail) return { url, thumbnailUrl: url };
   return {
-    url: await storePicture(context, upload),
-    thumbnailUrl: await storePicture(context, upload, SIDE_PIXELS.thumbnail),
+    url,
+    thumbnailUrl: await storeMedia(context, { extension: 'webp', content: thumbnail }),
   };
 }

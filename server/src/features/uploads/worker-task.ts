@@ -17,5 +17,6 @@ async function answerOf(task: () => unknown): Promise<WorkerAnswer<unknown>> {
 /** The whole body of a `*.worker.ts`. What the task throws reaches the caller of `runWorker`. */
 export async function performTask<Input>(task: (input: Input) => unknown): Promise<void> {
   const [{ input }] = await once(process, 'message');
-  process.send?.(await answerOf(() => task(input)), () => process.exit());
+  // An ordinary exit would wait for work that the task left running on other threads.
+  process.send?.(await answerOf(() => task(input)), () => process.kill(process.pid, 'SIGKILL'));
 }

@@ -1,0 +1,4 @@
+import { convertPicture } from './convert-picture.ts';
+import { performTask } from './worker-task.ts';
+
+await performTask(convertPicture);
