@@ -16,6 +16,7 @@ const account = string()
 /** The defaults are those of the BAS chart of accounts. */
 export const bookAccounts = object({
   receivable: account.default('1686'),
+  bank: account.default('1930'),
   sales25: account.default('3001'),
   sales6: account.default('3003'),
   sales0: account.default('3004'),

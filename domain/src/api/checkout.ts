@@ -7,6 +7,8 @@ import { endpoint, idParams } from './endpoint.ts';
 const paymentSheet = object({
   provider: oneOf(['local', 'stripe']),
   offersSwish: flag,
+  /** The operator's wording of what a Swish payer must be told. Null gives the app's own. */
+  swishNotice: plain.nullable(),
   publishableKey: plain,
   account: plain,
   clientSecret: plain,

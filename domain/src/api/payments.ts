@@ -1,9 +1,9 @@
 import { type InferType, object, string } from 'yup';
 import { MAX_PRICE_ORE } from '../money.ts';
 import { declineReason } from '../schemas/checkout.ts';
-import { count, flag, id, oneOf } from '../schemas/fields.ts';
+import { count, flag, id, listOf, oneOf, plain } from '../schemas/fields.ts';
 import { license } from '../schemas/license.ts';
-import { endpoint, idParams, nothing } from './endpoint.ts';
+import { endpoint, idParams, nothing, orgParams } from './endpoint.ts';
 
 const whichPayment = object({ paymentId: id }).required();
 
@@ -51,8 +51,54 @@ export const refundLicense = endpoint({
     amountOre: count.min(1).max(MAX_PRICE_ORE).nullable().default(null),
     /** Makes a partial refund safe to repeat. */
     requestId: id.nullable().default(null),
+    /** What the caller saw as left to refund. The refund is refused if that has changed. */
+    expectedLeftOre: count.nullable().default(null),
   }).required(),
-  response: object({ status: oneOf(['paid', 'revoked']), refundedOre: count }),
+  response: object({
+    status: oneOf(['paid', 'revoked']),
+    refundedOre: count,
+    /** The provider holds the refund until the seller's balance covers it. */
+    isWaiting: flag,
+  }),
+});
+
+/** A debt goes by the id of its payment. */
+const debtParams = orgParams.shape({ id });
+
+export const retryDebt = endpoint({
+  method: 'POST',
+  path: '/orgs/:orgId/debts/:id/retry',
+  summary: 'Send what is owed of a payment as a new refund',
+  access: 'admin',
+  params: debtParams,
+  response: nothing,
+});
+
+export const recordRepayment = endpoint({
+  method: 'POST',
+  path: '/orgs/:orgId/debts/:id/repayment',
+  summary: 'Record that what was owed of a payment has been paid back another way',
+  access: 'admin',
+  params: debtParams,
+  body: object({ requestId: id, amountOre: count.min(1) }).required(),
+  response: nothing,
+});
+
+export const listOwnDebts = endpoint({
+  method: 'GET',
+  path: '/me/debts',
+  summary: 'List the refunds that sellers owe the caller',
+  access: 'user',
+  response: object({
+    debts: listOf(
+      object({
+        paymentId: id,
+        licenseId: id.nullable(),
+        sellerName: plain,
+        amountOre: count,
+      }).required(),
+    ),
+  }),
 });
 
 const testCardNumber = string()

@@ -4,20 +4,29 @@ import { endpoint, orgParams } from './endpoint.ts';
 
 const payoutProblem = object({
   reference: plain,
-  kind: oneOf(['failed_refund', 'open_dispute', 'lost_dispute']),
+  paymentId: id,
+  /** The first two are debts: money that the buyer is still owed. */
+  kind: oneOf(['failed_refund', 'waiting_refund', 'open_dispute', 'lost_dispute']),
   amountOre: count,
   happenedAt: timestamp,
   /** Null for money that never became a license. */
   licenseId: id.nullable(),
   cardNumber: plain.nullable(),
   holderName: plain.nullable(),
+  /** Only for a debt, and only while the buyer has an account. */
+  buyerEmail: plain.nullable(),
+  /** When a failed refund is next sent by itself, if ever. */
+  retryAt: timestamp.nullable(),
 }).required();
 export type PayoutProblem = InferType<typeof payoutProblem>;
 
 const payouts = object({
   provider: oneOf(['local', 'stripe']),
-  status: oneOf(['not_connected', 'incomplete', 'active']),
+  status: oneOf(['not_connected', 'incomplete', 'active', 'disconnected']),
   offersSwish: flag,
+  /** The provider allows Swish and payouts separately from cards. */
+  takesSwish: flag,
+  paysOut: flag,
   problems: listOf(payoutProblem),
 });
 export type Payouts = InferType<typeof payouts>;
@@ -25,7 +34,7 @@ export type Payouts = InferType<typeof payouts>;
 export const getPayouts = endpoint({
   method: 'GET',
   path: '/orgs/:orgId/payouts',
-  summary: 'The seller’s payout account, failed refunds and disputes',
+  summary: 'The seller’s payout account, debts to buyers and disputes',
   access: 'admin',
   params: orgParams,
   response: payouts,

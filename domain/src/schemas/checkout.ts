@@ -23,7 +23,11 @@ export const declineReason = oneOf([
   'swish_declined',
   // The checkout was cancelled or ran out of time.
   'lapsed',
-  // The money came when no permit could be given for it, and goes back.
+  // The money came when no permit could be given for it, and is on its way back.
   'returned',
+  // The same, but the refund has not gone through.
+  'refund_owed',
+  // The seller left the provider while the checkout was open.
+  'seller_disconnected',
 ]);
 export type DeclineReason = InferType<typeof declineReason>;

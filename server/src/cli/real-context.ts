@@ -45,6 +45,7 @@ export const realEnvironment = storageEnvironment.shape({
     skipAbsent: true,
     test: isLoopback,
   }),
+  SWISH_NOTICE: string(),
   PLATFORM_FEE_PERCENT: number()
     .typeError('${path} must be a number, such as 2.5')
     .min(0)
@@ -72,6 +73,7 @@ export async function openRealContext(env: InferType<typeof realEnvironment>): P
     publishableKey: env.STRIPE_PUBLISHABLE_KEY,
     webhookSecret: env.STRIPE_WEBHOOK_SECRET,
     apiUrl: env.STRIPE_API_URL,
+    swishNotice: env.SWISH_NOTICE,
     fee: { percent: env.PLATFORM_FEE_PERCENT, fixedOre: env.PLATFORM_FEE_ORE },
   };
   return openContext(await reachPostgres(env.DATABASE_URL, log), {

@@ -12,6 +12,7 @@ import { catchReports } from './migrations/008-catch-reports.ts';
 import { catchingUp } from './migrations/009-catching-up.ts';
 import { dailyTotals } from './migrations/010-daily-totals.ts';
 import { salesIndexes } from './migrations/011-sales-indexes.ts';
+import { debts } from './migrations/012-debts.ts';
 import { lateLogs } from './migrations/013-late-logs.ts';
 import { invitationsAndFiles } from './migrations/014-invitations-and-files.ts';
 import { restores } from './migrations/016-restores.ts';
@@ -46,6 +47,7 @@ const MIGRATIONS = {
   '009-catching-up': migration(catchingUp),
   '010-daily-totals': migration(dailyTotals),
   '011-sales-indexes': migration(salesIndexes),
+  '012-debts': migration(debts),
   '013-late-logs': migration(lateLogs),
   '014-invitations-and-files': migration(invitationsAndFiles),
   '016-restores': migration(restores),

@@ -7,6 +7,7 @@ import { randomUUID } from 'node:crypto';
 export class StripeFault extends Error {
   status: number;
   body: object;
+  isReplayed = false;
   constructor(status: number, code: string, type = 'invalid_request_error') {
     super(code);
     this.status = status;
@@ -33,10 +34,23 @@ const DECLINES: Record<string, object> = {
   pm_card_chargeDeclinedExpiredCard: { code: 'expired_card' },
 };
 
+type Status = 'active' | 'restricted';
+
+export function configurationOf(cards: Status, swish = cards, payouts = cards) {
+  const capabilities = {
+    card_payments: { status: cards },
+    swish_payments: { status: swish },
+    stripe_balance: { payouts: { status: payouts } },
+  };
+  return { merchant: { capabilities } };
+}
+
 export function createLedger(now: () => Date) {
   const items = new Map<string, Item>();
   /** Not yet delivered. Tests take them in any order, or never. */
   const events: object[] = [];
+  /** The accounts whose balance is too small for a refund. */
+  const shortOfFunds = new Set<string>();
 
   function add(prefix: string, object: string, account: string, fields: object) {
     const item: Item = {
@@ -60,15 +74,17 @@ export function createLedger(now: () => Date) {
     void events.push({
       id: `evt_${events.length}`,
       object: 'event',
+      livemode: false,
+      created: Math.floor(now().getTime() / 1000),
       type,
       account: item.account,
       data: { object: structuredClone(item) },
     });
-  const funds = (account: string, fee_details: object[]) =>
-    add('txn', 'balance_transaction', account, { currency: 'sek', fee_details });
+  const funds = (account: string, amount: number, fee_details: object[] = []) =>
+    add('txn', 'balance_transaction', account, { currency: 'sek', amount, fee_details });
   const isOpen = (intent: Item) => intent.status.startsWith('requires_');
 
-  function capture(intent: Item) {
+  function capture(intent: Item, type: 'card' | 'swish' = 'card') {
     const { id, account, amount, application_fee_amount: fee } = intent;
     const fees = [
       { type: 'stripe_fee', amount: Math.round(amount * 0.015) + 180 },
@@ -78,7 +94,8 @@ export function createLedger(now: () => Date) {
       payment_intent: id,
       disputed: false,
       application_fee: fee ? `fee_${id}` : null,
-      balance_transaction: funds(account, fees),
+      balance_transaction: funds(account, amount, fees),
+      payment_method_details: { type },
       refunds: { data: [] },
       feeRefunds: [],
     });
@@ -103,7 +120,7 @@ export function createLedger(now: () => Date) {
     }
     if (method === 'pm_card_threeDSecure2Required')
       Object.assign(intent, { status: 'requires_action', last_payment_error: null });
-    else capture(intent);
+    else capture(intent, method === 'pm_swish' ? 'swish' : 'card');
     return intent;
   }
 
@@ -114,10 +131,29 @@ export function createLedger(now: () => Date) {
     return intent;
   }
 
-  const refundedOre = (intent: Item) =>
+  const refundsOre = (intent: Item, statuses: string[]) =>
     (get(intent.latest_charge).refunds.data as Item[])
-      .filter(({ status }) => status !== 'failed')
+      .filter(({ status }) => statuses.includes(status))
       .reduce((sum, { amount }) => sum + amount, 0);
+  const refundedOre = (intent: Item) => refundsOre(intent, ['succeeded', 'pending']);
+
+  /** With too small a balance, a card's refund waits and any other kind fails. */
+  function refundOutcome({ account, payment_method_details: { type } }: Item) {
+    if (!shortOfFunds.has(account)) return { status: 'succeeded' };
+    return type === 'card'
+      ? { status: 'pending', pending_reason: 'insufficient_funds' }
+      : { status: 'failed', failure_reason: 'insufficient_funds' };
+  }
+
+  /** The seller's balance is large enough again, and the refunds that waited are sent. */
+  function topUp(account: string) {
+    shortOfFunds.delete(account);
+    for (const item of all('refund')) {
+      if (item.account !== account || item.status !== 'pending') continue;
+      Object.assign(item, { status: 'succeeded', pending_reason: undefined });
+      tell('refund.updated', item);
+    }
+  }
 
   /** Through the API, or with no metadata as in the seller's dashboard. */
   function refund(id: string, { amount = 0, metadata = {}, returnsFee = false } = {}) {
@@ -131,11 +167,11 @@ export function createLedger(now: () => Date) {
       payment_intent: id,
       charge: charge.id,
       amount: amount || left,
-      status: 'succeeded',
       metadata,
+      ...refundOutcome(charge),
     });
     charge.refunds.data.unshift(made);
-    if (returnsFee)
+    if (returnsFee && made.status !== 'failed')
       charge.feeRefunds.unshift(
         add('fr', 'fee_refund', 'platform', {
           amount: Math.round((intent.application_fee_amount * made.amount) / intent.amount),
@@ -156,7 +192,9 @@ export function createLedger(now: () => Date) {
   }
 
   function escalate(inquiry: Item) {
-    const withdrawal = funds(inquiry.account, [{ type: 'stripe_fee', amount: 20_000 }]);
+    const withdrawal = funds(inquiry.account, -inquiry.amount, [
+      { type: 'stripe_fee', amount: 20_000 },
+    ]);
     Object.assign(inquiry, { status: 'needs_response', balance_transactions: [withdrawal] });
     tell('charge.dispute.funds_withdrawn', inquiry);
     return inquiry;
@@ -165,16 +203,25 @@ export function createLedger(now: () => Date) {
   /** What a bank decides later about a refund or a dispute. */
   function conclude(item: Item, status: 'failed' | 'won' | 'lost') {
     item.status = status;
+    if (status !== 'failed') {
+      // Even a lost dispute gives back the part that the seller had already refunded.
+      const regained = status === 'won' ? item.amount : refundedOre(get(item.payment_intent));
+      if (regained > 0) item.balance_transactions.push(funds(item.account, regained));
+    }
     tell(status === 'failed' ? 'refund.failed' : 'charge.dispute.closed', item);
   }
 
-  function setAccountStatus(id: string, status: 'active' | 'restricted') {
-    get(id).configuration.merchant.capabilities.card_payments = { status };
+  /** Sets the status of cards, and of Swish and payouts too unless they are given their own. */
+  function setAccountStatus(id: string, status: Status, { swish = status, payouts = status } = {}) {
+    get(id).configuration = configurationOf(status, swish, payouts);
     tell('account.updated', { ...get(id), object: 'account', account: id });
   }
 
   return {
     events,
+    shortOfFunds,
+    topUp,
+    tell,
     add,
     get,
     all,
@@ -183,6 +230,7 @@ export function createLedger(now: () => Date) {
     cancel,
     refund,
     refundedOre,
+    waitingOre: (intent: Item) => refundsOre(intent, ['pending']),
     inquire,
     escalate,
     dispute: (id: string) => escalate(inquire(id)),

@@ -1,20 +1,21 @@
 import { createCheckout } from '@fishing-permits/domain/api/checkout';
 import { confirmPayment } from '@fishing-permits/domain/api/payments';
+import { getPayouts, startOnboarding } from '@fishing-permits/domain/api/payouts';
 import { afterAll } from 'vitest';
 import { createLog } from '../../src/log.ts';
 import { sweepPayments } from '../../src/features/payments/sweep.ts';
-import { createStripeGateway } from '../../src/providers/payment/stripe.ts';
-import { createUser } from '../factories.ts';
+import { createStripeGateway, type StripeSettings } from '../../src/providers/payment/stripe.ts';
+import { createSeller, createUser } from '../factories.ts';
 import { purchaseOf } from '../purchases.ts';
 import { startServer } from '../server.ts';
 import { startStripe } from './stand-in.ts';
 
 /** The API with Stripe's SDK aimed at the stand-in. Call it at a test file's top level. */
-export async function startServerOnStripe({ timeoutMs = 30_000 } = {}) {
+export async function startServerOnStripe(settings: Partial<StripeSettings> = {}) {
   const stripe = await startStripe(() => server.clock.now());
   const log = createLog('silent');
   const server = await startServer({
-    payments: createStripeGateway({ ...stripe.settings, timeoutMs }, log),
+    payments: createStripeGateway({ ...stripe.settings, timeoutMs: 30_000, ...settings }, log),
   });
   afterAll(stripe.stop);
 
@@ -26,12 +27,35 @@ export async function startServerOnStripe({ timeoutMs = 30_000 } = {}) {
     });
     return {
       buyer,
+      paymentId,
       licenseId,
       intentId: sheet!.clientSecret.split('_secret')[0]!,
       confirm: () => buyer.api(confirmPayment, { body: { paymentId } }),
       license: () =>
         server.db.selectFrom('licenses').selectAll().where('id', '=', licenseId).executeTakeFirst(),
     };
+  }
+
+  /** A purchase that has been paid and confirmed. */
+  async function buy(productId: string, method?: 'pm_swish') {
+    const checkout = await checkOut(productId);
+    stripe.pay(checkout.intentId, method);
+    await checkout.confirm();
+    return checkout;
+  }
+
+  /** A seller whose account Stripe knows of and has approved. */
+  async function connectedSeller(columns: Parameters<typeof createSeller>[1] = {}) {
+    const seller = await createSeller(server, {
+      ...columns,
+      org: { payoutAccount: null, takesPayments: false },
+    });
+    const { url } = await seller.admin.api(startOnboarding, { params: seller });
+    const account = url!.split('/').at(-1)!;
+    stripe.setAccountStatus(account, 'active');
+    const payouts = () => seller.admin.api(getPayouts, { params: seller });
+    await payouts();
+    return { ...seller, account, payouts };
   }
 
   const post = (event: object) =>
@@ -51,6 +75,8 @@ export async function startServerOnStripe({ timeoutMs = 30_000 } = {}) {
     server,
     stripe,
     checkOut,
+    buy,
+    connectedSeller,
     post,
     deliverEvents,
     sweep: () => sweepPayments.run(server.context, {}),

@@ -4,12 +4,13 @@ import { createServer, type IncomingMessage } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { Stripe } from 'stripe';
-import { createLedger, type Item, StripeFault } from './ledger.ts';
+import { configurationOf, createLedger, type Item, StripeFault } from './ledger.ts';
 
 const LISTS: Record<string, string> = {
   payment_intents: 'payment_intent',
   refunds: 'refund',
   disputes: 'dispute',
+  payment_method_domains: 'payment_method_domain',
 };
 /** Far smaller than Stripe's, so that paging is exercised. */
 const PAGE_SIZE = 25;
@@ -28,11 +29,33 @@ function pageOf(items: Item[], query: URLSearchParams) {
 
 export async function startStripe(now = () => new Date()) {
   const ledger = createLedger(now);
-  const replies = new Map<string, { request: string; reply: string }>();
+  const replies = new Map<string, { request: string; reply: string | null }>();
   /** `hanging` never answers, and `losing_replies` acts and then never answers. */
   const network = { state: 'up' as 'up' | 'failing' | 'hanging' | 'losing_replies' };
   /** By the id of an account or a payment: what every request that names it is answered. */
   const faults = new Map<string, StripeFault>();
+  /** The next POST requests end in 500, each before or after it has had its effect. */
+  const crashes: ('before' | 'after')[] = [];
+  /** Stripe's own limit is 25. It is off unless a test sets it, so that load tests can go faster. */
+  const rateLimit = { perSecond: Infinity, refused: 0 };
+  const recentRequests = new Map<string, number[]>();
+
+  function countRequest(endpoint: string) {
+    if (rateLimit.perSecond === Infinity) return;
+    const recent = (recentRequests.get(endpoint) ?? []).filter((at) => at > Date.now() - 1000);
+    if (recent.length >= rateLimit.perSecond) {
+      rateLimit.refused += 1;
+      throw new StripeFault(429, 'rate_limit');
+    }
+    recentRequests.set(endpoint, [...recent, Date.now()]);
+  }
+
+  /** From then on, every request about the account is answered 403. */
+  function disconnect(account: string) {
+    faults.set(account, new StripeFault(403, 'account_invalid'));
+    const application = { id: 'ca_platform', object: 'application', account, created: 0 };
+    ledger.tell('account.application.deauthorized', application);
+  }
 
   function createIntent(account: string, form: URLSearchParams) {
     const metadata = nested(form, 'metadata');
@@ -44,6 +67,11 @@ export async function startStripe(now = () => new Date()) {
       throw new StripeFault(400, 'parameter_invalid');
     const methods = Object.values(nested(form, 'allowed_payment_method_types'));
     const fee = Number(form.get('application_fee_amount')) || null;
+    if (fee && fee >= amount) throw new StripeFault(400, 'parameter_invalid_integer');
+    const seller = ledger.all('v2.core.account').find(({ id }) => id === account);
+    const swish = seller?.configuration.merchant.capabilities.swish_payments;
+    if (methods.includes('swish') && swish?.status === 'restricted')
+      throw new StripeFault(400, 'payment_method_unactivated');
     const fields = {
       amount,
       currency: form.get('currency'),
@@ -68,7 +96,9 @@ export async function startStripe(now = () => new Date()) {
     const fault = faults.get(account) ?? faults.get(id);
     if (fault) throw fault;
 
-    switch (`${method} ${resource}${id && '/:id'}${action ? `/${action}` : ''}`) {
+    const endpoint = `${method} ${resource}${id && '/:id'}${action ? `/${action}` : ''}`;
+    countRequest(endpoint);
+    switch (endpoint) {
       case 'POST payment_intents':
         return createIntent(account, form);
       case 'GET payment_intents/:id': {
@@ -88,13 +118,18 @@ export async function startStripe(now = () => new Date()) {
           metadata: nested(form, 'metadata'),
           returnsFee: form.get('refund_application_fee') === 'true',
         });
+      case 'POST payment_method_domains':
+        return ledger.add('pmd', 'payment_method_domain', account, Object.fromEntries(form));
+      case 'GET payment_method_domains':
       case 'GET payment_intents':
       case 'GET refunds':
       case 'GET disputes': {
         const isWanted = (item: Item) =>
           item.account === account &&
           item.created >= Number(query.get('created[gte]')) &&
-          (!query.has('charge') || item.charge === query.get('charge'));
+          ['charge', 'domain_name'].every(
+            (name) => !query.has(name) || item[name] === query.get(name),
+          );
         return pageOf(ledger.all(LISTS[resource]!).filter(isWanted).toReversed(), query);
       }
       case 'GET application_fees/:id/refunds':
@@ -105,31 +140,42 @@ export async function startStripe(now = () => new Date()) {
       case 'POST accounts':
         return ledger.add('acct', 'v2.core.account', 'platform', {
           ...JSON.parse(body),
-          configuration: {
-            merchant: { capabilities: { card_payments: { status: 'restricted' } } },
-          },
+          configuration: configurationOf('restricted'),
         });
       case 'GET accounts/:id':
         return {
           ...ledger.get(id),
           ...(![...query.values()].includes('configuration.merchant') && { configuration: null }),
         };
-      case 'POST account_links':
-        return { url: `http://127.0.0.1/onboarding/${ledger.get(JSON.parse(body).account).id}` };
+      case 'POST account_links': {
+        const seller = ledger.get(JSON.parse(body).account);
+        if (faults.has(seller.id)) throw faults.get(seller.id);
+        return { url: `http://127.0.0.1/onboarding/${seller.id}` };
+      }
       default:
         throw new StripeFault(404, 'unrecognized_request_url');
     }
   }
 
-  /** A key replays its first reply, and refuses other parameters. */
+  /** Null for a 500. */
+  function firstReply(request: IncomingMessage, body: string) {
+    const crash = request.method === 'POST' ? crashes.shift() : undefined;
+    const reply = crash === 'before' ? null : JSON.stringify(answer(request, body));
+    return crash ? null : reply;
+  }
+
+  /** A key replays its first reply, even a 500, and refuses other parameters. */
   function answerOnce(request: IncomingMessage, body: string) {
     const key = request.headers['idempotency-key'] as string | undefined;
     const known = key ? replies.get(key) : undefined;
     if (known && known.request !== body)
       throw new StripeFault(400, 'idempotency_key_in_use', 'idempotency_error');
-    const reply = known?.reply ?? JSON.stringify(answer(request, body));
+    const reply = known ? known.reply : firstReply(request, body);
     if (key) replies.set(key, { request: body, reply });
-    return reply;
+    if (reply) return reply;
+    throw Object.assign(new StripeFault(500, 'internal', 'api_error'), {
+      isReplayed: Boolean(known),
+    });
   }
 
   const server = createServer((request, response) => {
@@ -144,7 +190,10 @@ export async function startStripe(now = () => new Date()) {
         } catch (fault) {
           if (!(fault instanceof StripeFault)) throw fault;
           response
-            .writeHead(fault.status, { 'stripe-should-retry': 'false' })
+            .writeHead(fault.status, {
+              'stripe-should-retry': 'false',
+              'idempotent-replayed': String(fault.isReplayed),
+            })
             .end(JSON.stringify(fault.body));
         }
       },
@@ -179,6 +228,9 @@ export async function startStripe(now = () => new Date()) {
     ...ledger,
     network,
     faults,
+    crashes,
+    rateLimit,
+    disconnect,
     settings,
     signed,
     stop: () => server.close().closeAllConnections(),

@@ -32,6 +32,7 @@ import { strings } from './strings';
 const MOVEMENTS = ['saleOre', 'refundOre', 'disputeOre', 'feeOre'] as const;
 const ACCOUNTS = [
   'receivable',
+  'bank',
   'sales25',
   'vat25',
   'sales6',

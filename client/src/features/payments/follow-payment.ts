@@ -25,6 +25,13 @@ export function useUnfinishedPayment(): UnfinishedPayment | null {
   return useProfile()?.userId === payment?.userId ? payment : null;
 }
 
+/** After any other decline the payment can still be paid. */
+const FINAL_REASONS: PaymentOutcome['reason'][] = [
+  'lapsed',
+  'returned',
+  'refund_owed',
+  'seller_disconnected',
+];
 const LAPSED: PaymentOutcome = { status: 'declined', reason: 'lapsed' };
 
 /** Confirms or cancels, keeps the license if there is one, and forgets a payment that is over. */
@@ -38,7 +45,7 @@ export async function askAbout(
   });
   const { license, reason } = outcome;
   if (license) await storeLicense(license);
-  const isOver = license !== undefined || reason === 'lapsed' || reason === 'returned';
+  const isOver = license !== undefined || FINAL_REASONS.includes(reason);
   await unfinishedPayment.update((payment) => {
     if (payment?.paymentId !== paymentId) return payment;
     return isOver ? null : { ...payment, reason };

@@ -100,7 +100,11 @@ export const declineStrings = defineStrings({
     swish_declined: 'The payment was not approved in Swish. Try again, or pay by card.',
     lapsed: 'The time to pay ran out. Nothing was charged.',
     returned:
-      'The permit was no longer available when your payment arrived. You get all of the money back.',
+      'The permit was no longer available when your payment arrived. All of the money is on its way back.',
+    refund_owed:
+      'The permit was no longer available when your payment arrived. The refund has not gone through yet, so the seller owes you the money. We will mail you when it is sent.',
+    seller_disconnected:
+      'The seller can no longer take payments, so the purchase was stopped. If you were charged and no permit arrives, contact the seller.',
   },
   sv: {
     card_declined: 'Kortet nekades. Prova ett annat kort.',
@@ -113,7 +117,11 @@ export const declineStrings = defineStrings({
     swish_declined: 'Betalningen godkändes inte i Swish. Försök igen eller betala med kort.',
     lapsed: 'Tiden för att betala gick ut. Inga pengar har dragits.',
     returned:
-      'Fiskekortet fanns inte kvar när betalningen kom fram. Du får tillbaka hela beloppet.',
+      'Fiskekortet fanns inte kvar när betalningen kom fram. Hela beloppet är på väg tillbaka.',
+    refund_owed:
+      'Fiskekortet fanns inte kvar när betalningen kom fram. Återbetalningen har inte gått igenom än, så säljaren är skyldig dig pengarna. Vi mejlar när de har skickats.',
+    seller_disconnected:
+      'Säljaren kan inte längre ta betalt, så köpet avbröts. Kontakta säljaren om pengar har dragits och inget fiskekort kommer.',
   },
   de: {
     card_declined: 'Deine Karte wurde abgelehnt. Versuche eine andere.',
@@ -127,6 +135,10 @@ export const declineStrings = defineStrings({
       'Die Zahlung wurde in Swish nicht bestätigt. Versuche es erneut oder zahle mit Karte.',
     lapsed: 'Die Zeit zum Bezahlen ist abgelaufen. Es wurde nichts abgebucht.',
     returned:
-      'Die Angelkarte war beim Eingang deiner Zahlung nicht mehr verfügbar. Du erhältst den ganzen Betrag zurück.',
+      'Die Angelkarte war beim Eingang deiner Zahlung nicht mehr verfügbar. Der ganze Betrag ist auf dem Weg zurück.',
+    refund_owed:
+      'Die Angelkarte war beim Eingang deiner Zahlung nicht mehr verfügbar. Die Erstattung ist noch nicht durchgegangen, daher schuldet dir der Verkäufer das Geld. Wir schreiben dir, sobald es unterwegs ist.',
+    seller_disconnected:
+      'Der Verkäufer kann keine Zahlungen mehr annehmen, daher wurde der Kauf abgebrochen. Wende dich an ihn, falls Geld abgebucht wurde und keine Angelkarte kommt.',
   },
 });

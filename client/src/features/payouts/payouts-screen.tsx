@@ -24,7 +24,12 @@ import { QueryState } from '@/ui/states';
 import { Problems } from './problems';
 import { strings } from './strings';
 
-const TONES = { not_connected: 'info', incomplete: 'warning', active: 'valid' } as const;
+const TONES = {
+  not_connected: 'info',
+  incomplete: 'warning',
+  active: 'valid',
+  disconnected: 'warning',
+} as const;
 const STRIPE_DASHBOARD = 'https://dashboard.stripe.com';
 const APPROVAL_POLL_MS = 15_000;
 

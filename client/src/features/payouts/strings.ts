@@ -12,6 +12,13 @@ export const strings = defineStrings({
     active: 'Ready to take payments',
     active_message:
       'Buyers pay straight into the association’s account, which pays out to your bank.',
+    disconnected: 'Your Stripe account is disconnected',
+    disconnected_message:
+      'Permits with a price are not sold until you connect a new account. Earlier payments stay in the old one, and are refunded in its own dashboard.',
+    payoutsStopped:
+      'Stripe is not paying out to your bank. Buyers can still pay. Stripe’s dashboard says what is missing.',
+    swishPending:
+      'Stripe has not approved Swish for your account, so buyers are offered cards only.',
     connect: 'Connect payout account',
     continue: 'Continue at Stripe',
     dashboard: 'Open Stripe’s dashboard',
@@ -19,11 +26,23 @@ export const strings = defineStrings({
     methods: 'Ways to pay',
     card: 'Card',
     always: 'Always on',
-    problems: 'Needs attention',
-    noProblems: 'No failed refunds or disputes',
-    problemsHint:
-      'Refund a failed one again from its license, or contact the buyer. Disputes are answered at Stripe.',
-    failed_refund: 'Refund failed',
+    debts: 'Owed to buyers',
+    failed_refund: 'The refund failed. The buyer has not got the money.',
+    waiting_refund:
+      'The refund waits until your balance at Stripe covers it, and is then sent by itself.',
+    nextTry: 'It is tried again {{time}}.',
+    owedSince: 'Owed since {{date}}',
+    retry: 'Try again',
+    retried: 'Stripe has accepted the refund',
+    repay: 'Paid another way',
+    repayTitle: 'Have you paid back {{amount}}?',
+    repayMessage:
+      'Record it as soon as you pay by bank transfer, Swish or cash, so that it is not refunded twice. The buyer is told, and it goes into your books.',
+    repayConfirm: 'Record as paid',
+    repaid: 'Recorded as paid',
+    problems: 'Disputes',
+    noProblems: 'No disputes',
+    problemsHint: 'Disputes are answered at Stripe.',
     open_dispute: 'Disputed by the buyer',
     lost_dispute: 'Dispute lost',
   },
@@ -37,6 +56,13 @@ export const strings = defineStrings({
       'Kort som kostar något säljs inte förrän Stripe har godkänt kontot. Gratiskort lämnas ut som vanligt.',
     active: 'Redo att ta betalt',
     active_message: 'Köparna betalar direkt till föreningens konto, som betalar ut till er bank.',
+    disconnected: 'Ert Stripe-konto är bortkopplat',
+    disconnected_message:
+      'Kort som kostar något säljs inte förrän ni ansluter ett nytt konto. Tidigare betalningar ligger kvar på det gamla och återbetalas i dess egen kontrollpanel.',
+    payoutsStopped:
+      'Stripe betalar inte ut till er bank. Köparna kan fortfarande betala. I Stripes kontrollpanel står vad som saknas.',
+    swishPending:
+      'Stripe har inte godkänt Swish för ert konto, så köparna kan bara betala med kort.',
     connect: 'Anslut utbetalningskonto',
     continue: 'Fortsätt hos Stripe',
     dashboard: 'Öppna Stripes kontrollpanel',
@@ -44,11 +70,23 @@ export const strings = defineStrings({
     methods: 'Betalsätt',
     card: 'Kort',
     always: 'Alltid på',
-    problems: 'Att ta hand om',
-    noProblems: 'Inga misslyckade återbetalningar eller tvister',
-    problemsHint:
-      'Gör om en misslyckad återbetalning från fiskekortet, eller kontakta köparen. Tvister besvaras hos Stripe.',
-    failed_refund: 'Återbetalningen misslyckades',
+    debts: 'Skulder till köpare',
+    failed_refund: 'Återbetalningen misslyckades. Köparen har inte fått pengarna.',
+    waiting_refund:
+      'Återbetalningen väntar tills saldot hos Stripe räcker och skickas sedan av sig själv.',
+    nextTry: 'Nästa försök görs {{time}}.',
+    owedSince: 'Obetalt sedan {{date}}',
+    retry: 'Försök igen',
+    retried: 'Stripe har tagit emot återbetalningen',
+    repay: 'Betalt på annat sätt',
+    repayTitle: 'Har ni betalat tillbaka {{amount}}?',
+    repayMessage:
+      'Anteckna det så fort ni betalar via bank, Swish eller kontant, så att det inte återbetalas två gånger. Köparen får besked och det bokförs.',
+    repayConfirm: 'Anteckna som betalt',
+    repaid: 'Antecknat som betalt',
+    problems: 'Tvister',
+    noProblems: 'Inga tvister',
+    problemsHint: 'Tvister besvaras hos Stripe.',
     open_dispute: 'Bestridd av köparen',
     lost_dispute: 'Förlorad tvist',
   },
@@ -62,6 +100,13 @@ export const strings = defineStrings({
       'Kostenpflichtige Karten werden erst verkauft, wenn Stripe das Konto freigegeben hat. Kostenlose werden weiter ausgegeben.',
     active: 'Bereit für Zahlungen',
     active_message: 'Käufer zahlen direkt auf das Konto des Vereins, das an eure Bank auszahlt.',
+    disconnected: 'Euer Stripe-Konto ist getrennt',
+    disconnected_message:
+      'Kostenpflichtige Karten werden erst verkauft, wenn ihr ein neues Konto verbindet. Frühere Zahlungen bleiben im alten Konto und werden in dessen Dashboard erstattet.',
+    payoutsStopped:
+      'Stripe zahlt nicht an eure Bank aus. Käufer können weiter zahlen. Im Stripe-Dashboard steht, was fehlt.',
+    swishPending:
+      'Stripe hat Swish für euer Konto nicht freigegeben, daher können Käufer nur mit Karte zahlen.',
     connect: 'Auszahlungskonto verbinden',
     continue: 'Bei Stripe fortfahren',
     dashboard: 'Stripe-Dashboard öffnen',
@@ -69,11 +114,23 @@ export const strings = defineStrings({
     methods: 'Zahlungsarten',
     card: 'Karte',
     always: 'Immer an',
-    problems: 'Zu erledigen',
-    noProblems: 'Keine gescheiterten Erstattungen oder Anfechtungen',
-    problemsHint:
-      'Wiederhole eine gescheiterte Erstattung bei ihrer Karte oder wende dich an den Käufer. Anfechtungen werden bei Stripe beantwortet.',
-    failed_refund: 'Erstattung gescheitert',
+    debts: 'Schulden bei Käufern',
+    failed_refund: 'Die Erstattung ist gescheitert. Der Käufer hat das Geld nicht erhalten.',
+    waiting_refund:
+      'Die Erstattung wartet, bis euer Guthaben bei Stripe reicht, und geht dann von selbst hinaus.',
+    nextTry: 'Nächster Versuch: {{time}}.',
+    owedSince: 'Offen seit {{date}}',
+    retry: 'Erneut versuchen',
+    retried: 'Stripe hat die Erstattung angenommen',
+    repay: 'Anders bezahlt',
+    repayTitle: 'Habt ihr {{amount}} zurückgezahlt?',
+    repayMessage:
+      'Vermerke es, sobald ihr per Überweisung, Swish oder bar zahlt, damit nicht doppelt erstattet wird. Der Käufer wird informiert, und es wird gebucht.',
+    repayConfirm: 'Als bezahlt vermerken',
+    repaid: 'Als bezahlt vermerkt',
+    problems: 'Anfechtungen',
+    noProblems: 'Keine Anfechtungen',
+    problemsHint: 'Anfechtungen werden bei Stripe beantwortet.',
     open_dispute: 'Vom Käufer angefochten',
     lost_dispute: 'Anfechtung verloren',
   },

@@ -77,6 +77,26 @@ export const paymentMessages: Messages<typeof paymentErrors> = {
     sv: 'Betaltjänsten nekade återbetalningen. Betalningen kan vara bestridd eller för gammal.',
     de: 'Der Zahlungsdienst hat die Erstattung abgelehnt. Die Zahlung ist vielleicht angefochten oder zu alt.',
   },
+  refund_failed: {
+    en: 'The refund failed, and no money was sent. Check that your balance at Stripe covers it.',
+    sv: 'Återbetalningen misslyckades och inga pengar skickades. Kontrollera att saldot hos Stripe räcker.',
+    de: 'Die Erstattung ist gescheitert, und es wurde kein Geld gesendet. Prüfe, ob euer Guthaben bei Stripe reicht.',
+  },
+  refund_changed: {
+    en: 'Another refund was made before this one, so nothing was done. Check what is left.',
+    sv: 'En annan återbetalning hann före, så inget gjordes. Kontrollera vad som är kvar.',
+    de: 'Eine andere Erstattung kam zuvor, daher wurde nichts getan. Prüfe, was noch offen ist.',
+  },
+  refund_in_progress: {
+    en: 'Another refund of this payment is in progress. Wait a moment.',
+    sv: 'En annan återbetalning av den här betalningen pågår. Vänta en stund.',
+    de: 'Eine andere Erstattung dieser Zahlung läuft gerade. Warte einen Moment.',
+  },
+  seller_disconnected: {
+    en: 'The Stripe account that took this payment is disconnected, so it cannot be refunded from here.',
+    sv: 'Stripe-kontot som tog emot betalningen är bortkopplat, så den kan inte återbetalas härifrån.',
+    de: 'Das Stripe-Konto dieser Zahlung ist getrennt, daher lässt sie sich hier nicht erstatten.',
+  },
   payment_unavailable: {
     en: 'The payment service cannot be reached. Try again in a moment.',
     sv: 'Betaltjänsten går inte att nå. Försök igen om en stund.',

@@ -22,19 +22,38 @@ export interface PaymentTables {
     account: string | null;
     /** Null for a free permit, and until the provider has answered. */
     providerRef: string | null;
-    /** Money for which no license could be given is `returning`, and `returned` once refunded. */
+    /** Money for which no license could be given is `returning`, until all of it is back and it is `returned`. */
     status: 'open' | 'paid' | 'cancelled' | 'returning' | 'returned';
+    /** Set while a request decides what to give back. */
+    refundLockKey: string | null;
+    refundLockedUntil: Timestamp | null;
     createdAt: Timestamp;
   };
-  /** Refunds and disputes, as the provider last told of them. */
+  /** Money that is owed to a buyer. A row is removed once it is paid. */
+  debts: {
+    paymentId: string;
+    holderName: string | null;
+    /** All that the buyer should get back of this payment, including what they already have. */
+    promisedOre: number;
+    /** Owed, with no refund under way. */
+    unsentOre: number;
+    /** Owed, in a refund that waits for the seller's balance. */
+    waitingOre: Generated<number>;
+    tries: Generated<number>;
+    /** The next automatic try. Null when it is left to an admin. */
+    retryAt: Timestamp | null;
+    /** Whether the buyer and the admins have been mailed. */
+    isTold: Generated<boolean>;
+    createdAt: Timestamp;
+  };
+  /** Refunds and disputes, as the provider last told of them, and repayments that admins recorded. */
   paymentReturns: {
     reference: string;
     paymentId: string;
     orgId: string;
-    kind: 'refund' | 'dispute';
+    kind: 'refund' | 'repayment' | 'dispute';
     amountOre: number;
-    /** `completed`: the buyer has the money. `undone`: the refund failed or the seller won. */
-    status: 'pending' | 'completed' | 'undone';
+    status: 'waiting' | 'pending' | 'completed' | 'undone';
     createdAt: Timestamp;
   };
   moneyRows: {
@@ -48,6 +67,8 @@ export interface PaymentTables {
     vatRate: VatRate;
     /** Who took a fee. Null on other rows. */
     feeTo: 'provider' | 'platform' | null;
+    /** A refund that the seller paid from its own bank, which the provider knows nothing of. */
+    isByHand: Generated<boolean>;
     /** The provider's name for the movement, so that it is booked once. */
     reference: string;
     bookedAt: Timestamp;

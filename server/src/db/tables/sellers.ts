@@ -28,6 +28,10 @@ export interface SellerTables {
     salesWait: GeneratedAlways<boolean>;
     takesPayments: Generated<boolean>;
     offersSwish: Generated<boolean>;
+    /** These three are the provider's word about the account. */
+    takesSwish: Generated<boolean>;
+    paysOut: Generated<boolean>;
+    isDisconnected: Generated<boolean>;
     bookAccounts: JsonWithDefault<Partial<BookAccounts>>;
     createdAt: TimestampWithDefault;
   };

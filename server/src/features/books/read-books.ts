@@ -9,7 +9,10 @@ import { isDuring, swedishDayOf } from '../../db/swedish-day.ts';
 import type { MoneyRow } from '../payments/money-rows.ts';
 
 /** A day's money rows of one sort, added up. */
-export type DaySum = Pick<MoneyRow, 'kind' | 'vatRate' | 'feeTo' | 'amountOre' | 'vatOre'> & {
+export type DaySum = Pick<
+  MoneyRow,
+  'kind' | 'vatRate' | 'feeTo' | 'isByHand' | 'amountOre' | 'vatOre'
+> & {
   day: string;
 };
 
@@ -28,12 +31,12 @@ export async function readBooks(db: Db, orgId: string, period: BookPeriod): Prom
     .executeTakeFirstOrThrow();
   const sums = await db
     .selectFrom('moneyRows')
-    .select([swedishDayOf('bookedAt').as('day'), 'kind', 'vatRate', 'feeTo'])
+    .select([swedishDayOf('bookedAt').as('day'), 'kind', 'vatRate', 'feeTo', 'isByHand'])
     .select([sql<number>`sum(amount_ore)`.as('amountOre'), sql<number>`sum(vat_ore)`.as('vatOre')])
     .where('orgId', '=', orgId)
     .where(isDuring('bookedAt', period))
-    .groupBy(['day', 'kind', 'vatRate', 'feeTo'])
-    .orderBy(sql`1, 2 desc, 3, 4`)
+    .groupBy(['day', 'kind', 'vatRate', 'feeTo', 'isByHand'])
+    .orderBy(sql`1, 2 desc, 3, 4, 5`)
     .execute();
   return { ...org, accounts: bookAccounts.cast(org.bookAccounts), sums };
 }

@@ -9,6 +9,7 @@ type Account = keyof BookAccounts;
 
 const ACCOUNT_NAMES: [Account, string][] = [
   ['receivable', 'Fordringar för kontokort och kuponger'],
+  ['bank', 'Företagskonto'],
   ['vat25', 'Utgående moms 25 %'],
   ['vat6', 'Utgående moms 6 %'],
   ['sales25', 'Försäljning 25 % moms'],
@@ -34,8 +35,15 @@ function quoted(text: string): string {
 }
 
 /** Debit is positive. What the provider owes the seller is set against income and VAT, or a cost. */
-function entriesOf({ kind, feeTo, vatRate, amountOre, vatOre }: DaySum): [Account, number][] {
-  const receivable: [Account, number] = ['receivable', amountOre];
+function entriesOf({
+  kind,
+  feeTo,
+  isByHand,
+  vatRate,
+  amountOre,
+  vatOre,
+}: DaySum): [Account, number][] {
+  const receivable: [Account, number] = [isByHand ? 'bank' : 'receivable', amountOre];
   if (kind === 'fee')
     return [receivable, [feeTo === 'platform' ? 'platformFees' : 'providerFees', -amountOre]];
   if (vatRate === 0) return [receivable, ['sales0', -amountOre]];

@@ -6,8 +6,11 @@ import { digestOf } from '../../digest.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action, Answer } from '../../http/route.ts';
 import type { Caller } from '../../http/session.ts';
+import { unlessDisconnected } from '../../providers/payment/provider.ts';
+import { dropCheckout } from '../payments/book-payment.ts';
 import { sealOrder } from '../payments/order.ts';
 import { hasLapsed, type PaymentRow } from '../payments/payment-row.ts';
+import { refreshAccount } from '../payouts/refresh-account.ts';
 import type { Purchase } from './check-purchase.ts';
 import { type Checkout, openCheckout } from './open-checkout.ts';
 import { type Offer, readOffer } from './read-offer.ts';
@@ -26,18 +29,19 @@ function nothingToPay({ id, licenseId, amountOre }: PaymentRow): Started {
 
 /** Safe to repeat: the provider gives a license one payment, and the buyer can pay only after this. */
 async function startPayment(
-  { db, keys, payments }: Context,
+  context: Context,
   { payment, license }: Checkout,
   { offersSwish, areaName, terms }: Pick<Offer, 'offersSwish' | 'areaName' | 'terms'>,
   buyerEmail: string,
 ): Promise<Started> {
+  const { db, keys, payments } = context;
   const { account, providerRef } = payment;
   if (!account) return nothingToPay(payment);
 
   const provider = payments.forAccount(account);
-  const { id, state, clientSecret } = providerRef
-    ? await provider.confirm(providerRef)
-    : await provider.createPayment(license.id, payment.amountOre, {
+  const started = providerRef
+    ? provider.confirm(providerRef)
+    : provider.createPayment(license.id, payment.amountOre, {
         description: `Fiskekort ${formatCardNumber(license.cardNumber)}`,
         offersSwish,
         sealedOrder: sealOrder(keys, payment, license, {
@@ -45,6 +49,13 @@ async function startPayment(
           buyerEmail,
         }),
       });
+  const found = await unlessDisconnected(started);
+  if (!found) {
+    await refreshAccount(context, account);
+    await dropCheckout(context, payment);
+    throw new Refusal('payments_paused');
+  }
+  const { id, state, clientSecret } = found;
   if (state === 'cancelled') throw lapsed();
   if (state === 'succeeded') return nothingToPay(payment);
   const stored = await db
@@ -56,8 +67,8 @@ async function startPayment(
     .executeTakeFirst();
   if (!stored) throw lapsed();
 
-  const { name, publishableKey } = payments;
-  const sheet = { provider: name, offersSwish, publishableKey, account, clientSecret };
+  const { name, publishableKey, swishNotice } = payments;
+  const sheet = { provider: name, offersSwish, swishNotice, publishableKey, account, clientSecret };
   return { ...nothingToPay(payment), sheet };
 }
 

@@ -8,7 +8,7 @@ import { digestOf } from '../../digest.ts';
 import { requireReports } from '../catch-reports/require-reports.ts';
 import { insertLicense, type LicenseRow } from '../licenses/write-license.ts';
 import { cancelOpenPayments } from '../payments/cancel-payment.ts';
-import { PAYMENT_COLUMNS, type PaymentRow } from '../payments/payment-row.ts';
+import type { PaymentRow } from '../payments/payment-row.ts';
 import { checkPurchase, type Purchase } from './check-purchase.ts';
 import { isFull, sharesTaken, requireShare, soldOut } from '../licenses/quota.ts';
 import type { Offer } from './read-offer.ts';
@@ -83,7 +83,7 @@ export async function openCheckout(
         createdAt,
       })
       .onConflict((row) => row.doNothing())
-      .returning(PAYMENT_COLUMNS)
+      .returningAll()
       .executeTakeFirst();
     if (!payment) return null;
 

@@ -44,7 +44,7 @@ const findOffer = batchedLookup('permitProducts.id', (db) =>
       'payoutAccount',
       'takesPayments',
       'salesWait',
-      'offersSwish',
+      sql<boolean>`offers_swish and takes_swish`.as('offersSwish'),
       sql<boolean>`permit_products.active and published and organizations.active`.as('isListed'),
       sql<boolean>`catch_reporting = 'required'`.as('requiresReports'),
     ]),

@@ -1,14 +1,14 @@
 import type { Context } from '../../context.ts';
+import { dropCheckout } from './book-payment.ts';
 import type { PaymentRow } from './payment-row.ts';
-import { dropCheckout, type Settlement, settlePayment } from './settle-payment.ts';
+import { type Settlement, settlementOf, settlePayment } from './settle-payment.ts';
 
 /** Cancels at the provider first, so that money which beat us to it still yields its license. */
 export async function cancelPayment(context: Context, payment: PaymentRow): Promise<Settlement> {
   const { account, providerRef } = payment;
   // The buyer is given the means to pay only once the provider's reference is stored.
-  if (!account || !providerRef) return dropCheckout(context, payment);
-  const answer = await context.payments.forAccount(account).cancel(providerRef);
-  return settlePayment(context, payment, answer);
+  if (!account || !providerRef) return settlementOf(context, await dropCheckout(context, payment));
+  return settlePayment(context, payment, context.payments.forAccount(account).cancel(providerRef));
 }
 
 /**

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { batchedLookup } from '../../db/batched-lookup.ts';
 import { notFound } from '../../http/errors.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
-import { PAYMENT_COLUMNS, type PaymentRow } from './payment-row.ts';
+import type { PaymentRow } from './payment-row.ts';
 import type { Settlement } from './settle-payment.ts';
 
 interface OwnPayment {
@@ -11,7 +11,7 @@ interface OwnPayment {
   userId: string;
 }
 
-const findPayment = batchedLookup('id', (db) => db.selectFrom('payments').select(PAYMENT_COLUMNS));
+const findPayment = batchedLookup('id', (db) => db.selectFrom('payments').selectAll());
 const findLicense = batchedLookup('licenses.id', selectLicenses);
 
 /** Takes one step with the caller's own payment, unless it is paid, and says how it then stands. */

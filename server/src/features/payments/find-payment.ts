@@ -22,10 +22,12 @@ export function findPayment(db: Db, at: AtProvider): Promise<PaymentRow | undefi
 /** A second charge for one order gets a record of its own, so that refunding it spares the license. */
 async function recordDuplicate(trx: Trx, { payment }: Order, at: AtProvider): Promise<void> {
   const { orgId, amountOre, vatRate, createdAt } = payment;
-  const copied = { orgId, amountOre, vatRate, createdAt };
+  const userId = trx.selectFrom('payments').select('userId').where('id', '=', payment.id);
+  const copied = { orgId, userId, amountOre, vatRate, createdAt };
+  // With no timing it can give no license, so settling it opens a debt.
   await trx
     .insertInto('payments')
-    .values({ ...copied, ...at, licenseId: randomUUID(), status: 'returning' })
+    .values({ ...copied, ...at, licenseId: randomUUID(), status: 'cancelled' })
     .execute();
 }
 

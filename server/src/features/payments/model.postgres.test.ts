@@ -1,6 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { createCheckout } from '@fishing-permits/domain/api/checkout';
-import { cancelPayment, confirmPayment, refundLicense } from '@fishing-permits/domain/api/payments';
+import {
+  cancelPayment,
+  confirmPayment,
+  recordRepayment,
+  refundLicense,
+  retryDebt,
+} from '@fishing-permits/domain/api/payments';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createSeller, createUser } from '../../../test/factories.ts';
@@ -16,7 +24,7 @@ const QUOTA = 2;
 server.clock.set('2027-06-01T06:00:00Z');
 
 /** One order, and all that buyer, bank, admin and server can do to it in any order. */
-async function createOrder({ productId, admin }: Awaited<ReturnType<typeof createSeller>>) {
+async function createOrder({ productId, admin, orgId }: Awaited<ReturnType<typeof createSeller>>) {
   const buyer = await createUser(server);
   const body = purchaseOf(server, { productId });
   const known = { paymentId: '', licenseId: '', intentId: 'none' };
@@ -26,6 +34,8 @@ async function createOrder({ productId, admin }: Awaited<ReturnType<typeof creat
   const ownItem = (object: string) =>
     stripe.all(object).findLast(({ payment_intent: id }) => id === known.intentId);
   const isPaid = () => stripe.get(known.intentId).status === 'succeeded';
+  const account = `acct_${orgId}`;
+  const debt = () => ({ orgId, id: known.paymentId });
 
   return {
     async checkOut() {
@@ -34,15 +44,25 @@ async function createOrder({ productId, admin }: Awaited<ReturnType<typeof creat
     },
     decline: () => stripe.pay(known.intentId, 'pm_card_chargeDeclined'),
     pay: () => stripe.pay(known.intentId),
+    payBySwish: () => stripe.pay(known.intentId, 'pm_swish'),
     payLate: () =>
       stripe.get(known.intentId).status === 'canceled' &&
-      stripe.capture(stripe.get(known.intentId)),
+      stripe.capture(stripe.get(known.intentId), 'swish'),
     confirm: () => ask(confirmPayment),
     cancel: () => ask(cancelPayment),
     refundAll: () => refund(),
     refundPart: () => refund(3333),
     refundInDashboard: () => stripe.refund(known.intentId),
     failRefund: () => ownItem('refund') && stripe.conclude(ownItem('refund')!, 'failed'),
+    emptyBalance: () => stripe.shortOfFunds.add(account),
+    topUp: () => stripe.topUp(account),
+    crashStripe: (pick: number) => stripe.crashes.push(pick % 2 ? 'before' : 'after'),
+    retryDebt: () => admin.api(retryDebt, { params: debt() }),
+    repayByHand: () =>
+      admin.api(recordRepayment, {
+        params: debt(),
+        body: { requestId: randomUUID(), amountOre: 12_500 },
+      }),
     loseDispute: () =>
       isPaid() && !ownItem('dispute') && stripe.conclude(stripe.dispute(known.intentId), 'lost'),
     webhook: (pick: number) =>
@@ -52,16 +72,23 @@ async function createOrder({ productId, admin }: Awaited<ReturnType<typeof creat
   };
 }
 
-const COMMON = ['checkOut', 'pay', 'pay', 'confirm', 'webhook'] as const;
+const COMMON = ['checkOut', 'pay', 'payBySwish', 'confirm', 'webhook'] as const;
 const RARE = [
   'decline',
   'payLate',
   'payLate',
   'cancel',
   'refundAll',
+  'refundAll',
   'refundPart',
   'refundInDashboard',
   'failRefund',
+  'failRefund',
+  'emptyBalance',
+  'topUp',
+  'crashStripe',
+  'retryDebt',
+  'repayByHand',
   'loseDispute',
   'sweep',
   'wait',
@@ -93,7 +120,7 @@ test('whatever repeats, fails or comes late, no money lacks its license and no l
   await fc.assert(
     fc.asyncProperty(
       fc.boolean(),
-      fc.array(moment, { minLength: 6, maxLength: 12 }),
+      fc.array(moment, { minLength: 8, maxLength: 16 }),
       async (hasQuota, moments) => {
         const seller = await createSeller(server, {
           org: { vatRate: 6 },
@@ -109,11 +136,21 @@ test('whatever repeats, fails or comes late, no money lacks its license and no l
         }
 
         stripe.network.state = 'up';
+        stripe.crashes.length = 0;
         server.clock.advance(31 * 60_000);
         await deliverEvents();
         await sweep();
         await deliverEvents();
         sold = await expectMoneyAccountedFor(server.db, stripe);
+
+        // With money in the account, every debt is paid, unless it is left to an admin.
+        stripe.topUp(`acct_${seller.orgId}`);
+        server.clock.advance(DAY_MS);
+        await sweep();
+        await deliverEvents();
+        await expectMoneyAccountedFor(server.db, stripe);
+        const debts = server.db.selectFrom('debts').selectAll().where('retryAt', 'is not', null);
+        expect(await debts.execute()).toEqual([]);
         const licenses = await server.db
           .selectFrom('licenses')
           .select('status')

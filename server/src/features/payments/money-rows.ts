@@ -3,34 +3,64 @@ import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
-import type { CapturedPayment } from '../../providers/payment/provider.ts';
+import type { CapturedPayment, Return } from '../../providers/payment/provider.ts';
 import { creditNoteMail } from '../receipts/mail-jobs.ts';
 import type { PaymentRow } from './payment-row.ts';
 
 export type MoneyRow = Omit<Selectable<Tables['moneyRows']>, 'id'>;
 
 type Payment = Pick<PaymentRow, 'id' | 'orgId' | 'vatRate'>;
-export type Movement = Pick<MoneyRow, 'kind' | 'reference' | 'amountOre' | 'bookedAt' | 'feeTo'>;
+export type Movement = Pick<
+  MoneyRow,
+  'kind' | 'reference' | 'amountOre' | 'bookedAt' | 'feeTo' | 'isByHand'
+>;
 
-/** All that the books should hold for a payment, going by what the provider says of it. */
-export function movementsOf(captured: CapturedPayment, now: Date): Movement[] {
-  if (captured.currency !== 'SEK') return [];
-  const { id, paidAt, fees, returns } = captured;
+function saleMovements({ id, currency, amountOre, paidAt, fees }: CapturedPayment): Movement[] {
+  if (currency !== 'SEK') return [];
   return [
-    { kind: 'sale', reference: id, amountOre: captured.amountOre, bookedAt: paidAt, feeTo: null },
-    ...fees.map(({ reference, amountOre, at, to }): Movement => ({
+    { kind: 'sale', reference: id, amountOre, bookedAt: paidAt, feeTo: null, isByHand: false },
+    ...fees.map((fee): Movement => ({
       kind: 'fee',
+      reference: fee.reference,
+      amountOre: -fee.amountOre,
+      bookedAt: fee.at,
+      feeTo: fee.to,
+      isByHand: false,
+    })),
+  ];
+}
+
+/** A refund is booked once the provider sends it, so one that fails before that leaves no rows. */
+function returnMovements(returns: Return[], now: Date, booked: Movement[]): Movement[] {
+  return returns.flatMap(({ kind, reference, amountOre, at, status, regainedOre = 0 }) => {
+    const isBooked = booked.some((row) => row.reference === reference);
+    if (kind === 'refund' && !isBooked && (status === 'waiting' || status === 'undone')) return [];
+    const made: Movement = {
+      kind: kind === 'dispute' ? 'dispute' : 'refund',
       reference,
       amountOre: -amountOre,
       bookedAt: at,
-      feeTo: to,
-    })),
-    ...returns.flatMap(({ kind, reference, amountOre, at, status }) => {
-      const made = { kind, reference, amountOre: -amountOre, bookedAt: at, feeTo: null };
-      const undone = { reference: `${reference}:undone`, amountOre, bookedAt: now.toISOString() };
-      return status === 'undone' ? [made, { ...made, ...undone }] : [made];
-    }),
-  ];
+      feeTo: null,
+      isByHand: kind === 'repayment',
+    };
+    const undoneOre = status === 'undone' ? amountOre : regainedOre;
+    const undone = {
+      reference: `${reference}:undone`,
+      amountOre: undoneOre,
+      bookedAt: now.toISOString(),
+    };
+    return undoneOre > 0 ? [made, { ...made, ...undone }] : [made];
+  });
+}
+
+/** All that the books should hold for a payment, going by what the provider says of it. */
+export function movementsOf(
+  captured: CapturedPayment,
+  now: Date,
+  booked: Movement[] = [],
+): Movement[] {
+  const sale = saleMovements(captured);
+  return sale.length > 0 ? [...sale, ...returnMovements(captured.returns, now, booked)] : [];
 }
 
 /**
@@ -39,12 +69,11 @@ export function movementsOf(captured: CapturedPayment, now: Date): Movement[] {
  */
 export function moneyRowsFor(
   { id: paymentId, orgId, vatRate }: Payment,
-  captured: CapturedPayment,
-  now: Date,
+  movements: Movement[],
   booked: MoneyRow[] = [],
 ): MoneyRow[] {
   const rows = [...booked];
-  for (const movement of movementsOf(captured, now)) {
+  for (const movement of movements) {
     const { kind, reference } = movement;
     if (rows.some((row) => row.kind === kind && row.reference === reference)) continue;
     const taxed = rows.filter((row) => row.kind !== 'fee');
@@ -60,26 +89,39 @@ export function readMoneyRows(db: Db, paymentId: string): Promise<MoneyRow[]> {
   return db.selectFrom('moneyRows').selectAll().where('paymentId', '=', paymentId).execute();
 }
 
-/** Adds the rows that are missing, and mails a credit note for each new refund of a license. */
-export async function addMoneyRows(
+/** Adds the rows of the sale and its fees, unless they are there. */
+export async function bookSale(
   trx: Trx,
-  { jobs, now }: Context,
-  payment: PaymentRow,
+  payment: Payment,
   captured: CapturedPayment,
 ): Promise<void> {
-  // Only a return's VAT depends on earlier rows. The insert skips any other row that is there.
-  const booked = captured.returns.length > 0 ? await readMoneyRows(trx, payment.id) : [];
-  const rows = moneyRowsFor(payment, captured, now(), booked);
+  const rows = moneyRowsFor(payment, saleMovements(captured));
   if (rows.length === 0) return;
-  const added = await trx
+  await trx
     .insertInto('moneyRows')
     .values(rows)
     .onConflict((row) => row.doNothing())
-    .returning(['id', 'kind', 'amountOre'])
     .execute();
-  if (payment.status !== 'paid') return;
-  for (const { id, kind, amountOre } of added) {
-    if (kind === 'refund' && amountOre < 0)
+}
+
+/** Adds the rows that are missing, and mails a credit note for each new refund of a license. */
+export async function bookReturns(
+  trx: Trx,
+  { jobs, now }: Context,
+  payment: PaymentRow,
+  returns: Return[],
+): Promise<void> {
+  const booked = await readMoneyRows(trx, payment.id);
+  // Money in another currency is not in the books, and neither is its return.
+  if (booked.length === 0) return;
+  for (const row of moneyRowsFor(payment, returnMovements(returns, now(), booked), booked)) {
+    const { id } = await trx
+      .insertInto('moneyRows')
+      .values(row)
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    const isSentByProvider = row.kind === 'refund' && row.amountOre < 0 && !row.isByHand;
+    if (isSentByProvider && payment.status === 'paid')
       await jobs.enqueue(trx, creditNoteMail, { moneyRowId: id });
   }
 }

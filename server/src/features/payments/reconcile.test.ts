@@ -59,6 +59,7 @@ test('with no webhook at all, the nights bring late money, refunds, failures and
   expect((await refunded.license())!.status).toBe('revoked');
 
   await nightsLater(60);
+  await sweep();
   stripe.conclude(dispute, 'lost');
   await nightsLater(1);
   expect((await disputed.license())!.status).toBe('revoked');

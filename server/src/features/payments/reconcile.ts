@@ -8,6 +8,7 @@ import { type AtProvider, findPayment, recordOf } from './find-payment.ts';
 import { type Movement, movementsOf, readMoneyRows } from './money-rows.ts';
 import { openOrder } from './order.ts';
 import { settlePayment } from './settle-payment.ts';
+import { unpaidDebts } from './unpaid-debts.ts';
 
 export interface Difference {
   seller: string;
@@ -25,7 +26,7 @@ interface Options {
 
 export const NO_ANSWER = 'the provider did not answer about it';
 
-/** Well within the provider's rate limit, however many sellers are being read. */
+/** How many payments are read at once, however many sellers are being read. */
 const atProvider = pLimit(8);
 
 /** The longest that Stripe takes to report that a refund has failed. */
@@ -50,8 +51,9 @@ async function compare(
       ? [`the sale of card ${order.license.cardNumber} is missing here`]
       : ['a sale is missing here, and none of the HMAC_SECRETS opens its order'];
   }
-  const ours = (await readMoneyRows(db, payment.id)).map(describeRow);
-  const theirs = (captured ? movementsOf(captured, now()) : []).map(describeRow);
+  const booked = (await readMoneyRows(db, payment.id)).filter(({ isByHand }) => !isByHand);
+  const ours = booked.map(describeRow);
+  const theirs = (captured ? movementsOf(captured, now(), booked) : []).map(describeRow);
   return [
     ...theirs.filter((row) => !ours.includes(row)).map((row) => `${row} is missing here`),
     ...ours
@@ -62,6 +64,7 @@ async function compare(
 
 async function reconcileOne(context: Context, at: AtProvider, repair: boolean): Promise<Finding[]> {
   const { account, providerRef } = at;
+  await context.payments.waitForTurn();
   const found = await context.payments
     .forAccount(account)
     .confirm(providerRef)
@@ -81,7 +84,11 @@ async function reconcileOne(context: Context, at: AtProvider, repair: boolean): 
 }
 
 /** Payments that moved money since then, or whose refund or dispute can still change. */
-async function knownSince({ db }: Context, orgId: string, since: Date): Promise<string[]> {
+async function knownSince(
+  { db }: Context,
+  { id: orgId, account }: { id: string; account: string },
+  since: Date,
+): Promise<string[]> {
   const doubtedSince = new Date(since.getTime() - REFUND_DOUBT_MS).toISOString();
   const booked = db
     .selectFrom('moneyRows')
@@ -92,11 +99,12 @@ async function knownSince({ db }: Context, orgId: string, since: Date): Promise<
     .selectFrom('paymentReturns')
     .select('paymentId')
     .where('orgId', '=', orgId)
-    .where((eb) => eb('status', '=', 'pending').or('createdAt', '>=', doubtedSince));
+    .where((eb) => eb('status', 'in', ['waiting', 'pending']).or('createdAt', '>=', doubtedSince));
   const payments = await db
     .selectFrom('payments')
     .select('providerRef')
     .where('id', 'in', booked.union(undecided))
+    .where('account', '=', account)
     .execute();
   return payments.flatMap(({ providerRef }) => providerRef ?? []);
 }
@@ -121,7 +129,7 @@ export async function reconcileSeller(
     context.log.warn({ orgId: id }, 'the seller has disconnected its account');
     return null;
   }
-  const refs = new Set([...changed, ...(await knownSince(context, id, since))]);
+  const refs = new Set([...changed, ...(await knownSince(context, { id, account }, since))]);
   const found = await atProvider.map(refs, (providerRef) =>
     reconcileOne(context, { account, providerRef }, repair).catch(reportingFailure(providerRef)),
   );
@@ -139,5 +147,5 @@ export async function reconcile(context: Context, options: Options): Promise<Dif
     );
     for (const finding of found ?? []) differences.push({ ...finding, seller: name });
   }
-  return differences;
+  return [...differences, ...(await unpaidDebts(context))];
 }

@@ -2,6 +2,7 @@ import * as api from '@fishing-permits/domain/api/payments';
 import { route } from '../../http/route.ts';
 import { cancelPayment } from './cancel-payment.ts';
 import { outcomeAfter } from './confirm-payment.ts';
+import { listOwnDebts, recordRepayment, retryDebt } from './debt-actions.ts';
 import { refundLicense } from './refund-license.ts';
 import { settlePayment } from './settle-payment.ts';
 import { takeWebhook } from './take-webhook.ts';
@@ -15,4 +16,7 @@ export const paymentRoutes = [
   ),
   route(api.paymentWebhook, takeWebhook),
   route(api.refundLicense, refundLicense),
+  route(api.retryDebt, retryDebt),
+  route(api.recordRepayment, recordRepayment),
+  route(api.listOwnDebts, listOwnDebts),
 ];

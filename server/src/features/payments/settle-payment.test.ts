@@ -60,6 +60,8 @@ test('a webhook is only a hint: a false or altered one pays for nothing', async 
   const intent = stripe.get(intentId);
   const event = {
     object: 'event',
+    livemode: false,
+    created: intent.created,
     type: 'payment_intent.succeeded',
     account: intent.account,
     data: { object: { ...intent, status: 'succeeded' } },

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/jobs.ts';
 import { cancelPayment } from './cancel-payment.ts';
+import { payDebtIfDue } from './pay-debt.ts';
 import { hasLapsed, type PaymentRow } from './payment-row.ts';
 import { settlePayment } from './settle-payment.ts';
 
@@ -11,7 +12,10 @@ const AT_ONCE = 8;
 
 async function sweepOne(context: Context, payment: PaymentRow): Promise<void> {
   try {
-    if (payment.status === 'open' && hasLapsed(payment, context.now())) {
+    await context.payments.waitForTurn();
+    if (payment.status !== 'open') {
+      await payDebtIfDue(context, payment);
+    } else if (hasLapsed(payment, context.now())) {
       await cancelPayment(context, payment);
     } else if (payment.providerRef) {
       await settlePayment(context, payment);
@@ -21,18 +25,24 @@ async function sweepOne(context: Context, payment: PaymentRow): Promise<void> {
   }
 }
 
-/** Finishes what neither the app nor a webhook did: issues, cancels after 30 minutes, returns. */
+/** Finishes what neither the app nor a webhook did: issues, cancels after 30 minutes, pays debts. */
 export const sweepPayments: Job = {
   name: 'sweep-payments',
   schedule: '* * * * *',
   async run(context) {
-    const unfinished = await context.db
+    const { db } = context;
+    const now = context.now();
+    const open = db
       .selectFrom('payments')
       .selectAll()
-      .where('status', 'in', ['open', 'returning'])
-      .where('createdAt', '<', new Date(context.now().getTime() - HEAD_START_MS).toISOString())
-      .orderBy('createdAt')
-      .execute();
+      .where('status', '=', 'open')
+      .where('createdAt', '<', new Date(now.getTime() - HEAD_START_MS).toISOString());
+    const owed = db
+      .selectFrom('debts')
+      .innerJoin('payments', 'payments.id', 'paymentId')
+      .selectAll('payments')
+      .where('retryAt', '<=', now.toISOString());
+    const unfinished = await open.unionAll(owed).orderBy('createdAt').execute();
     await pLimit(AT_ONCE).map(unfinished, (payment) => sweepOne(context, payment));
   },
 };

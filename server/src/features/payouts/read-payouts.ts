@@ -3,45 +3,80 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 
-const MAX_PROBLEMS = 200;
+const MAX_DISPUTES = 200;
 
-/** Disputes that the seller has not won, and failed refunds that no later refund has replaced. */
-export function readProblems(db: Db, orgId: string): Promise<PayoutProblem[]> {
-  const isReplaced = sql`exists (
-    select from payment_returns later
-    where later.payment_id = r.payment_id and later.kind = 'refund'
-      and later.created_at > r.created_at and later.amount_ore >= r.amount_ore)`;
-  const kind = sql<PayoutProblem['kind']>`case
-    when r.kind = 'refund' then 'failed_refund'
-    when r.status = 'pending' then 'open_dispute'
-    else 'lost_dispute' end`;
-  return db
+/** Every debt, the oldest first. Money that waits for the seller's balance has a line of its own. */
+async function readDebts(db: Db, orgId: string): Promise<PayoutProblem[]> {
+  const debts = await db
+    .selectFrom('debts')
+    .innerJoin('payments', 'payments.id', 'paymentId')
+    .leftJoin('licenses', 'licenses.id', 'payments.licenseId')
+    .leftJoin('users', 'users.id', 'payments.userId')
+    .select(['paymentId', 'unsentOre', 'waitingOre', 'retryAt', 'debts.createdAt as happenedAt'])
+    .select(['licenses.id as licenseId', 'cardNumber', 'users.email as buyerEmail'])
+    .select((eb) => [
+      eb.ref('providerRef').$notNull().as('reference'),
+      eb.fn.coalesce('debts.holderName', 'users.displayName').as('holderName'),
+    ])
+    .where('payments.orgId', '=', orgId)
+    .orderBy('debts.createdAt')
+    .execute();
+  return debts
+    .flatMap(({ unsentOre, waitingOre, ...debt }): PayoutProblem[] => [
+      { ...debt, kind: 'failed_refund', amountOre: unsentOre },
+      { ...debt, kind: 'waiting_refund', amountOre: waitingOre, retryAt: null },
+    ])
+    .filter(({ amountOre }) => amountOre > 0);
+}
+
+/** Those that the seller has not won, the newest first. */
+async function readDisputes(db: Db, orgId: string): Promise<PayoutProblem[]> {
+  const kind = sql<PayoutProblem['kind']>`case r.status
+    when 'pending' then 'open_dispute' else 'lost_dispute' end`;
+  const disputes = await db
     .selectFrom('paymentReturns as r')
     .innerJoin('payments', 'payments.id', 'r.paymentId')
     .leftJoin('licenses', 'licenses.id', 'payments.licenseId')
-    .select(['r.reference', 'r.amountOre', 'r.createdAt as happenedAt', kind.as('kind')])
+    .select([
+      'r.reference',
+      'paymentId',
+      'r.amountOre',
+      'r.createdAt as happenedAt',
+      kind.as('kind'),
+    ])
     .select(['licenses.id as licenseId', 'cardNumber', 'holderName'])
     .where('r.orgId', '=', orgId)
-    .where(
-      sql<boolean>`case r.kind when 'dispute' then r.status <> 'undone'
-        else r.status = 'undone' and not ${isReplaced} end`,
-    )
+    .where('r.kind', '=', 'dispute')
+    .where('r.status', '<>', 'undone')
     .orderBy('r.createdAt', 'desc')
-    .limit(MAX_PROBLEMS)
+    .limit(MAX_DISPUTES)
     .execute();
+  return disputes.map((dispute) => ({ ...dispute, buyerEmail: null, retryAt: null }));
+}
+
+export async function readProblems(db: Db, orgId: string): Promise<PayoutProblem[]> {
+  return [...(await readDebts(db, orgId)), ...(await readDisputes(db, orgId))];
 }
 
 export async function readPayouts({ db, payments }: Context, orgId: string): Promise<Payouts> {
-  const { payoutAccount, takesPayments, offersSwish } = await db
+  const { payoutAccount, isDisconnected, takesPayments, ...methods } = await db
     .selectFrom('organizations')
-    .select(['payoutAccount', 'takesPayments', 'offersSwish'])
+    .select([
+      'payoutAccount',
+      'isDisconnected',
+      'takesPayments',
+      'offersSwish',
+      'takesSwish',
+      'paysOut',
+    ])
     .where('id', '=', orgId)
     .executeTakeFirstOrThrow();
   const unready = payoutAccount ? 'incomplete' : 'not_connected';
+  const connected = takesPayments ? 'active' : unready;
   return {
     provider: payments.name,
-    status: takesPayments ? 'active' : unready,
-    offersSwish,
+    status: isDisconnected ? 'disconnected' : connected,
+    ...methods,
     problems: await readProblems(db, orgId),
   };
 }

@@ -1,24 +1,39 @@
 import type { Context } from '../../context.ts';
+import { type AccountStatus, unlessDisconnected } from '../../providers/payment/provider.ts';
 import { recordEvent } from '../audit/record-event.ts';
 import { publishSeller } from '../catalogue/publish-areas.ts';
 
-/** Asks the provider whether the seller may take payments, and puts it on or off sale. */
+const NOTHING_ALLOWED: AccountStatus = { takesPayments: false, takesSwish: false, paysOut: false };
+
+/** Asks the provider what the seller's account may do, and puts the seller on or off sale. */
 export async function refreshAccount(
-  { db, payments, now }: Context,
+  { db, payments, now, settings, log }: Context,
   account: string,
 ): Promise<void> {
-  const takesPayments = await payments.takesPayments(account);
-  await db.transaction().execute(async (trx) => {
-    const seller = await trx
-      .updateTable('organizations')
-      .set({ takesPayments })
+  const found = await unlessDisconnected(payments.readAccount(account));
+  const status = { ...(found ?? NOTHING_ALLOWED), isDisconnected: !found };
+  const seller = await db.transaction().execute(async (trx) => {
+    const before = await trx
+      .selectFrom('organizations')
+      .select(['id', 'name', 'takesPayments'])
       .where('payoutAccount', '=', account)
-      .where('takesPayments', '<>', takesPayments)
-      .returning(['id', 'name'])
+      .forNoKeyUpdate()
       .executeTakeFirst();
-    if (!seller) return;
-    const event = { orgId: seller.id, subject: seller.name, happenedAt: now() };
-    await recordEvent(trx, { ...event, action: 'payouts_changed' });
-    await publishSeller(trx, seller.id);
+    if (!before) return null;
+    await trx.updateTable('organizations').set(status).where('id', '=', before.id).execute();
+    if (before.takesPayments !== status.takesPayments) {
+      const event = { orgId: before.id, subject: before.name, happenedAt: now() };
+      await recordEvent(trx, { ...event, action: 'payouts_changed' });
+      await publishSeller(trx, before.id);
+    }
+    return before;
   });
+  if (!seller || !status.takesPayments) return;
+
+  // Cards work without it, and the nightly catch-up comes here again.
+  await payments
+    .registerSite(account, new URL(settings.publicUrl).hostname)
+    .catch((err: unknown) =>
+      log.warn({ err, orgId: seller.id }, 'the site is not registered for wallets'),
+    );
 }

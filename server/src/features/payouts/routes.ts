@@ -10,9 +10,15 @@ const getPayouts: Action<typeof api.getPayouts> = async (context, { params: { or
   const waiting = await context.db
     .selectFrom('organizations')
     .select('payoutAccount')
-    .where((eb) => eb.and({ id: orgId, takesPayments: false }))
+    .where('id', '=', orgId)
+    .where((eb) => eb.or({ takesPayments: false, takesSwish: false, paysOut: false }))
     .executeTakeFirst();
-  if (waiting?.payoutAccount) await refreshAccount(context, waiting.payoutAccount);
+  if (waiting?.payoutAccount) {
+    // The page also lists debts, so it must open while the provider is down.
+    await refreshAccount(context, waiting.payoutAccount).catch((err: unknown) =>
+      context.log.warn({ err, orgId }, 'the payout account could not be read'),
+    );
+  }
   return readPayouts(context, orgId);
 };
 

@@ -102,6 +102,7 @@ export function createLocalGateway(parts: LocalParts): PaymentGateway {
   return {
     name: 'local',
     publishableKey: '',
+    swishNotice: null,
     forAccount: (account) => localProvider(parts, account),
     readWebhook(rawBody, headers) {
       const expected = Buffer.from(localSignature(parts.hmac, rawBody));
@@ -112,6 +113,8 @@ export function createLocalGateway(parts: LocalParts): PaymentGateway {
     },
     createAccount: async ({ orgId }) => `local_${orgId}`,
     onboardingUrl: async () => null,
-    takesPayments: async () => true,
+    readAccount: async () => ({ takesPayments: true, takesSwish: true, paysOut: true }),
+    registerSite: async () => {},
+    waitForTurn: async () => {},
   };
 }

@@ -1,5 +1,6 @@
 /** What the service needs from whoever moves the money. Amounts are öre and times are ISO strings. */
 import type { IncomingHttpHeaders } from 'node:http';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
 
 export interface Fee {
@@ -13,17 +14,23 @@ export interface Fee {
 /** Money on its way back to the buyer. */
 export interface Return {
   reference: string;
-  kind: 'refund' | 'dispute';
+  /** A `repayment` is made by the seller outside the provider, which never lists one. */
+  kind: 'refund' | 'repayment' | 'dispute';
   amountOre: number;
-  /** `completed`: the buyer has the money. `undone`: the refund failed or the seller won. */
-  status: 'pending' | 'completed' | 'undone';
+  /**
+   * `waiting`: the refund is held until the seller's balance covers it. `completed`: the buyer has
+   * the money. `undone`: the refund failed or the seller won.
+   */
+  status: 'waiting' | 'pending' | 'completed' | 'undone';
+  /** What the seller got back of a lost dispute, because it had already refunded that part. */
+  regainedOre?: number;
   /** As given to `refund`. Null on disputes and on refunds made in the provider's dashboard. */
   key: string | null;
   requestedBy: string | null;
   at: string;
 }
 
-interface PaymentFacts {
+export interface PaymentFacts {
   id: string;
   amountOre: number;
   currency: string;
@@ -61,7 +68,7 @@ export interface RefundDetails {
 
 /**
  * Payments to one seller. Each method gives the payment as it then stands, and rejects with the
- * refusal `payment_unavailable` when the provider is down or slow.
+ * refusal `payment_unavailable` when the provider is down or slow, or with `seller_disconnected`.
  */
 export interface PaymentProvider {
   /** The same license always gets the same payment. */
@@ -72,7 +79,7 @@ export interface PaymentProvider {
   ): Promise<ProviderPayment>;
   /** Asks how it went. Rejects with `not_found` for another seller's payment. */
   confirm(paymentId: string): Promise<ProviderPayment>;
-  /** Rejects with `refund_refused`. */
+  /** Rejects with `refund_refused`. A refund that is made and fails at once comes back as `undone`. */
   refund(paymentId: string, details?: RefundDetails): Promise<ProviderPayment>;
   /** A payment that is past cancelling comes back unchanged. */
   cancel(paymentId: string): Promise<ProviderPayment>;
@@ -85,22 +92,52 @@ export interface ProviderEvent {
   account: string;
   /** Null when it is the account that changed. */
   paymentId: string | null;
+  /** The payment as the event tells of it, if it says that it was paid. */
+  paid?: CapturedPayment;
 }
 
 interface NewAccount {
   orgId: string;
   name: string;
   email: string;
+  /** The account that the seller has disconnected. */
+  replaces?: string;
+}
+
+export interface AccountStatus {
+  takesPayments: boolean;
+  takesSwish: boolean;
+  /** Whether the balance is paid out to the seller's bank. */
+  paysOut: boolean;
 }
 
 export interface PaymentGateway {
   name: 'local' | 'stripe';
   publishableKey: string;
+  /** The operator's wording of what a Swish payer must be told. Null gives the app's own. */
+  swishNotice: string | null;
   forAccount(account: string): PaymentProvider;
   /** Null for an event of no interest. Throws the refusal `bad_signature`. */
   readWebhook(rawBody: string, headers: IncomingHttpHeaders): ProviderEvent | null;
   createAccount(seller: NewAccount): Promise<string>;
   /** Where the seller completes its account. Null when there is nothing to complete. */
   onboardingUrl(account: string, returnUrl: string): Promise<string | null>;
-  takesPayments(account: string): Promise<boolean>;
+  /** Rejects with `seller_disconnected`. */
+  readAccount(account: string): Promise<AccountStatus>;
+  /** Lets the seller take Apple Pay and Google Pay on this site. Safe to repeat. */
+  registerSite(account: string, hostname: string): Promise<void>;
+  /** Work that goes through many payments awaits this before each, to keep under the rate limit. */
+  waitForTurn(): Promise<void>;
+}
+
+/** The provider's answer, or null if the seller has disconnected the account. */
+export async function unlessDisconnected<Answer>(
+  answer: Answer | Promise<Answer>,
+): Promise<Answer | null> {
+  try {
+    return await answer;
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'seller_disconnected') return null;
+    throw error;
+  }
 }

@@ -2,6 +2,7 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { Stripe } from 'stripe';
 import type { PaymentProvider, ProviderPayment } from './provider.ts';
+import { withUnspoiltKey } from './stripe-limits.ts';
 import { type Aftermath, describeIntent, expanded, toMetadata } from './stripe-payment.ts';
 
 const NOTHING_SINCE: Aftermath = { refunds: [], disputes: [], feeRefunds: [] };
@@ -80,40 +81,42 @@ export function stripeProvider(
   return {
     confirm,
     async createPayment(licenseId, amountOre, { description, offersSwish, sealedOrder } = {}) {
-      const intent = await stripe.paymentIntents.create(
-        {
-          amount: amountOre,
-          currency: 'sek',
-          allowed_payment_method_types: offersSwish ? ['card', 'swish'] : ['card'],
-          // The default captures in the background, and the fees would then be unknown at first.
-          capture_method: 'automatic',
-          application_fee_amount: platformFeeOre(amountOre) || undefined,
-          description,
-          metadata: { licenseId, ...toMetadata(sealedOrder) },
-        },
-        { ...onAccount, idempotencyKey: `payment-${licenseId}` },
+      const payment: Stripe.PaymentIntentCreateParams = {
+        amount: amountOre,
+        currency: 'sek',
+        allowed_payment_method_types: offersSwish ? ['card', 'swish'] : ['card'],
+        // The default captures in the background, and the fees would then be unknown at first.
+        capture_method: 'automatic',
+        application_fee_amount: platformFeeOre(amountOre) || undefined,
+        description,
+        metadata: { licenseId, ...toMetadata(sealedOrder) },
+      };
+      // A payment that a failed request left behind does no harm, since nobody was given its secret.
+      const intent = await withUnspoiltKey(`payment-${licenseId}`, (idempotencyKey) =>
+        stripe.paymentIntents.create(payment, { ...onAccount, idempotencyKey }),
       );
       return describe(intent);
     },
-    async refund(id, { amountOre, key = 'full', requestedBy } = {}) {
-      // Stripe forgets an idempotency key after a day, so the refund carries ours as well.
-      const intent = await retrieve(id);
-      const before = await describe(intent);
-      if (before.state === 'succeeded' && before.returns.some((made) => made.key === key))
-        return before;
-      const refund = {
-        payment_intent: id,
-        amount: amountOre,
-        refund_application_fee: intent.application_fee_amount ? true : undefined,
-        metadata: { key, ...(requestedBy && { requestedBy }) },
-      };
-      await stripe.refunds
-        .create(refund, { ...onAccount, idempotencyKey: `refund-${id}-${key}` })
-        .catch((error: unknown) => {
-          throw isRefusedRequest(error) ? new Refusal('refund_refused') : error;
-        });
-      return confirm(id);
-    },
+    refund: (id, { amountOre, key = 'full', requestedBy } = {}) =>
+      withUnspoiltKey(`refund-${id}-${key}`, async (idempotencyKey) => {
+        // Stripe forgets an idempotency key after a day, so the refund carries ours as well.
+        const intent = await retrieve(id);
+        const before = await describe(intent);
+        if (before.state === 'succeeded' && before.returns.some((made) => made.key === key))
+          return before;
+        const refund = {
+          payment_intent: id,
+          amount: amountOre,
+          refund_application_fee: intent.application_fee_amount ? true : undefined,
+          metadata: { key, ...(requestedBy && { requestedBy }) },
+        };
+        await stripe.refunds
+          .create(refund, { ...onAccount, idempotencyKey })
+          .catch((error: unknown) => {
+            throw isRefusedRequest(error) ? new Refusal('refund_refused') : error;
+          });
+        return confirm(id);
+      }),
     async cancel(id) {
       try {
         return await describe(await stripe.paymentIntents.cancel(id, {}, onAccount));

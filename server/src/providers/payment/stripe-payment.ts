@@ -1,7 +1,7 @@
 /** How Stripe's objects tell of a payment. */
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
 import type Stripe from 'stripe';
-import type { Fee, ProviderPayment, Return } from './provider.ts';
+import type { CapturedPayment, Fee, PaymentFacts, ProviderPayment, Return } from './provider.ts';
 
 /** A metadata value holds 500 characters, so the order is spread over `order0`, `order1` and so on. */
 export function toMetadata(sealedOrder = ''): Record<string, string> {
@@ -71,6 +71,14 @@ export interface Aftermath {
   feeRefunds: Stripe.FeeRefund[];
 }
 
+function regainedOre({ status, balance_transactions }: Stripe.Dispute): number {
+  if (status !== 'lost') return 0;
+  return (
+    balance_transactions.find(({ amount, currency }) => amount > 0 && currency === 'sek')?.amount ??
+    0
+  );
+}
+
 function returnsOf({ refunds, disputes }: Aftermath): Return[] {
   const common = ({
     id,
@@ -85,7 +93,9 @@ function returnsOf({ refunds, disputes }: Aftermath): Return[] {
     ...refunds.map((refund): Return => ({
       ...common(refund),
       kind: 'refund',
-      status: REFUND_STATUSES[refund.status ?? ''] ?? 'pending',
+      status:
+        REFUND_STATUSES[refund.status ?? ''] ??
+        (refund.pending_reason === 'insufficient_funds' ? 'waiting' : 'pending'),
       key: refund.metadata?.key ?? null,
       requestedBy: refund.metadata?.requestedBy ?? null,
     })),
@@ -98,23 +108,37 @@ function returnsOf({ refunds, disputes }: Aftermath): Return[] {
         at: instant((dispute.balance_transactions[0] ?? dispute).created),
         kind: 'dispute',
         status: DISPUTE_STATUSES[dispute.status] ?? 'pending',
+        regainedOre: regainedOre(dispute),
         key: null,
         requestedBy: null,
       })),
   ].toSorted((a, b) => a.at.localeCompare(b.at));
 }
 
-export function describeIntent(
-  intent: Stripe.PaymentIntent,
-  aftermath: Aftermath,
-): ProviderPayment {
-  const facts = {
+function factsOf(intent: Stripe.PaymentIntent): PaymentFacts {
+  return {
     id: intent.id,
     amountOre: intent.amount,
     currency: intent.currency.toUpperCase(),
     clientSecret: intent.client_secret ?? '',
     sealedOrder: sealedOrderOf(intent),
   };
+}
+
+/** The event holds no fees, so those are booked only if the account can be read later. */
+export function describePaidEvent({
+  created,
+  data,
+}: Stripe.PaymentIntentSucceededEvent): CapturedPayment {
+  const paid = { amountOre: data.object.amount_received, paidAt: instant(created) };
+  return { ...factsOf(data.object), ...paid, state: 'succeeded', fees: [], returns: [] };
+}
+
+export function describeIntent(
+  intent: Stripe.PaymentIntent,
+  aftermath: Aftermath,
+): ProviderPayment {
+  const facts = factsOf(intent);
   if (intent.status === 'canceled') return { ...facts, state: 'cancelled' };
   if (intent.status === 'requires_payment_method' && intent.last_payment_error) {
     return { ...facts, state: 'declined', reason: declineReason(intent.last_payment_error) };

@@ -4,6 +4,8 @@ import { Stripe } from 'stripe';
 import { digestOf } from '../../digest.ts';
 import type { PaymentGateway, ProviderEvent } from './provider.ts';
 import { stripeProvider } from './stripe-account.ts';
+import { createPacer, despiteRateLimit } from './stripe-limits.ts';
+import { describePaidEvent } from './stripe-payment.ts';
 
 export interface StripeSettings {
   secretKey: string;
@@ -11,16 +13,20 @@ export interface StripeSettings {
   webhookSecret: string;
   /** The platform's share of each sale. */
   fee: { percent: number; fixedOre: number };
+  swishNotice?: string;
   /** For tests, in place of Stripe's own. */
   apiUrl?: string;
   timeoutMs?: number;
 }
 
-function toEvent({ account, type, data }: Stripe.Event): ProviderEvent | null {
+function toEvent(event: Stripe.Event): ProviderEvent | null {
+  const { account, type, data } = event;
   const { object } = data;
   if (!account) return null;
   if (type === 'account.updated' || type === 'account.application.deauthorized')
     return { account, paymentId: null };
+  if (event.type === 'payment_intent.succeeded')
+    return { account, paymentId: event.data.object.id, paid: describePaidEvent(event) };
   if ('object' in object && object.object === 'payment_intent')
     return { account, paymentId: object.id };
   const paymentId = 'payment_intent' in object ? object.payment_intent : null;
@@ -41,17 +47,21 @@ export function createStripeGateway(settings: StripeSettings, log: Logger): Paym
       protocol: url.protocol === 'http:' ? 'http' : 'https',
     }),
   });
+  const isLive = secretKey.includes('_live_');
+  // Stripe refuses a fee that is not less than the payment.
   const platformFeeOre = (amountOre: number): number =>
-    Math.min(amountOre, Math.round((amountOre * fee.percent) / 100) + fee.fixedOre);
+    Math.min(amountOre - 1, Math.round((amountOre * fee.percent) / 100) + fee.fixedOre);
 
   /** Gives the refusals that `PaymentProvider` promises in place of Stripe's errors. */
   function guarded<Args extends unknown[], Result>(
     call: (...args: Args) => Promise<Result>,
   ): (...args: Args) => Promise<Result> {
     return (...args) =>
-      call(...args).catch((err: unknown) => {
+      despiteRateLimit(() => call(...args)).catch((err: unknown) => {
         if (!(err instanceof Stripe.errors.StripeError)) throw err;
         if (err.code === 'resource_missing') throw new Refusal('not_found');
+        if (err instanceof Stripe.errors.StripePermissionError)
+          throw new Refusal('seller_disconnected');
         log.warn({ err }, 'a call to Stripe failed');
         throw new Refusal('payment_unavailable');
       });
@@ -60,6 +70,8 @@ export function createStripeGateway(settings: StripeSettings, log: Logger): Paym
   return {
     name: 'stripe',
     publishableKey,
+    swishNotice: settings.swishNotice ?? null,
+    waitForTurn: createPacer(),
     forAccount(account) {
       const provider = stripeProvider(stripe, account, platformFeeOre);
       return {
@@ -72,11 +84,20 @@ export function createStripeGateway(settings: StripeSettings, log: Logger): Paym
     },
     readWebhook(rawBody, headers) {
       try {
-        return toEvent(
-          stripe.webhooks.constructEvent(rawBody, headers['stripe-signature'] ?? '', webhookSecret),
+        const event = stripe.webhooks.constructEvent(
+          rawBody,
+          headers['stripe-signature'] ?? '',
+          webhookSecret,
         );
-      } catch {
-        throw new Refusal('bad_signature');
+        // A live endpoint also gets the events of sellers' tests.
+        return event.livemode === isLive ? toEvent(event) : null;
+      } catch (err) {
+        if (err instanceof Stripe.errors.StripeSignatureVerificationError)
+          throw new Refusal('bad_signature');
+        // Stripe shows this answer in its dashboard.
+        const message = 'This webhook takes snapshot events. Thin events cannot be read.';
+        log.error({ err }, message);
+        throw new Refusal('invalid_input', { message });
       }
     },
     createAccount: guarded(async (seller) => {
@@ -108,17 +129,22 @@ export function createStripeGateway(settings: StripeSettings, log: Logger): Paym
       });
       return link.url;
     }),
-    takesPayments: guarded(async (account) => {
-      try {
-        const { configuration } = await stripe.v2.core.accounts.retrieve(account, {
-          include: ['configuration.merchant'],
-        });
-        return configuration?.merchant?.capabilities?.card_payments?.status === 'active';
-      } catch (error) {
-        // The seller has disconnected its account from the platform.
-        if (error instanceof Stripe.errors.StripePermissionError) return false;
-        throw error;
-      }
+    readAccount: guarded(async (account) => {
+      const { configuration } = await stripe.v2.core.accounts.retrieve(account, {
+        include: ['configuration.merchant'],
+      });
+      const { card_payments, swish_payments, stripe_balance } =
+        configuration?.merchant?.capabilities ?? {};
+      return {
+        takesPayments: card_payments?.status === 'active',
+        takesSwish: swish_payments?.status === 'active',
+        paysOut: stripe_balance?.payouts?.status === 'active',
+      };
+    }),
+    registerSite: guarded(async (account, domain_name) => {
+      const onAccount = { stripeContext: account };
+      const { data } = await stripe.paymentMethodDomains.list({ domain_name }, onAccount);
+      if (data.length === 0) await stripe.paymentMethodDomains.create({ domain_name }, onAccount);
     }),
   };
 }

@@ -1,0 +1,31 @@
+/** A payment's refunds, repayments and disputes, as they are stored. */
+import { totalOre } from '@fishing-permits/domain/money';
+import type { Selectable } from 'kysely';
+import type { Db } from '../../db/database.ts';
+import type { Tables } from '../../db/tables.ts';
+
+export type StoredReturn = Selectable<Tables['paymentReturns']>;
+type Amount = Pick<StoredReturn, 'kind' | 'status' | 'amountOre'>;
+
+export function readReturns(db: Db, paymentId: string): Promise<StoredReturn[]> {
+  return db.selectFrom('paymentReturns').selectAll().where('paymentId', '=', paymentId).execute();
+}
+
+/** Whether the seller has given this money back, or the provider has agreed to. */
+export function isAccepted({ kind, status }: Amount): boolean {
+  return kind !== 'dispute' && status !== 'undone';
+}
+
+export function acceptedOre(returns: Amount[]): number {
+  return totalOre(returns.filter(isAccepted));
+}
+
+export function waitingOre(returns: Amount[]): number {
+  return totalOre(returns.filter(({ status }) => status === 'waiting'));
+}
+
+export function lostDisputesOre(returns: Amount[]): number {
+  return totalOre(
+    returns.filter(({ kind, status }) => kind === 'dispute' && status === 'completed'),
+  );
+}

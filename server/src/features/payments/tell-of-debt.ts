@@ -1,0 +1,64 @@
+import { formatOre } from '@fishing-permits/domain/money';
+import type { Context } from '../../context.ts';
+import type { Trx } from '../../db/database.ts';
+import { queueMail } from '../mail/queue-mail.ts';
+import { DEBT_LETTERS, type DebtFacts } from './debt-letters.ts';
+import type { PaymentRow } from './payment-row.ts';
+
+async function factsOf(
+  trx: Trx,
+  { settings }: Context,
+  { orgId, status }: PaymentRow,
+  amountOre: number,
+): Promise<DebtFacts> {
+  const { name } = await trx
+    .selectFrom('organizations')
+    .select('name')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return {
+    seller: name,
+    amount: formatOre(amountOre),
+    hasLicense: status === 'paid',
+    payoutsUrl: `${settings.publicUrl}/orgs/${orgId}/payouts`,
+  };
+}
+
+/** Mails the buyer, unless their account is gone. */
+export async function tellOfReturn(
+  trx: Trx,
+  context: Context,
+  payment: PaymentRow,
+  { news, amountOre }: { news: 'delayed' | 'returned' | 'repaid'; amountOre: number },
+): Promise<void> {
+  const buyer = await trx
+    .selectFrom('users')
+    .select(['email as to', 'language'])
+    .where('id', '=', payment.userId)
+    .executeTakeFirst();
+  if (!buyer) return;
+  const letter = DEBT_LETTERS[news](await factsOf(trx, context, payment, amountOre));
+  await queueMail(context, trx, { ...buyer, letter });
+}
+
+/** Mails the buyer and the seller's admins, once for each debt. */
+export async function tellOfDebt(trx: Trx, context: Context, payment: PaymentRow): Promise<void> {
+  const debt = await trx
+    .updateTable('debts')
+    .set({ isTold: true })
+    .where((eb) => eb.and({ paymentId: payment.id, isTold: false }))
+    .returning(['unsentOre', 'waitingOre'])
+    .executeTakeFirst();
+  if (!debt) return;
+  const owedOre = debt.unsentOre + debt.waitingOre;
+  await tellOfReturn(trx, context, payment, { news: 'delayed', amountOre: owedOre });
+
+  const admins = await trx
+    .selectFrom('orgMemberships')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['email as to', 'language'])
+    .where((eb) => eb.and({ orgId: payment.orgId, role: 'admin' }))
+    .execute();
+  const letter = DEBT_LETTERS.toAdmins(await factsOf(trx, context, payment, owedOre));
+  for (const admin of admins) await queueMail(context, trx, { ...admin, letter });
+}
