@@ -39,13 +39,15 @@ async function present(props: StripePaymentProps): Promise<void> {
   return error.code === PaymentSheetError.Failed ? props.onFailure() : props.onClose();
 }
 
-/** Render it to open Stripe's PaymentSheet. */
+/** Render it to open Stripe's PaymentSheet. That lacks the Swish notice, so ours is shown first. */
 export default function StripePayment(props: StripePaymentProps): ReactNode {
-  const open = useEffectEvent(() => present(props).catch(props.onFailure));
+  const { setup, swishNotice, children } = props;
+  const submit = (): Promise<undefined> => present(props).then(() => undefined);
+  const onMount = useEffectEvent(() => setup.offersSwish || submit().catch(props.onFailure));
   useEffect(() => {
     const links = Linking.addEventListener('url', ({ url }) => void handleURLCallback(url));
-    void open();
+    void onMount();
     return () => links.remove();
   }, []);
-  return null;
+  return setup.offersSwish && children({ fields: swishNotice, isReady: true, submit });
 }

@@ -13,6 +13,10 @@ export interface StripePaymentProps {
   setup: PaymentSheetSetup;
   sellerName: string;
   payLabel: string;
+  /** Said when the buyer leaves the bank's or Swish's dialog without approving. */
+  notApproved: string;
+  /** What a Swish payer must be told first. Stripe's fields on the web say it themselves. */
+  swishNotice: ReactNode;
   language: Language;
   scheme: 'light' | 'dark';
   accentColor: string;
@@ -21,6 +25,6 @@ export interface StripePaymentProps {
   onClose: () => void;
   /** Stripe could not be loaded or reached. */
   onFailure: () => void;
-  /** Puts Stripe's fields in the app's sheet. On phones Stripe brings a sheet of its own. */
+  /** Puts Stripe's fields in the app's sheet. On phones it holds only the Swish notice. */
   children: (stripe: StripeFields) => ReactNode;
 }

@@ -3,19 +3,21 @@ import { loadStripe } from '@stripe/stripe-js/pure';
 import { type ReactNode, useState } from 'react';
 import type { StripePaymentProps } from './payment.types';
 
-function Fields({ onSubmitted, onFailure, children }: StripePaymentProps): ReactNode {
+function Fields({ onSubmitted, onFailure, notApproved, children }: StripePaymentProps): ReactNode {
   const stripe = useStripe();
   const elements = useElements();
   const [isReady, setIsReady] = useState(false);
 
   async function submit(): Promise<string | undefined> {
     if (!stripe || !elements) return undefined;
-    const { error } = await stripe.confirmPayment({
+    const { error, paymentIntent } = await stripe.confirmPayment({
       elements,
       confirmParams: { return_url: window.location.href },
       redirect: 'if_required',
     });
-    if (error) return error.message;
+    // Closing Swish's dialog gives no error, and paying again after approving in Swish gives one.
+    const status = (paymentIntent ?? error.payment_intent)?.status;
+    if (status !== 'succeeded' && status !== 'processing') return error?.message ?? notApproved;
     onSubmitted();
     return undefined;
   }

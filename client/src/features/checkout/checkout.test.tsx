@@ -94,10 +94,13 @@ test('a payment that Checkout follows is not resumed as well, however late that 
   expect(confirm).toHaveBeenCalledTimes(1);
 });
 
-test('Stripe’s sheet opens on the seller’s account, and closing it cancels the payment', async () => {
+test('Stripe’s sheet opens on the seller’s account after the Swish notice, and closing it cancels the payment', async () => {
   await open('stripe');
   Stripe.presentPaymentSheet.mockResolvedValueOnce({ error: { code: 'Canceled' } });
   await press(/^Buy for/);
+  expect(await screen.findByText(/Stripe takes over the seller’s claim/)).toBeVisible();
+  expect(Stripe.presentPaymentSheet).not.toHaveBeenCalled();
+  await press(/^Pay 125/);
   await waitFor(() => expect(fakeApi.requests).toContain('POST /api/cancel-payment'));
   expect(Stripe.initStripe).toHaveBeenCalledWith({
     publishableKey: 'pk_test',
@@ -106,7 +109,7 @@ test('Stripe’s sheet opens on the seller’s account, and closing it cancels t
   });
 
   fakeApi.on(confirmPayment, () => PAID);
-  await press(/^Buy for/);
+  for (const name of [/^Buy for/, /^Pay 125/]) await press(name);
   await untilLicense();
   const [{ returnURL, paymentIntentClientSecret }] = Stripe.initPaymentSheet.mock.lastCall;
   expect([
@@ -133,4 +136,18 @@ test('offline, buying is disabled with a note', async () => {
   await act(goOffline);
   expect(await screen.findByText('Purchase needs a connection')).toBeVisible();
   expect(screen.getByRole('button', { name: /^Buy for/ })).toBeDisabled();
+});
+
+test.each([
+  ['refund_owed', /the seller owes you the money/],
+  ['seller_disconnected', /seller can no longer take payments/],
+])('a payment that ended as %s says so, and is not asked about again', async (reason, text) => {
+  await open('local');
+  fakeApi.on(testPayment, () => ({ needsApproval: false }));
+  fakeApi.on(confirmPayment, () => ({ status: 'declined', reason }));
+  for (const name of [/^Buy for/, 'Approved', /^Pay 125/]) await press(name);
+  expect(await screen.findByText(text)).toBeVisible();
+  await press(/^Buy for/);
+  expect(await screen.findByRole('button', { name: /^Pay 125/ })).toBeVisible();
+  expect(fakeApi.requests).not.toContain('POST /api/cancel-payment');
 });

@@ -1,4 +1,5 @@
 import { getSoldLicense, type SoldLicense } from '@fishing-permits/domain/api/issuing';
+import { getPayouts } from '@fishing-permits/domain/api/payouts';
 import { getPermitPdf } from '@fishing-permits/domain/api/receipts';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { localize } from '@fishing-permits/domain/languages';
@@ -15,6 +16,7 @@ import { useApiQuery } from '@/data/api-query';
 import { DownloadRow } from '@/features/books/download-row';
 import { StateBadge } from '@/features/licenses/state-badge';
 import { RefundSheet } from '@/features/payments/refund-sheet';
+import { Debts, isDebt } from '@/features/payouts/debts';
 import { adminPage } from '@/features/seller/admin-page';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
@@ -57,11 +59,15 @@ function Details({ license }: { license: SoldLicense }): ReactNode {
   const product = localize(license.snapshot.product, useLanguage());
   const [open, setOpen] = useState<keyof typeof SHEETS>();
   const OpenSheet = open && SHEETS[open];
-  const { id, pricePaidOre, refundedOre } = license;
+  const { id, orgId, pricePaidOre, refundedOre } = license;
+  const payouts = useApiQuery(getPayouts, { params: { orgId } }, { enabled: pricePaidOre > 0 });
+  const debts =
+    payouts.data?.problems.filter((problem) => problem.licenseId === id && isDebt(problem)) ?? [];
   const isInForce = license.status === 'paid';
   return (
     <>
       <StateBadge state={licenseState(license, useNow())} />
+      <Debts orgId={orgId} debts={debts} />
       <Facts
         facts={[
           [t('area'), license.snapshot.area.name],
@@ -98,7 +104,7 @@ function Details({ license }: { license: SoldLicense }): ReactNode {
             onPress={() => setOpen('reissue')}
           />
         )}
-        {refundedOre < pricePaidOre && (
+        {refundedOre < pricePaidOre && debts.length === 0 && (
           <Row icon={Undo} color="accent" title={t('refund')} onPress={() => setOpen('refund')} />
         )}
         {isInForce && (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useArea } from '@/data/catalogue';
 import { GettingThere } from '@/features/area/getting-there';
 import { LicenseReports } from '@/features/catches/license-reports';
+import { OwedMoney } from '@/features/payments/owed-money';
 import { BuyAgain } from './buy-again';
 import { LicenseDetails } from './license-details';
 import { LicensePapers } from './license-papers';
@@ -12,6 +13,7 @@ export default function BelowPass({ license }: { license: License }): ReactNode 
   const { area } = useArea(license.areaId);
   return (
     <>
+      <OwedMoney licenseId={license.id} />
       <LicenseReports license={license} />
       {area && <GettingThere area={area} />}
       <LicenseRules license={license} area={area} />

@@ -4,6 +4,7 @@ import { useLicenses } from '@/data/licenses';
 import { useProfile } from '@/data/session';
 import { syncNow } from '@/data/sync-status';
 import { DueReportBanner } from '@/features/catches/license-reports';
+import { OwedMoney } from '@/features/payments/owed-money';
 import { useStrings } from '@/i18n/use-strings';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -18,6 +19,7 @@ export function LicensesScreen(): ReactNode {
   const t = useStrings(strings);
   return (
     <Screen title={t('myLicenses')} tab width="page" onRefresh={syncNow}>
+      <OwedMoney />
       <Licenses />
     </Screen>
   );

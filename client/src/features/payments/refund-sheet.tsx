@@ -8,7 +8,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
-import { useApiMutation } from '@/data/api-query';
+import { reloadQueries, useApiMutation } from '@/data/api-query';
 import { defineStrings, useStrings } from '@/i18n/use-strings';
 import { Banner } from '@/ui/banner';
 import { FormNumber } from '@/ui/form/form-number';
@@ -26,6 +26,7 @@ const strings = defineStrings({
     partial: 'The license stays valid after a partial refund.',
     refund: 'Refund {{amount}}',
     done: '{{amount}} is on its way back to the buyer',
+    waiting: '{{amount}} is sent when your balance at Stripe covers it',
   },
   sv: {
     title: 'Återbetala {{cardNumber}}',
@@ -35,6 +36,7 @@ const strings = defineStrings({
     partial: 'Fiskekortet fortsätter att gälla efter en delvis återbetalning.',
     refund: 'Återbetala {{amount}}',
     done: '{{amount}} är på väg tillbaka till köparen',
+    waiting: '{{amount}} skickas när saldot hos Stripe räcker',
   },
   de: {
     title: '{{cardNumber}} erstatten',
@@ -44,6 +46,7 @@ const strings = defineStrings({
     partial: 'Nach einer Teilerstattung bleibt die Karte gültig.',
     refund: '{{amount}} erstatten',
     done: '{{amount}} gehen an den Käufer zurück',
+    waiting: '{{amount}} gehen hinaus, sobald euer Guthaben bei Stripe reicht',
   },
 });
 
@@ -59,18 +62,26 @@ export function RefundSheet({ license, onClose }: RefundSheetProps): ReactNode {
   const refund = useApiMutation(refundLicense);
   // Kept over a lost reply, so that trying again cannot refund twice.
   const [requestId, setRequestId] = useState(randomUUID);
-  const [leftOre] = useState(unrefundedOre(license));
+  // Held while a request may be repeated. Otherwise the sheet follows the license.
+  const [heldOre, setHeldOre] = useState<number>();
+  const leftOre = heldOre ?? unrefundedOre(license);
 
   const form = useSchemaForm(object({ amountOre: count.min(1).max(leftOre) }), {
     defaultValues: { amountOre: leftOre },
     async onSubmit({ amountOre }) {
-      try {
-        await refund.mutateAsync({ params: { id: license.id }, body: { amountOre, requestId } });
-      } catch (error) {
-        if (error instanceof Refusal && error.status < 500) setRequestId(randomUUID());
-        throw error;
-      }
-      toast(t('done', { amount: formatOre(amountOre) }));
+      setHeldOre(leftOre);
+      const body = { amountOre, requestId, expectedLeftOre: leftOre };
+      const { isWaiting } = await refund
+        .mutateAsync({ params: { id: license.id }, body })
+        .catch(async (error: unknown) => {
+          if (!(error instanceof Refusal) || error.status >= 500) throw error;
+          await reloadQueries();
+          setRequestId(randomUUID());
+          setHeldOre(undefined);
+          // The request whose reply was lost did go through, with the amount that it had then.
+          throw error.code === 'request_changed' ? new Refusal('refund_changed') : error;
+        });
+      toast(t(isWaiting ? 'waiting' : 'done', { amount: formatOre(amountOre) }));
       onClose();
     },
   });

@@ -19,6 +19,9 @@ export const strings = defineStrings({
     incorrect_cvc: 'Wrong CVC',
     processing_error: 'Bank error',
     swishHint: 'You approve the payment in Swish, with BankID.',
+    swishNotice:
+      'If you pay with Swish, Stripe takes over the seller’s claim for payment. Your payment therefore goes to Stripe, whose name you see in Swish.',
+    notApproved: 'The payment has not been approved. Try again, or pay another way.',
     approve_card: 'Your bank asks you to confirm',
     approve_swish: 'Approve the payment in Swish',
     approvalHint: 'In a real purchase your bank’s app opens now. Here you choose its answer.',
@@ -47,6 +50,9 @@ export const strings = defineStrings({
     incorrect_cvc: 'Fel CVC',
     processing_error: 'Bankfel',
     swishHint: 'Du godkänner betalningen i Swish, med BankID.',
+    swishNotice:
+      'Om du betalar med Swish tar Stripe över säljarens fordran. Betalningen går därför till Stripe, vars namn du ser i Swish.',
+    notApproved: 'Betalningen har inte godkänts. Försök igen eller betala på annat sätt.',
     approve_card: 'Din bank ber dig bekräfta',
     approve_swish: 'Godkänn betalningen i Swish',
     approvalHint: 'Vid ett riktigt köp öppnas bankens app nu. Här väljer du själv svaret.',
@@ -75,6 +81,9 @@ export const strings = defineStrings({
     incorrect_cvc: 'Falsche Prüfziffer',
     processing_error: 'Bankfehler',
     swishHint: 'Du bestätigst die Zahlung in Swish, mit BankID.',
+    swishNotice:
+      'Wenn du mit Swish zahlst, übernimmt Stripe die Forderung des Verkäufers. Deine Zahlung geht daher an Stripe, dessen Namen du in Swish siehst.',
+    notApproved: 'Die Zahlung wurde nicht bestätigt. Versuche es erneut oder zahle anders.',
     approve_card: 'Deine Bank bittet um Bestätigung',
     approve_swish: 'Bestätige die Zahlung in Swish',
     approvalHint:

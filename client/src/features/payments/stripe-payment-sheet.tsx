@@ -6,6 +6,7 @@ import type { StripeFields } from '@/platform/payment.types';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Loading } from '@/ui/states';
+import { Text } from '@/ui/text';
 import { useColors, useScheme } from '@/ui/theme';
 import { type MethodProps, PaymentFrame } from './payment-frame';
 import { strings } from './strings';
@@ -50,9 +51,19 @@ export function StripePaymentSheet(props: Props): ReactNode {
   const t = useStrings(strings);
   const payLabel = t('pay', { amount: formatOre(bill.amountOre) });
   const look = { language: useLanguage(), scheme: useScheme(), accentColor: useColors().accent };
+  const words = {
+    sellerName: bill.sellerName,
+    payLabel,
+    notApproved: t('notApproved'),
+    swishNotice: (
+      <Text variant="secondary" centered>
+        {props.setup.swishNotice ?? t('swishNotice')}
+      </Text>
+    ),
+  };
   return (
     <Suspense>
-      <StripePayment {...shared} {...look} sellerName={bill.sellerName} payLabel={payLabel}>
+      <StripePayment {...shared} {...look} {...words}>
         {(stripe) => <FramedFields {...stripe} {...props} payLabel={payLabel} />}
       </StripePayment>
     </Suspense>

@@ -21,7 +21,8 @@ import { VStack } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
-import { Problems } from './problems';
+import { Debts, isDebt } from './debts';
+import { Disputes } from './disputes';
 import { strings } from './strings';
 
 const TONES = {
@@ -33,7 +34,7 @@ const TONES = {
 const STRIPE_DASHBOARD = 'https://dashboard.stripe.com';
 const APPROVAL_POLL_MS = 15_000;
 
-function Account({ orgId, status, provider }: Payouts & { orgId: string }): ReactNode {
+function Account({ orgId, status, provider, paysOut }: Payouts & { orgId: string }): ReactNode {
   const t = useStrings(strings);
   const onboard = useServerChange(async () => {
     const { url } = await api(startOnboarding, { params: { orgId } });
@@ -42,6 +43,7 @@ function Account({ orgId, status, provider }: Payouts & { orgId: string }): Reac
   return (
     <VStack>
       <Banner tone={TONES[status]} title={t(status)} message={t(`${status}_message`)} />
+      {status === 'active' && !paysOut && <Banner tone="warning" message={t('payoutsStopped')} />}
       <ErrorBanner error={onboard.error} />
       {status !== 'active' && (
         <Button
@@ -62,12 +64,18 @@ function Account({ orgId, status, provider }: Payouts & { orgId: string }): Reac
   );
 }
 
-function Methods({ orgId, offersSwish }: { orgId: string; offersSwish: boolean }): ReactNode {
+function Methods({
+  orgId,
+  status,
+  offersSwish,
+  takesSwish,
+}: Payouts & { orgId: string }): ReactNode {
   const t = useStrings(strings);
   const change = useApiMutation(setSwish);
+  const isSwishPending = status === 'active' && offersSwish && !takesSwish;
   return (
     <VStack>
-      <Group title={t('methods')}>
+      <Group title={t('methods')} footer={isSwishPending ? t('swishPending') : undefined}>
         <Row title={t('card')} value={t('always')} />
         <Switch
           label="Swish"
@@ -95,8 +103,12 @@ function PayoutsPage(): ReactNode {
         {(payouts) => (
           <>
             <Account {...payouts} orgId={orgId} />
-            <Methods orgId={orgId} offersSwish={payouts.offersSwish} />
-            <Problems orgId={orgId} problems={payouts.problems} />
+            <Debts orgId={orgId} debts={payouts.problems.filter(isDebt)} />
+            <Methods {...payouts} orgId={orgId} />
+            <Disputes
+              orgId={orgId}
+              disputes={payouts.problems.filter((problem) => !isDebt(problem))}
+            />
             <DemoNotice message={t('demo')} />
           </>
         )}

@@ -2,6 +2,7 @@ import { formatOre } from '@fishing-permits/domain/money';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import { queueMail } from '../mail/queue-mail.ts';
+import { mailAdmins } from '../members/mail-admins.ts';
 import { DEBT_LETTERS, type DebtFacts } from './debt-letters.ts';
 import type { PaymentRow } from './payment-row.ts';
 
@@ -53,12 +54,6 @@ export async function tellOfDebt(trx: Trx, context: Context, payment: PaymentRow
   const owedOre = debt.unsentOre + debt.waitingOre;
   await tellOfReturn(trx, context, payment, { news: 'delayed', amountOre: owedOre });
 
-  const admins = await trx
-    .selectFrom('orgMemberships')
-    .innerJoin('users', 'users.id', 'userId')
-    .select(['email as to', 'language'])
-    .where((eb) => eb.and({ orgId: payment.orgId, role: 'admin' }))
-    .execute();
   const letter = DEBT_LETTERS.toAdmins(await factsOf(trx, context, payment, owedOre));
-  for (const admin of admins) await queueMail(context, trx, { ...admin, letter });
+  await mailAdmins(context, trx, payment.orgId, letter);
 }

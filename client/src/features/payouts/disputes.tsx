@@ -8,20 +8,20 @@ import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { strings } from './strings';
 
-export function Problems({
+export function Disputes({
   orgId,
-  problems,
+  disputes,
 }: {
   orgId: string;
-  problems: PayoutProblem[];
+  disputes: PayoutProblem[];
 }): ReactNode {
   const t = useStrings(strings);
   const format = useFormat();
-  const isEmpty = problems.length === 0;
+  const isEmpty = disputes.length === 0;
   return (
-    <Group title={t('problems')} footer={isEmpty ? undefined : t('problemsHint')}>
-      {isEmpty && <Row title={t('noProblems')} color="secondaryText" />}
-      {problems.map(({ reference, kind, amountOre, happenedAt, licenseId, ...license }) => {
+    <Group title={t('disputes')} footer={isEmpty ? undefined : t('disputesHint')}>
+      {isEmpty && <Row title={t('noDisputes')} color="secondaryText" />}
+      {disputes.map(({ reference, kind, amountOre, happenedAt, licenseId, ...license }) => {
         const which = license.cardNumber ? formatCardNumber(license.cardNumber) : reference;
         return (
           <Row
