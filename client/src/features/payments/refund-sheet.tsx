@@ -8,7 +8,7 @@ import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
-import { reloadQueries, useApiMutation } from '@/data/api-query';
+import { useApiMutation } from '@/data/api-query';
 import { defineStrings, useStrings } from '@/i18n/use-strings';
 import { Banner } from '@/ui/banner';
 import { FormNumber } from '@/ui/form/form-number';
@@ -73,9 +73,8 @@ export function RefundSheet({ license, onClose }: RefundSheetProps): ReactNode {
       const body = { amountOre, requestId, expectedLeftOre: leftOre };
       const { isWaiting } = await refund
         .mutateAsync({ params: { id: license.id }, body })
-        .catch(async (error: unknown) => {
+        .catch((error: unknown) => {
           if (!(error instanceof Refusal) || error.status >= 500) throw error;
-          await reloadQueries();
           setRequestId(randomUUID());
           setHeldOre(undefined);
           // The request whose reply was lost did go through, with the amount that it had then.

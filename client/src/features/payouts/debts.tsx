@@ -5,7 +5,7 @@ import { formatOre } from '@fishing-permits/domain/money';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
-import { reloadQueries, useServerChange } from '@/data/api-query';
+import { useServerChange } from '@/data/api-query';
 import { useFormat } from '@/i18n/format';
 import { useStrings } from '@/i18n/use-strings';
 import { ErrorBanner } from '@/ui/banner';
@@ -76,7 +76,7 @@ export function Debts({ orgId, debts }: DebtsProps): ReactNode {
     },
   );
   const send = (debt: PayoutProblem, how: 'retried' | 'repaid'): void =>
-    settle.mutate({ debt, how }, { onError: () => void reloadQueries() });
+    settle.mutate({ debt, how });
 
   async function repay(debt: PayoutProblem): Promise<void> {
     const title = t('repayTitle', { amount: formatOre(debt.amountOre) });

@@ -13,6 +13,7 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { mailTo } from '../../../test/mailbox.ts';
 import { expectMoneyAccountedFor } from '../../../test/stripe/money-check.ts';
 import { startServerOnStripe } from '../../../test/stripe/server.ts';
+import { markRestored } from '../restore/mark-restored.ts';
 import { reconcile } from './reconcile.ts';
 
 const { server, stripe, checkOut, buy, connectedSeller, deliverEvents, sweep } =
@@ -261,4 +262,11 @@ describe('an admin’s refund', () => {
     for (const sale of [stale, raced])
       expect(await sale.license()).toMatchObject({ status: 'paid', refundedOre: 6250 });
   });
+});
+
+test('after a restore a debt waits for an admin, who may have paid it since the backup', async () => {
+  const { sale } = await refundedAndFailed();
+  await markRestored(server.context);
+  await sweepAfter(DAY_MS);
+  expect([refundedOre(sale), (await differencesOf(sale)).length]).toEqual([0, 1]);
 });

@@ -26,6 +26,8 @@ export function markRestored({
         repairFrom: eb.fn.coalesce('repairFrom', 'caughtUpAt'),
       }))
       .execute();
+    // Nothing tells which debts were paid by hand since, so an admin decides about each.
+    await trx.updateTable('debts').set({ retryAt: null }).execute();
     await queueRepairs({ db: trx, jobs });
   });
 }
