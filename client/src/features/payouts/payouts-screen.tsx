@@ -29,6 +29,7 @@ const TONES = {
   not_connected: 'info',
   incomplete: 'warning',
   active: 'valid',
+  no_payouts: 'warning',
   disconnected: 'warning',
 } as const;
 const STRIPE_DASHBOARD = 'https://dashboard.stripe.com';
@@ -40,10 +41,10 @@ function Account({ orgId, status, provider, paysOut }: Payouts & { orgId: string
     const { url } = await api(startOnboarding, { params: { orgId } });
     if (url) await openURL(url);
   });
+  const shown = status === 'active' && !paysOut ? 'no_payouts' : status;
   return (
     <VStack>
-      <Banner tone={TONES[status]} title={t(status)} message={t(`${status}_message`)} />
-      {status === 'active' && !paysOut && <Banner tone="warning" message={t('payoutsStopped')} />}
+      <Banner tone={TONES[shown]} title={t(shown)} message={t(`${shown}_message`)} />
       <ErrorBanner error={onboard.error} />
       {status !== 'active' && (
         <Button

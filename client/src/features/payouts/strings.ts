@@ -15,8 +15,8 @@ export const strings = defineStrings({
     disconnected: 'Your Stripe account is disconnected',
     disconnected_message:
       'Permits with a price are not sold until you connect a new account. Earlier payments stay in the old one, and are refunded in its own dashboard.',
-    payoutsStopped:
-      'Stripe is not paying out to your bank. Buyers can still pay. Stripe’s dashboard says what is missing.',
+    no_payouts: 'Stripe is not paying out to your bank',
+    no_payouts_message: 'Buyers can still pay. Stripe’s dashboard says what is missing.',
     swishPending:
       'Stripe has not approved Swish for your account, so buyers are offered cards only.',
     connect: 'Connect payout account',
@@ -30,12 +30,12 @@ export const strings = defineStrings({
     failed_refund: 'The refund failed. The buyer has not got the money.',
     waiting_refund:
       'The refund waits until your balance at Stripe covers it, and is then sent by itself.',
-    nextTry: 'It is tried again {{time}}.',
+    nextTry: 'Next try: {{time}}.',
     owedSince: 'Owed since {{date}}',
     retry: 'Try again',
     retried: 'Stripe has accepted the refund',
     repay: 'Paid another way',
-    repayTitle: 'Have you paid back {{amount}}?',
+    repayTitle: 'Paid back {{amount}}?',
     repayMessage:
       'Record it as soon as you pay by bank transfer, Swish or cash, so that it is not refunded twice. The buyer is told, and it goes into your books.',
     repayConfirm: 'Record as paid',
@@ -59,8 +59,9 @@ export const strings = defineStrings({
     disconnected: 'Ert Stripe-konto är bortkopplat',
     disconnected_message:
       'Kort som kostar något säljs inte förrän ni ansluter ett nytt konto. Tidigare betalningar ligger kvar på det gamla och återbetalas i dess egen kontrollpanel.',
-    payoutsStopped:
-      'Stripe betalar inte ut till er bank. Köparna kan fortfarande betala. I Stripes kontrollpanel står vad som saknas.',
+    no_payouts: 'Stripe betalar inte ut till er bank',
+    no_payouts_message:
+      'Köparna kan fortfarande betala. I Stripes kontrollpanel står vad som saknas.',
     swishPending:
       'Stripe har inte godkänt Swish för ert konto, så köparna kan bara betala med kort.',
     connect: 'Anslut utbetalningskonto',
@@ -79,7 +80,7 @@ export const strings = defineStrings({
     retry: 'Försök igen',
     retried: 'Stripe har tagit emot återbetalningen',
     repay: 'Betalt på annat sätt',
-    repayTitle: 'Har ni betalat tillbaka {{amount}}?',
+    repayTitle: 'Återbetalt {{amount}}?',
     repayMessage:
       'Anteckna det så fort ni betalar via bank, Swish eller kontant, så att det inte återbetalas två gånger. Köparen får besked och det bokförs.',
     repayConfirm: 'Anteckna som betalt',
@@ -103,8 +104,8 @@ export const strings = defineStrings({
     disconnected: 'Euer Stripe-Konto ist getrennt',
     disconnected_message:
       'Kostenpflichtige Karten werden erst verkauft, wenn ihr ein neues Konto verbindet. Frühere Zahlungen bleiben im alten Konto und werden in dessen Dashboard erstattet.',
-    payoutsStopped:
-      'Stripe zahlt nicht an eure Bank aus. Käufer können weiter zahlen. Im Stripe-Dashboard steht, was fehlt.',
+    no_payouts: 'Stripe zahlt nicht an eure Bank aus',
+    no_payouts_message: 'Käufer können weiter zahlen. Im Stripe-Dashboard steht, was fehlt.',
     swishPending:
       'Stripe hat Swish für euer Konto nicht freigegeben, daher können Käufer nur mit Karte zahlen.',
     connect: 'Auszahlungskonto verbinden',
@@ -123,7 +124,7 @@ export const strings = defineStrings({
     retry: 'Erneut versuchen',
     retried: 'Stripe hat die Erstattung angenommen',
     repay: 'Anders bezahlt',
-    repayTitle: 'Habt ihr {{amount}} zurückgezahlt?',
+    repayTitle: '{{amount}} zurückgezahlt?',
     repayMessage:
       'Vermerke es, sobald ihr per Überweisung, Swish oder bar zahlt, damit nicht doppelt erstattet wird. Der Käufer wird informiert, und es wird gebucht.',
     repayConfirm: 'Als bezahlt vermerken',

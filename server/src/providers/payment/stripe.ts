@@ -60,10 +60,9 @@ export function createStripeGateway(settings: StripeSettings, log: Logger): Paym
       despiteRateLimit(() => call(...args)).catch((err: unknown) => {
         if (!(err instanceof Stripe.errors.StripeError)) throw err;
         if (err.code === 'resource_missing') throw new Refusal('not_found');
-        if (err instanceof Stripe.errors.StripePermissionError)
-          throw new Refusal('seller_disconnected');
         log.warn({ err }, 'a call to Stripe failed');
-        throw new Refusal('payment_unavailable');
+        const isForbidden = err instanceof Stripe.errors.StripePermissionError;
+        throw new Refusal(isForbidden ? 'seller_disconnected' : 'payment_unavailable');
       });
   }
 
