@@ -22,6 +22,7 @@ const { server, stripe, post, deliverEvents, sweep } = await startServerOnStripe
 });
 const QUOTA = 2;
 server.clock.set('2027-06-01T06:00:00Z');
+const debts = server.db.selectFrom('debts').selectAll().where('retryAt', 'is not', null);
 
 /** One order, and all that buyer, bank, admin and server can do to it in any order. */
 async function createOrder({ productId, admin, orgId }: Awaited<ReturnType<typeof createSeller>>) {
@@ -116,16 +117,17 @@ async function attempt(act: () => unknown) {
 }
 
 test('whatever repeats, fails or comes late, no money lacks its license and no license its money', async () => {
-  let sold = 0;
+  let [sold, runsWithDebts] = [0, 0];
   await fc.assert(
     fc.asyncProperty(
-      fc.boolean(),
+      fc.record({ hasQuota: fc.boolean(), isShortOfFunds: fc.boolean() }),
       fc.array(moment, { minLength: 8, maxLength: 16 }),
-      async (hasQuota, moments) => {
+      async ({ hasQuota, isShortOfFunds }, moments) => {
         const seller = await createSeller(server, {
           org: { vatRate: 6 },
           product: { dailyQuota: hasQuota ? QUOTA : null },
         });
+        if (isShortOfFunds) stripe.shortOfFunds.add(`acct_${seller.orgId}`);
         const orders = await Promise.all([1, 2, 3].map(() => createOrder(seller)));
         await Promise.all([...orders, ...orders].map((order) => attempt(() => order.checkOut())));
         for (const { network: state, steps } of moments) {
@@ -142,6 +144,7 @@ test('whatever repeats, fails or comes late, no money lacks its license and no l
         await sweep();
         await deliverEvents();
         sold = await expectMoneyAccountedFor(server.db, stripe);
+        if ((await debts.execute()).length > 0) runsWithDebts += 1;
 
         // With money in the account, every debt is paid, unless it is left to an admin.
         stripe.topUp(`acct_${seller.orgId}`);
@@ -149,7 +152,6 @@ test('whatever repeats, fails or comes late, no money lacks its license and no l
         await sweep();
         await deliverEvents();
         await expectMoneyAccountedFor(server.db, stripe);
-        const debts = server.db.selectFrom('debts').selectAll().where('retryAt', 'is not', null);
         expect(await debts.execute()).toEqual([]);
         const licenses = await server.db
           .selectFrom('licenses')
@@ -166,4 +168,5 @@ test('whatever repeats, fails or comes late, no money lacks its license and no l
     { numRuns: Number(process.env.MODEL_RUNS ?? 12), endOnFailure: true },
   );
   expect(sold).toBeGreaterThan(5);
+  expect(runsWithDebts).toBeGreaterThan(0);
 }, 900_000);
