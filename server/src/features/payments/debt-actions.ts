@@ -66,7 +66,7 @@ export const recordRepayment: Action<typeof api.recordRepayment> = async (
       await recordEvent(trx, {
         orgId: payment.orgId,
         actorId: userId,
-        action: 'debt_repaid',
+        action: 'license_refunded',
         subject: debt.holderName ?? '',
         note: formatOre(amountOre),
         happenedAt: repayment.at,
