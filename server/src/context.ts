@@ -13,7 +13,7 @@ export interface Settings {
   mapStyleUrl: string;
   /** Where that style's tiles, fonts and sprites come from, if not from the style's own origin. */
   mapOrigins: string[];
-  /** Addresses or ranges whose `X-Forwarded-For` is believed. */
+  /** Addresses or ranges whose `X-Forwarded-For` is believed. If empty, one local proxy's is. */
   trustedProxies: string[];
   rateLimits: boolean;
 }

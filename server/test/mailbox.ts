@@ -8,7 +8,7 @@ export async function mailTo(server: TestServer, to: string) {
 
 export async function latestCode(server: TestServer, to: string) {
   const [latest] = await mailTo(server, to);
-  const code = latest?.text.match(/\b\d{6}\b/)?.[0];
+  const code = latest?.text.match(/\b(\d{6}){1,2}\b/)?.[0];
   if (!code) throw new Error(`No code was mailed: ${latest?.subject}`);
   return code;
 }

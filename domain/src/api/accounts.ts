@@ -7,7 +7,7 @@ import { endpoint, nothing } from './endpoint.ts';
 export const signUp = endpoint({
   method: 'POST',
   path: '/sign-up',
-  summary: 'Mail a six-digit code that confirms the address. Repeat it to resend the code',
+  summary: 'Mail a code that confirms the address. Repeat it to resend the code',
   access: 'public',
   body: object({ email, password: newPassword, displayName: name }),
   response: nothing,
@@ -26,7 +26,7 @@ export const confirmEmail = endpoint({
 export const forgotPassword = endpoint({
   method: 'POST',
   path: '/forgot-password',
-  summary: 'Mail a six-digit code for choosing a new password. Repeat it to resend the code',
+  summary: 'Mail a code for choosing a new password. Repeat it to resend the code',
   access: 'public',
   body: object({ email }),
   response: nothing,

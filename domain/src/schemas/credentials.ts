@@ -2,6 +2,8 @@ import { string } from 'yup';
 import { LIMITS } from './fields.ts';
 
 export const CODE_DIGITS = 6;
+/** For an address that has had many codes in a day. */
+export const LONG_CODE_DIGITS = 12;
 export const CODE_MINUTES = 30;
 
 /** Never trimmed: a space is as good a character as any. */
@@ -14,8 +16,8 @@ export const code = string()
     typeof value === 'string' ? value.normalize('NFKC').replace(/[\s\-\p{Cf}]/gu, '') : value,
   )
   .required()
-  .matches(new RegExp(`^\\d{${CODE_DIGITS}}$`), {
+  .matches(new RegExp(`^(\\d{${CODE_DIGITS}}|\\d{${LONG_CODE_DIGITS}})$`), {
     name: 'code',
-    message: '${path} must be the six digits from the mail',
+    message: '${path} must be all the digits from the mail',
     excludeEmptyString: true,
   });

@@ -15,6 +15,7 @@ import { salesIndexes } from './migrations/011-sales-indexes.ts';
 import { debts } from './migrations/012-debts.ts';
 import { lateLogs } from './migrations/013-late-logs.ts';
 import { invitationsAndFiles } from './migrations/014-invitations-and-files.ts';
+import { mailAndThrottles } from './migrations/015-mail-and-throttles.ts';
 import { restores } from './migrations/016-restores.ts';
 import { documentVersions } from './migrations/017-document-versions.ts';
 
@@ -50,6 +51,7 @@ const MIGRATIONS = {
   '012-debts': migration(debts),
   '013-late-logs': migration(lateLogs),
   '014-invitations-and-files': migration(invitationsAndFiles),
+  '015-mail-and-throttles': migration(mailAndThrottles),
   '016-restores': migration(restores),
   '017-document-versions': migration(documentVersions),
 };

@@ -9,6 +9,7 @@ import { limitFloods } from './limit-floods.ts';
 import { sendSecurityHeaders } from './security-headers.ts';
 import { serveUploads } from './serve-uploads.ts';
 import { serveWebApp } from './static-files.ts';
+import { proxyTrust } from './visitor.ts';
 
 export async function createApp(context: Context, routes: Route[]): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.log;
@@ -17,7 +18,7 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendError,
     requestTimeout: 120_000,
-    trustProxy: context.settings.trustedProxies.length > 0 && context.settings.trustedProxies,
+    trustProxy: proxyTrust(context.settings),
     // A request that reaches us during shutdown is still served, on a connection that then closes.
     return503OnClosing: false,
   });
@@ -53,7 +54,7 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
   });
 
   sendSecurityHeaders(app, context.settings);
-  if (context.settings.rateLimits) await limitFloods(app);
+  if (context.settings.rateLimits) await limitFloods(app, context);
   await app.register(compress, {
     encodings: ['br', 'gzip'],
     threshold: 4096,

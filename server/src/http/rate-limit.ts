@@ -1,6 +1,4 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import type { FastifyRequest } from 'fastify';
-import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { digestOf } from '../digest.ts';
@@ -11,16 +9,13 @@ export interface RateLimit {
   perMinutes: number;
 }
 
-/**
- * Counts one try by `subject`, shared between instances, and refuses it past the limit. The subject
- * is stored as a digest. Call it outside transactions, so that a failed try counts too.
- */
-export async function countTry(
+/** Counts one try by `subject`, over all instances, and gives the count. The subject is stored as a digest. */
+async function addTry(
   { db, settings, now }: Context,
   limit: RateLimit,
   subject: string,
-): Promise<void> {
-  if (!settings.rateLimits) return;
+): Promise<number> {
+  if (!settings.rateLimits) return 0;
   const resetsAt = new Date(now().getTime() + limit.perMinutes * 60_000);
   const hasReset = sql`rate_counters.resets_at <= ${now()}`;
   const { count } = await db
@@ -34,7 +29,27 @@ export async function countTry(
     )
     .returning('count')
     .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** Refuses a try past the limit. Call it outside transactions, so that a failed try counts too. */
+export async function countTry(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<number> {
+  const count = await addTry(context, limit, subject);
   if (count > limit.tries) throw new Refusal('rate_limited');
+  return count;
+}
+
+/** Counts a try, for a limit past which the request is handled in another way rather than refused. */
+export async function isWithinLimit(
+  context: Context,
+  limit: RateLimit,
+  subject: string,
+): Promise<boolean> {
+  return (await addTry(context, limit, subject)) <= limit.tries;
 }
 
 export async function forgetTries(
@@ -47,10 +62,4 @@ export async function forgetTries(
     .deleteFrom('rateCounters')
     .where('key', '=', digestOf([limit.name, subject]))
     .execute();
-}
-
-/** The caller's IPv4 address, or the /64 within which an IPv6 caller picks addresses freely. */
-export function networkOf({ ip }: FastifyRequest): string {
-  if (!ipaddr.isValid(ip)) return 'unknown';
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }

@@ -93,7 +93,7 @@ test.runIf(postgresBinDir)(
     )();
     await vi.waitFor(() => expect(mail.recipients).toEqual([buyer.email]), 30_000);
 
-    // No proxy is trusted, so a forged address earns no more tries.
+    // The proxy adds the visitor's address last, so what the visitor put first earns no more tries.
     const statuses = [];
     for (let guess = 0; guess < 11; guess += 1) {
       const { url } = guess % 2 ? first : second;
@@ -102,12 +102,18 @@ test.runIf(postgresBinDir)(
           await post(
             `${url}/api/sign-in`,
             { email: buyer.email, password: 'wrong-guess' },
-            { 'x-forwarded-for': `192.0.2.${guess}` },
+            { 'x-forwarded-for': `192.0.2.${guess}, 198.51.100.1` },
           )
         ).status,
       );
     }
     expect(statuses).toEqual([...Array<number>(10).fill(401), 429]);
+    const otherVisitor = await post(
+      `${first.url}/api/sign-in`,
+      { email: buyer.email, password: 'wrong-guess' },
+      { 'x-forwarded-for': '198.51.100.2' },
+    );
+    expect(otherVisitor.status).toBe(401);
 
     const { headers } = await fetch(`${first.url}/api/live`);
     expect(headers.get('content-security-policy')).toMatch(

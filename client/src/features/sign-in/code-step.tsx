@@ -53,7 +53,7 @@ export function CodeStep<Values extends FieldValues>({
           kind="code"
           label={t('code')}
           hint={t('codeHint', { minutes: CODE_MINUTES })}
-          messages={{ code: t('sixDigits') }}
+          messages={{ code: t('allDigits') }}
           autoFocus
           submits={!children}
         />

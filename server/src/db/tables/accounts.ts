@@ -13,6 +13,7 @@ export interface AccountTables {
     createdAt: TimestampWithDefault;
   };
   sessions: { id: Generated<string>; userId: string; expiresAt: Timestamp };
+  knownNetworks: { digest: string; userId: string; expiresAt: Timestamp };
   deletedUsers: { id: string };
   signUps: {
     email: string;
@@ -21,7 +22,13 @@ export interface AccountTables {
     language: Language;
     requestedAt: Timestamp;
   };
-  emailCodes: { email: string; seed: string; tries: Generated<number>; expiresAt: Timestamp };
+  emailCodes: {
+    email: string;
+    seed: string;
+    tries: Generated<number>;
+    isLong: Generated<boolean>;
+    expiresAt: Timestamp;
+  };
   queuedMail: {
     id: Generated<string>;
     recipient: string;
@@ -31,6 +38,7 @@ export interface AccountTables {
     /** The license whose PDF is attached. */
     permitId: string | null;
     queuedAt: Timestamp;
+    expiresAt: Timestamp;
   };
   demoMail: {
     id: string;

@@ -1,70 +1,94 @@
 /** A code shows that its reader can open the address's mail. An address has one at a time. */
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Language } from '@fishing-permits/domain/languages';
-import { CODE_DIGITS, CODE_MINUTES } from '@fishing-permits/domain/schemas/credentials';
+import {
+  CODE_DIGITS,
+  CODE_MINUTES,
+  LONG_CODE_DIGITS,
+} from '@fishing-permits/domain/schemas/credentials';
 import type { FastifyRequest } from 'fastify';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
-import { countTry } from '../../http/rate-limit.ts';
+import type { Tables } from '../../db/tables.ts';
+import { isWithinLimit } from '../../http/rate-limit.ts';
 import { newSecret } from '../../keys.ts';
 import type { Letter } from '../mail/letter.ts';
 import { queueMail } from '../mail/queue-mail.ts';
-import { CODE_REQUESTS, CODE_TRIES, throttle, unthrottle } from '../sessions/throttles.ts';
+import { CODE_TRIES, throttle, unthrottle } from '../sessions/throttles.ts';
 
 const TRIES_PER_CODE = 5;
-/** From everywhere. It bounds the mail that one address gets, and the guesses at its codes. */
-const CODES_PER_ADDRESS = { name: 'codes', tries: 24, perMinutes: 24 * 60 };
+/**
+ * Strangers can spend short codes with wrong tries, and would guess one in the end. So an address
+ * gets only a few, and then long ones, which are too long to guess and need no limit on tries.
+ */
+const SHORT_CODES = { name: 'short-codes', tries: 6, perMinutes: 24 * 60 };
+/** Past this much mail to an address, a letter is not sent again while its last copy still works. */
+const LETTERS = { name: 'codes', tries: 24, perMinutes: 24 * 60 };
+const COPIES = { name: 'code-copies', tries: 1, perMinutes: CODE_MINUTES };
 
-function codeOf({ keys }: Context, seed: string): string {
+interface Code {
+  seed: string;
+  isLong: boolean;
+}
+
+function digitsOf({ keys }: Context, { seed, isLong }: Code): string {
+  const length = isLong ? LONG_CODE_DIGITS : CODE_DIGITS;
   const number = Buffer.from(keys.signer.hmac(`email-code:${seed}`)).readUIntBE(0, 6);
-  return String(number % 10 ** CODE_DIGITS).padStart(CODE_DIGITS, '0');
+  return String(number % 10 ** length).padStart(length, '0');
+}
+
+function stillWorks(eb: ExpressionBuilder<Tables, 'emailCodes'>, now: Date): Expression<SqlBool> {
+  const hasTries = eb('tries', '<', TRIES_PER_CODE).or('isLong', '=', true);
+  return eb.and([hasTries, eb('expiresAt', '>', now.toISOString())]);
 }
 
 export function wrongCode(): Refusal {
   return new Refusal('wrong_code', { field: 'code' });
 }
 
-export async function throttleCodeRequest(
-  context: Context,
-  request: FastifyRequest,
-  email: string,
-): Promise<void> {
-  await throttle(context, CODE_REQUESTS, { request, email });
-  await countTry(context, CODES_PER_ADDRESS, email);
-}
-
 /** A code that still works is sent again, so neither slow mail nor a stranger's request spoils it. */
-async function issueCode(context: Context, trx: Trx, email: string): Promise<string> {
+async function issueCode(context: Context, trx: Trx, email: string): Promise<Code> {
   const now = context.now();
   await trx
     .deleteFrom('emailCodes')
     .where('email', '=', email)
-    .where((eb) => eb('tries', '>=', TRIES_PER_CODE).or('expiresAt', '<=', now.toISOString()))
+    .where((eb) => eb.not(stillWorks(eb, now)))
     .execute();
   const expiresAt = new Date(now.getTime() + CODE_MINUTES * 60_000);
-  const { seed } = await trx
+  const seed = newSecret();
+  const code = await trx
     .insertInto('emailCodes')
-    .values({ email, seed: newSecret(), expiresAt })
+    .values({ email, seed, expiresAt })
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ expiresAt }))
-    .returning('seed')
+    .returning(['seed', 'isLong'])
     .executeTakeFirstOrThrow();
-  return codeOf(context, seed);
+  const isNew = code.seed === seed;
+  if (!isNew || (await isWithinLimit({ ...context, db: trx }, SHORT_CODES, email))) return code;
+  await trx.updateTable('emailCodes').set({ isLong: true }).where('email', '=', email).execute();
+  return { seed, isLong: true };
 }
 
 /** Takes the same steps whether or not the address has an account. Only the letter tells. */
 export async function mailCode(
   context: Context,
   trx: Trx,
-  { email, language }: { email: string; language: Language },
+  { email, language, purpose }: { email: string; language: Language; purpose: string },
   write: (code: string, hasAccount: boolean) => Letter,
 ): Promise<void> {
   const code = await issueCode(context, trx, email);
+  const inTrx = { ...context, db: trx };
+  const isDue =
+    (await isWithinLimit(inTrx, LETTERS, email)) ||
+    (await isWithinLimit(inTrx, COPIES, `${purpose} ${code.seed}`));
+  if (!isDue) return;
+
   const user = await trx
     .selectFrom('users')
     .select('language')
     .where('email', '=', email)
     .executeTakeFirst();
-  const letter = write(code, user !== undefined);
+  const letter = write(digitsOf(context, code), user !== undefined);
   await queueMail(context, trx, {
     to: email,
     language: user?.language ?? language,
@@ -83,22 +107,21 @@ export async function checkCode(
   { email, code }: { email: string; code: string },
 ): Promise<(trx: Trx) => Promise<unknown>> {
   await throttle(context, CODE_TRIES, { request, email });
-  const { seed } = await context.db
+  const mailed = await context.db
     .updateTable('emailCodes')
     .set((eb) => ({ tries: eb('tries', '+', 1) }))
     .where('email', '=', email)
-    .where('tries', '<', TRIES_PER_CODE)
-    .where('expiresAt', '>', context.now().toISOString())
-    .returning('seed')
+    .where((eb) => stillWorks(eb, context.now()))
+    .returning(['seed', 'isLong'])
     .executeTakeFirstOrThrow(wrongCode);
-  if (code !== codeOf(context, seed)) throw wrongCode();
+  if (code !== digitsOf(context, mailed)) throw wrongCode();
   await unthrottle(context, CODE_TRIES, { request, email });
 
   return (trx) =>
     trx
       .deleteFrom('emailCodes')
       .where('email', '=', email)
-      .where('seed', '=', seed)
+      .where('seed', '=', mailed.seed)
       .returning('email')
       .executeTakeFirstOrThrow(wrongCode);
 }

@@ -86,6 +86,16 @@ test('the name and the language change separately, and mail follows the language
   expect((await mailTo(server, user.email))[0]?.subject).toContain('neues Passwort');
 });
 
+const networks = (length: number) => Array.from({ length }, (_, n) => `198.51.100.${n}`);
+
+/** Guesses once from each address, all at once, and counts the guesses that were not held up. */
+async function countChecked(email: string, addresses: string[]) {
+  const statuses = await Promise.all(
+    addresses.map((address) => postFrom(address, '/sign-in', { email, password: 'a guess' })),
+  );
+  return statuses.filter((status) => status !== 429).length;
+}
+
 describe('throttles', () => {
   test('stop a guesser, who cannot get round them within one IPv6 network or lock the owner out', async () => {
     const { email } = await createAccount();
@@ -122,5 +132,54 @@ describe('throttles', () => {
     expect(await postFrom('192.0.2.4', '/reset-password', { email, code, password: NEW })).toBe(
       200,
     );
+  });
+
+  test('slow down guesses from a few networks, and let the owner in from a new one', async () => {
+    const { email } = await createAccount();
+    const guesses = networks(6).flatMap((network) => Array<string>(10).fill(network));
+    expect(await countChecked(email, guesses)).toBe(6 + 20);
+    expect(await postFrom('192.0.2.5', '/sign-in', { email, password: OLD })).toBe(200);
+  });
+
+  test('slow down guesses from any number of networks, and leave the owner two ways in', async () => {
+    const { email } = await createAccount();
+    await postFrom('192.0.2.6', '/sign-in', { email, password: OLD });
+    // The owner's sign-in was the first of the forty.
+    expect(await countChecked(email, networks(60))).toBe(39);
+    expect(await postFrom('192.0.2.6', '/sign-in', { email, password: OLD })).toBe(200);
+
+    expect(await postFrom('192.0.2.7', '/sign-in', { email, password: OLD })).toBe(429);
+    await postFrom('192.0.2.7', '/forgot-password', { email });
+    const body = { email, code: await latestCode(server, email), password: NEW };
+    expect(await postFrom('192.0.2.7', '/reset-password', body)).toBe(200);
+    expect(await postFrom('192.0.2.7', '/sign-in', body)).toBe(200);
+  });
+
+  test('send the owner a code, however many networks ask for mail to the address', async () => {
+    const { email } = await createAccount();
+    for (const network of networks(40))
+      await postFrom(network, '/sign-up', { email, password: NEW, displayName: 'Någon' });
+    expect(await mailTo(server, email)).toHaveLength(24 + 1);
+
+    expect(await postFrom('192.0.2.8', '/forgot-password', { email })).toBe(200);
+    const body = { email, code: await latestCode(server, email), password: NEW };
+    expect(await postFrom('192.0.2.8', '/reset-password', body)).toBe(200);
+  });
+
+  test('answer strangers who spend every code with a long one, which they cannot spend', async () => {
+    const email = 'besieged@example.com';
+    const owner = { email, password: NEW, displayName: 'Åsa' };
+    const codes = [];
+    for (const network of networks(8)) {
+      expect(await postFrom('192.0.2.9', '/sign-up', owner)).toBe(200);
+      codes.push(await latestCode(server, email));
+      for (let guess = 0; guess < 5; guess++)
+        await postFrom(network, '/confirm-email', { email, code: '000000000000' });
+    }
+    expect(codes.map(({ length }) => length)).toEqual([6, 6, 6, 6, 6, 6, 12, 12]);
+
+    const confirm = (code?: string) => postFrom('192.0.2.9', '/confirm-email', { email, code });
+    expect(await confirm(codes[6]?.slice(-6))).toBe(400);
+    expect(await confirm(codes[6])).toBe(200);
   });
 });

@@ -1,19 +1,23 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import type { Action } from '../../http/route.ts';
-import { startSession } from '../../http/session.ts';
+import { admit } from '../sessions/known-networks.ts';
 import { hashPassword } from '../sessions/passwords.ts';
-import { PASSWORD_TRIES, unthrottle } from '../sessions/throttles.ts';
-import { checkCode, mailCode, throttleCodeRequest, wrongCode } from './email-codes.ts';
+import { CODE_REQUESTS, PASSWORD_TRIES, throttle, unthrottle } from '../sessions/throttles.ts';
+import { checkCode, mailCode, wrongCode } from './email-codes.ts';
 import { noAccountLetter, resetLetter } from './letters.ts';
 
 export const forgotPassword: Action<typeof api.forgotPassword> = async (context, call) => {
   const { email } = call.body;
-  await throttleCodeRequest(context, call.request, email);
+  await throttle(context, CODE_REQUESTS, { request: call.request, email });
   await context.db
     .transaction()
     .execute((trx) =>
-      mailCode(context, trx, { email, language: call.language }, (code, hasAccount) =>
-        hasAccount ? resetLetter(code) : noAccountLetter(context.settings.publicUrl),
+      mailCode(
+        context,
+        trx,
+        { email, language: call.language, purpose: 'reset' },
+        (code, hasAccount) =>
+          hasAccount ? resetLetter(code) : noAccountLetter(context.settings.publicUrl),
       ),
     );
   return {};
@@ -34,6 +38,6 @@ export const resetPassword: Action<typeof api.resetPassword> = async (context, c
       .returning('id')
       .executeTakeFirstOrThrow(wrongCode);
     await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
-    return { token: await startSession({ ...context, db: trx }, user.id) };
+    return { token: await admit(context, trx, { request, email: body.email }, user.id) };
   });
 };

@@ -1,10 +1,11 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import { sql } from 'kysely';
 import type { Action } from '../../http/route.ts';
-import { startSession } from '../../http/session.ts';
 import { returnLostSales } from '../payments/lost-buyers.ts';
+import { admit } from '../sessions/known-networks.ts';
 import { hashPassword, isPassword } from '../sessions/passwords.ts';
-import { checkCode, mailCode, throttleCodeRequest, wrongCode } from './email-codes.ts';
+import { CODE_REQUESTS, throttle } from '../sessions/throttles.ts';
+import { checkCode, mailCode, wrongCode } from './email-codes.ts';
 import { hasAccountLetter, signUpLetter } from './letters.ts';
 
 /**
@@ -14,7 +15,7 @@ import { hasAccountLetter, signUpLetter } from './letters.ts';
 export const signUp: Action<typeof api.signUp> = async (context, { body, language, request }) => {
   const { db, now, settings } = context;
   const { email, password, displayName } = body;
-  await throttleCodeRequest(context, request, email);
+  await throttle(context, CODE_REQUESTS, { request, email });
 
   const earlier = await db
     .selectFrom('signUps')
@@ -40,7 +41,7 @@ export const signUp: Action<typeof api.signUp> = async (context, { body, languag
         }),
       )
       .execute();
-    await mailCode(context, trx, { email, language }, (code, hasAccount) =>
+    await mailCode(context, trx, { email, language, purpose: 'sign-up' }, (code, hasAccount) =>
       hasAccount ? hasAccountLetter(settings.publicUrl) : signUpLetter(code),
     );
   });
@@ -72,7 +73,7 @@ export const confirmEmail: Action<typeof api.confirmEmail> = async (context, { b
       .returning('id')
       .executeTakeFirstOrThrow(wrongCode);
     await returnLostSales(trx, body.email);
-    const token = await startSession({ ...context, db: trx }, user.id);
+    const token = await admit(context, trx, { request, email: body.email }, user.id);
     return { token, hasPassword: passwordHash !== null };
   });
 };

@@ -1,14 +1,20 @@
 /** The one way out for all mail. A mail waits in `queued_mail` until `deliver-mail.ts` has sent it. */
 import { hash } from 'node:crypto';
 import type { Language } from '@fishing-permits/domain/languages';
+import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
-import { mailQueue } from './deliver-mail.ts';
+import { KEEP_DAYS, mailQueue } from './deliver-mail.ts';
 import type { Letter, Message } from './letter.ts';
 
-const PRIORITIES = { code: 1, ordinary: 0, bulk: -1 };
+/** Mail with a higher priority is sent first. A code is of no use days later. */
+const KINDS = {
+  code: { priority: 1, keepDays: 1 },
+  ordinary: { priority: 0, keepDays: KEEP_DAYS },
+  bulk: { priority: -1, keepDays: KEEP_DAYS },
+};
 
-export type MailKind = keyof typeof PRIORITIES;
+export type MailKind = keyof typeof KINDS;
 
 interface Envelope {
   to: string;
@@ -28,6 +34,7 @@ export async function queueMessage(
   { to, language, kind = 'ordinary', permitId, event }: Envelope,
   { subject, paragraphs }: Message,
 ): Promise<void> {
+  const { priority, keepDays } = KINDS[kind];
   const queued = await trx
     .insertInto('queuedMail')
     .values({
@@ -39,11 +46,12 @@ export async function queueMessage(
       language,
       permitId,
       queuedAt: event?.at ?? now(),
+      expiresAt: new Date(now().getTime() + keepDays * DAY_MS),
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (queued) await jobs.enqueue(trx, mailQueue, { mailId: queued.id }, PRIORITIES[kind]);
+  if (queued) await jobs.enqueue(trx, mailQueue, { mailId: queued.id }, priority);
 }
 
 /** Queues a letter in its reader's language. */

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { forgotPassword } from '@fishing-permits/domain/api/accounts';
 import { refundLicense } from '@fishing-permits/domain/api/payments';
 import { listReceipts } from '@fishing-permits/domain/api/receipts';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
@@ -125,8 +126,9 @@ test('queued mail waits out a provider that is down, and can carry a permit', as
   expect(String(await sent[0]?.attachments[0]?.render())).toMatch(/^%PDF/);
 });
 
-test('a receipt outlasts weeks of a provider that is down', async () => {
+test('a receipt outlasts weeks of a provider that is down, and a code does not', async () => {
   const buyer = await createUser(server);
+  await server.guest.api(forgotPassword, { body: { email: buyer.email } });
   await buy(server, buyer, { productId });
   await server.context.jobs.runWaiting(server.context, purchaseMail);
 

@@ -1,6 +1,5 @@
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import type { Job } from '../../jobs/jobs.ts';
-import { KEEP_DAYS } from '../mail/deliver-mail.ts';
 
 export const pruneExpired: Job = {
   name: 'prune-expired',
@@ -9,13 +8,14 @@ export const pruneExpired: Job = {
     const daysAgo = (days: number): string =>
       new Date(now().getTime() - days * DAY_MS).toISOString();
     await db.deleteFrom('sessions').where('expiresAt', '<', daysAgo(0)).execute();
+    await db.deleteFrom('knownNetworks').where('expiresAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('invitations').where('expiresAt', '<', now().toISOString()).execute();
     await db.deleteFrom('rateCounters').where('resetsAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('emailCodes').where('expiresAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('signUps').where('requestedAt', '<', daysAgo(1)).execute();
     const unsent = await db
       .deleteFrom('queuedMail')
-      .where('queuedAt', '<', daysAgo(KEEP_DAYS))
+      .where('expiresAt', '<', daysAgo(0))
       .returning('id')
       .execute();
     for (const { id } of unsent) log.error({ mailId: id }, 'gave up on a mail');

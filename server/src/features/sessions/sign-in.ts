@@ -1,13 +1,13 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type * as api from '@fishing-permits/domain/api/session';
 import type { Action } from '../../http/route.ts';
-import { startSession } from '../../http/session.ts';
+import { admit } from './known-networks.ts';
 import { isPassword } from './passwords.ts';
-import { PASSWORD_TRIES, throttle, unthrottle } from './throttles.ts';
+import { PASSWORD_TRIES, throttleSignIn, unthrottle } from './throttles.ts';
 
 export const signIn: Action<typeof api.signIn> = async (context, { body, request }) => {
   const { email, password } = body;
-  await throttle(context, PASSWORD_TRIES, { request, email });
+  await throttleSignIn(context, { request, email });
   const user = await context.db
     .selectFrom('users')
     .select(['id', 'passwordHash'])
@@ -26,6 +26,6 @@ export const signIn: Action<typeof api.signIn> = async (context, { body, request
       .where('passwordHash', '=', user.passwordHash)
       .forShare()
       .executeTakeFirstOrThrow(() => new Refusal('wrong_credentials'));
-    return { token: await startSession({ ...context, db: trx }, user.id) };
+    return { token: await admit(context, trx, { request, email }, user.id) };
   });
 };
