@@ -5,6 +5,7 @@ const STEPS: Record<string, string> = {
   format: 'prettier --check --log-level warn .',
   lint: 'npm run --silent lint',
   unused: 'knip',
+  tables: 'npm run --silent tables -- --check',
   types: 'npm run --silent typecheck',
   api: 'vitest run',
   screens: 'npm test --silent --workspace client',

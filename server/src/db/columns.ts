@@ -1,4 +1,11 @@
-import { type ColumnType, type RawBuilder, sql } from 'kysely';
+import {
+  type ColumnType,
+  type InsertType,
+  type RawBuilder,
+  type SelectType,
+  sql,
+  type UpdateType,
+} from 'kysely';
 
 interface Serialized<Value> {
   serialized: Value;
@@ -6,20 +13,16 @@ interface Serialized<Value> {
 
 /** Written through `json()`, because the drivers would send a bare array as a Postgres array. */
 export type Json<Value> = ColumnType<Value, Serialized<Value>, Serialized<Value>>;
-export type JsonWithDefault<Value> = ColumnType<
-  Value,
-  Serialized<Value> | undefined,
-  Serialized<Value>
->;
-export type NullableJson<Value> = ColumnType<
-  Value | null,
-  Serialized<Value> | null | undefined,
-  Serialized<Value> | null
->;
 
 /** Read as an ISO string. */
 export type Timestamp = ColumnType<string, Date | string, Date | string>;
-export type TimestampWithDefault = ColumnType<string, Date | string | undefined, Date | string>;
+
+/** Kysely's `Generated`, for a column whose types for reading and writing differ. */
+export type WithDefault<Column> = ColumnType<
+  SelectType<Column>,
+  InsertType<Column> | undefined,
+  UpdateType<Column>
+>;
 
 export function json<Value>(value: Value): RawBuilder<Serialized<Value>> {
   return sql`${JSON.stringify(value)}::text::jsonb`;

@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
-import type { Feed } from '../../db/tables/catalogue.ts';
+
+export type Feed = Tables['catalogueEntries']['feed'];
 
 /** A null document withdraws the entry. */
 interface Entry {

@@ -4,7 +4,7 @@ import type { Article, Species } from '@fishing-permits/domain/schemas/guides';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
-import type { Feed } from '../../db/tables/catalogue.ts';
+import type { Feed } from './entries.ts';
 import { upgrading } from '../../db/upgrading.ts';
 
 interface Documents {
