@@ -62,9 +62,11 @@ test('a flood holds up neither other visitors, the health checks nor the webhook
   await using app = await appWith({ rateLimits: true });
   const statusOf = async (visitor: string, path: string, method: 'GET' | 'POST' = 'GET') =>
     (await app.inject({ ...from('127.0.0.1', visitor, path), method })).statusCode;
-  for (let sent = 0; sent < REQUESTS_A_MINUTE; sent++) await statusOf(VISITOR, '/api/me');
+  for (let sent = 1; sent < REQUESTS_A_MINUTE; sent++) await statusOf(VISITOR, '/api/me');
 
-  expect(await statusOf(VISITOR, '/api/me')).toBe(429);
+  expect(await statusOf(VISITOR, '/api/me')).toBe(401);
+  const refused = await app.inject(from('127.0.0.1', VISITOR, '/api/me'));
+  expect([refused.statusCode, refused.json().code]).toEqual([429, 'rate_limited']);
   expect(await statusOf('192.0.2.1', '/api/me')).toBe(401);
   expect(await statusOf(VISITOR, '/api/health')).toBe(200);
   expect(await statusOf(VISITOR, '/api/live')).toBe(200);
