@@ -1,11 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import { listSellers, setSellerStatus } from '@fishing-permits/domain/api/sellers';
-import type { Browser, Page } from '@playwright/test';
 import sharp from 'sharp';
-import { type Account, DEMO_ACCOUNTS } from './support/api.ts';
+import { DEMO_ACCOUNTS } from './support/api.ts';
 import { expect, test } from './support/fixtures.ts';
-import { capture, expectAccessible, signIn } from './support/page.ts';
+import { capture, signIn } from './support/page.ts';
 import { buyThroughScreens } from './support/purchase.ts';
+import { anotherPhone, back, choose, downloaded, fill, look, shows, tap } from './support/steps.ts';
 
 /** As a surveyor would send it: in SWEREF 99 TM, with a neighbouring pond. */
 const square = (east: number, side: number) => [
@@ -29,39 +28,6 @@ const MAP_FILE = JSON.stringify({
     geometry: { type: 'Polygon', coordinates: square(Number(east), Number(side)) },
   })),
 });
-
-const tap = (page: Page, text: string | RegExp) =>
-  page.getByText(text, { exact: true }).filter({ visible: true }).last().click();
-const fill = (page: Page, label: string, text: string) =>
-  page.getByRole('textbox', { name: label, exact: true }).fill(text);
-const shows = (page: Page, text: string | RegExp) =>
-  expect(page.getByText(text, { exact: true }).filter({ visible: true }).first()).toBeVisible();
-const back = (page: Page) => page.getByRole('button', { name: 'Back' }).click();
-
-async function look(page: Page, name: string) {
-  await expectAccessible(page);
-  await capture(page, name);
-}
-
-async function choose(page: Page, text: string, name: string, content: Buffer | string) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, text);
-  await (
-    await chooser
-  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
-}
-
-async function downloaded(page: Page, text: string) {
-  const download = page.waitForEvent('download');
-  await tap(page, text);
-  return readFile(await (await download).path(), 'latin1');
-}
-
-async function anotherPhone(browser: Browser, account: Account, path: string) {
-  const page = await (await browser.newContext({ serviceWorkers: 'block' })).newPage();
-  await signIn(page, account, path);
-  return page;
-}
 
 test.use({ serviceWorkers: 'block' });
 

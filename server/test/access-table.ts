@@ -41,6 +41,8 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'DELETE /operator/articles/:id': OPERATOR,
   'PUT /operator/articles/:id': OPERATOR,
   'PUT /operator/articles/:id/picture': OPERATOR,
+  'GET /operator/files': OPERATOR,
+  'POST /operator/files/remove': OPERATOR,
   'GET /operator/sellers': OPERATOR,
   'PUT /operator/sellers/:id': OPERATOR,
   'PUT /operator/species/:id': OPERATOR,

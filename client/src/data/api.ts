@@ -1,6 +1,7 @@
 /** Calls to the server. Each rejects with a `Refusal` if it says no, and `Unreachable` if silent. */
 import {
   type ApiClient,
+  type ApiRequest,
   createApiClient,
   type InputArgs,
   requestFor,
@@ -40,11 +41,14 @@ export function upload<E extends Endpoint & { upload: true }>(
 }
 
 /** Fetches a file that needs the session, such as a receipt or an export. */
-export async function download<E extends Endpoint>(
+export function download<E extends Endpoint>(
   endpoint: E,
   ...input: InputArgs<E>
 ): Promise<DownloadedFile> {
-  const request = requestFor(endpoint, input[0]);
+  return downloadFrom(requestFor(endpoint, input[0]));
+}
+
+export async function downloadFrom(request: ApiRequest): Promise<DownloadedFile> {
   const { data, headers } = await sendSignedIn({ ...request, wantsFile: true });
   return {
     bytes: bytesOf(data),

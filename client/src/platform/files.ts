@@ -14,11 +14,12 @@ export function openShelf(shelf: Shelf): FileShelf {
   const copyOf = (file: RemoteFile): File => new File(directory(), storedName(file));
 
   return {
-    async download(file, { signal, onProgress }) {
+    async download(file, { headers, signal, onProgress }) {
       // Android leaves half a file behind when a download breaks, so it lands elsewhere first.
       const partial = new File(Paths.cache, `partial-${storedName(file)}`);
       await File.downloadFileAsync(file.url, partial, {
         idempotent: true,
+        headers,
         signal,
         onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
       });

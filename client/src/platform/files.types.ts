@@ -8,6 +8,7 @@ export interface RemoteFile {
 }
 
 export interface DownloadOptions {
+  headers?: Record<string, string>;
   signal: AbortSignal;
   onProgress: (receivedBytes: number) => void;
 }

@@ -32,9 +32,9 @@ export function openShelf(shelf: Shelf): FileShelf {
   }
 
   return {
-    async download(file, { signal, onProgress }) {
+    async download(file, { headers, signal, onProgress }) {
       const { url } = file;
-      const response = await fetch(url, { signal });
+      const response = await fetch(url, { headers, signal });
       if (!response.ok || !response.body) throw new Error(`${url} answered ${response.status}`);
       let receivedBytes = 0;
       const counter = new TransformStream<Uint8Array, Uint8Array>({

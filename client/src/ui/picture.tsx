@@ -1,12 +1,17 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image, type ImageProps, type ImageSource } from 'expo-image';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
-import { createContext, type ReactNode, use, useState } from 'react';
+import { createContext, type ReactNode, use, useMemo, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { themedStyles } from './theme';
 
 /** Whether the server can be reached. A picture that failed is tried again when this changes. */
 export const PicturesOnline = createContext(true);
+
+/** What to send with the request for a picture at an address. */
+export const PictureHeaders = createContext<(address: string) => ImageSource['headers']>(
+  () => undefined,
+);
 
 interface PictureProps {
   /** A full address, or a bundled picture. */
@@ -29,6 +34,12 @@ export function Picture({
   const styles = useStyles();
   const attempt = `${source} ${use(PicturesOnline)}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
+  const headersOf = use(PictureHeaders);
+  // A browser fetches it anew for each new object.
+  const request = useMemo(() => {
+    const headers = typeof source === 'string' && headersOf(source);
+    return headers ? { uri: source, headers } : source;
+  }, [source, headersOf]);
   const label = alt
     ? ({ role: 'img', accessible: true, 'aria-label': alt } as const)
     : { 'aria-hidden': true };
@@ -39,7 +50,7 @@ export function Picture({
     >
       {source && attempt !== failedAttempt ? (
         <Image
-          source={source}
+          source={request}
           alt=""
           accessibilityLabel=""
           contentFit={fit}

@@ -1,7 +1,7 @@
-import { object } from 'yup';
+import { type InferType, object } from 'yup';
 import { base } from '../edits.ts';
 import { auditAction } from '../schemas/audit.ts';
-import { count, id, listOf, oneOf, plain, timestamp } from '../schemas/fields.ts';
+import { count, id, line, listOf, oneOf, plain, timestamp } from '../schemas/fields.ts';
 import { seller, sellerApplication, sellerFacts, sellerSettings } from '../schemas/seller.ts';
 import { endpoint, idParams, nothing, orgParams } from './endpoint.ts';
 
@@ -75,5 +75,36 @@ export const setSellerStatus = endpoint({
   access: 'operator',
   params: idParams,
   body: object({ status: oneOf(['active', 'suspended']) }),
+  response: nothing,
+});
+
+const hostedFile = object({
+  url: plain,
+  /** A photo has a thumbnail, and any other file a title. */
+  thumbnailUrl: plain.nullable(),
+  title: plain.nullable(),
+  areaName: plain,
+  orgName: plain,
+}).required();
+export type HostedFile = InferType<typeof hostedFile>;
+
+export const findHostedFiles = endpoint({
+  method: 'GET',
+  path: '/operator/files',
+  summary: 'Find sellers’ photos and files by a link to one, a title, an area or a seller',
+  access: 'operator',
+  query: object({
+    q: line.optional(),
+    /** The `next` of the page before. */ skip: count.optional(),
+  }),
+  response: object({ files: listOf(hostedFile), next: count.nullable() }),
+});
+
+export const removeHostedFile = endpoint({
+  method: 'POST',
+  path: '/operator/files/remove',
+  summary: 'Delete a seller’s photo or file. Its admins are mailed the reason, which is audited',
+  access: 'operator',
+  body: object({ url: line, reason: line }),
   response: nothing,
 });

@@ -17,6 +17,7 @@ export const auditAction = oneOf([
   'area_published',
   'area_unpublished',
   'area_deleted',
+  'file_taken_down',
   'product_created',
   'product_changed',
   'license_issued',

@@ -2,6 +2,7 @@ import { getOwnArea } from '@fishing-permits/domain/api/area-editor';
 import type { AreaDraft } from '@fishing-permits/domain/schemas/area-draft';
 import type { ComponentType, ReactNode } from 'react';
 import { useApiQuery } from '@/data/api-query';
+import { WithPrivatePictures } from '@/data/upload-access';
 import { adminPage } from '@/features/seller/admin-page';
 import { useStrings } from '@/i18n/use-strings';
 import { Screen } from '@/ui/screen';
@@ -23,7 +24,11 @@ export function areaPage(Page: ComponentType<AreaPageProps>): () => ReactNode {
     const params = { orgId, id };
     const query = useApiQuery(getOwnArea, { params });
     if (query.data)
-      return <Page area={query.data} params={params} home={`/orgs/${orgId}/areas/${id}`} />;
+      return (
+        <WithPrivatePictures>
+          <Page area={query.data} params={params} home={`/orgs/${orgId}/areas/${id}`} />
+        </WithPrivatePictures>
+      );
     return (
       <Screen title={t('water')} backTo={`/orgs/${orgId}/areas`}>
         <QueryState query={query}>{() => null}</QueryState>

@@ -53,14 +53,7 @@ export function ProductForm({ params, product, onClose }: ProductFormProps): Rea
     defaultValues: { ...product, season: product.season ?? { from: '01-01', to: '12-31' } },
     onSubmit: (body) => save.mutateAsync(body).then(onClose),
   });
-  const format = useFormat();
-  const showRange = ({ from, to }: YearlyRange): string =>
-    [from, to].map((day) => format.dayAndMonth(`2028-${day}`)).join(' – ');
-  useFieldWords({ form, name: 'season' }, { label: t('season'), show: showRange });
-  useFieldWords(
-    { form, name: 'closedPeriods' },
-    { label: t('closed'), show: (ranges: YearlyRange[]) => ranges.map(showRange).join('\n') },
-  );
+  useDateWords(form);
   return (
     <FormSheet
       form={form}
@@ -84,6 +77,21 @@ export function ProductForm({ params, product, onClose }: ProductFormProps): Rea
       )}
     </FormSheet>
   );
+}
+
+/** Another admin may have saved a kind of permit whose fields this form has not shown. */
+function useDateWords(form: Form): void {
+  const t = useStrings(productStrings);
+  const format = useFormat();
+  const showRange = ({ from, to }: YearlyRange): string =>
+    [from, to].map((day) => format.dayAndMonth(`2028-${day}`)).join(' – ');
+  useFieldWords({ form, name: 'season' }, { label: t('season'), show: showRange });
+  useFieldWords(
+    { form, name: 'closedPeriods' },
+    { label: t('closed'), show: (ranges: YearlyRange[]) => ranges.map(showRange).join('\n') },
+  );
+  useFieldWords({ form, name: 'durationHours' }, { label: t('durationHours'), show: String });
+  useFieldWords({ form, name: 'durationDays' }, { label: t('durationDays'), show: String });
 }
 
 function Length({ form }: { form: Form }): ReactNode {

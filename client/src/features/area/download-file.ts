@@ -1,3 +1,4 @@
+import { uploadHeaders } from '@/data/upload-access';
 import type { DownloadOptions, FileShelf, RemoteFile } from '@/platform/files.types';
 
 const STALLED_MS = 10_000;
@@ -9,11 +10,13 @@ export async function downloadUnlessStalled(
   controller = new AbortController(),
   onProgress?: DownloadOptions['onProgress'],
 ): Promise<void> {
+  const headers = await uploadHeaders(file.url);
   const startTimer = (): ReturnType<typeof setTimeout> =>
     setTimeout(() => controller.abort(), STALLED_MS);
   let timer = startTimer();
   try {
     await shelf.download(file, {
+      headers,
       signal: controller.signal,
       onProgress(receivedBytes) {
         clearTimeout(timer);

@@ -2,11 +2,12 @@ import type { Reply } from '@fishing-permits/domain/api/endpoint';
 import { listSellers, setSellerStatus } from '@fishing-permits/domain/api/sellers';
 import { foldText } from '@fishing-permits/domain/fold-text';
 import Fish from 'lucide-react-native/icons/fish';
+import Images from 'lucide-react-native/icons/images';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation, useApiQuery } from '@/data/api-query';
 import { RequireOperator } from '@/features/shell/guards';
-import { defineStrings, useStrings } from '@/i18n/use-strings';
+import { useStrings } from '@/i18n/use-strings';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
@@ -17,51 +18,7 @@ import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { QueryState } from '@/ui/states';
 import { Text } from '@/ui/text';
-
-const strings = defineStrings({
-  en: {
-    title: 'Operator',
-    species: 'Species',
-    articles: 'Articles',
-    find: 'Find a seller',
-    applied: 'Applications',
-    active: 'Sellers',
-    suspended: 'Suspended',
-    orgNumber: 'Organization number',
-    admin: 'Admin',
-    approve: 'Approve',
-    suspend: 'Suspend',
-    note: 'Approve only someone who speaks for the association. A suspended seller’s waters are hidden, and its sold permits stay valid.',
-  },
-  sv: {
-    title: 'Drift',
-    species: 'Arter',
-    articles: 'Artiklar',
-    find: 'Sök förening',
-    applied: 'Ansökningar',
-    active: 'Säljare',
-    suspended: 'Pausade',
-    orgNumber: 'Organisationsnummer',
-    admin: 'Administratör',
-    approve: 'Godkänn',
-    suspend: 'Pausa',
-    note: 'Godkänn bara den som företräder föreningen. En pausad förenings vatten döljs, och dess sålda kort gäller fortfarande.',
-  },
-  de: {
-    title: 'Betrieb',
-    species: 'Arten',
-    articles: 'Artikel',
-    find: 'Verein suchen',
-    applied: 'Anträge',
-    active: 'Verkäufer',
-    suspended: 'Gesperrt',
-    orgNumber: 'Organisationsnummer',
-    admin: 'Admin',
-    approve: 'Freigeben',
-    suspend: 'Sperren',
-    note: 'Gib nur frei, wer den Verein vertritt. Die Gewässer eines gesperrten Vereins sind verborgen, seine verkauften Karten bleiben gültig.',
-  },
-});
+import { strings } from './strings';
 
 type ListedSeller = Reply<typeof listSellers>['sellers'][number];
 
@@ -85,6 +42,7 @@ function Sellers(): ReactNode {
       <Group>
         <Row icon={Fish} title={t('species')} href="/operator/species" />
         <Row icon={Newspaper} title={t('articles')} href="/operator/articles" />
+        <Row icon={Images} title={t('files')} href="/operator/files" />
       </Group>
       <SearchField label={t('find')} value={typed} onChange={setTyped} />
       <QueryState query={query}>

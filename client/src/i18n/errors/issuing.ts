@@ -28,9 +28,9 @@ export const issuingMessages: Messages<typeof issuingErrors> = {
     de: 'Die Liste hat über 2.000 Zeilen. Teile sie auf mehrere Dateien auf.',
   },
   seller_not_approved: {
-    en: 'You can issue permits once the association is approved.',
-    sv: 'Ni kan utfärda kort när föreningen är godkänd.',
-    de: 'Ihr könnt Karten ausstellen, sobald der Verein freigegeben ist.',
+    en: 'You can issue permits and correct names once the association is approved.',
+    sv: 'Ni kan utfärda kort och rätta namn när föreningen är godkänd.',
+    de: 'Ihr könnt Karten ausstellen und Namen berichtigen, sobald der Verein freigegeben ist.',
   },
   license_not_in_force: {
     en: 'The license is revoked.',

@@ -3,7 +3,7 @@ import { LANGUAGE_NAMES } from '@/i18n/language';
 import { useStrings } from '@/i18n/use-strings';
 import { Button } from '../button';
 import { Card } from '../card';
-import { Section } from '../group';
+import { Field } from '../field';
 import { VStack } from '../layout';
 import { Sheet } from '../sheet';
 import { strings } from '../strings';
@@ -51,7 +51,7 @@ export function ConflictSheet({ clashes, settle, onClose }: ConflictSheetProps):
       {clashes.map(
         (clash) =>
           clash.words && (
-            <Section key={clash.path} title={titleOf(clash)}>
+            <Field key={clash.path} label={titleOf(clash)}>
               <Card>
                 {(['saved', 'mine'] as const).map((side) => (
                   <VStack key={side} gap="xs">
@@ -60,7 +60,7 @@ export function ConflictSheet({ clashes, settle, onClose }: ConflictSheetProps):
                   </VStack>
                 ))}
               </Card>
-            </Section>
+            </Field>
           ),
       )}
     </Sheet>

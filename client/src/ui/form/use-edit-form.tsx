@@ -41,7 +41,9 @@ export function useEditForm<Schema extends AnyObjectSchema>(
     const fields = fieldsOf(saved);
     /* oxlint-disable typescript/no-unsafe-type-assertion -- what is stored has the form's fields */
     for (const path of paths)
-      form.setValue(path as FieldPath<Fields>, fields.get(path) as never, { shouldDirty: true });
+      form.setValue(path as FieldPath<Fields>, (fields.get(path) ?? null) as never, {
+        shouldDirty: true,
+      });
     /* oxlint-enable */
   }
 

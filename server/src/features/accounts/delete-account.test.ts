@@ -6,11 +6,12 @@ import { getMe } from '@fishing-permits/domain/api/session';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { createMember, createSeller, createUser } from '../../../test/factories.ts';
+import { createLicense, createMember, createSeller, createUser } from '../../../test/factories.ts';
 import { mailTo } from '../../../test/mailbox.ts';
 import { buy, purchaseOf } from '../../../test/purchases.ts';
 import { onPostgres, startServer } from '../../../test/server.ts';
 import { json } from '../../db/columns.ts';
+import { invitationsAndFiles } from '../../db/migrations/014-invitations-and-files.ts';
 
 const server = await startServer();
 const { db } = server;
@@ -149,6 +150,26 @@ test('deletion also reaches a board permit that was never claimed, and the card 
   for (const trace of [user.email, '0731112233', '59.0123'])
     expect(stored.includes(trace), trace).toBe(false);
   expect(stored).toContain('0739998877');
+});
+
+test('the upgrade clears the numbers that earlier deletions left on unclaimed permits, and no others', async () => {
+  const issues = [
+    { tokenDigest: 'deleted' },
+    { tokenDigest: 'mailed', email: 'kvar@example.com' },
+    { tokenDigest: null },
+  ];
+  for (const [at, issue] of issues.entries()) {
+    const { id } = await createLicense(server, seller, { holderPhone: `076555000${at}` });
+    await db
+      .insertInto('issuedLicenses')
+      .values({ ...issue, licenseId: id, batchId: id })
+      .execute();
+  }
+  await sql.raw(invitationsAndFiles.at(-1)!).execute(db);
+  expect((await everythingStored()).match(/076555000\d/g)?.toSorted()).toEqual([
+    '0765550001',
+    '0765550002',
+  ]);
 });
 
 test('a user whom a restored backup lacks is not called deleted', async () => {

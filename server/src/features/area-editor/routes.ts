@@ -1,4 +1,5 @@
 import * as api from '@fishing-permits/domain/api/area-editor';
+import * as sellers from '@fishing-permits/domain/api/sellers';
 import { route } from '../../http/route.ts';
 import { readDraft } from './change-area.ts';
 import { createArea } from './create-area.ts';
@@ -8,6 +9,7 @@ import { addAreaFile, removeAreaFile, renameAreaFile } from './edit-files.ts';
 import { addPhoto, arrangePhotos, removePhoto, savePhoto } from './edit-photos.ts';
 import * as places from './edit-places.ts';
 import { createProduct, saveProduct } from './edit-products.ts';
+import { findHostedFiles, removeHostedFile } from './hosted-files.ts';
 import { listOwnAreas } from './list-own-areas.ts';
 
 export const areaEditorRoutes = [
@@ -32,4 +34,6 @@ export const areaEditorRoutes = [
   route(api.removeAreaFile, removeAreaFile),
   route(api.createProduct, createProduct),
   route(api.saveProduct, saveProduct),
+  route(sellers.findHostedFiles, findHostedFiles),
+  route(sellers.removeHostedFile, removeHostedFile),
 ];

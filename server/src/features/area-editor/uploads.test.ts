@@ -75,7 +75,7 @@ test('a PDF is served as it came, and never as a page', async () => {
     'content-disposition': 'attachment',
     'content-security-policy': "sandbox; default-src 'none'",
     'x-content-type-options': 'nosniff',
-    'cache-control': 'public, max-age=31536000, immutable',
+    'cache-control': 'public, max-age=31536000, immutable, s-maxage=600',
   });
   expect((await fetchMedia('/media/uploads/..%2Fsecrets.png')).statusCode).toBe(404);
 

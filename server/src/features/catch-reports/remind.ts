@@ -45,9 +45,11 @@ async function remindBatch(context: Context, trx: Trx): Promise<number> {
   const due = await trx
     .selectFrom('licenses')
     .innerJoin('areas', 'areas.id', 'licenses.areaId')
+    // The name as it was sold, since a suspended seller can still rename its area.
+    .innerJoin('snapshots', 'snapshots.id', 'licenses.snapshotId')
     .innerJoin('users', 'users.id', 'licenses.userId')
     .leftJoin('reportReminders', 'reportReminders.licenseId', 'licenses.id')
-    .select(['licenses.id', 'areas.name', 'catchReporting', 'email', 'language'])
+    .select(['licenses.id', 'areaName as name', 'catchReporting', 'email', 'language'])
     .where(sql<boolean>`status = 'paid' and not has_reported`)
     .where('validTo', '<=', now.toISOString())
     .where('validTo', '>', new Date(now.getTime() - LOOK_BACK_MS).toISOString())

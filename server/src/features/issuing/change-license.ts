@@ -101,6 +101,8 @@ export const correctLicense: Action<typeof api.correctLicense> = (context, call)
     const stored = { holderName: license.holderName, startDate: swedishDay(license.validFrom) };
     if (!checkEdit(call.body, stored)) return null;
     const { holderName = stored.holderName, startDate = stored.startDate } = call.body;
+    // The name goes into the holder's mail.
+    if (holderName !== stored.holderName) await lockApprovedSeller(trx, license.orgId);
     const isMoved = startDate !== stored.startDate;
     const period = isMoved && (await movedPeriod(trx, license, startDate, context.now()));
     await reviseLicense(trx, context, license, { holderName, ...period });
