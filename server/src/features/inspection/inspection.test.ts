@@ -237,8 +237,12 @@ test('a late log is judged as its license stood at the check, through correction
   }
 });
 
-test('a check from before a reissue stays valid', async () => {
-  const { id, cardNumber } = await createLicense(server, seller);
+test('a check from before a reissue stays valid, and whoever got the old card keeps no phone number', async () => {
+  const stranger = await createUser(server);
+  const { id, cardNumber } = await createLicense(server, seller, {
+    userId: stranger.userId,
+    holderPhone: '0701740699',
+  });
   await server.db
     .insertInto('issuedLicenses')
     .values({ licenseId: id, batchId: randomUUID() })
@@ -250,6 +254,9 @@ test('a check from before a reissue stays valid', async () => {
   });
   expect((await log(cardNumber, before)).serverResult).toBe('valid');
   expect((await log(cardNumber, passMinute())).serverResult).toBe('revoked');
+  expect((await stranger.send({ url: '/api/me/export' })).json().licenses).toMatchObject([
+    { id, holderPhone: null },
+  ]);
 });
 
 test('a log that is dated ahead takes the time of its arrival, says so, and is not held against the holder', async () => {

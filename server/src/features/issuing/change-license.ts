@@ -130,6 +130,8 @@ export const reissueLicense: Action<typeof api.reissueLicense> = (context, call)
       .executeTakeFirstOrThrow(() => new Refusal('not_issued_by_board'));
     await trx.deleteFrom('queuedMail').where('permitId', '=', old.id).execute();
     await revokeLicense(trx, old.id, context.now());
+    // The old card may lie in a stranger's account.
+    await trx.updateTable('licenses').set({ holderPhone: null }).where('id', '=', old.id).execute();
 
     const { orgId, areaId, productId, snapshotId, holderName, holderPhone, validFrom, validTo } =
       old;
