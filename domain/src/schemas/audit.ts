@@ -24,6 +24,7 @@ export const auditAction = oneOf([
   'license_reissued',
   'license_corrected',
   'license_refunded',
+  'debt_repaid',
   'license_revoked',
   'members_imported',
 ]);

@@ -66,7 +66,7 @@ export const recordRepayment: Action<typeof api.recordRepayment> = async (
       await recordEvent(trx, {
         orgId: payment.orgId,
         actorId: userId,
-        action: 'license_refunded',
+        action: 'debt_repaid',
         subject: debt.holderName ?? '',
         note: formatOre(amountOre),
         happenedAt: repayment.at,
