@@ -1,32 +1,48 @@
-/** Importing this gives every test in the file an empty device and an empty stand-in server. */
+/** For tests of screens: an empty device, records put straight into its store, and canned replies. */
+import { pickFields } from '@fishing-permits/domain/pick-fields';
+import { areaSummary } from '@fishing-permits/domain/schemas/area';
 import type { Profile } from '@fishing-permits/domain/schemas/profile';
-import { act, cleanup } from '@testing-library/react-native';
-import { firstValueFrom } from 'rxjs';
-import { deviceValuesLoaded$ } from '@/data/device-value';
-import { isOnline$ } from '@/data/http/transport';
+import { act } from '@testing-library/react-native';
 import { signIn } from '@/data/session';
+import type { Copy } from '@/data/store/collections';
+import type { Table } from '@/data/store/table';
 import * as tables from '@/data/store/tables';
-import { syncAreaDetailsNow, syncNow } from '@/data/sync/sync';
-import { syncError$ } from '@/data/sync/sync-state';
-import { fakeApi, fakeFetch } from './fake-fetch';
-import { PASSWORD, resetServer, server, type ServerRecords } from './fake-server';
+import { detailsCheckpoint } from '@/data/sync/sync-state';
+import { giveCannedReplies, ownRecords, server } from './canned-replies';
+import { goOffline, sync, wipeDatabases } from './empty-device';
+import { fakeApi } from './fake-fetch';
 import { phone } from './phone';
+import { PASSWORD } from './samples';
 
-export { fakeApi, PASSWORD, phone, server };
+export { fakeApi, goOffline, ownRecords, PASSWORD, phone, server, wipeDatabases };
 
-/** Runs a whole sync, the areas' details included, and lets the screen catch up. */
-export async function syncDevice(): Promise<void> {
-  await act(async () => {
-    await syncNow();
-    await syncAreaDetailsNow();
-  });
+async function replace<Value extends { id: string }>(table: Table<Copy<Value>>, values: Value[]) {
+  await table.put(tables.copiesOf(structuredClone(values), server.epoch));
+  await table.removeWhere({ id: { $nin: values.map(({ id }) => id) } });
 }
 
-/** Puts records on the server, signs `signedInAs` in if given, and syncs. */
+async function storeRecords() {
+  const summaries = server.areas.map((area) => pickFields(areaSummary, area));
+  await replace(tables.species, server.species);
+  await replace(tables.articles, server.articles);
+  await replace(tables.areaSummaries, summaries);
+  await replace(tables.areas, server.areas);
+  await tables.orgLicenses.put(tables.cardsOf(structuredClone(server.records)));
+  // Screens take a new checkpoint as the sign that a sync has changed the areas.
+  await detailsCheckpoint.update((known) => ({ ...known, counter: known.counter + 1 }));
+}
+
+/** Puts the records of `server` on the device unless it is offline, and runs a sync. */
+export async function syncDevice(): Promise<void> {
+  if (fakeApi.network === 'up') await act(storeRecords);
+  await sync();
+}
+
+/** Adds records to `server`, signs `signedInAs` in if given, and calls `syncDevice`. */
 export async function seedDevice({
   signedInAs,
   ...records
-}: Partial<ServerRecords> & { signedInAs?: Profile } = {}): Promise<void> {
+}: Partial<typeof server> & { signedInAs?: Profile } = {}): Promise<void> {
   Object.assign(server, records);
   if (signedInAs) {
     server.profiles.push(signedInAs);
@@ -35,36 +51,9 @@ export async function seedDevice({
   await syncDevice();
 }
 
-export async function goOffline(): Promise<void> {
-  fakeApi.network = 'down';
-  await syncDevice();
-}
-
 export async function goOnline(): Promise<void> {
   fakeApi.network = 'up';
   await syncDevice();
 }
 
-/** Empties the databases and leaves the secure store, as when a phone's app is reinstalled. */
-export async function wipeDatabases(): Promise<void> {
-  for (const table of Object.values(tables)) {
-    if (typeof table === 'object' && 'removeWhere' in table) await table.removeWhere({});
-  }
-  await firstValueFrom(deviceValuesLoaded$);
-}
-
-beforeEach(() => {
-  resetServer();
-  globalThis.fetch = fakeFetch as typeof fetch;
-});
-
-afterEach(async () => {
-  await cleanup();
-  phone.isDiskFull = false;
-  // Lets any sync that is under way end before the device is emptied.
-  await goOffline();
-  phone.secrets.clear();
-  await wipeDatabases();
-  isOnline$.next(true);
-  syncError$.next(null);
-});
+beforeEach(giveCannedReplies);

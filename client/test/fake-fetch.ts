@@ -4,10 +4,12 @@ import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { ValidationError } from 'yup';
 
 type Handler<E extends Endpoint> = (
-  input: Checked<E> & { token: string | undefined; request: RequestInit },
+  input: Checked<E> & { token: string | undefined; address: URL; request: RequestInit },
 ) => Reply<E> | Response | Promise<Reply<E> | Response>;
 
 const handlers = new Map<Endpoint, Handler<Endpoint>>();
+
+const notFound = () => Promise.reject(new Refusal('not_found'));
 
 export const fakeApi = {
   /** `down` fails at once, `hanging` never answers, and `losing_replies` acts and then fails. */
@@ -16,6 +18,8 @@ export const fakeApi = {
   clockAheadMs: 0,
   /** Every request that arrived, as `GET /api/sync`. */
   requests: [] as string[],
+  /** Takes the requests that no handler is set for. */
+  otherwise: notFound as (address: URL, request: RequestInit) => Promise<Response>,
   /** Answers an endpoint for the rest of the test. Throw a `Refusal` to refuse. */
   on<E extends Endpoint>(endpoint: E, handler: Handler<E>) {
     const mock = jest.fn(handler);
@@ -27,6 +31,7 @@ export const fakeApi = {
     fakeApi.network = 'up';
     fakeApi.clockAheadMs = 0;
     fakeApi.requests = [];
+    fakeApi.otherwise = notFound;
   },
 };
 
@@ -42,7 +47,8 @@ export async function fakeFetch(address: string, request: RequestInit): Promise<
   return response;
 }
 
-async function answer({ pathname, searchParams }: URL, request: RequestInit): Promise<Response> {
+async function answer(address: URL, request: RequestInit): Promise<Response> {
+  const { pathname, searchParams } = address;
   fakeApi.requests.push(`${request.method} ${pathname}`);
   for (const [endpoint, handler] of handlers) {
     const pattern = new RegExp(`^/api${endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`);
@@ -53,11 +59,12 @@ async function answer({ pathname, searchParams }: URL, request: RequestInit): Pr
       query: endpoint.query?.validateSync(Object.fromEntries(searchParams)),
       body: endpoint.body?.validateSync(JSON.parse((request.body as string | undefined) ?? '{}')),
       token: new Headers(request.headers).get('authorization')?.replace('Bearer ', ''),
+      address,
       request,
     });
     return reply instanceof Response ? reply : json(reply, 200);
   }
-  throw new Refusal('not_found');
+  return fakeApi.otherwise(address, request);
 }
 
 function refuse(error: unknown): Response {

@@ -7,6 +7,8 @@ const networkListeners = new Set<(state: { isConnected: boolean }) => void>();
 export const phone = {
   /** While true, every write to a database fails. */
   isDiskFull: false,
+  /** Runs before each write to a database, and may throw to fail it. */
+  beforeWrite: undefined as ((sql: string) => unknown) | undefined,
   secrets: new Map<string, string>(),
   preferences: new Map<string, string>(),
   /** Where each database was asked to lie. Undefined is the default, backed-up directory. */
@@ -23,9 +25,13 @@ export const sqlite = {
     databases.set(name, database);
     phone.directories.set(name, directory);
     return {
-      execAsync: async (sql: string) => database.exec(sql),
+      async execAsync(sql: string) {
+        if (sql.startsWith('DROP')) await phone.beforeWrite?.(sql);
+        database.exec(sql);
+      },
       getAllAsync: async (sql: string, params: string[]) => database.prepare(sql).all(...params),
       async runAsync(sql: string, params: string[]) {
+        await phone.beforeWrite?.(sql);
         if (phone.isDiskFull) throw new Error('database or disk is full');
         return database.prepare(sql).run(...params);
       },

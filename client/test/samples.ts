@@ -1,4 +1,5 @@
 /** Invented records for tests. Each function takes the fields that a test cares about. */
+
 import type { Area } from '@fishing-permits/domain/schemas/area';
 import type { CatchReport } from '@fishing-permits/domain/schemas/catch-report';
 import type { Article, Species } from '@fishing-permits/domain/schemas/guides';
@@ -6,7 +7,7 @@ import type { LicenseRecord } from '@fishing-permits/domain/schemas/inspection';
 import type { License } from '@fishing-permits/domain/schemas/license';
 import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import type { Profile } from '@fishing-permits/domain/schemas/profile';
-import { HOUR_MS } from '@fishing-permits/domain/swedish-time';
+import { HOUR_MS, swedishDay } from '@fishing-permits/domain/swedish-time';
 
 export function sampleId(number: number): string {
   return `00000000-0000-4000-8000-${String(number).padStart(12, '0')}`;
@@ -22,6 +23,8 @@ export const IDS = {
   license: sampleId(7),
   report: sampleId(8),
 };
+
+export const PASSWORD = 'correct horse battery';
 
 const ORG_NAME = 'Exempelföreningen';
 const CREATED_AT = '2027-01-01T12:00:00.000Z';
@@ -223,4 +226,10 @@ export function sampleReport(fields: Partial<CatchReport> = {}): CatchReport {
     catches: [],
     ...fields,
   };
+}
+
+/** A request to report no catch on a license's first day. */
+export function reportOn({ id, validFrom }: { id: string; validFrom: string }) {
+  const body = { licenseId: id, date: swedishDay(validFrom), catches: [] };
+  return { params: { id: sampleId(Math.floor(Math.random() * 1e12)) }, body };
 }

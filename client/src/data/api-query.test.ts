@@ -2,15 +2,13 @@ import { getMe, signOut as signOutEndpoint } from '@fishing-permits/domain/api/s
 import { syncOrg } from '@fishing-permits/domain/api/sync';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
-import { fakeApi, goOffline, goOnline, seedDevice, server } from '@test/device';
-import { ownRecords } from '@test/fake-server';
+import { fakeApi, goOffline, goOnline, ownRecords, seedDevice, server } from '@test/device';
 import { IDS, sampleId, sampleMember, sampleRecord } from '@test/samples';
 import { useApiMutation, useApiPages, useApiQuery } from './api-query';
 import { signOut } from './session';
 
 beforeEach(async () => {
-  const records = [70, 71, 72].map((number) => sampleRecord({ id: sampleId(number) }));
-  await seedDevice({ signedInAs: sampleMember('admin'), records, pageSize: 2 });
+  await seedDevice({ signedInAs: sampleMember('admin') });
   fakeApi.on(getMe, ({ token }) => ownRecords(token).profile);
 });
 
@@ -38,6 +36,11 @@ test('a query fails at once offline, recovers by itself, follows a change and en
 });
 
 test('pages follow each other to the end', async () => {
+  const records = [70, 71, 72].map((number) => sampleRecord({ id: sampleId(number) }));
+  fakeApi.on(syncOrg, ({ query: { since } }) => {
+    const licenses = records.slice(since, since + 2);
+    return { epoch: server.epoch, version: 0, licenses, counter: since + 2, hasMore: since === 0 };
+  });
   const from = (since: number) => ({ params: { orgId: IDS.org }, query: { since } });
   const { result } = await renderHook(() => ({
     ...useApiPages(syncOrg, from(0), (page) => (page.hasMore ? from(page.counter) : null)),

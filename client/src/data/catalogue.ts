@@ -42,8 +42,9 @@ export async function readAreas(ids: string[]): Promise<Area[]> {
 /** Fetches and stores the area as it is now, as when Checkout learns that its price has changed. */
 export async function refreshArea(id: string): Promise<Area> {
   const area = await apiAs(null)(getArea, { params: { id } });
-  await tables.areas.put(tables.copiesOf([area], tables.UNSYNCED), (fetched, stored) =>
-    stored.value.updatedAt > area.updatedAt ? stored : { ...fetched, epoch: stored.epoch },
+  const { epoch } = await detailsCheckpoint.read();
+  await tables.areas.put(tables.copiesOf([area], epoch), (fetched, stored) =>
+    stored.value.updatedAt > area.updatedAt ? stored : fetched,
   );
   return area;
 }

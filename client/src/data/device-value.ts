@@ -1,4 +1,5 @@
 /** Small values that belong to this device. All are in memory before the first screen renders. */
+import { documentVersion } from '@fishing-permits/domain/documents';
 import { useSyncExternalStore } from 'react';
 import {
   BehaviorSubject,
@@ -8,9 +9,11 @@ import {
   map,
   merge,
   type Observable,
+  switchMap,
   tap,
 } from 'rxjs';
 import { exclusively } from '@/platform/storage';
+import { state } from './store/collections';
 import { deviceValues } from './store/tables';
 
 export interface DeviceValue<Value> {
@@ -32,8 +35,11 @@ function remember(key: string, value: unknown): void {
 
 /** Emits once the values are in memory, and follows other tabs' writes while it is subscribed to. */
 export const deviceValuesLoaded$: Observable<unknown> = merge(
-  deviceValues.changes$.pipe(
-    tap(({ id, row }) => remember(id, row?.value)),
+  defer(state).pipe(
+    switchMap((collection) => collection.$),
+    tap(({ documentId, documentData, operation }) =>
+      remember(documentId, operation === 'DELETE' ? undefined : documentData.value),
+    ),
     ignoreElements(),
   ),
   defer(async () => {
@@ -52,7 +58,7 @@ export function deviceValue<Value>(key: string, fallback: Value): DeviceValue<Va
   const update = (change: (value: Value) => Value): Promise<void> =>
     exclusively(`value ${key}`, async () => {
       const value = change(await read());
-      await deviceValues.put([{ id: key, value }]);
+      await deviceValues.put([{ id: key, version: documentVersion(), value }]);
       remember(key, value);
     });
 

@@ -1,6 +1,7 @@
 import { deleteCatchReport, putCatchReport } from '@fishing-permits/domain/api/catch-reports';
 import { endpoint, idParams } from '@fishing-permits/domain/api/endpoint';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { syncOwn } from '@fishing-permits/domain/api/sync';
 import { plain } from '@fishing-permits/domain/schemas/fields';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { act, renderHook, waitFor } from '@testing-library/react-native';
@@ -9,13 +10,14 @@ import {
   goOffline,
   goOnline,
   phone,
-  seedDevice,
   server,
-  syncDevice,
+  signInAndSync,
+  sync,
   wipeDatabases,
-} from '@test/device';
-import { IDS, sampleId, sampleLicense, sampleProfile, sampleReport } from '@test/samples';
+} from '@test/real-server';
+import { reportOn, sampleId } from '@test/samples';
 import { object } from 'yup';
+import { api } from './api';
 import { useCatchReports } from './catch-reports';
 import { DataProvider } from './data-provider';
 import { useDeviceValue } from './device-value';
@@ -49,12 +51,27 @@ const refuseNotes = (code: Refusal['code']) =>
   fakeApi.on(putNote, () => Promise.reject(new Refusal(code)));
 const states = async () => (await outbox.find()).map(({ state }) => state);
 
-function saveReport(fields = {}) {
-  const { id, areaId: _areaId, ...body } = sampleReport(fields);
-  return act(() => queueWrite(putCatchReport, { params: { id }, body }));
-}
+let seller: Awaited<ReturnType<typeof server.createSeller>>;
+let permit: Awaited<ReturnType<typeof server.createLicense>>;
+let report: ReturnType<typeof reportOn>;
 
-beforeEach(() => seedDevice({ signedInAs: sampleProfile(), licenses: [sampleLicense()] }));
+const saveReport = () => act(() => queueWrite(putCatchReport, report));
+const reportsOnServer = async () => (await api(syncOwn)).catchReports;
+const wholeReport = () => ({
+  ...report.params,
+  ...report.body,
+  areaId: seller.areaId,
+  method: null,
+  hoursFished: null,
+});
+
+beforeEach(async () => {
+  const angler = await server.createAccount();
+  seller = await server.createSeller();
+  permit = await server.createLicense(seller, { userId: angler.userId });
+  report = reportOn(permit);
+  await signInAndSync(angler);
+});
 
 test('a write waits offline, is sent once as last edited, and keeps the serverâ€™s reply', async () => {
   const handler = acceptNotes();
@@ -70,7 +87,7 @@ test('a write waits offline, is sent once as last edited, and keeps the serverâ€
   );
 
   await goOnline();
-  await syncDevice();
+  await sync();
   expect(result.current).toMatchObject({
     notes: [{ state: 'sent', reply: { text: 'Got second' } }],
     unsent: 0,
@@ -82,7 +99,7 @@ test('with the provider mounted, a write leaves by itself', async () => {
   acceptNotes();
   const { result } = await renderHook(useNotes, { wrapper: DataProvider });
   await waitFor(() => expect(result.current).toEqual([]));
-  await syncDevice();
+  await sync();
   await saveNote(1);
   await waitFor(() => expect(result.current).toMatchObject([{ state: 'sent' }]));
 });
@@ -93,9 +110,9 @@ test('an edit made while the write is on its way is sent too', async () => {
     return body;
   });
   await saveNote(1, 'first');
-  await syncDevice();
+  await sync();
   expect(await states()).toEqual(['waiting']);
-  await syncDevice();
+  await sync();
   expect(handler.mock.calls.map(([{ body }]) => body.text)).toEqual(['first', 'second']);
 });
 
@@ -107,7 +124,7 @@ test.each([
   const handler = refuseNotes(code);
   await saveNote(1);
   await saveNote(2);
-  await syncDevice();
+  await sync();
   expect(handler).toHaveBeenCalledTimes(tries);
   expect(await states()).toEqual(['waiting', 'waiting']);
 });
@@ -118,10 +135,10 @@ test('a write that is over a limit holds up no other, and leaves later', async (
   );
   await saveNote(1, 'miss');
   await saveNote(2);
-  await syncDevice();
+  await sync();
   expect(await states()).toEqual(['waiting', 'sent']);
   acceptNotes();
-  await syncDevice();
+  await sync();
   expect(await states()).toEqual(['sent', 'sent']);
 });
 
@@ -130,8 +147,8 @@ test('a refused write is kept and shown until it is retried or discarded', async
   const { result } = await renderHook(useNotes);
   await saveNote(1);
   await saveNote(2);
-  await syncDevice();
-  await syncDevice();
+  await sync();
+  await sync();
   expect(handler).toHaveBeenCalledTimes(2);
   const [retried, discarded] = result.current!;
   expect(retried).toMatchObject({ state: 'refused', refusal: 'invalid_input' });
@@ -139,7 +156,7 @@ test('a refused write is kept and shown until it is retried or discarded', async
   acceptNotes();
   await act(() => retryWrite(retried.key));
   await act(() => discardWrite(discarded.key));
-  await syncDevice();
+  await sync();
   expect(result.current).toMatchObject([{ key: retried.key, state: 'sent', refusal: null }]);
 });
 
@@ -156,7 +173,7 @@ test('a save fails visibly on a full disk, and when nobody is signed in', async 
 test('unsent writes that went with a wiped database are reported', async () => {
   acceptNotes();
   await saveNote(1);
-  await syncDevice();
+  await sync();
   await saveNote(2);
   await saveNote(3);
   await wipeDatabases();
@@ -164,18 +181,18 @@ test('unsent writes that went with a wiped database are reported', async () => {
     wrapper: DataProvider,
   });
   await waitFor(() => expect(result.current).toBe(2));
-  await syncDevice();
+  await sync();
 });
 
 test('sent writes are forgotten after 90 days, and unsent ones never', async () => {
   acceptNotes();
   await saveNote(1);
-  await syncDevice();
+  await sync();
   refuseNotes('internal');
   await saveNote(2);
   const queuedAt = new Date(Date.now() - 91 * DAY_MS).toISOString();
   await outbox.put((await outbox.find()).map((row) => ({ ...row, queuedAt })));
-  await syncDevice();
+  await sync();
   expect(await states()).toEqual(['waiting']);
 });
 
@@ -183,21 +200,22 @@ test('a report shows at once, arrives once through a lost reply, and can be dele
   const { result } = await renderHook(useCatchReports);
   fakeApi.network = 'losing_replies';
   await saveReport();
-  await syncDevice();
-  expect(result.current).toMatchObject([{ ...sampleReport(), unsent: { state: 'waiting' } }]);
+  await sync();
+  expect(result.current).toMatchObject([{ ...wholeReport(), unsent: { state: 'waiting' } }]);
   await goOnline();
-  expect(server.catchReports).toEqual([sampleReport()]);
-  expect(result.current).toEqual([{ ...sampleReport(), unsent: null }]);
+  expect(await reportsOnServer()).toEqual([wholeReport()]);
+  expect(result.current).toEqual([{ ...wholeReport(), unsent: null }]);
 
-  await seedDevice({ catchReports: [sampleReport({ method: 'fly' })] });
+  await api(putCatchReport, { ...report, body: { ...report.body, method: 'fly' } });
+  await sync();
   expect(result.current).toMatchObject([{ method: 'fly' }]);
 
   fakeApi.network = 'losing_replies';
-  await act(() => queueWrite(deleteCatchReport, { params: { id: IDS.report } }));
+  await act(() => queueWrite(deleteCatchReport, { params: report.params }));
   await waitFor(() => expect(result.current).toEqual([]));
-  await syncDevice();
+  await sync();
   await goOnline();
-  expect(server.catchReports).toEqual([]);
+  expect(await reportsOnServer()).toEqual([]);
   expect(await states()).toEqual(['sent']);
 });
 
@@ -206,13 +224,16 @@ test('a restored server gets every write again, a report once its license has be
   const { result } = await renderHook(useCatchReports);
   await saveNote(1);
   await saveReport();
-  await syncDevice();
+  await sync();
 
-  await seedDevice({ epoch: sampleId(901), licenses: [], catchReports: [] });
+  await server.loseLicense(permit.id);
+  await server.beginEpoch();
+  await sync();
   expect(handler).toHaveBeenCalledTimes(2);
-  expect(result.current).toMatchObject([{ id: IDS.report, unsent: { state: 'refused' } }]);
+  expect(result.current).toMatchObject([{ id: report.params.id, unsent: { state: 'refused' } }]);
 
-  await seedDevice({ licenses: [sampleLicense()] });
-  expect(server.catchReports).toEqual([sampleReport()]);
+  await server.createLicense(seller, { id: permit.id, userId: permit.userId });
+  await sync();
+  expect(await reportsOnServer()).toEqual([wholeReport()]);
   expect(result.current).toMatchObject([{ unsent: null }]);
 });

@@ -1,29 +1,21 @@
+import { deleteAccount } from '@fishing-permits/domain/api/accounts';
 import { putCatchReport } from '@fishing-permits/domain/api/catch-reports';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { getMe } from '@fishing-permits/domain/api/session';
-import { syncHeads, syncOrg, syncOwn } from '@fishing-permits/domain/api/sync';
+import { syncOrg, syncOwn } from '@fishing-permits/domain/api/sync';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import {
+  askServer,
   fakeApi,
   goOffline,
   goOnline,
-  PASSWORD,
   phone,
-  seedDevice,
   server,
-  syncDevice,
-} from '@test/device';
-import { ownRecords } from '@test/fake-server';
-import {
-  IDS,
-  sampleId,
-  sampleLicense,
-  sampleMember,
-  sampleProfile,
-  sampleRecord,
-  sampleReport,
-} from '@test/samples';
+  signInAndSync,
+  sync,
+} from '@test/real-server';
+import { PASSWORD, reportOn, sampleLicense } from '@test/samples';
 import { profile, readToken } from './account/session-state';
 import { api } from './api';
 import { DataProvider } from './data-provider';
@@ -34,19 +26,29 @@ import { catchReports, licenses, orgLicenses, outbox, valuesOf } from './store/t
 import { syncNow } from './sync-status';
 import { unfinishedPayment } from './unfinished-payment';
 
-const inspector = sampleMember('inspector');
-const stranger = sampleProfile({ userId: sampleId(60), email: 'other@example.com' });
+let seller: Awaited<ReturnType<typeof server.createSeller>>;
+let inspector: { userId: string; email: string };
+let stranger: typeof inspector;
+let permit: Awaited<ReturnType<typeof server.createLicense>>;
+
+const buyPermit = async () =>
+  server.createLicense(await server.createSeller(), { userId: inspector.userId });
+const sessions = () => server.run`select id from sessions where user_id = ${inspector.userId}`;
+const endSessions = () => server.run`delete from sessions where user_id = ${inspector.userId}`;
+
+beforeEach(async () => {
+  seller = await server.createSeller();
+  [inspector, stranger] = [await server.createAccount([seller]), await server.createAccount()];
+  permit = await buyPermit();
+});
 
 /** An inspector who also fishes, with one of everything on the device and a write unsent. */
 async function seedEverything() {
-  await seedDevice({
-    signedInAs: inspector,
-    profiles: [stranger],
-    licenses: [sampleLicense()],
-    catchReports: [sampleReport()],
-    records: [sampleRecord({ holderName: 'Nils Annan' })],
-  });
-  await queueWrite(putCatchReport, { params: { id: sampleId(80) }, body: sampleReport() });
+  await server.createLicense(seller, { holderName: 'Nils Annan' });
+  await signIn(inspector.email, PASSWORD);
+  await api(putCatchReport, reportOn(permit));
+  await sync();
+  await queueWrite(putCatchReport, reportOn(permit));
 }
 
 async function onDevice() {
@@ -71,7 +73,6 @@ function rawContents() {
 }
 
 test('signing in stores the profile and permits before it resolves, and a failure stores nothing', async () => {
-  Object.assign(server, { profiles: [inspector], licenses: [sampleLicense()] });
   await expect(signIn(inspector.email, 'wrong')).rejects.toMatchObject({
     code: 'wrong_credentials',
   });
@@ -98,13 +99,13 @@ test('offline with a full disk, the first render knows the user and the permits 
     { wrapper: DataProvider },
   );
   await waitFor(() => expect(result.current).toHaveLength(1));
-  expect(seen[0]).toEqual(inspector);
+  expect(seen[0]).toMatchObject({ ...inspector, memberships: [{ orgId: seller.orgId }] });
 });
 
 test('a 401 clears the inspector’s cache, leaves permits readable, and writes wait for that user', async () => {
   await seedEverything();
-  server.sessions.clear();
-  await syncDevice();
+  await endSessions();
+  await sync();
   expect(await onDevice()).toEqual({
     user: undefined,
     permits: 1,
@@ -115,7 +116,7 @@ test('a 401 clears the inspector’s cache, leaves permits readable, and writes 
   expect(rawContents()).not.toContain('Nils Annan');
 
   await signIn(inspector.email, PASSWORD);
-  await syncDevice();
+  await sync();
   expect(await onDevice()).toEqual({
     user: inspector.email,
     permits: 1,
@@ -146,6 +147,7 @@ test.each(['wrong_credentials', 'not_an_admin', 'rate_limited', 'internal'] as c
 
 test('signing out works offline, and the token is revoked later', async () => {
   await seedEverything();
+  const token = await readToken();
   await goOffline();
   await signOut();
   expect(await onDevice()).toEqual({
@@ -156,26 +158,27 @@ test('signing out works offline, and the token is revoked later', async () => {
     writes: 1,
   });
   expect(rawContents()).not.toMatch(/Åsa|Nils|example\.com/);
-  expect(server.sessions.size).toBe(1);
+  expect(await sessions()).toHaveLength(1);
 
   await goOnline();
-  expect(server.sessions.size).toBe(0);
-  expect(JSON.stringify([...phone.secrets.values()])).not.toContain('token-');
+  expect(await sessions()).toHaveLength(0);
+  expect(JSON.stringify([...phone.secrets.values()])).not.toContain(token);
 });
 
 test('a cache that an interrupted sign-out left behind goes at the next sync', async () => {
   await seedEverything();
   phone.secrets.clear();
-  await syncDevice();
+  await sync();
   expect(await onDevice()).toMatchObject({ cached: 0 });
 });
 
 test('someone else’s sign-in removes the permits, and never sends the first user’s writes', async () => {
   await seedEverything();
-  server.sessions.clear();
-  await syncDevice();
+  fakeApi.requests = [];
+  await endSessions();
+  await sync();
   await signIn(stranger.email, PASSWORD);
-  await syncDevice();
+  await sync();
   expect(await onDevice()).toEqual({
     user: stranger.email,
     permits: 0,
@@ -190,18 +193,17 @@ test.each([
   ['here', forgetAccount],
   [
     'on another device',
-    () => {
-      const refusal = new Refusal('unauthenticated', { reason: 'account_deleted' });
-      fakeApi.on(syncHeads, () => Promise.reject(refusal));
-      return syncNow();
+    async () => {
+      await server.as((await readToken())!).api(deleteAccount);
+      await syncNow();
     },
   ],
-])('an account that is deleted %s leaves nothing', async (_, deleteAccount) => {
+])('an account that is deleted %s leaves nothing', async (_, deleteIt) => {
   await seedEverything();
-  await unfinishedPayment.set({ userId: IDS.user });
-  await deleteAccount();
-  expect(rawContents()).not.toContain(IDS.user);
-  expect(rawContents()).not.toContain(IDS.license);
+  await unfinishedPayment.set({ userId: inspector.userId });
+  await deleteIt();
+  expect(rawContents()).not.toContain(inspector.userId);
+  expect(rawContents()).not.toContain(permit.id);
   expect(phone.secrets.size).toBe(0);
 });
 
@@ -210,30 +212,31 @@ describe('a reply that arrives after a change of user', () => {
     await signOut();
     await signIn(stranger.email, PASSWORD);
   }
-  const strangersDevice = { user: stranger.email, permits: 0, cached: 0 };
+  const strangersDevice = () => ({ user: stranger.email, permits: 0, cached: 0 });
 
   test('brings none of the first user’s own records', async () => {
     await seedEverything();
-    server.licenses.push(sampleLicense({ id: sampleId(70) }));
-    fakeApi.on(syncOwn, async ({ token }) => {
-      const own = ownRecords(token);
-      if (own.profile.userId === IDS.user) await switchUser();
-      return own;
+    await buyPermit();
+    fakeApi.on(syncOwn, async ({ address, request }) => {
+      const reply = await askServer(address, request);
+      if ((await reply.clone().json()).profile.userId === inspector.userId) await switchUser();
+      return reply;
     });
-    await syncDevice();
-    await storeLicense(sampleLicense());
-    expect(await onDevice()).toMatchObject(strangersDevice);
+    await sync();
+    await storeLicense(sampleLicense({ userId: inspector.userId }));
+    expect(await onDevice()).toMatchObject(strangersDevice());
   });
 
   test('fills no inspector’s cache', async () => {
     await seedEverything();
-    server.records.push(sampleRecord({ id: sampleId(70), cardNumber: '222222222' }));
-    fakeApi.on(syncOrg, async () => {
+    await server.createLicense(seller);
+    fakeApi.on(syncOrg, async ({ address, request }) => {
+      const reply = await askServer(address, request);
       await switchUser();
-      return { epoch: server.epoch, counter: 2, hasMore: false, licenses: server.records };
+      return reply;
     });
-    await syncDevice();
-    expect(await onDevice()).toMatchObject(strangersDevice);
+    await sync();
+    expect(await onDevice()).toMatchObject(strangersDevice());
   });
 
   test('does not sign the second user out', async () => {
@@ -243,24 +246,32 @@ describe('a reply that arrives after a change of user', () => {
       throw new Refusal('unauthenticated');
     });
     await expect(api(getMe)).rejects.toMatchObject({ code: 'unauthenticated' });
-    expect(await onDevice()).toMatchObject(strangersDevice);
+    expect(await onDevice()).toMatchObject(strangersDevice());
   });
 });
 
 test('a permit just bought outlives an older list, but one that the server takes back leaves', async () => {
-  await seedDevice({ signedInAs: sampleProfile(), licenses: [sampleLicense()] });
-  const bought = sampleLicense({ id: sampleId(70) });
+  await signInAndSync(inspector);
+  const bought = sampleLicense({ userId: inspector.userId });
   await storeLicense(bought);
-  await seedDevice({ licenses: [] });
+  await server.run`update licenses set user_id = null where id = ${permit.id}`;
+  await sync();
   expect(valuesOf(await licenses.find())).toEqual([bought]);
 });
 
 test('a restored server takes no permit from its holder, and undoes no refund', async () => {
-  const refunded = sampleLicense({ status: 'revoked', revision: 2 });
-  const soldAfterBackup = sampleLicense({ id: sampleId(70) });
-  await seedDevice({ signedInAs: sampleProfile(), licenses: [refunded, soldAfterBackup] });
-  await seedDevice({ epoch: sampleId(901), licenses: [sampleLicense()] });
-  await seedDevice({ profiles: [sampleProfile({ displayName: 'Åsa' })] });
+  const soldAfterBackup = await buyPermit();
+  await server.revokeLicense(permit.id);
+  await signInAndSync(inspector);
+  const before = valuesOf(await licenses.find());
+  expect(before.map(({ status }) => status).sort()).toEqual(['paid', 'revoked']);
+
+  await server.run`update licenses set status = 'paid', revision = 0 where id = ${permit.id}`;
+  await server.loseLicense(soldAfterBackup.id);
+  await server.beginEpoch();
+  await sync();
+  await server.run`update users set display_name = 'Åsa' where id = ${inspector.userId}`;
+  await sync();
   expect(profile.current()?.displayName).toBe('Åsa');
-  expect(valuesOf(await licenses.find())).toEqual([refunded, soldAfterBackup]);
+  expect(valuesOf(await licenses.find())).toEqual(before);
 });

@@ -117,7 +117,8 @@ async function openTable<Doc>(
     getAttachmentData: () => Promise.reject(new Error('This storage holds no attachments')),
 
     async cleanup(minimumDeletedTime) {
-      await run(purgeDeleted(layout, now() - minimumDeletedTime));
+      // On a full disk the next cleanup makes up for it. After a rejection RxDB would run no other.
+      await run(purgeDeleted(layout, now() - minimumDeletedTime)).catch(() => undefined);
       return true;
     },
     // The connection is shared by the database's collections and lasts as long as the app.

@@ -2,14 +2,7 @@
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { deviceValue } from '../device-value';
 import { noteUnsentCount } from '../outbox/lost-writes';
-import {
-  catchReports,
-  licenses,
-  orgCheckpoints,
-  orgLicenses,
-  outbox,
-  unreadCache,
-} from '../store/tables';
+import { catchReports, licenses, orgCheckpoints, orgLicenses, outbox } from '../store/tables';
 import { unfinishedPayment } from '../unfinished-payment';
 import { rememberAccount } from './remade-account';
 import {
@@ -64,36 +57,32 @@ export async function endSession(token: string, ending: Ending): Promise<void> {
   await ifStillSignedIn(token, () => clearSession(ending));
 }
 
-/** Finishes a sign-out during which the app was closed. */
+/** Finishes a clearing during which the app was closed, or a last page of licenses was stored. */
 export function clearLeftoverCaches(): Promise<void> {
   return withSessionLock(async () => {
     if (Date.now() < (await cachesKeptUntil.read())) return;
-    if (!(await readToken())) await keepOnlyOrgCaches([]);
+    const signedIn = (await readToken()) ? await profile.read() : null;
+    await keepOnlyOrgCaches(signedIn?.memberships.map(({ orgId }) => orgId) ?? []);
   });
 }
 
 export async function dropMembership(token: string, orgId: string): Promise<void> {
   await ifStillSignedIn(token, async () => {
-    await profile.update(
-      (signedIn) =>
-        signedIn && {
-          ...signedIn,
-          memberships: signedIn.memberships.filter((membership) => membership.orgId !== orgId),
-        },
-    );
-    await clearOrgCache(orgId);
+    const signedIn = await profile.read();
+    if (!signedIn) return;
+    const memberships = signedIn.memberships.filter((membership) => membership.orgId !== orgId);
+    await profile.set({ ...signedIn, memberships });
+    await keepOnlyOrgCaches(memberships.map((membership) => membership.orgId));
   });
 }
 
+/** The checkpoints go first, so that a cache whose clearing was cut short never counts as whole. */
 export async function keepOnlyOrgCaches(orgIds: string[]): Promise<void> {
-  for (const { id } of await orgCheckpoints.find()) {
-    if (!orgIds.includes(id)) await clearOrgCache(id);
+  await orgCheckpoints.removeWhere({ id: { $nin: orgIds } });
+  // The ranges of the index around those that stay, where `$nin` would read every row.
+  let previous = '';
+  for (const next of [...orgIds, '~'].sort()) {
+    await orgLicenses.removeWhere({ orgId: { $gt: previous, $lt: next } });
+    previous = next;
   }
-}
-
-/** The checkpoint is rewound first and removed last, so a clearing cut short is safe and resumed. */
-async function clearOrgCache(orgId: string): Promise<void> {
-  await orgCheckpoints.put([unreadCache(orgId)]);
-  await orgLicenses.removeWhere({ orgId });
-  await orgCheckpoints.remove([orgId]);
 }

@@ -10,7 +10,7 @@ export type OwnRecords = Reply<typeof syncOwn>;
 
 /** Stores the records of the user who is signed in. Call it with the session lock held. */
 export async function storeOwn(own: OwnRecords): Promise<void> {
-  const { epoch, digest } = own;
+  const { epoch, version, digest } = own;
   const { userId, memberships } = own.profile;
   await ownerId.set(userId);
 
@@ -18,10 +18,10 @@ export async function storeOwn(own: OwnRecords): Promise<void> {
   if (previous && previous.epoch !== epoch) await resendLostWrites(userId, own.catchReports);
 
   // A permit that a restored server lacks bears an older epoch, and so it stays.
-  await licenses.put(copiesOf(own.licenses, epoch), keepLaterLicense);
+  await licenses.put(copiesOf(own.licenses, epoch, version), keepLaterLicense);
   await licenses.removeWhere({ epoch, id: { $nin: own.licenses.map(({ id }) => id) } });
 
-  await catchReports.put(copiesOf(own.catchReports, epoch));
+  await catchReports.put(copiesOf(own.catchReports, epoch, version));
   await catchReports.removeWhere({ id: { $nin: own.catchReports.map(({ id }) => id) } });
   await forgetDeliveredReports(userId);
 

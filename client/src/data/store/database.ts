@@ -1,58 +1,76 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { createRxDatabase, type RxCollection, type RxDatabase, type RxJsonSchema } from 'rxdb';
+import {
+  addRxPlugin,
+  createRxDatabase,
+  type RxCollection,
+  type RxDatabase,
+  type RxJsonSchema,
+} from 'rxdb';
+import { RxDBCleanupPlugin } from 'rxdb/plugins/cleanup';
 import { createStorage, exclusively, isSharedByTabs } from '@/platform/storage';
+import { type FormerCollections, moveFormerRows } from './former-collections';
 
-/** What inspectors know of other people lies in a database of its own, outside phone backups. */
-export type DatabaseName = 'app' | 'inspection';
+addRxPlugin(RxDBCleanupPlugin);
 
-const databases = new Map<DatabaseName, Promise<RxDatabase>>();
-const collections = new Map<string, Promise<RxCollection>>();
+export type OpenCollection<Row> = () => Promise<RxCollection<Row>>;
 
-/** Opens each thing once, but tries again after a failure. */
-function openOnce<Key, Value>(
-  opened: Map<Key, Promise<Value>>,
-  key: Key,
-  open: () => Promise<Value>,
-): Promise<Value> {
-  const opening =
-    opened.get(key) ??
-    open().catch((error: unknown) => {
-      opened.delete(key);
+/** Opens at the first call, and tries again at the next call after a failure. */
+function lazily<Value>(open: () => Promise<Value>): () => Promise<Value> {
+  let opening: Promise<Value> | undefined;
+  return () =>
+    (opening ??= open().catch((error: unknown) => {
+      opening = undefined;
       throw error;
-    });
-  opened.set(key, opening);
-  return opening;
+    }));
 }
 
-/** RxDB's default needs `crypto.subtle`, which phones lack. It hashes only schemas here. */
+/** RxDB's default needs `crypto.subtle`, which phones lack. It hashes only schemas and names here. */
 async function hashFunction(input: unknown): Promise<string> {
   return bytesToHex(sha256(utf8ToBytes(String(input))));
 }
 
-function openDatabase(name: DatabaseName): Promise<RxDatabase> {
-  return openOnce(databases, name, () =>
+function defineDatabase(name: string, options: { isBackedUp: boolean }): () => Promise<RxDatabase> {
+  return lazily(() =>
     createRxDatabase({
       name: `fishing-permits-${name}`,
-      storage: createStorage({ isBackedUp: name === 'app' }),
+      storage: createStorage(options),
       multiInstance: isSharedByTabs,
       hashFunction,
+      // Nothing is pushed through RxDB, so nothing needs the trace that a removed row leaves.
+      cleanupPolicy: {
+        minimumDeletedTime: 0,
+        awaitReplicationsInSync: false,
+        waitForLeadership: false,
+      },
     }),
   );
 }
 
+const databases = {
+  app: defineDatabase('app', { isBackedUp: true }),
+  /** What inspectors know of other people stays outside phone backups. */
+  inspection: defineDatabase('inspection', { isBackedUp: false }),
+};
+
 /** A collection opens on first use, so showing a license never waits for the catalogue. */
-export function openCollection<Row>(
-  databaseName: DatabaseName,
+export function defineCollection<Row>(
+  databaseName: keyof typeof databases,
   name: string,
-  schema: RxJsonSchema<Record<string, unknown>>,
-): Promise<RxCollection<Row>> {
-  return openOnce(collections, name, async () => {
-    const database = await openDatabase(databaseName);
-    const { [name]: collection } = await exclusively(`open ${name}`, () =>
-      database.addCollections({ [name]: { schema } }),
-    );
+  schema: RxJsonSchema<Row>,
+  former: FormerCollections<Row>,
+): OpenCollection<Row> {
+  const add = lazily(async () => {
+    const database = await databases[databaseName]();
+    const { [name]: collection } = await database.addCollections({ [name]: { schema } });
     if (!collection) throw new Error(`RxDB did not open ${name}`);
     return collection;
   });
+  return lazily(() =>
+    exclusively(`open ${name}`, async () => {
+      const collection = await add();
+      await moveFormerRows(collection, former);
+      return collection;
+    }),
+  );
 }

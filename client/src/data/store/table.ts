@@ -1,148 +1,114 @@
 import {
   batchArray,
-  type BulkWriteRow,
   deepEqual,
-  getDefaultRxDocumentMeta,
   type MangoQuerySelector,
-  normalizeMangoQuery,
-  prepareQuery,
   type RxCollection,
-  type RxDocumentData,
-  type RxJsonSchema,
+  type RxDocument,
 } from 'rxdb';
 import { defer, map, type Observable, switchMap } from 'rxjs';
 import { exclusively } from '@/platform/storage';
-import { type DatabaseName, openCollection } from './database';
+import { checkWritten } from './check-written';
+import type { OpenCollection } from './database';
 
 /** Few enough rows that a slow phone can draw between two batches. */
 const BATCH_SIZE = 50;
+const CONFLICT = 409;
 
-/** An RxDB collection as plain rows. A write that fails rejects. */
+/** An RxDB collection, or a part of one, as plain rows. A write that fails rejects. */
 export interface Table<Row> {
   get(id: string): Promise<Row | undefined>;
   find(selector?: MangoQuerySelector<Row>): Promise<Row[]>;
   watch(selector?: MangoQuerySelector<Row>): Observable<Row[]>;
   watchOne(id: string): Observable<Row | null>;
-  /** Every write from now on, in this tab or another. The row is null once it is removed. */
-  changes$: Observable<{ id: string; row: Row | null }>;
   /** Stores the rows. Where one is there already, `merge` decides what to keep. */
   put(rows: Row[], merge?: (incoming: Row, stored: Row) => Row): Promise<void>;
   remove(ids: string[]): Promise<void>;
   removeWhere(selector: MangoQuerySelector<Row>): Promise<void>;
 }
 
-interface TableOptions<Row> {
-  database?: DatabaseName;
-  /** Fields of text, up to 200 characters long. */
-  indexes?: Extract<keyof Row, string>[][];
-  /** RxDB keeps a trace of each removed row. Where that is personal, it is purged at once. */
-  isPersonal?: boolean;
+interface TableOptions<Row, Stored> {
+  /** Tells the table's rows from others in the same collection. */
+  part?: Partial<Stored> & MangoQuerySelector<Stored>;
+  /** Lets a row by its id be a moment behind another tab, which saves the collection an index on ids. */
+  mayLag?: boolean;
+  /** Brings a stored row up to date. */
+  read: (stored: Stored) => Row;
 }
 
-/** Only keys are declared, so a new field in a record needs no migration of the device's store. */
-function schemaFor(indexes: string[][]): RxJsonSchema<Record<string, unknown>> {
-  const keys = [...new Set(['id', ...indexes.flat()])];
-  return {
-    version: 0,
-    type: 'object',
-    primaryKey: 'id',
-    properties: Object.fromEntries(keys.map((key) => [key, { type: 'string', maxLength: 200 }])),
-    required: keys,
-    indexes,
-  };
-}
+let readCount = 0;
 
-export function defineTable<Row extends { id: string }>(
-  name: string,
-  { database = 'app', indexes = [], isPersonal = false }: TableOptions<Row> = {},
+export function tableOf<Stored extends { id: string }, Row extends Stored = Stored>(
+  open: OpenCollection<Stored>,
+  { part, mayLag, read }: TableOptions<Row, Stored>,
 ): Table<Row> {
-  const schema = schemaFor(indexes);
-  const lockName = `write ${name}`;
-  const open = (): Promise<RxCollection<Row>> => openCollection(database, name, schema);
+  // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- RxDB's type only adds `readonly`
+  const rowOf = (document: RxDocument<Stored>): Row => read(document.toJSON() as Stored);
+  const within = (selector: object = {}): MangoQuerySelector<Stored> =>
+    Object.assign({}, selector, part);
 
-  // Reads go past RxDB's query cache, which lags behind another tab's writes.
-  async function findByIds(ids: string[]): Promise<RxDocumentData<Row>[]> {
-    return (await open()).storageInstance.findDocumentsById(ids, false);
+  /**
+   * RxDB answers a repeated query from memory, which can be a moment behind another tab. A limit
+   * that is never reached and never repeated makes each query a new one.
+   */
+  async function findAnew(selector?: object): Promise<RxDocument<Stored>[]> {
+    const limit = Number.MAX_SAFE_INTEGER - ++readCount;
+    return (await open()).find({ selector: within(selector), limit }).exec();
   }
 
-  async function find(selector: MangoQuerySelector<Row> = {}): Promise<RxDocumentData<Row>[]> {
-    const { storageInstance } = await open();
-    const query = normalizeMangoQuery(storageInstance.schema, {
-      selector: { ...selector, _deleted: false },
-    });
-    return (await storageInstance.query(prepareQuery(storageInstance.schema, query))).documents;
-  }
+  // As a range, since RxDB would answer a plain id from memory even in a new query.
+  const withId = (id: string): object => ({ id: mayLag ? id : { $gte: id, $lte: id } });
 
-  async function write(writes: BulkWriteRow<Row>[]): Promise<void> {
-    const { storageInstance } = await open();
-    for (const batch of batchArray(writes, BATCH_SIZE)) {
-      const { error } = await storageInstance.bulkWrite(batch, name);
-      if (error.length > 0) throw new Error(`Could not write to ${name}: ${error[0]?.status}`);
-    }
+  const find: Table<Row>['find'] = async (selector) => (await findAnew(selector)).map(rowOf);
+
+  const watch = (selector?: object): Observable<Row[]> =>
+    defer(open).pipe(
+      switchMap((collection) => collection.find({ selector: within(selector) }).$),
+      map((documents) => documents.map(rowOf)),
+    );
+
+  async function write(task: (collection: RxCollection<Stored>) => Promise<void>): Promise<void> {
+    const collection = await open();
+    await exclusively(`write ${collection.name}`, () => task(collection));
   }
 
   const put: Table<Row>['put'] = (rows, merge = (incoming) => incoming) =>
-    exclusively(lockName, async () => {
+    write(async (collection) => {
       const latest = new Map(rows.map((row) => [row.id, row]));
+      const toStored = (row: Row): Stored => ({ ...row, ...part });
       for (const batch of batchArray([...latest.values()], BATCH_SIZE)) {
-        const found = await findByIds(batch.map(({ id }) => id));
-        const stored = new Map(found.map((row) => [row.id, row]));
-        await write(batch.flatMap((row) => writesFor(row, stored.get(row.id), merge)));
+        // A row that is there already comes back as a conflict, with what is stored.
+        const { error } = await collection.bulkInsert(batch.map(toStored));
+        checkWritten({ error: error.filter(({ status }) => status !== CONFLICT) });
+        const changed = error.flatMap((conflict) => {
+          const incoming = latest.get(conflict.documentId);
+          if (!incoming || conflict.status !== CONFLICT) return [];
+          const stored = conflict.documentInDb;
+          const merged = toStored(merge(incoming, read(stored)));
+          return deepEqual({ ...stored, ...merged }, stored) ? [] : [merged];
+        });
+        checkWritten(await collection.bulkUpsert(changed));
       }
     });
 
-  const removeAll = (lookUp: () => Promise<RxDocumentData<Row>[]>): Promise<void> =>
-    exclusively(lockName, async () => {
-      const rows = await lookUp();
-      if (rows.length === 0) return;
-      await write(rows.map((previous) => ({ previous, document: tombstoneOf(previous) })));
-      if (isPersonal) await (await open()).storageInstance.cleanup(0);
+  const removeWhere = (selector: object): Promise<void> =>
+    write(async (collection) => {
+      const documents = await findAnew(selector);
+      for (const batch of batchArray(documents, BATCH_SIZE)) {
+        checkWritten(await collection.bulkRemove(batch));
+      }
+      // RxDB only marks a removed row, and most rows are personal.
+      if (documents.length > 0) await collection.cleanup();
     });
 
   return {
-    get: async (id) => (await findByIds([id]))[0],
+    get: async (id) => (await findAnew(withId(id))).map(rowOf)[0],
     find,
-    watch: (selector) =>
-      defer(open).pipe(
-        switchMap((collection) => collection.find({ selector }).$),
-        map((documents) => documents.map((document) => document._data)),
-      ),
-    watchOne: (id) =>
-      defer(open).pipe(
-        switchMap((collection) => collection.findOne(id).$),
-        map((document) => document?._data ?? null),
-      ),
-    changes$: defer(open).pipe(
-      switchMap((collection) => collection.$),
-      map(({ documentId, documentData }) => ({
-        id: documentId,
-        row: documentData._deleted ? null : documentData,
-      })),
-    ),
+    watch,
+    watchOne: (id) => watch({ id }).pipe(map(([row]) => row ?? null)),
     put,
-    remove: (ids) => removeAll(() => findByIds(ids)),
-    removeWhere: (selector) => removeAll(() => find(selector)),
+    async remove(ids) {
+      for (const id of ids) await removeWhere(withId(id));
+    },
+    removeWhere,
   };
-}
-
-/** None if the row is stored as it is. */
-function writesFor<Row>(
-  row: Row,
-  previous: RxDocumentData<Row> | undefined,
-  merge: (incoming: Row, stored: Row) => Row,
-): BulkWriteRow<Row>[] {
-  if (!previous) return [{ document: { ...row, ...newDocument() } }];
-  const { _rev, _meta } = previous;
-  const document = { ...merge(row, previous), ...newDocument(), _rev, _meta };
-  return deepEqual(document, previous) ? [] : [{ previous, document }];
-}
-
-/** RxDB fills in the revision and the time as it writes. */
-function newDocument(): RxDocumentData<object> {
-  return { _deleted: false, _attachments: {}, _rev: '', _meta: getDefaultRxDocumentMeta() };
-}
-
-/** Without its `value`, which is most of a row and would be written, copied and kept for nothing. */
-function tombstoneOf<Row>(row: RxDocumentData<Row>): RxDocumentData<Row> {
-  return { ...row, value: null, _deleted: true };
 }

@@ -1,109 +1,75 @@
-/** Every collection on the device. RxDB's free edition allows 13. */
-import type { ApiRequest } from '@fishing-permits/domain/api/client';
-import type { ErrorCode } from '@fishing-permits/domain/api/refusal';
-import type { Area, AreaSummary } from '@fishing-permits/domain/schemas/area';
-import type { CatchReport } from '@fishing-permits/domain/schemas/catch-report';
-import type { Article, Species } from '@fishing-permits/domain/schemas/guides';
+/** The device's records as the app reads them: one table for each kind, and always up to date. */
+import {
+  type DocumentKind,
+  type Documents,
+  documentVersion,
+  upToDate,
+} from '@fishing-permits/domain/documents';
 import type { LicenseRecord } from '@fishing-permits/domain/schemas/inspection';
-import type { License } from '@fishing-permits/domain/schemas/license';
-import { defineTable, type Table } from './table';
+import type { Card, Checkpoint, Copy, OutboxRow, Versioned } from './collections';
+import * as collections from './collections';
+import type { OpenCollection } from './database';
+import { type Table, tableOf } from './table';
 
-/** A copy of a server's record, with the epoch in which a sync last brought it. */
-export interface Copy<Value> {
-  id: string;
-  epoch: string;
-  value: Value;
-}
+export type { OutboxRow };
 
 /** The epoch of a record that came by itself and not through a sync. */
 export const UNSYNCED = 'unsynced';
+export const UNREAD: Checkpoint = { epoch: UNSYNCED, counter: 0, isWhole: false };
 
 export function copiesOf<Value extends { id: string }>(
   values: Value[],
   epoch: string,
+  version = documentVersion(),
 ): Copy<Value>[] {
-  return values.map((value) => ({ id: value.id, epoch, value }));
+  return values.map((value) => ({ id: value.id, epoch, version, value }));
+}
+
+export function cardsOf(
+  records: LicenseRecord[],
+  version = documentVersion(),
+): Card<LicenseRecord>[] {
+  return records.map((value) => {
+    const validTo = new Date(value.validTo).toISOString();
+    return { id: value.cardNumber, orgId: value.orgId, validTo, version, value };
+  });
 }
 
 export function valuesOf<Value>(rows: { value: Value }[]): Value[] {
   return rows.map(({ value }) => value);
 }
 
-/** How far a feed has been read. */
-export interface Checkpoint {
-  epoch: string;
-  counter: number;
-  /** False until the feed's end has been reached once in this epoch. */
-  isWhole: boolean;
+function upgraded<Kind extends DocumentKind, Row extends Versioned>(
+  kind: Kind,
+  row: Row,
+): Row & Versioned<Documents[Kind]> {
+  const version = Math.max(row.version, documentVersion());
+  return { ...row, version, value: upToDate(kind, row.value, row.version) };
 }
 
-export const UNREAD: Checkpoint = { epoch: UNSYNCED, counter: 0, isWhole: false };
-
-export interface OutboxRow {
-  /** The user and the path, so that a later write to a record replaces an earlier one. */
-  id: string;
-  userId: string;
-  /** The endpoint's path before it is filled in, such as `/catch-reports/:id`. */
-  route: string;
-  recordId: string;
-  request: ApiRequest;
-  state: 'waiting' | 'sent' | 'refused';
-  reply: unknown;
-  refusal: ErrorCode | null;
-  /** Tells this write from one that replaces it while it is on its way. */
-  version: number;
-  queuedAt: string;
+function copiesIn<Kind extends DocumentKind>(
+  collection: OpenCollection<Copy>,
+  kind: Kind,
+): Table<Copy<Documents[Kind]>> {
+  return tableOf<Copy, Copy<Documents[Kind]>>(collection, {
+    part: { kind },
+    read: (row) => upgraded(kind, row),
+  });
 }
 
-function catalogueTable<Value>(name: string): Table<Copy<Value>> {
-  return defineTable<Copy<Value>>(name, { indexes: [['id'], ['epoch']] });
-}
+export const areaSummaries = copiesIn(collections.catalogue, 'areaSummary');
+export const species = copiesIn(collections.catalogue, 'species');
+export const articles = copiesIn(collections.catalogue, 'article');
+export const areas = copiesIn(collections.details, 'area');
+export const licenses = copiesIn(collections.own, 'license');
+export const catchReports = copiesIn(collections.own, 'catchReport');
 
-export const areaSummaries = catalogueTable<AreaSummary>('summaries');
-export const areas = catalogueTable<Area>('areas');
-export const species = catalogueTable<Species>('species');
-export const articles = catalogueTable<Article>('articles');
-export const licenses: Table<Copy<License>> = defineTable('licenses', { isPersonal: true });
-export const catchReports: Table<Copy<CatchReport>> = defineTable('reports', { isPersonal: true });
-
-export const outbox: Table<OutboxRow> = defineTable<OutboxRow>('outbox', {
-  indexes: [
-    ['userId', 'route'],
-    ['state', 'queuedAt'],
-  ],
-  isPersonal: true,
+export const orgLicenses = tableOf<Card, Card<LicenseRecord>>(collections.cards, {
+  mayLag: true,
+  read: (row) => upgraded('licenseRecord', row),
 });
-
-export const deviceValues: Table<{ id: string; value: unknown }> = defineTable('values', {
-  isPersonal: true,
+export const deviceValues: Table<Versioned> = tableOf(collections.state, {
+  read: (row) => (row.id === 'profile' && row.value ? upgraded('profile', row) : row),
 });
-
-export interface OrgLicenseRow {
-  /** The card number. */
-  id: string;
-  orgId: string;
-  validTo: string;
-  value: LicenseRecord;
-}
-
-export const orgLicenses: Table<OrgLicenseRow> = defineTable<OrgLicenseRow>('records', {
-  database: 'inspection',
-  indexes: [['orgId', 'validTo']],
-  isPersonal: true,
-});
-
-export interface OrgCheckpoint extends Checkpoint {
-  /** The organization's. */
-  id: string;
-  /** When the cache was last known to equal the server. */
-  syncedAt: string | null;
-}
-
-export function unreadCache(orgId: string): OrgCheckpoint {
-  return { id: orgId, ...UNREAD, syncedAt: null };
-}
-
-/** Kept beside the records, so that a cache which the system has emptied is pulled anew. */
-export const orgCheckpoints: Table<OrgCheckpoint> = defineTable('checkpoints', {
-  database: 'inspection',
-});
+export const orgCheckpoints = tableOf(collections.caches, { read: (row) => row });
+export const outbox = tableOf(collections.writes, { read: (row) => row });

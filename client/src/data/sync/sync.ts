@@ -14,7 +14,7 @@ import { lastContact, lastSyncedAt, syncError$ } from './sync-state';
  */
 export const syncNow = coalesce('sync', async () => {
   try {
-    await syncOnce();
+    await syncOnce().finally(clearLeftoverCaches);
     syncError$.next(null);
     void syncAreaDetailsNow();
   } catch (error) {
@@ -45,7 +45,7 @@ async function syncOnce(): Promise<void> {
     pullCatalogue(contact),
     lastContact.set(contact),
     sendRevocations(),
-    token ? syncAccount(token, heads).catch(ignoreEndedAccess) : clearLeftoverCaches(),
+    token ? syncAccount(token, heads).catch(ignoreEndedAccess) : Promise.resolve(),
   ];
   await Promise.allSettled(parts);
   await Promise.all(parts);

@@ -115,6 +115,8 @@ test('a fresh install without a connection says so, and a delisted water disappe
   await goOffline();
   await open();
   const retry = await screen.findByRole('button', { name: 'Try again' });
+  const page = { epoch: server.epoch, areas, species, articles: [], removedIds: [] };
+  fakeApi.on(syncCatalogue, () => ({ ...page, counter: 0, hasMore: false }));
   fakeApi.network = 'up';
   await userEvent.press(retry);
   await expectListed('Storsjön', 'Vänern', 'Ånnsjön');
