@@ -1,49 +1,37 @@
 import type { ExpoConfig } from 'expo/config';
-import { LANGUAGES } from '../domain/src/languages.ts';
+import { type Language, LANGUAGES } from '../domain/src/languages.ts';
+import { addCatalogue, wordsIn } from '../domain/src/words.ts';
 import { palettes } from './src/ui/tokens.ts';
 
 const APP_ID = process.env.APP_ID ?? 'se.fishingpermits.app';
 
+for (const language of LANGUAGES)
+  addCatalogue(language, require(`../domain/locales/${language}.json`));
+
 /** What a phone says when it asks for a permission, and the name under the icon. */
-const systemText = {
-  sv: {
-    CFBundleDisplayName: 'Fiskekort',
-    NSCameraUsageDescription: 'Kameran läser QR-koden på ett fiskekort, eller ditt betalkort.',
-    NSPhotoLibraryUsageDescription: 'Du väljer vilka foton av ett vatten som laddas upp.',
-    NSLocationWhenInUseUsageDescription:
-      'Din plats visar vatten nära dig och var en kontroll gjordes.',
-  },
-  en: {
-    CFBundleDisplayName: 'Fishing Permits',
-    NSCameraUsageDescription:
-      'The camera reads the QR code on a fishing license, or your payment card.',
-    NSPhotoLibraryUsageDescription: 'You choose which photos of a water to upload.',
-    NSLocationWhenInUseUsageDescription:
-      'Your location shows waters near you, and where a check was made.',
-  },
-  de: {
-    CFBundleDisplayName: 'Angelkarten',
-    NSCameraUsageDescription:
-      'Die Kamera liest den QR-Code einer Angelkarte oder deine Zahlungskarte.',
-    NSPhotoLibraryUsageDescription: 'Du wählst, welche Fotos eines Gewässers du hochlädst.',
-    NSLocationWhenInUseUsageDescription:
-      'Dein Standort zeigt Gewässer in der Nähe und den Ort einer Kontrolle.',
-  },
-};
+function systemText(language: Language): object {
+  const t = wordsIn(language, 'system');
+  return {
+    ios: {
+      CFBundleDisplayName: t('appName'),
+      NSCameraUsageDescription: t('camera'),
+      NSPhotoLibraryUsageDescription: t('photos'),
+      NSLocationWhenInUseUsageDescription: t('location'),
+    },
+    android: { app_name: t('appName') },
+  };
+}
+
+const english = wordsIn('en', 'system');
 
 export default {
-  name: systemText.en.CFBundleDisplayName,
+  name: english('appName'),
   slug: 'fishing-permits',
   scheme: 'fishingpermits',
   version: '0.1.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  locales: Object.fromEntries(
-    Object.entries(systemText).map(([language, ios]) => [
-      language,
-      { ios, android: { app_name: ios.CFBundleDisplayName } },
-    ]),
-  ),
+  locales: Object.fromEntries(LANGUAGES.map((language) => [language, systemText(language)])),
   ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
     package: APP_ID,
@@ -65,7 +53,7 @@ export default {
     [
       'expo-camera',
       {
-        cameraPermission: systemText.en.NSCameraUsageDescription,
+        cameraPermission: english('camera'),
         microphonePermission: false,
         recordAudioAndroid: false,
       },
@@ -73,7 +61,7 @@ export default {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: systemText.en.NSLocationWhenInUseUsageDescription,
+        locationWhenInUsePermission: english('location'),
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
@@ -84,12 +72,12 @@ export default {
     [
       'expo-image-picker',
       {
-        photosPermission: systemText.en.NSPhotoLibraryUsageDescription,
+        photosPermission: english('photos'),
         microphonePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-localization', { supportedLocales: [...LANGUAGES] }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: palettes.light.accent },

@@ -1,3 +1,7 @@
+// First, so that the reader's catalogue downloads while the rest of this script runs. Expo brings
+// the loader of chunks.
+import 'expo';
+import './src/i18n/language';
 /**
  * The routes that open the app travel in its first script. Fetched as the others are, each would
  * cost a round trip, and the 300 ms for which React holds a Suspense fallback.

@@ -9,6 +9,7 @@ import packageJson from '../package.json' with { type: 'json' };
 const WEB_APP_SOURCES = [
   'package-lock.json',
   'domain/src/**',
+  'domain/locales/*.json',
   'client/*.{js,ts,json}',
   'client/{src,assets,public,scripts}/**',
 ];

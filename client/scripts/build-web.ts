@@ -3,6 +3,7 @@ import { copyFile, glob, readFile, rename, rm, writeFile } from 'node:fs/promise
 import path from 'node:path';
 import { parseArgs, promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { LANGUAGES } from '@fishing-permits/domain/languages';
 import { generateSW } from 'workbox-build';
 import { clientDir, expo, resolveFile } from './expo.ts';
 
@@ -44,12 +45,21 @@ async function compileEntryEagerly(): Promise<void> {
   }
 }
 
-async function writeServiceWorker(): Promise<void> {
+/** Metro names a catalogue's chunk after its file. */
+const CATALOGUE = new RegExp(`/(${LANGUAGES.join('|')})-[\\da-f]{12}\\.js$`);
+
+/** A worker keeps the whole app on the device, with the catalogues of these languages alone. */
+async function writeServiceWorker(name: string, languages: string[]): Promise<void> {
+  const others = LANGUAGES.filter((language) => !languages.includes(language));
   const { warnings } = await generateSW({
-    swDest: path.join(draftDir, 'sw.js'),
+    swDest: path.join(draftDir, name),
     globDirectory: draftDir,
     globPatterns: ['**/*'],
-    globIgnores: ['metadata.json'],
+    globIgnores: [
+      'metadata.json',
+      'sw*.js',
+      ...others.map((other) => `**/${other}-${'?'.repeat(12)}.js`),
+    ],
     maximumFileSizeToCacheInBytes: 5_000_000,
     dontCacheBustURLsMatching: /-[\da-f]{12,}\./,
     navigateFallback: '/index.html',
@@ -63,6 +73,12 @@ async function writeServiceWorker(): Promise<void> {
     mode: quick ? 'development' : 'production',
     disableDevLogs: true,
     runtimeCaching: [
+      // After a change of language this worker serves until its pages close, offline too.
+      {
+        urlPattern: CATALOGUE,
+        handler: 'CacheFirst',
+        options: { cacheName: 'catalogues', expiration: { maxEntries: LANGUAGES.length } },
+      },
       {
         urlPattern: /\/media\/.+\.(avif|jpe?g|png|svg|webp)(\?|$)/,
         handler: 'StaleWhileRevalidate',
@@ -89,7 +105,9 @@ for (const file of SELF_HOSTED) {
 }
 await shortenChunkNames();
 await compileEntryEagerly();
-await writeServiceWorker();
+for (const language of LANGUAGES) await writeServiceWorker(`sw-${language}.js`, [language]);
+// Browsers that installed version 0.1.0 update from this address, which names no language.
+await writeServiceWorker('sw.js', LANGUAGES);
 
 if (!quick) {
   console.log('Compressing…');

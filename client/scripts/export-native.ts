@@ -32,6 +32,7 @@ function checkProjects(workDir: string): void {
   const rootDir = path.dirname(clientDir);
   for (const source of [
     'domain/src',
+    'domain/locales',
     'client/src',
     'client/assets',
     'client/app.config.ts',

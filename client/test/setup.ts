@@ -8,6 +8,13 @@ jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
 jest.mock('expo-network', () => jest.requireActual('./phone').network);
 jest.mock('expo-sqlite/kv-store', () => jest.requireActual('./phone').keyValueStore);
 
+// Only Metro has `require.context`.
+jest.mock('@/i18n/catalogue-files', () => ({
+  catalogueFiles: async (name: string) => ({
+    default: jest.requireActual(`../../domain/locales/${name}`),
+  }),
+}));
+
 jest.mock('@maplibre/maplibre-react-native', () => jest.requireActual('./maplibre'));
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
@@ -27,3 +34,5 @@ for (const name of [
 }
 Reflect.deleteProperty(Array.prototype, 'toSorted');
 Reflect.deleteProperty(globalThis, 'crypto');
+
+beforeAll(() => jest.requireActual('@/i18n/language').setLanguage('en'));

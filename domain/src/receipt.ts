@@ -1,8 +1,8 @@
 import { type Language, localize } from './languages.ts';
 import { formatOre, type VatRate } from './money.ts';
-import { RECEIPT_WORDS } from './receipt-words.ts';
 import type { License } from './schemas/license.ts';
 import { swedishDay } from './swedish-time.ts';
+import { wordsIn } from './words.ts';
 
 /** A money row that the buyer took part in. A refund is negative, and positive if it later failed. */
 export interface Movement {
@@ -49,7 +49,7 @@ export function receiptsOf(
   movements: Movement[],
   language: Language,
 ): Receipt[] {
-  const words = RECEIPT_WORDS[language];
+  const t = wordsIn(language, 'receipt');
   const { seller, area, product } = snapshot;
 
   return movements.map((movement, index) => {
@@ -60,19 +60,19 @@ export function receiptsOf(
     return {
       movementId: id,
       number,
-      title: `${words[kindOf(movement)]} ${number}`,
+      title: `${t(`kinds.${kindOf(movement)}`)} ${number}`,
       lines: linesOf([
-        [words.date, swedishDay(bookedAt)],
-        [words.corrects, isSale ? null : cardNumber],
-        [words.seller, seller.name],
-        [words.orgNumber, seller.orgNumber],
-        [words.vatNumber, ifTaxed(`SE${seller.orgNumber.replace('-', '')}01`)],
-        [words.service, `${localize(product, language).name}, ${area.name}`],
-        [words.net, ifTaxed(formatOre(amountOre - vatOre))],
-        [`${words.vat} ${vatRate} %`, ifTaxed(formatOre(vatOre))],
-        [words.total, formatOre(amountOre)],
+        [t('date'), swedishDay(bookedAt)],
+        [t('corrects'), isSale ? null : cardNumber],
+        [t('seller'), seller.name],
+        [t('orgNumber'), seller.orgNumber],
+        [t('vatNumber'), ifTaxed(`SE${seller.orgNumber.replace('-', '')}01`)],
+        [t('service'), `${localize(product, language).name}, ${area.name}`],
+        [t('net'), ifTaxed(formatOre(amountOre - vatOre))],
+        [`${t('vat')} ${vatRate} %`, ifTaxed(formatOre(vatOre))],
+        [t('total'), formatOre(amountOre)],
       ]),
-      note: seller.vatExemption && words[seller.vatExemption],
+      note: seller.vatExemption && t(`exemptions.${seller.vatExemption}`),
     };
   });
 }

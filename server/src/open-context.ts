@@ -6,6 +6,7 @@ import { allJobs } from './features/all.ts';
 import { republishCatalogue } from './features/catalogue/republish.ts';
 import { loadGuides } from './features/guides/load-guides.ts';
 import { openJobs } from './jobs/jobs.ts';
+import { loadCatalogues } from './load-catalogues.ts';
 
 /** Readies a database for either mode. The mode supplies the rest. */
 export async function openContext(
@@ -17,6 +18,7 @@ export async function openContext(
   await migrate(db);
   await stampMode(db, parts.settings.mode);
   await loadGuides(db);
+  await loadCatalogues();
   await republishCatalogue(db);
   return { ...parts, db, jobs: await openJobs(database, allJobs, parts.log) };
 }

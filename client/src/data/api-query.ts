@@ -21,7 +21,7 @@ import { isOnline$ } from './http/transport';
 import { requestSync } from './sync/sync-requests';
 
 // Offline, a call fails at once and the screen offers to try again. Nothing is paused or queued.
-const queryClient = new QueryClient({
+export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
       networkMode: 'always',

@@ -1,8 +1,6 @@
-import type { Language } from '@fishing-permits/domain/languages';
+import { type Language, LANGUAGE_DETAILS } from '@fishing-permits/domain/languages';
 import { lastDay, type Period } from '@fishing-permits/domain/validity';
 import { useLanguage } from './language';
-
-const LOCALES: Record<Language, string> = { sv: 'sv-SE', en: 'en-GB', de: 'de-DE' };
 
 /** A `Date`, an ISO timestamp, or a day as `YYYY-MM-DD`. */
 type Moment = Date | string;
@@ -29,6 +27,8 @@ export interface Format {
   days: (period: Period) => string;
   /** 1,250.5 */
   number: (value: number, maxDecimals?: number) => string;
+  /** The point in 1.5 */
+  decimalMark: string;
   /** 850 m, 4.2 km, 37 km */
   distance: (metres: number) => string;
   /** 340 kB, 2.4 MB */
@@ -53,6 +53,7 @@ function createFormat(locale: string): Format {
     date,
     time,
     number,
+    decimalMark: number(1.5).charAt(1),
     fullDate: inSweden({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     dayAndMonth: inSweden({ day: 'numeric', month: 'short' }),
     month: inSweden({ month: 'long', year: 'numeric' }),
@@ -82,5 +83,5 @@ export function useFormat(): Format {
 }
 
 function formatIn(language: Language): Format {
-  return (formats[language] ??= createFormat(LOCALES[language]));
+  return (formats[language] ??= createFormat(LANGUAGE_DETAILS[language].locale));
 }

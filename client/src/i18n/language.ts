@@ -1,43 +1,63 @@
-import { type Language, LANGUAGES } from '@fishing-permits/domain/languages';
-import { createInstance } from 'i18next';
-import { initReactI18next, useTranslation } from 'react-i18next';
+import { isLanguage, type Language, LANGUAGES } from '@fishing-permits/domain/languages';
+import { useSyncExternalStore } from 'react';
 import { deviceLanguages } from '@/platform/languages';
 import { setPageLanguage } from '@/platform/page';
 import { getPreference, setPreference } from '@/platform/preferences';
+import { loadCatalogue } from './load-catalogue';
 
 const PREFERENCE = 'language';
-
-/** Each language under its own name, so that a reader finds theirs whatever is showing. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
-  sv: 'Svenska',
-  en: 'English',
-  de: 'Deutsch',
-};
-
-function firstSpoken(wanted: (string | null)[]): Language {
-  return wanted.flatMap((code) => LANGUAGES.filter((language) => language === code))[0] ?? 'en';
-}
-
-export const i18n = createInstance().use(initReactI18next);
-i18n.on('languageChanged', setPageLanguage);
-// Hermes lacks Intl.PluralRules. i18next then tells one from many, as all three languages do.
-void i18n.init({
-  lng: firstSpoken([getPreference(PREFERENCE), ...deviceLanguages()]),
-  resources: {},
-  fallbackLng: false,
-  initAsync: false,
-  keySeparator: false,
-  nsSeparator: false,
-  interpolation: { escapeValue: false },
-});
+const RETRY_MS = 2000;
 
 /** The reader's choice, or else the first of the device's languages that the app speaks. */
-export function useLanguage(): Language {
-  useTranslation(undefined, { useSuspense: false });
-  return firstSpoken([i18n.language]);
+let wanted = [getPreference(PREFERENCE), ...deviceLanguages()].find(isLanguage) ?? 'en';
+let loaded: Language | undefined;
+const listeners = new Set<() => void>();
+
+function subscribe(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
-export function setLanguage(language: Language): void {
+function show(language: Language): void {
+  loaded = language;
+  setPageLanguage(language);
+  for (const listener of listeners) listener();
+}
+
+/** A permit must open offline, so any catalogue that the device has is better than none. */
+async function showFirstAvailable(): Promise<void> {
+  for (const language of new Set([wanted, 'en' as const, ...LANGUAGES])) {
+    try {
+      await loadCatalogue(language);
+      return show(language);
+    } catch {
+      continue;
+    }
+  }
+  setTimeout(() => void showFirstAvailable(), RETRY_MS);
+}
+
+void showFirstAvailable();
+
+export function currentLanguage(): Language {
+  return loaded ?? wanted;
+}
+
+/** Undefined until the first catalogue has arrived. No screen is drawn before that. */
+export function useLoadedLanguage(): Language | undefined {
+  return useSyncExternalStore(subscribe, () => loaded);
+}
+
+export function useLanguage(): Language {
+  return useLoadedLanguage() ?? wanted;
+}
+
+/** Fails, and changes nothing that shows or is stored, if the catalogue cannot be downloaded. */
+export async function setLanguage(language: Language): Promise<void> {
+  wanted = language;
+  await loadCatalogue(language);
+  // A later choice may have overtaken this one.
+  if (wanted !== language) return;
   setPreference(PREFERENCE, language);
-  void i18n.changeLanguage(language);
+  show(language);
 }

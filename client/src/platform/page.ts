@@ -3,6 +3,6 @@ export function setPageTitle(_title: string): void {}
 
 export function setPageLanguage(_language: string): void {}
 
-export function keepPageOffline(): void {}
+export function keepPageOffline(_language: string): void {}
 
 export function restartPage(): void {}

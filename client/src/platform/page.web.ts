@@ -6,10 +6,11 @@ export function setPageLanguage(language: string): void {
   document.documentElement.lang = language;
 }
 
-export function keepPageOffline(): void {
+export function keepPageOffline(language: string): void {
   // Browsers offer service workers only over HTTPS and on localhost.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
-  void navigator.serviceWorker.register('/sw.js');
+  // With no connection this fails, and the worker that is installed stays.
+  navigator.serviceWorker.register(`/sw-${language}.js`).catch(() => {});
 }
 
 /** Only a new load fetches a script again that failed, or that a new release has replaced. */

@@ -4,9 +4,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { IconButton } from './button';
-import { strings } from './strings';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { themedStyles } from './theme';
@@ -46,7 +45,7 @@ export function Calendar({
   describeDay,
   onMonthChange,
 }: CalendarProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const format = useFormat();
   const styles = useStyles();
   const today = swedishDay(useNow());

@@ -1,8 +1,7 @@
 import { createContext, type ReactNode, use, useCallback, useState } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from './button';
 import { Dialog } from './dialog';
-import { strings } from './strings';
 import { Text } from './text';
 
 interface Question {
@@ -25,7 +24,7 @@ export function useConfirm(): Confirm {
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const [open, setOpen] = useState<Question & { resolve: (agreed: boolean) => void }>();
   const confirm = useCallback<Confirm>(
     (question) => new Promise((resolve) => setOpen({ ...question, resolve })),

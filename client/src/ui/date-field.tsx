@@ -1,12 +1,11 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from './button';
 import { Calendar, type CalendarProps } from './calendar';
 import { type FieldProps, PickerField } from './field';
 import { Sheet } from './sheet';
-import { strings } from './strings';
 
 export interface DateFieldProps extends CalendarProps, FieldProps {
   placeholder?: string;
@@ -21,7 +20,7 @@ export function DateField({
   onClear,
   ...calendar
 }: DateFieldProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
   const { label, value, onChange } = calendar;

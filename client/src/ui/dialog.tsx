@@ -2,10 +2,9 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { IconButton } from './button';
 import { Layer } from './layer';
-import { strings } from './strings';
 import { Text } from './text';
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
@@ -22,7 +21,7 @@ export interface DialogProps {
 
 /** The frame of a sheet or a question. */
 export function Dialog({ title, onClose, actions, children }: DialogProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();

@@ -1,9 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Icon } from './icon';
 import { VStack } from './layout';
-import { strings } from './strings';
 import { Tappable } from './tappable';
 import { Text } from './text';
 import { themedStyles } from './theme';
@@ -62,7 +61,7 @@ export function PickerField({
   onPress,
   ...field
 }: PickerFieldProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const styles = useFieldStyles();
   const words = shown ?? placeholder ?? t('choose');
   return (

@@ -1,11 +1,10 @@
 /** Groups that may hold too many rows to draw at once. */
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from './group';
 import { Row } from './row';
 import { QueryState } from './states';
-import { strings } from './strings';
 
 const STEP = 50;
 
@@ -23,7 +22,7 @@ export function LongGroup<Item>({
   empty,
   children,
 }: LongGroupProps<Item>): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const [limit, setLimit] = useState(STEP);
   if (items.length === 0) return empty;
   return (
@@ -44,7 +43,7 @@ interface PagedGroupProps<Page> {
 
 /** For rows that the server gives a page at a time. */
 export function PagedGroup<Page>({ query, empty, children }: PagedGroupProps<Page>): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   return (
     <QueryState query={query}>
       {({ pages }) => {

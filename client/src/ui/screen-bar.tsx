@@ -2,9 +2,8 @@ import { type Href, router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { IconButton } from './button';
-import { strings } from './strings';
 import { Text } from './text';
 import { size, space } from './tokens';
 
@@ -23,7 +22,7 @@ interface ScreenBarProps {
 }
 
 export function ScreenBar({ title, isHeading, onBack, accessory }: ScreenBarProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   return (
     <View style={styles.bar}>
       <IconButton label={t('back')} icon={ChevronLeft} onPress={onBack} />

@@ -2,11 +2,10 @@ import { type Href, useIsFocused } from 'expo-router';
 import { createContext, type ReactNode, use, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { setPageTitle } from '@/platform/page';
 import { HStack, VStack } from './layout';
 import { goBack, ScreenBar } from './screen-bar';
-import { strings } from './strings';
 import { Text } from './text';
 import { themedStyles } from './theme';
 import { size, space } from './tokens';
@@ -56,7 +55,7 @@ export function Screen({
   onRefresh,
   children,
 }: ScreenProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const notice = use(ScreenNotice);

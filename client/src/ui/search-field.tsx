@@ -2,12 +2,11 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { scalable } from '@/platform/text-size';
 import { IconButton } from './button';
 import { useFieldStyles } from './field';
 import { Icon } from './icon';
-import { strings } from './strings';
 import { themedStyles, useColors } from './theme';
 import { space, typeScale } from './tokens';
 
@@ -24,7 +23,7 @@ export function SearchField({
   value,
   onChange,
 }: SearchFieldProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();

@@ -5,19 +5,18 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useDescribeError } from '@/i18n/describe-error';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import { Banner } from './banner';
 import { Button, type ButtonProps } from './button';
 import { Icon } from './icon';
 import { VStack } from './layout';
-import { strings } from './strings';
 import { Text } from './text';
 import { themedStyles, useColors } from './theme';
 import { radius, space } from './tokens';
 
 export function Loading(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const colors = useColors();
   const styles = useStyles();
   return (
@@ -58,7 +57,7 @@ export function Empty({ icon, title, message, action }: EmptyProps): ReactNode {
 }
 
 export function Failure({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const describeError = useDescribeError();
   const isOffline = error instanceof Unreachable;
   return (
@@ -66,7 +65,7 @@ export function Failure({ error, onRetry }: { error: unknown; onRetry: () => voi
       icon={isOffline ? WifiOff : CircleAlert}
       title={t(isOffline ? 'offline' : 'failed')}
       message={describeError(error)}
-      action={{ label: t('retry'), onPress: onRetry }}
+      action={{ label: t('tryAgain'), onPress: onRetry }}
     />
   );
 }
@@ -80,9 +79,9 @@ interface QueryStateProps<Data> {
 
 /** Shows loading, offline or failure with a retry until there is data. Stale data stays, marked. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const describeError = useDescribeError();
-  const retry = { label: t('retry'), onPress: () => void query.refetch() };
+  const retry = { label: t('tryAgain'), onPress: () => void query.refetch() };
   const hasFailed = Boolean(query.error) && !query.isFetching;
 
   if (query.data !== undefined) {

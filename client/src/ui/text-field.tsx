@@ -2,11 +2,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ComponentRef, type ReactNode, type Ref, useId, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { scalable } from '@/platform/text-size';
 import { IconButton } from './button';
 import { Field, type FieldProps, useFieldStyles } from './field';
-import { strings } from './strings';
 import { Text } from './text';
 import { useColors } from './theme';
 import { space, typeScale } from './tokens';
@@ -51,7 +50,7 @@ export function TextField({
   onBlur,
   ...input
 }: TextFieldProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const colors = useColors();
   const fieldStyles = useFieldStyles();
   const noteId = useId();

@@ -12,7 +12,7 @@ import {
   string,
   type StringSchema,
 } from 'yup';
-import { LANGUAGES, type Translations } from '../languages.ts';
+import { LANGUAGES, type Translations, translationsFrom } from '../languages.ts';
 import { isDay } from '../swedish-time.ts';
 
 export const LIMITS = { name: 100, line: 300, text: 20_000, password: 200 };
@@ -112,7 +112,7 @@ export function listOf<Item>(item: ISchema<Item>): ArraySchema<Item[], object> {
   return array(item).required();
 }
 
-/** The English and German versions of a record's Swedish `fields`, each of them optional. */
+/** A record's Swedish `fields` in the other languages, each of them optional. */
 export function translationsOf<Field extends string>(
   fields: Record<Field, StringSchema<string | null | undefined, object, unknown, '' | 'd'>>,
 ): Schema<Translations<Field>, object, object, 'd'> {
@@ -127,9 +127,8 @@ export function translationsOf<Field extends string>(
       ] as const,
   );
   const inOneLanguage = object(Object.fromEntries(optionalFields)).default(undefined).optional();
-  const schema: ObjectSchema<object, object, object, 'd'> = object({
-    en: inOneLanguage,
-    de: inOneLanguage,
-  }).default({});
+  const schema: ObjectSchema<object, object, object, 'd'> = object(
+    translationsFrom(() => inOneLanguage),
+  ).default({});
   return schema;
 }

@@ -1,5 +1,5 @@
 import type { Checked, Endpoint, Reply } from '@fishing-permits/domain/api/endpoint';
-import { type Language, LANGUAGES } from '@fishing-permits/domain/languages';
+import { isLanguage, type Language } from '@fishing-permits/domain/languages';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
 import { type Download, sendDownload } from './download.ts';
@@ -30,7 +30,7 @@ export interface Route {
 
 function languageOf({ headers }: FastifyRequest): Language {
   const wanted = headers['accept-language']?.slice(0, 2).toLowerCase();
-  return LANGUAGES.find((language) => language === wanted) ?? 'sv';
+  return isLanguage(wanted) ? wanted : 'sv';
 }
 
 export function route<E extends Endpoint>(endpoint: E, action: NoInfer<Action<E>>): Route {

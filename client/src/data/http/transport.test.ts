@@ -5,8 +5,7 @@ import { syncCatalogue } from '@fishing-permits/domain/api/sync';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import { fakeApi, seedDevice } from '@test/device';
 import { IDS, sampleProfile } from '@test/samples';
-import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { setLanguage } from '@/i18n/language';
 import { profile } from '../account/session-state';
 import { api, download, upload } from '../api';
 import { apiAs } from './send';
@@ -31,7 +30,7 @@ const params = { id: IDS.license };
 afterEach(() => jest.useRealTimers());
 
 test('a request carries the session and the language', async () => {
-  await createInstance().use(initReactI18next).init({ lng: 'de' });
+  await setLanguage('de');
   await seedDevice({ signedInAs: sampleProfile() });
   const handler = fakeApi.on(getMe, () => sampleProfile());
   expect(await api(getMe)).toEqual(sampleProfile());

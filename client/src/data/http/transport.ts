@@ -4,8 +4,8 @@ import { FILE_SIZE_HEADER } from '@fishing-permits/domain/api/endpoint';
 import { isErrorCode, Refusal, type RefusalDetails } from '@fishing-permits/domain/api/refusal';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import { createFetch, type FetchResponse } from 'ofetch';
-import { getI18n } from 'react-i18next';
 import { BehaviorSubject } from 'rxjs';
+import { currentLanguage } from '@/i18n/language';
 import { hearServerTime } from '@/platform/clock';
 import { SERVER_ADDRESS } from './server-address';
 
@@ -43,7 +43,6 @@ export async function transmit(request: HttpRequest): Promise<HttpReply> {
 
 async function fetchInTime(request: HttpRequest): Promise<FetchResponse<unknown>> {
   const { method, path, query, body, token, isBulk, wantsFile } = request;
-  const language = getI18n()?.language;
 
   // ofetch's own timeout ends with the headers, and a body can hang too.
   const controller = new AbortController();
@@ -70,7 +69,7 @@ async function fetchInTime(request: HttpRequest): Promise<FetchResponse<unknown>
       body,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
-        ...(language && { 'accept-language': language }),
+        'accept-language': currentLanguage(),
       },
       responseType: wantsFile ? 'arrayBuffer' : 'text',
       signal: controller.signal,

@@ -1,14 +1,13 @@
 import type { Profile } from '@fishing-permits/domain/schemas/profile';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { HStack, VStack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { radius, size, space } from '@/ui/tokens';
-import { strings } from './strings';
 
 export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
   const styles = useStyles();
@@ -31,7 +30,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
 }
 
 export function GuestCard(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const styles = useStyles();
   return (
     <Card>

@@ -6,7 +6,7 @@ import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/data/session';
 import { useSyncStatus } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -14,14 +14,13 @@ import { GuestCard, ProfileCard } from './account-card';
 import { Leaving } from './leaving';
 import { Membership } from './membership';
 import { Settings } from './settings';
-import { strings } from './strings';
 
 export function AccountScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const profile = useProfile();
   const { mode } = useSyncStatus();
   return (
-    <Screen title={t('account')} tab>
+    <Screen title={t('tabs.account')} tab>
       {profile ? <ProfileCard profile={profile} /> : <GuestCard />}
       {profile && (
         <Group>

@@ -8,7 +8,7 @@ import { api } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
 import { useUnsentCount } from '@/data/outbox';
 import { forgetAccount, useProfile } from '@/data/session';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
@@ -17,12 +17,11 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 import { useUnexpiredCount } from './use-unexpired-count';
 
 /** Open to guests, since the app stores link here for those who no longer have the app. */
 export function DeleteAccountScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const profile = useProfile();
   return (
     <Screen title={t('deleteAccount')} subtitle={profile?.email} backTo="/account">
@@ -40,7 +39,7 @@ export function DeleteAccountScreen(): ReactNode {
 }
 
 function Confirmation({ profile }: { profile: Profile }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const toast = useToast();
   const unexpiredCount = useUnexpiredCount();
   const unsentCount = useUnsentCount() ?? 0;
@@ -61,7 +60,7 @@ function Confirmation({ profile }: { profile: Profile }): ReactNode {
         <Banner
           tone="warning"
           message={t('unexpired', { count: unexpiredCount })}
-          action={{ label: t('toLicenses'), href: '/licenses' }}
+          action={{ label: t('tabs.licenses'), href: '/licenses' }}
         />
       )}
       {unsentCount > 0 && (
@@ -69,7 +68,7 @@ function Confirmation({ profile }: { profile: Profile }): ReactNode {
       )}
       <TextField
         label={t('typeWord', { word })}
-        hint={t('deleteIntro')}
+        hint={t('cannotUndo')}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

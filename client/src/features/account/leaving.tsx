@@ -5,17 +5,16 @@ import { useServerChange } from '@/data/api-query';
 import { useLicenses } from '@/data/licenses';
 import { useUnsentCount } from '@/data/outbox';
 import { signOut } from '@/data/session';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { useConfirm } from '@/ui/confirm';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 import { useUnexpiredCount } from './use-unexpired-count';
 
 /** Someone whose session the server has ended can still take their licenses off the device. */
 export function Leaving({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const confirm = useConfirm();
   const hasLicenses = Boolean(useLicenses()?.length);
   const unexpiredCount = useUnexpiredCount();

@@ -11,16 +11,15 @@ import { api } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
 import { watchWrites } from '@/data/outbox';
 import { syncNow } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { useConfirm } from '@/ui/confirm';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 /** An admin leaves from the list of members, where they can hand over first. */
 export function Membership({ orgId, orgName, role }: Profile['memberships'][number]): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const confirm = useConfirm();
 
   const leaving = useServerChange(async () => {
@@ -43,7 +42,7 @@ export function Membership({ orgId, orgName, role }: Profile['memberships'][numb
     <>
       <Group title={orgName}>
         {role === 'admin' && <Row icon={Landmark} title={t('manage')} href={`/orgs/${orgId}`} />}
-        <Row icon={List} title={t('sales')} href={`/orgs/${orgId}/sales`} />
+        <Row icon={List} title={t('sellerPages.sales')} href={`/orgs/${orgId}/sales`} />
         {role === 'inspector' && (
           <Row
             icon={DoorOpen}

@@ -1,13 +1,14 @@
 import { changePassword, changeProfile } from '@fishing-permits/domain/api/accounts';
-import { LANGUAGES } from '@fishing-permits/domain/languages';
+import { LANGUAGE_DETAILS, LANGUAGES } from '@fishing-permits/domain/languages';
 import { name } from '@fishing-permits/domain/schemas/fields';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { useProfile } from '@/data/session';
 import { syncNow } from '@/data/sync-status';
-import { LANGUAGE_NAMES, setLanguage, useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { setLanguage, useLanguage } from '@/i18n/language';
+import { useWords } from '@/i18n/use-words';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { RadioList } from '@/ui/choices';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -15,7 +16,6 @@ import { FormText } from '@/ui/form/form-text';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 
 interface SheetProps {
   onClose: () => void;
@@ -24,7 +24,7 @@ interface SheetProps {
 const nameChange = changeProfile.body.shape({ displayName: name });
 
 export function NameSheet({ onClose }: SheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const form = useSchemaForm(nameChange, {
     defaultValues: { displayName: useProfile()?.displayName },
     async onSubmit(body) {
@@ -48,7 +48,7 @@ export function NameSheet({ onClose }: SheetProps): ReactNode {
 }
 
 export function PasswordSheet({ onClose }: SheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const toast = useToast();
   const form = useSchemaForm(changePassword.body, {
     defaultValues: { currentPassword: '', password: '' },
@@ -79,25 +79,27 @@ export function PasswordSheet({ onClose }: SheetProps): ReactNode {
         hint={t('passwordHint')}
         submits
       />
-      <Button variant="plain" label={t('forgot')} onPress={resetInstead} />
+      <Button variant="plain" label={t('forgotPassword')} onPress={resetInstead} />
     </FormSheet>
   );
 }
 
 export function LanguageSheet({ onClose }: SheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
+  const [hasFailed, setHasFailed] = useState(false);
   return (
     <Sheet title={t('language')} onClose={onClose}>
       <RadioList
         label={t('language')}
         hideLabel
-        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_DETAILS[value].name }))}
         value={useLanguage()}
         onChange={(language) => {
-          setLanguage(language);
-          onClose();
+          setHasFailed(false);
+          setLanguage(language).then(onClose, () => setHasFailed(true));
         }}
       />
+      {hasFailed && <Banner tone="danger" message={t('languageFailed')} />}
     </Sheet>
   );
 }

@@ -1,4 +1,5 @@
 import { exportOwnData } from '@fishing-permits/domain/api/accounts';
+import { LANGUAGE_DETAILS } from '@fishing-permits/domain/languages';
 import Download from 'lucide-react-native/icons/download';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Languages from 'lucide-react-native/icons/languages';
@@ -6,19 +7,18 @@ import UserPen from 'lucide-react-native/icons/user-pen';
 import { type ReactNode, useState } from 'react';
 import { download } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
-import { LANGUAGE_NAMES, useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useLanguage } from '@/i18n/language';
+import { useWords } from '@/i18n/use-words';
 import { saveFile } from '@/platform/files';
 import { ErrorBanner } from '@/ui/banner';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { LanguageSheet, NameSheet, PasswordSheet } from './profile-sheets';
-import { strings } from './strings';
 
 const SHEETS = { name: NameSheet, password: PasswordSheet, language: LanguageSheet };
 
 export function Settings({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('account');
   const language = useLanguage();
   const [open, setOpen] = useState<keyof typeof SHEETS>();
   const ownData = useServerChange(async () => saveFile(await download(exportOwnData)));
@@ -29,7 +29,7 @@ export function Settings({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
         <Row
           icon={Languages}
           title={t('language')}
-          value={LANGUAGE_NAMES[language]}
+          value={LANGUAGE_DETAILS[language].name}
           onPress={() => setOpen('language')}
         />
         {isSignedIn && (

@@ -4,10 +4,9 @@ import type { ComponentType, ReactNode } from 'react';
 import { useApiQuery } from '@/data/api-query';
 import { WithPrivatePictures } from '@/data/upload-access';
 import { adminPage } from '@/features/seller/admin-page';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
-import { strings } from './strings';
 
 export interface AreaPageProps {
   area: AreaDraft;
@@ -20,7 +19,7 @@ export interface AreaPageProps {
 /** Makes the screen of a page about one of a seller's areas, shown once the area has loaded. */
 export function areaPage(Page: ComponentType<AreaPageProps>): () => ReactNode {
   return adminPage(function AreaPage({ orgId, id }) {
-    const t = useStrings(strings);
+    const t = useWords('areaEditor');
     const params = { orgId, id };
     const query = useApiQuery(getOwnArea, { params });
     if (query.data)

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation, useApiQuery } from '@/data/api-query';
 import { adminPage } from '@/features/seller/admin-page';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
@@ -16,16 +16,15 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Empty, QueryState } from '@/ui/states';
 import { StatusBadge } from './status-badge';
-import { strings } from './strings';
 
 export const AreasScreen = adminPage(function Areas({ orgId }) {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const query = useApiQuery(listOwnAreas, { params: { orgId } });
   const { add } = useLocalSearchParams<{ add?: string }>();
   const [isAdding, setIsAdding] = useState(add !== undefined);
   return (
     <Screen
-      title={t('areas')}
+      title={t('sellerPages.areas')}
       backTo={`/orgs/${orgId}`}
       onRefresh={query.refetch}
       actions={<Button icon={Plus} label={t('add')} onPress={() => setIsAdding(true)} />}
@@ -54,7 +53,7 @@ export const AreasScreen = adminPage(function Areas({ orgId }) {
 });
 
 function NewAreaSheet({ orgId, onClose }: { orgId: string; onClose: () => void }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const create = useApiMutation(createArea);
   const [requestId] = useState(randomUUID);
   const form = useEditForm(createArea.body, {
@@ -67,9 +66,15 @@ function NewAreaSheet({ orgId, onClose }: { orgId: string; onClose: () => void }
     },
   });
   return (
-    <FormSheet form={form} title={t('add')} submitLabel={t('next')} onClose={onClose}>
+    <FormSheet form={form} title={t('add')} submitLabel={t('continue')} onClose={onClose}>
       {(['name', 'municipality', 'county'] as const).map((name) => (
-        <FormText key={name} form={form} name={name} label={t(name)} submits={name === 'county'} />
+        <FormText
+          key={name}
+          form={form}
+          name={name}
+          label={t(`fields.${name}`)}
+          submits={name === 'county'}
+        />
       ))}
     </FormSheet>
   );

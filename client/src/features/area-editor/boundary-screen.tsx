@@ -12,7 +12,7 @@ import { upload } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
 import { useUpload } from '@/data/use-upload';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { pickFiles } from '@/platform/pick-files';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Checkbox } from '@/ui/choices';
@@ -24,10 +24,9 @@ import { Row } from '@/ui/row';
 import { areaPage } from './area-page';
 import { EditorMap } from './editor-map';
 import { FormPage } from './form-page';
-import { strings } from './strings';
 
 export const BoundaryScreen = areaPage(function BoundaryPage(page) {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const { area, params } = page;
   const current = area.boundary ? [area.boundary] : [];
   const save = useApiMutation(saveBoundary);
@@ -91,7 +90,9 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
       <ErrorBanner error={reading.error} />
       {(['outsideSweden', 'openLines'] as const).map((cause) => {
         const count = imported?.skipped[cause];
-        return count ? <Banner key={cause} tone="warning" message={t(cause, { count })} /> : null;
+        return count ? (
+          <Banner key={cause} tone="warning" message={t(`leftOut.${cause}`, { count })} />
+        ) : null;
       })}
       <EditorMap
         label={t('boundary')}
@@ -121,7 +122,7 @@ interface ShapeChoiceProps {
 }
 
 function ShapeChoice({ shapes, chosen, onChange }: ShapeChoiceProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const format = useFormat();
   return (
     <>

@@ -12,7 +12,7 @@ import { api, upload } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
 import { useUpload } from '@/data/use-upload';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { pickFiles } from '@/platform/pick-files';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
@@ -20,11 +20,10 @@ import { useEditForm } from '@/ui/form/use-edit-form';
 import { Row } from '@/ui/row';
 import type { AreaPageProps } from './area-page';
 import { RemoveButton } from './remove-button';
-import { strings } from './strings';
 import { UploadGroup } from './upload-group';
 
 export function Files({ area, params }: AreaPageProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const format = useFormat();
   const [open, setOpen] = useState<AreaFile>();
   const adding = useUpload(
@@ -68,7 +67,7 @@ function FileSheet({
   title: string;
   onClose: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const rename = useApiMutation(renameAreaFile);
   const form = useEditForm(renameAreaFile.body, {
     defaultValues: { title },

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { useLeaveGuard } from '@/ui/form/use-leave-guard';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
@@ -8,7 +8,6 @@ import { Screen } from '@/ui/screen';
 import { goBack } from '@/ui/screen-bar';
 import { useToast } from '@/ui/toast';
 import type { AreaPageProps } from './area-page';
-import { strings } from './strings';
 
 interface FormPageProps<Values extends FieldValues> {
   page: AreaPageProps;
@@ -26,7 +25,7 @@ export function FormPage<Values extends FieldValues>({
   isSaved,
   children,
 }: FormPageProps<Values>): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const toast = useToast();
   const saved = t('saved');
   useLeaveGuard(form.hasUnsavedChanges && !isSaved);

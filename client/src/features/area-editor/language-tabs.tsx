@@ -1,19 +1,17 @@
-import { type Language, LANGUAGES } from '@fishing-permits/domain/languages';
+import { type Language, LANGUAGE_DETAILS, LANGUAGES } from '@fishing-permits/domain/languages';
 import { Fragment, type ReactNode, useState } from 'react';
-import { LANGUAGE_NAMES } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { VStack } from '@/ui/layout';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
-import { strings } from './strings';
 
 type Prefix = '' | `translations.${Exclude<Language, 'sv'>}.`;
 
 /** The same fields in each language. `prefix` goes before a field's name in the form. */
 export function LanguageTabs({ children }: { children: (prefix: Prefix) => ReactNode }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const [language, setLanguage] = useState<Language>('sv');
-  const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+  const options = LANGUAGES.map((value) => ({ value, label: LANGUAGE_DETAILS[value].name }));
   return (
     <VStack gap="lg">
       <SegmentedControl

@@ -12,7 +12,7 @@ import { api, download } from '@/data/api';
 import { unlessGone, useApiMutation, useServerChange } from '@/data/api-query';
 import { DownloadRow } from '@/features/books/download-row';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -28,10 +28,9 @@ import { Files } from './files';
 import { Photos } from './photos';
 import { Products } from './products';
 import { StatusBadge } from './status-badge';
-import { strings } from './strings';
 
 export const OverviewScreen = areaPage(function Overview(page) {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const toast = useToast();
   const publish = useApiMutation(publishArea);
   const { area, params } = page;
@@ -74,7 +73,7 @@ export const OverviewScreen = areaPage(function Overview(page) {
 });
 
 function Pages({ area, params, home }: AreaPageProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const format = useFormat();
   const { boundary, missing, species, pointsOfInterest } = area;
   const needed = <Badge tone="warning" label={t('needed')} />;
@@ -118,7 +117,7 @@ function Pages({ area, params, home }: AreaPageProps): ReactNode {
 }
 
 function Withdrawal({ area: { published }, params }: AreaPageProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const confirm = useConfirm();
   const label = t(published ? 'unpublish' : 'delete');
   const withdraw = useServerChange(async () => {

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { api, mediaUrl, upload } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
 import { useUpload } from '@/data/use-upload';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { pickPictures } from '@/platform/pick-pictures';
 import { FormToggle } from '@/ui/form/form-choices';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -16,11 +16,10 @@ import { Picture } from '@/ui/picture';
 import { Row } from '@/ui/row';
 import type { AreaPageProps } from './area-page';
 import { RemoveButton } from './remove-button';
-import { strings } from './strings';
 import { UploadGroup } from './upload-group';
 
 export function Photos(page: AreaPageProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const [open, setOpen] = useState<AreaPhoto>();
   const adding = useUpload(
     () => pickPictures({ multiple: true }),
@@ -66,7 +65,7 @@ function PhotoSheet({
   photo: AreaPhoto;
   onClose: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const save = useApiMutation(savePhoto);
   const { url } = photo;
   const isFirst = area.photos[0]?.url === url;

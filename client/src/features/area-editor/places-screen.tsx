@@ -9,8 +9,7 @@ import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { useApiMutation } from '@/data/api-query';
 import { PLACE_ICONS } from '@/features/area/places';
-import { strings as areaStrings } from '@/features/area/strings';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { FormChoice } from '@/ui/form/form-choices';
 import { FormNumber } from '@/ui/form/form-number';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -23,13 +22,11 @@ import { Screen } from '@/ui/screen';
 import { areaPage, type AreaPageProps } from './area-page';
 import { EditorMap } from './editor-map';
 import { RemoveButton } from './remove-button';
-import { strings } from './strings';
 
 type Place = Partial<PointOfInterest>;
 
 export const PlacesScreen = areaPage(function Places(page) {
-  const t = useStrings(strings);
-  const tArea = useStrings(areaStrings);
+  const t = useWords('areaEditor');
   const [open, setOpen] = useState<Place>();
   const { name, boundary, pointsOfInterest: places } = page.area;
   const around = boundary ? [boundary] : [];
@@ -54,7 +51,7 @@ export const PlacesScreen = areaPage(function Places(page) {
             key={place.id}
             icon={PLACE_ICONS[place.kind]}
             title={place.name}
-            subtitle={tArea(place.kind)}
+            subtitle={t(`placeKinds.${place.kind}`)}
             onPress={() => setOpen(place)}
           />
         ))}
@@ -74,8 +71,7 @@ function PlaceSheet({
   place: Place;
   onClose: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
-  const tArea = useStrings(areaStrings);
+  const t = useWords('areaEditor');
   const save = useApiMutation(savePointOfInterest);
   const [partId] = useState(() => place.id ?? randomUUID());
   const ofPlace = { ...params, partId };
@@ -87,11 +83,11 @@ function PlaceSheet({
   });
   const kinds = (['parking', 'launch', 'shelter', 'other'] as const).map((value) => ({
     value,
-    label: tArea(value),
+    label: t(`placeKinds.${value}`),
   }));
   return (
     <FormSheet form={form} title={t('place')} submitLabel={t('save')} onClose={onClose}>
-      <FormText form={form} name="name" label={t('name')} />
+      <FormText form={form} name="name" label={t('fields.name')} />
       <FormChoice form={form} name="kind" label={t('kind')} options={kinds} />
       <Grid minWidth={140}>
         <FormNumber form={form} name="lat" kind="decimal" label={t('latitude')} />

@@ -10,7 +10,7 @@ import { api } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { FormChoice, FormToggle } from '@/ui/form/form-choices';
@@ -23,7 +23,6 @@ import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Group, Section } from '@/ui/group';
 import type { AreaPageProps } from './area-page';
 import { LanguageTabs } from './language-tabs';
-import { productStrings } from './product-strings';
 import type { ProductTemplate } from './product-templates';
 import { YearlyRangeFields } from './yearly-range-fields';
 
@@ -37,7 +36,7 @@ interface ProductFormProps {
 }
 
 export function ProductForm({ params, product, onClose }: ProductFormProps): ReactNode {
-  const t = useStrings(productStrings);
+  const t = useWords('productEditor');
   const language = useLanguage();
   const partId = product.id;
   const [showsAll, setShowsAll] = useState(partId !== undefined);
@@ -81,11 +80,11 @@ export function ProductForm({ params, product, onClose }: ProductFormProps): Rea
 
 /** Another admin may have saved a kind of permit whose fields this form has not shown. */
 function useDateWords(form: Form): void {
-  const t = useStrings(productStrings);
+  const t = useWords('productEditor');
   const format = useFormat();
   const showRange = ({ from, to }: YearlyRange): string =>
     [from, to].map((day) => format.dayAndMonth(`2028-${day}`)).join(' – ');
-  useFieldWords({ form, name: 'season' }, { label: t('season'), show: showRange });
+  useFieldWords({ form, name: 'season' }, { label: t('kinds.season'), show: showRange });
   useFieldWords(
     { form, name: 'closedPeriods' },
     { label: t('closed'), show: (ranges: YearlyRange[]) => ranges.map(showRange).join('\n') },
@@ -95,9 +94,12 @@ function useDateWords(form: Form): void {
 }
 
 function Length({ form }: { form: Form }): ReactNode {
-  const t = useStrings(productStrings);
+  const t = useWords('productEditor');
   const kind = useWatch({ control: form.control, name: 'kind' });
-  const kinds = (['hours', 'days', 'season'] as const).map((value) => ({ value, label: t(value) }));
+  const kinds = (['hours', 'days', 'season'] as const).map((value) => ({
+    value,
+    label: t(`kinds.${value}`),
+  }));
   return (
     <>
       <FormChoice form={form} name="kind" label={t('kind')} options={kinds} />
@@ -111,7 +113,7 @@ function Length({ form }: { form: Form }): ReactNode {
 }
 
 function Particulars({ form }: { form: Form }): ReactNode {
-  const t = useStrings(productStrings);
+  const t = useWords('productEditor');
   const kind = useWatch({ control: form.control, name: 'kind' });
   const closed = useFieldArray({ control: form.control, name: 'closedPeriods' });
   return (

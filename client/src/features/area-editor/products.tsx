@@ -3,17 +3,38 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useProductWords } from '@/features/area/product-words';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
+import { QueryState } from '@/ui/states';
 import type { AreaPageProps } from './area-page';
 import { ProductForm } from './product-form';
-import { productStrings } from './product-strings';
-import { PRODUCT_TEMPLATES, type ProductTemplate } from './product-templates';
+import { type ProductTemplate, useProductTemplates } from './product-templates';
+
+function Templates({ onChoose }: { onChoose: (template: ProductTemplate) => void }): ReactNode {
+  const language = useLanguage();
+  const words = useProductWords();
+  return (
+    <QueryState query={useProductTemplates()}>
+      {(templates) => (
+        <Group>
+          {templates.map((template) => (
+            <Row
+              key={template.name}
+              title={localize(template, language).name}
+              subtitle={words.length(template)}
+              onPress={() => onChoose(template)}
+            />
+          ))}
+        </Group>
+      )}
+    </QueryState>
+  );
+}
 
 export function Products({ area, params }: AreaPageProps): ReactNode {
-  const t = useStrings(productStrings);
+  const t = useWords('productEditor');
   const language = useLanguage();
   const words = useProductWords();
   const [open, setOpen] = useState<(ProductTemplate & { id?: string }) | 'templates'>();
@@ -34,16 +55,7 @@ export function Products({ area, params }: AreaPageProps): ReactNode {
       </Group>
       {open === 'templates' && (
         <Sheet title={t('start')} onClose={close}>
-          <Group>
-            {PRODUCT_TEMPLATES.map((template) => (
-              <Row
-                key={template.name}
-                title={localize(template, language).name}
-                subtitle={words.length(template)}
-                onPress={() => setOpen(template)}
-              />
-            ))}
-          </Group>
+          <Templates onChoose={setOpen} />
         </Sheet>
       )}
       {typeof open === 'object' && <ProductForm params={params} product={open} onClose={close} />}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { unlessGone, useServerChange } from '@/data/api-query';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
-import { strings } from './strings';
 
 export function RemoveButton({
   remove,
@@ -13,7 +12,7 @@ export function RemoveButton({
   remove: () => Promise<unknown>;
   onRemoved: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const confirm = useConfirm();
   const removal = useServerChange(async () => {
     const question = {

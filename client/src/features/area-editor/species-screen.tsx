@@ -1,13 +1,12 @@
 import { saveAreaSpecies } from '@fishing-permits/domain/api/area-editor';
 import type { AreaSpecies } from '@fishing-permits/domain/schemas/area';
+import { speciesName } from '@fishing-permits/domain/species-name';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useApiMutation } from '@/data/api-query';
 import { useSpecies } from '@/data/catalogue';
-import { strings as areaStrings } from '@/features/area/strings';
-import { speciesName } from '@/features/guides/species-name';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Checkbox } from '@/ui/choices';
 import { useEditForm } from '@/ui/form/use-edit-form';
 import { useFieldWords } from '@/ui/form/use-field';
@@ -16,13 +15,11 @@ import { SegmentedControl } from '@/ui/segmented-control';
 import { space } from '@/ui/tokens';
 import { areaPage } from './area-page';
 import { FormPage } from './form-page';
-import { strings } from './strings';
 
 type Presence = AreaSpecies['presence'] | null;
 
 export const SpeciesScreen = areaPage(function Species(page) {
-  const t = useStrings(strings);
-  const tArea = useStrings(areaStrings);
+  const t = useWords('areaEditor');
   const language = useLanguage();
   const save = useApiMutation(saveAreaSpecies);
   const form = useEditForm(saveAreaSpecies.body, {
@@ -35,14 +32,14 @@ export const SpeciesScreen = areaPage(function Species(page) {
     .sort((a, b) => a.name.localeCompare(b.name, language));
   const options = (['rare', 'occasional', 'common'] as const).map((value) => ({
     value,
-    label: tArea(value),
+    label: t(`presence.${value}`),
   }));
   const show = (chosen: AreaSpecies[]): string =>
     guide
       .flatMap(({ id, name }) =>
         chosen
           .filter(({ speciesId }) => speciesId === id)
-          .map(({ presence }) => `${name}: ${tArea(presence)}`),
+          .map(({ presence }) => `${name}: ${t(`presence.${presence}`)}`),
       )
       .join('\n');
   useFieldWords({ form, name: 'species' }, { label: t('species'), show });

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
-import { strings } from './strings';
 
 export function StatusBadge({
   published,
@@ -10,7 +9,7 @@ export function StatusBadge({
   published: boolean;
   listed: boolean;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   if (listed) return <Badge tone="valid" label={t('listed')} />;
   return published ? <Badge tone="warning" label={t('awaiting')} /> : <Badge label={t('draft')} />;
 }

@@ -1,6 +1,6 @@
 import { saveAreaTexts } from '@fishing-permits/domain/api/area-editor';
 import { useApiMutation } from '@/data/api-query';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { FormChoice } from '@/ui/form/form-choices';
 import { FormText } from '@/ui/form/form-text';
 import { useEditForm } from '@/ui/form/use-edit-form';
@@ -8,10 +8,9 @@ import { Grid } from '@/ui/layout';
 import { areaPage } from './area-page';
 import { FormPage } from './form-page';
 import { LanguageTabs } from './language-tabs';
-import { strings } from './strings';
 
 export const TextsScreen = areaPage(function Texts(page) {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   const save = useApiMutation(saveAreaTexts);
   const form = useEditForm(saveAreaTexts.body, {
     defaultValues: saveAreaTexts.body.cast(page.area, { stripUnknown: true }),
@@ -19,7 +18,7 @@ export const TextsScreen = areaPage(function Texts(page) {
   });
   const reporting = (['off', 'optional', 'required'] as const).map((value) => ({
     value,
-    label: t(value),
+    label: t(`reportingModes.${value}`),
   }));
   return (
     <FormPage page={page} form={form} title={t('texts')} isSaved={save.isSuccess}>
@@ -42,10 +41,10 @@ export const TextsScreen = areaPage(function Texts(page) {
           </>
         )}
       </LanguageTabs>
-      <FormChoice form={form} name="catchReporting" label={t('reporting')} options={reporting} />
+      <FormChoice form={form} name="catchReporting" label={t('catchReports')} options={reporting} />
       <Grid minWidth={200}>
         {(['name', 'municipality', 'county'] as const).map((name) => (
-          <FormText key={name} form={form} name={name} label={t(name)} />
+          <FormText key={name} form={form} name={name} label={t(`fields.${name}`)} />
         ))}
       </Grid>
     </FormPage>

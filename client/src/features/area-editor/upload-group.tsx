@@ -1,10 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import type { Upload } from '@/data/use-upload';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 interface UploadGroupProps extends ComponentProps<typeof Group> {
   adding: Upload;
@@ -20,7 +19,7 @@ export function UploadGroup({
   children,
   ...group
 }: UploadGroupProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('areaEditor');
   return (
     <>
       <Group {...group}>

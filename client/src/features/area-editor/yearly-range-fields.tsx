@@ -3,12 +3,11 @@ import { daysThrough } from '@fishing-permits/domain/swedish-time';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { useField } from '@/ui/form/use-field';
 import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Grid } from '@/ui/layout';
 import { Select } from '@/ui/select';
-import { productStrings } from './product-strings';
 
 const LEAP_YEAR = daysThrough('2028-01-01', '2028-12-31');
 const monthOf = (day: string): string => day.slice(5, 7);
@@ -29,7 +28,7 @@ export function YearlyRangeFields(props: Props): ReactNode {
 }
 
 function DayOfYear({ form, name, end }: Props & { end: 'from' | 'to' }): ReactNode {
-  const t = useStrings(productStrings);
+  const t = useWords('productEditor');
   const format = useFormat();
   const { onChange, error } = useField({ form, name: `${name}.${end}` });
   const value = useWatch({ control: form.control, name })?.[end] ?? '';
@@ -46,7 +45,7 @@ function DayOfYear({ form, name, end }: Props & { end: 'from' | 'to' }): ReactNo
   return (
     <Grid minWidth={140}>
       <Select
-        label={t(`${end}Month`)}
+        label={t(`monthOf.${end}`)}
         options={months}
         value={month}
         onChange={(next) =>
@@ -58,7 +57,7 @@ function DayOfYear({ form, name, end }: Props & { end: 'from' | 'to' }): ReactNo
         }
       />
       <Select
-        label={t(`${end}Day`)}
+        label={t(`dayOf.${end}`)}
         error={error}
         options={days}
         value={value}

@@ -7,7 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { IconButton } from '@/ui/button';
 import { Group } from '@/ui/group';
@@ -18,7 +18,6 @@ import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { useAnnounce } from '@/ui/use-announce';
-import { strings } from './strings';
 import { useDownload } from './use-download';
 
 const LOOKS = {
@@ -29,7 +28,7 @@ const LOOKS = {
 } as const;
 
 export function AreaFiles({ files }: { files: AreaFile[] }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const [error, setError] = useState<unknown>(null);
   if (files.length === 0) return null;
   return (
@@ -51,7 +50,7 @@ interface FileRowProps {
 }
 
 function FileRow({ file, onOutcome }: FileRowProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const format = useFormat();
   const styles = useStyles();
   const { state, start, open, remove } = useDownload(file);

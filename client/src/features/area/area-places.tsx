@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { LocationNotice } from '@/features/explore/location-notice';
 import { MapView } from '@/features/map/map-view';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { askForLocation, useLocation } from '@/platform/location';
 import { Button } from '@/ui/button';
 import { Group, Section } from '@/ui/group';
@@ -16,11 +16,10 @@ import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/tokens';
 import { coordinatesOf, PLACE_ICONS, useNavigateTo } from './places';
-import { strings } from './strings';
 
 /** The area's map and its points of interest. Choosing one, in either, offers Navigate. */
 export function AreaPlaces({ area }: { area: Area }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const format = useFormat();
   const { status, position } = useLocation();
   const [wantsDistances, setWantsDistances] = useState(false);
@@ -65,7 +64,7 @@ export function AreaPlaces({ area }: { area: Area }): ReactNode {
               <Row
                 icon={PLACE_ICONS[place.kind]}
                 title={place.name}
-                subtitle={t(place.kind)}
+                subtitle={t(`placeKinds.${place.kind}`)}
                 value={position ? format.distance(distanceMeters(position, place)) : undefined}
                 onPress={() => setChosenId(place.id === chosenId ? null : place.id)}
               />
@@ -88,7 +87,7 @@ export function AreaPlaces({ area }: { area: Area }): ReactNode {
 }
 
 function Directions({ place }: { place: PointOfInterest }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const navigateTo = useNavigateTo();
   return (
     <VStack gap="xs" style={styles.directions}>

@@ -3,14 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useArea } from '@/data/catalogue';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { Empty, Failure, Loading } from '@/ui/states';
 import { AreaView } from './area-view';
-import { strings } from './strings';
 
 export function AreaScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { area, error, retry } = useArea(id);
   if (area) return <AreaView key={area.id} area={area} />;
@@ -23,7 +22,7 @@ export function AreaScreen(): ReactNode {
 }
 
 function NoArea({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   // A shared link that was cut short holds no valid id.
   const isGone = error instanceof Refusal && ['not_found', 'invalid_input'].includes(error.code);
   if (!isGone) return <Failure error={error} onRetry={onRetry} />;

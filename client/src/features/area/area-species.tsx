@@ -1,18 +1,17 @@
 import type { Area } from '@fishing-permits/domain/schemas/area';
+import { speciesName } from '@fishing-permits/domain/species-name';
 import type { ReactNode } from 'react';
 import { useSpecies } from '@/data/catalogue';
-import { speciesName } from '@/features/guides/species-name';
 import { SpeciesPicture } from '@/features/guides/species-picture';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 const COMMONEST_FIRST = ['common', 'occasional', 'rare'] as const;
 
 export function AreaSpecies({ area }: { area: Area }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const language = useLanguage();
   const guide = useSpecies() ?? [];
   const rows = COMMONEST_FIRST.flatMap((level) =>
@@ -29,7 +28,7 @@ export function AreaSpecies({ area }: { area: Area }): ReactNode {
         <Row
           key={species.id}
           title={speciesName(species, language)}
-          value={t(presence)}
+          value={t(`presence.${presence}`)}
           leading={<SpeciesPicture species={species} width={64} />}
           href={`/species/${species.id}`}
         />

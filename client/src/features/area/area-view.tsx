@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { FavouriteButton } from '@/features/explore/favourites';
 import { placeOf } from '@/features/explore/place-of';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
 import { Card } from '@/ui/card';
 import { Group, Section } from '@/ui/group';
@@ -21,7 +21,6 @@ import { Carousel } from './carousel';
 import { MonthlyCatches } from './monthly-catches';
 import { BuyBar, Permits, productsOnSale } from './permits';
 import { ShareButton } from './share-button';
-import { strings } from './strings';
 
 interface AreaViewProps {
   area: Area;
@@ -32,7 +31,7 @@ interface AreaViewProps {
 
 /** A whole screen about an area. It loads nothing itself. */
 export function AreaView({ area, isPreview = false, backTo = '/' }: AreaViewProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const isWide = useIsWide();
   const { description, rules } = localize(area, useLanguage());
   const permits = <Permits area={area} isPreview={isPreview} />;

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { IconButton } from '@/ui/button';
 import { HeroFrame } from '@/ui/hero-frame';
 import { HStack } from '@/ui/layout';
@@ -12,10 +12,9 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { useIsWide } from '@/ui/use-is-wide';
 import { usePictureSource } from './kept-pictures';
-import { strings } from './strings';
 
 export function Carousel({ area: { name, photos } }: { area: Area }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const isWide = useIsWide();
   const scroller = useRef<ScrollViewInstance>(null);
   const [width, setWidth] = useState(0);

@@ -1,19 +1,18 @@
 import type { Area } from '@fishing-permits/domain/schemas/area';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { PLACE_ICONS, useNavigateTo } from './places';
-import { strings } from './strings';
 
 /** Past this many, choosing one takes the area's map. */
 const MOST_PLACES = 4;
 
 /** An area's ramps and parking places, each one tap from the maps app. */
 export function GettingThere({ area }: { area: Area }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const navigateTo = useNavigateTo();
   const places = area.pointsOfInterest.filter(
     ({ kind }) => kind === 'launch' || kind === 'parking',
@@ -26,8 +25,8 @@ export function GettingThere({ area }: { area: Area }): ReactNode {
           key={place.id}
           icon={PLACE_ICONS[place.kind]}
           title={place.name}
-          subtitle={t(place.kind)}
-          aria-label={`${t('navigate')}: ${place.name}, ${t(place.kind)}`}
+          subtitle={t(`placeKinds.${place.kind}`)}
+          aria-label={`${t('navigate')}: ${place.name}, ${t(`placeKinds.${place.kind}`)}`}
           trailing={<Icon of={Navigation} color="accent" size={20} />}
           onPress={() => void navigateTo(place)}
         />

@@ -1,19 +1,18 @@
 import type { Area } from '@fishing-permits/domain/schemas/area';
+import { speciesName } from '@fishing-permits/domain/species-name';
 import { type ReactNode, useState } from 'react';
 import { useSpecies } from '@/data/catalogue';
-import { speciesName } from '@/features/guides/species-name';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { BarChart } from '@/ui/bar-chart';
 import { Card } from '@/ui/card';
 import { Chip, Chips } from '@/ui/chips';
 import { Section } from '@/ui/group';
-import { strings } from './strings';
 
 /** What anglers reported, one month at a time and the latest first. */
 export function MonthlyCatches({ area: { catchTotals, isSample } }: { area: Area }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const format = useFormat();
   const language = useLanguage();
   const guide = useSpecies() ?? [];

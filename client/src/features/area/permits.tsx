@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/data/sync-status';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Group, Section } from '@/ui/group';
@@ -14,7 +14,6 @@ import { HStack } from '@/ui/layout';
 import { Row } from '@/ui/row';
 import { Text } from '@/ui/text';
 import { useProductWords } from './product-words';
-import { strings } from './strings';
 
 /** Free permits are given out even while the seller cannot take payments. */
 export function productsOnSale({ products, takesPayments }: Area): PermitProduct[] {
@@ -26,7 +25,7 @@ function checkoutOf(area: Area, product?: PermitProduct): Href {
 }
 
 export function Permits({ area, isPreview }: { area: Area; isPreview: boolean }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const canBuy = useIsOnline() && !isPreview;
   const products = area.products.filter(({ active }) => active);
   const onSale = productsOnSale(area);
@@ -51,7 +50,7 @@ export function Permits({ area, isPreview }: { area: Area; isPreview: boolean })
 }
 
 function ProductRow({ product, href }: { product: PermitProduct; href?: Href }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const words = useProductWords();
   const { name, condition, dailyQuota, maxCompanions } = localize(product, useLanguage());
   const terms = [
@@ -76,7 +75,7 @@ function ProductRow({ product, href }: { product: PermitProduct; href?: Href }):
 }
 
 export function BuyBar({ area }: { area: Area }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const words = useProductWords();
   const isOnline = useIsOnline();
   const onSale = productsOnSale(area);
@@ -93,7 +92,7 @@ export function BuyBar({ area }: { area: Area }): ReactNode {
         </View>
       ) : (
         <Text variant="secondary" style={styles.half}>
-          {t('needsConnection')}
+          {t('purchaseNeedsConnection')}
         </Text>
       )}
       <View style={styles.half}>

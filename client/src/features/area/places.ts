@@ -4,10 +4,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Sailboat from 'lucide-react-native/icons/sailboat';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import Tent from 'lucide-react-native/icons/tent';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { openInMapsApp } from '@/platform/navigation';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 
 export const PLACE_ICONS = {
   parking: SquareParking,
@@ -23,7 +22,7 @@ export function coordinatesOf({ lat, lon }: PointOfInterest): string {
 
 /** Hands a place to the maps app, or copies its coordinates where there is none. */
 export function useNavigateTo(): (place: PointOfInterest) => Promise<void> {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const toast = useToast();
   return async (place) => {
     if (await openInMapsApp(place, place.name)) return;

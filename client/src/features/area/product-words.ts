@@ -2,40 +2,7 @@ import { formatOre } from '@fishing-permits/domain/money';
 import type { YearlyRange } from '@fishing-permits/domain/schemas/product';
 import type { ProductLength } from '@fishing-permits/domain/validity';
 import { useFormat } from '@/i18n/format';
-import { defineStrings, useStrings } from '@/i18n/use-strings';
-
-const strings = defineStrings({
-  en: {
-    hours: '{{count}} hours',
-    fullDays: '{{count}} days of 24 hours',
-    days_one: '1 day, until midnight',
-    days_other: '{{count}} calendar days',
-    calendarYear: 'The calendar year',
-    season: 'Season {{range}}',
-    closed: 'Closed {{ranges}}',
-    free: 'Free',
-  },
-  sv: {
-    hours: '{{count}} timmar',
-    fullDays: '{{count}} dygn',
-    days_one: '1 dag, till midnatt',
-    days_other: '{{count}} kalenderdagar',
-    calendarYear: 'Kalenderåret',
-    season: 'Säsong {{range}}',
-    closed: 'Stängt {{ranges}}',
-    free: 'Gratis',
-  },
-  de: {
-    hours: '{{count}} Stunden',
-    fullDays: '{{count}} Tage zu 24 Stunden',
-    days_one: '1 Tag, bis Mitternacht',
-    days_other: '{{count}} Kalendertage',
-    calendarYear: 'Das Kalenderjahr',
-    season: 'Saison {{range}}',
-    closed: 'Gesperrt {{ranges}}',
-    free: 'Kostenlos',
-  },
-});
+import { useWords } from '@/i18n/use-words';
 
 /** Up to here people count in hours. */
 const LONGEST_IN_HOURS = 72;
@@ -57,7 +24,7 @@ export interface ProductWords {
 
 /** How a product's terms are worded, on an area, at checkout and on a license alike. */
 export function useProductWords(): ProductWords {
-  const t = useStrings(strings);
+  const t = useWords('productTerms');
   const format = useFormat();
   const day = (dayOfYear: string): string => format.dayAndMonth(`${LEAP_YEAR}-${dayOfYear}`);
   const range = ({ from, to }: YearlyRange): string =>

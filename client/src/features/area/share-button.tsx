@@ -3,14 +3,13 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { mediaUrl } from '@/data/api';
 import { useDescribeError } from '@/i18n/describe-error';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { shareLink } from '@/platform/share';
 import { IconButton } from '@/ui/button';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 
 export function ShareButton({ area }: { area: Area }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('area');
   const toast = useToast();
   const describeError = useDescribeError();
 

@@ -13,7 +13,7 @@ import { type ReactNode, useState } from 'react';
 import { download } from '@/data/api';
 import { useApiMutation, useApiQuery } from '@/data/api-query';
 import { adminPage } from '@/features/seller/admin-page';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Chip, Chips } from '@/ui/chips';
 import { DateField } from '@/ui/date-field';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -27,7 +27,6 @@ import { QueryState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
 import { DownloadRow } from './download-row';
-import { strings } from './strings';
 
 const MOVEMENTS = ['saleOre', 'refundOre', 'disputeOre', 'feeOre'] as const;
 const ACCOUNTS = [
@@ -58,7 +57,7 @@ function usualPeriods(today: string): Record<'lastMonth' | 'thisMonth' | 'lastYe
 }
 
 export const BooksScreen = adminPage(function Books({ orgId }) {
-  const t = useStrings(strings);
+  const t = useWords('books');
   const today = swedishDay(useNow());
   const usual = usualPeriods(today);
   const [period, setPeriod] = useState(usual.lastMonth);
@@ -68,13 +67,13 @@ export const BooksScreen = adminPage(function Books({ orgId }) {
   const { from, to } = period;
 
   return (
-    <Screen title={t('books')} backTo={`/orgs/${orgId}`} onRefresh={query.refetch}>
+    <Screen title={t('sellerPages.books')} backTo={`/orgs/${orgId}`} onRefresh={query.refetch}>
       <VStack gap="md">
         <Chips label={t('period')}>
           {(['lastMonth', 'thisMonth', 'lastYear'] as const).map((name) => (
             <Chip
               key={name}
-              label={t(name)}
+              label={t(`periods.${name}`)}
               selected={usual[name].from === from && usual[name].to === to}
               onPress={() => setPeriod(usual[name])}
             />
@@ -99,7 +98,7 @@ export const BooksScreen = adminPage(function Books({ orgId }) {
           <>
             <Group footer={to >= today ? t('notOver') : undefined}>
               {MOVEMENTS.map((kind) => (
-                <Row key={kind} title={t(kind)} value={formatOre(books[kind])} />
+                <Row key={kind} title={t(`sums.${kind}`)} value={formatOre(books[kind])} />
               ))}
               <Row
                 title={t('net')}
@@ -146,7 +145,7 @@ function AccountsSheet({
   accounts: BookAccounts;
   onClose: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('books');
   const save = useApiMutation(saveBookAccounts);
   const form = useEditForm(saveBookAccounts.body, {
     defaultValues: accounts,
@@ -160,7 +159,7 @@ function AccountsSheet({
           form={form}
           name={name}
           kind="digits"
-          label={t(name)}
+          label={t(`accountNames.${name}`)}
           messages={{ account: t('accountRule') }}
         />
       ))}

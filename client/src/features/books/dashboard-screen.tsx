@@ -5,20 +5,24 @@ import type { ReactNode } from 'react';
 import { useApiQuery } from '@/data/api-query';
 import { adminPage } from '@/features/seller/admin-page';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { type Bar, ChartSection } from '@/ui/bar-chart';
 import { Columns, Grid } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Empty, QueryState } from '@/ui/states';
-import { strings } from './strings';
 import { useYear } from './use-year';
 
 export const DashboardScreen = adminPage(function DashboardPage({ orgId }) {
-  const t = useStrings(strings);
+  const t = useWords('books');
   const { year, select } = useYear();
   const query = useApiQuery(getDashboard, { params: { orgId }, query: { year } });
   return (
-    <Screen title={t('dashboard')} width="page" backTo={`/orgs/${orgId}`} onRefresh={query.refetch}>
+    <Screen
+      title={t('sellerPages.dashboard')}
+      width="page"
+      backTo={`/orgs/${orgId}`}
+      onRefresh={query.refetch}
+    >
       <Grid minWidth={200}>{select}</Grid>
       <QueryState query={query}>
         {(dashboard) => <Charts dashboard={dashboard} year={year} />}
@@ -28,7 +32,7 @@ export const DashboardScreen = adminPage(function DashboardPage({ orgId }) {
 });
 
 function Charts({ dashboard, year }: { dashboard: Dashboard; year: number }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('books');
   const format = useFormat();
   const { weeks, products, areas, checksByDay, checksByInspector } = dashboard;
   if (weeks.length + checksByDay.length === 0)

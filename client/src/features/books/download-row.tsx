@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import type { DownloadedFile } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
 import { useDescribeError } from '@/i18n/describe-error';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { saveFile } from '@/platform/files';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 interface DownloadRowProps {
   title: string;
@@ -16,7 +15,7 @@ interface DownloadRowProps {
 
 /** Fetches a file and hands it to the browser or the share sheet. A failure shows in the row. */
 export function DownloadRow({ title, icon, file }: DownloadRowProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('books');
   const describe = useDescribeError();
   const { mutate, isPending, error } = useServerChange(async () => saveFile(await file()));
   const failure = error ? describe(error) : undefined;

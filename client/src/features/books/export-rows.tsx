@@ -2,16 +2,15 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
 import type { DownloadedFile } from '@/data/api';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { DownloadRow } from './download-row';
-import { strings } from './strings';
 
 export function ExportRows({
   xlsx,
   csv,
 }: Record<'xlsx' | 'csv', () => Promise<DownloadedFile>>): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('books');
   return (
     <Group>
       <DownloadRow icon={FileSpreadsheet} title={t('xlsx')} file={xlsx} />

@@ -4,14 +4,13 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { SpeciesPicture } from '@/features/guides/species-picture';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { FormNumber } from '@/ui/form/form-number';
 import { Grid, HStack, VStack } from '@/ui/layout';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
-import { strings } from './strings';
 import { useCatchWords } from './use-catch-words';
 import type { ReportForm } from './use-report-form';
 
@@ -23,7 +22,7 @@ interface CatchCardProps {
 }
 
 export function CatchCard({ form, index, speciesId, onRemove }: CatchCardProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const { nameOf, speciesOf } = useCatchWords();
   const at = `catches.${index}` as const;
   const [count, released] = useWatch({

@@ -1,13 +1,12 @@
 import { type CatchStatistics, LENGTH_CLASS_CM } from '@fishing-permits/domain/api/catch-reports';
 import { type ReactNode, useState } from 'react';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { type Bar, ChartSection } from '@/ui/bar-chart';
 import { Chip, Chips } from '@/ui/chips';
 import { Group } from '@/ui/group';
 import { Columns } from '@/ui/layout';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 import { useCatchWords } from './use-catch-words';
 
 /** Rows with the same label become one bar, in the order of the first of them. */
@@ -21,7 +20,7 @@ function barsOf<Counted extends { count: number }>(
 }
 
 export function CatchCharts({ statistics }: { statistics: CatchStatistics }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const format = useFormat();
   const { nameOf } = useCatchWords();
   const [wanted, setWanted] = useState<string>();
@@ -57,7 +56,7 @@ export function CatchCharts({ statistics }: { statistics: CatchStatistics }): Re
         main={
           <>
             <Group title={t('totals')}>
-              <Row title={t('reports')} value={format.number(reports)} />
+              <Row title={t('catchReports')} value={format.number(reports)} />
               <Row title={t('fish')} value={format.number(sum('count'))} />
               <Row
                 title={t('perHour')}

@@ -8,17 +8,16 @@ import { useApiQuery } from '@/data/api-query';
 import { ExportRows } from '@/features/books/export-rows';
 import { useYear } from '@/features/books/use-year';
 import { adminPage } from '@/features/seller/admin-page';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Grid } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Select } from '@/ui/select';
 import { Empty, QueryState } from '@/ui/states';
 import { CatchCharts } from './catch-charts';
-import { strings } from './strings';
 
 export const CatchesScreen = adminPage(function Catches({ orgId }) {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const { year, select: yearSelect } = useYear();
   const [areaId, setAreaId] = useState<string>();
   const input = { params: { orgId }, query: { year, areaId } };
@@ -26,7 +25,7 @@ export const CatchesScreen = adminPage(function Catches({ orgId }) {
 
   return (
     <Screen
-      title={t('catches')}
+      title={t('sellerPages.catches')}
       width="page"
       backTo={`/orgs/${orgId}`}
       onRefresh={statistics.refetch}
@@ -38,7 +37,7 @@ export const CatchesScreen = adminPage(function Catches({ orgId }) {
             <Grid minWidth={200}>
               {yearSelect}
               <Select
-                label={t('area')}
+                label={t('water')}
                 options={[
                   { value: undefined, label: t('allAreas') },
                   ...data.areas.map(({ id, name }) => ({ value: id, label: name })),

@@ -4,19 +4,18 @@ import Fish from 'lucide-react-native/icons/fish';
 import type { ReactNode } from 'react';
 import { useStoredArea } from '@/data/catalogue';
 import { useCatchReports } from '@/data/catch-reports';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { useNow } from '@/ui/use-now';
 import { ReportRow } from './report-row';
-import { strings } from './strings';
 import { useIsDue } from './use-is-due';
 
 /** A license's reports, and the way to make one. */
 export function LicenseReports({ license }: { license: License }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const now = useNow();
   const isDue = useIsDue();
   const reporting = useStoredArea(license.areaId)?.catchReporting;
@@ -26,7 +25,7 @@ export function LicenseReports({ license }: { license: License }): ReactNode {
   if (!canReport && reports.length === 0) return null;
 
   return (
-    <Group title={t('reports')}>
+    <Group title={t('catchReports')}>
       {reports.map((report) => (
         <ReportRow key={report.id} report={report} />
       ))}
@@ -45,7 +44,7 @@ export function LicenseReports({ license }: { license: License }): ReactNode {
 
 /** Nothing, unless the license has ended and its seller is waiting for a report. */
 export function DueReportBanner({ license }: { license: License }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const isDue = useIsDue();
   const reporting = useStoredArea(license.areaId)?.catchReporting;
   if (!isDue?.(license, reporting)) return null;

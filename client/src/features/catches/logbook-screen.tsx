@@ -7,7 +7,7 @@ import { syncNow } from '@/data/sync-status';
 import { SpeciesPicture } from '@/features/guides/species-picture';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Columns } from '@/ui/layout';
 import { LongGroup } from '@/ui/long-group';
@@ -15,11 +15,10 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Empty, Loading } from '@/ui/states';
 import { ReportRow } from './report-row';
-import { strings } from './strings';
 import { useCatchWords } from './use-catch-words';
 
 export function LogbookScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const reports = useCatchReports();
   return (
     <RequireSignIn>
@@ -48,7 +47,7 @@ export function LogbookScreen(): ReactNode {
 }
 
 function Totals({ reports }: { reports: OwnCatchReport[] }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const format = useFormat();
   const { nameOf, sizeOf, speciesOf } = useCatchWords();
   const totals = totalsBySpecies(reports);
@@ -93,10 +92,10 @@ function Totals({ reports }: { reports: OwnCatchReport[] }): ReactNode {
 }
 
 function Reports({ reports }: { reports: OwnCatchReport[] }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const areaNames = new Map(useLicenses()?.map(({ id, snapshot }) => [id, snapshot.area.name]));
   return (
-    <LongGroup title={t('reports')} items={reports}>
+    <LongGroup title={t('catchReports')} items={reports}>
       {(report) => (
         <ReportRow key={report.id} report={report} areaName={areaNames.get(report.licenseId)} />
       )}

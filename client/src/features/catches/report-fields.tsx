@@ -1,11 +1,9 @@
-import { METHOD_NAMES } from '@fishing-permits/domain/fishing-methods';
 import { FISHING_METHODS } from '@fishing-permits/domain/schemas/catch-report';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useStoredArea } from '@/data/catalogue';
-import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Chip, Chips } from '@/ui/chips';
 import { FormDate } from '@/ui/form/form-date';
 import { FormNumber } from '@/ui/form/form-number';
@@ -14,13 +12,12 @@ import { Section } from '@/ui/group';
 import { VStack } from '@/ui/layout';
 import { Select } from '@/ui/select';
 import { CatchCard } from './catch-card';
-import { strings } from './strings';
 import { useCatchWords } from './use-catch-words';
 import type { ReportForm } from './use-report-form';
 
 /** With no fish added it reads "No catch", which makes that report one tap. */
 export function SaveReportButton({ form }: { form: ReportForm }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const catches = useWatch({ control: form.control, name: 'catches' });
   return <SubmitButton form={form} label={t(catches.length > 0 ? 'save' : 'noCatch')} />;
 }
@@ -34,8 +31,7 @@ export function ReportFields({
   areaId: string;
   days: string[];
 }): ReactNode {
-  const t = useStrings(strings);
-  const methodNames = METHOD_NAMES[useLanguage()];
+  const t = useWords('catches');
   const method = useWatch({ control: form.control, name: 'method' });
   return (
     <>
@@ -46,7 +42,7 @@ export function ReportFields({
           {FISHING_METHODS.map((each) => (
             <Chip
               key={each}
-              label={methodNames[each]}
+              label={t(`fishingMethods.${each}`)}
               selected={each === method}
               onPress={() =>
                 form.setValue('method', each === method ? null : each, { shouldDirty: true })
@@ -61,7 +57,7 @@ export function ReportFields({
 }
 
 function Catches({ form, areaId }: { form: ReportForm; areaId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const { guide, nameOf } = useCatchWords();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'catches' });
   const local = useStoredArea(areaId)?.speciesIds ?? [];

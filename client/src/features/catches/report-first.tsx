@@ -4,11 +4,10 @@ import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { daysCovered } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
 import { useLicenses } from '@/data/licenses';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { Loading } from '@/ui/states';
 import { ReportFields, SaveReportButton } from './report-fields';
-import { strings } from './strings';
 import { useIsDue } from './use-is-due';
 import { useReportForm } from './use-report-form';
 
@@ -23,7 +22,7 @@ export function ReportFirst({ area, children }: { area: Area; children: ReactNod
 }
 
 function OwedReport({ license }: { license: License }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const { form } = useReportForm({ licenseId: license.id, date: swedishDay(license.validFrom) });
   return (
     <Screen

@@ -2,10 +2,9 @@ import { totalsBySpecies } from '@fishing-permits/domain/catch-reports';
 import type { ReactNode } from 'react';
 import type { OwnCatchReport } from '@/data/catch-reports';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 import { useCatchWords } from './use-catch-words';
 
 export function ReportRow({
@@ -15,7 +14,7 @@ export function ReportRow({
   report: OwnCatchReport;
   areaName?: string;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const format = useFormat();
   const { nameOf } = useCatchWords();
   const { id, licenseId, date, unsent } = report;
@@ -29,7 +28,7 @@ export function ReportRow({
       trailing={
         unsent &&
         (unsent.refusal ? (
-          <Badge tone="danger" label={t('refused')} />
+          <Badge tone="danger" label={t('notAccepted')} />
         ) : (
           <Badge label={t('waiting')} />
         ))

@@ -10,7 +10,7 @@ import { useLicense } from '@/data/licenses';
 import { discardWrite, queueWrite } from '@/data/outbox';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useDescribeError } from '@/i18n/describe-error';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
@@ -21,7 +21,6 @@ import { Empty, Loading } from '@/ui/states';
 import { useToast } from '@/ui/toast';
 import { useNow } from '@/ui/use-now';
 import { ReportFields, SaveReportButton } from './report-fields';
-import { strings } from './strings';
 import { useReportForm } from './use-report-form';
 
 export function ReportScreen(): ReactNode {
@@ -33,7 +32,7 @@ export function ReportScreen(): ReactNode {
 }
 
 function LoadedReport(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const { id, reportId } = useLocalSearchParams<{ id: string; reportId?: string }>();
   const license = useLicense(id);
   const reports = useCatchReports();
@@ -72,7 +71,7 @@ interface ReportEditorProps {
 }
 
 function ReportEditor({ license, report, days, lastDay }: ReportEditorProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const describe = useDescribeError();
   const confirm = useConfirm();
   const toast = useToast();
@@ -112,7 +111,7 @@ function ReportEditor({ license, report, days, lastDay }: ReportEditorProps): Re
       {unsent?.refusal && (
         <Banner
           tone="danger"
-          title={t('refused')}
+          title={t('notAccepted')}
           message={describe(new Refusal(unsent.refusal))}
           action={{ label: t('discard'), onPress: () => leaveAfter(discardWrite(unsent.key)) }}
         />

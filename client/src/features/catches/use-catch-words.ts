@@ -1,10 +1,9 @@
 import type { Species } from '@fishing-permits/domain/schemas/guides';
+import { speciesName } from '@fishing-permits/domain/species-name';
 import { useSpecies } from '@/data/catalogue';
-import { speciesName } from '@/features/guides/species-name';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
-import { strings } from './strings';
+import { useWords } from '@/i18n/use-words';
 
 interface CatchWords {
   guide: readonly Species[];
@@ -15,7 +14,7 @@ interface CatchWords {
 }
 
 export function useCatchWords(): CatchWords {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const format = useFormat();
   const language = useLanguage();
   const guide = useSpecies() ?? [];

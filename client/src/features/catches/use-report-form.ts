@@ -11,11 +11,10 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { type InferType, number } from 'yup';
 import { queueWrite } from '@/data/outbox';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { useConfirm } from '@/ui/confirm';
 import { type SchemaForm, useSchemaForm } from '@/ui/form/use-schema-form';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 import { useCatchWords } from './use-catch-words';
 
 /** Anglers weigh in kilograms, and the report holds grams. */
@@ -35,7 +34,7 @@ export type ReportForm = SchemaForm<ReportValues>;
 export function useReportForm(
   start: Partial<CatchReport> & Pick<CatchReport, 'licenseId' | 'date'>,
 ): { form: ReportForm; isSaved: boolean } {
-  const t = useStrings(strings);
+  const t = useWords('catches');
   const words = useCatchWords();
   const confirm = useConfirm();
   const toast = useToast();

@@ -11,7 +11,7 @@ import { useProductWords } from '@/features/area/product-words';
 import { PaymentSheet } from '@/features/payments/payment-sheet';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { useDescribeError } from '@/i18n/describe-error';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { serverNow } from '@/platform/clock';
 import { Banner } from '@/ui/banner';
 import { RadioList } from '@/ui/choices';
@@ -27,7 +27,6 @@ import { checkoutSchema, type CheckoutValues, purchaseOf, startOf } from './chec
 import { HolderFields } from './holder-fields';
 import { ClosedNotice, SetbackNotice } from './notices';
 import { StartFields } from './start-fields';
-import { strings } from './strings';
 import { Summary } from './summary';
 import { useOffers } from './use-offers';
 import { usePurchase } from './use-purchase';
@@ -46,7 +45,7 @@ export function CheckoutForm({
   userId,
   defaultValues,
 }: CheckoutFormProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('checkout');
   const words = useProductWords();
   const describeError = useDescribeError();
   const isOnline = useIsOnline();
@@ -91,7 +90,7 @@ export function CheckoutForm({
 
   const isPaused = product.priceOre > 0 && !area.takesPayments;
   const pausedNote = isPaused && describeError(new Refusal('payments_paused'));
-  const blocker = isOnline ? pausedNote : t('offline');
+  const blocker = isOnline ? pausedNote : t('purchaseNeedsConnection');
   const actions = (
     <>
       {setback && <SetbackNotice setback={setback} />}

@@ -10,12 +10,11 @@ import { ReportFirst } from '@/features/catches/report-first';
 import { useUnfinishedPayment } from '@/features/payments/follow-payment';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { Empty, Failure, Loading } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
 import { CheckoutForm } from './checkout-form';
-import { strings } from './strings';
 
 function Checkout(): ReactNode {
   const params = useLocalSearchParams<{
@@ -23,7 +22,7 @@ function Checkout(): ReactNode {
     productId?: string;
     fromLicenseId?: string;
   }>();
-  const t = useStrings(strings);
+  const t = useWords('checkout');
   const language = useLanguage();
   const profile = useProfile();
   const today = swedishDay(useNow());
@@ -43,7 +42,7 @@ function Checkout(): ReactNode {
     .filter(({ active }) => active)
     .map((product) => localize(product, language));
   if (!first) {
-    const action = { label: t('explore'), href: '/' } as const;
+    const action = { label: t('tabs.explore'), href: '/' } as const;
     return (
       <Screen title={t('title')} subtitle={area.name}>
         <Empty icon={TicketX} title={t('nothingOnSale')} message={t('readArea')} action={action} />

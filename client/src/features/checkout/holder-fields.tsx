@@ -1,11 +1,10 @@
 import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { FormText } from '@/ui/form/form-text';
 import { VStack } from '@/ui/layout';
 import type { CheckoutForm } from './checkout-values';
-import { strings } from './strings';
 
 export function HolderFields({
   form,
@@ -14,7 +13,7 @@ export function HolderFields({
   form: CheckoutForm;
   product: PermitProduct;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('checkout');
   const companions = useWatch({ control: form.control, name: 'companions' });
   // There is always one empty field, until the product allows no more.
   const filled = companions.map(Boolean).lastIndexOf(true) + 1;

@@ -4,10 +4,8 @@ import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import { isClosed } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
 import { useProductWords } from '@/features/area/product-words';
-import { declineStrings } from '@/features/payments/strings';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner, ErrorBanner } from '@/ui/banner';
-import { strings } from './strings';
 import type { Setback } from './use-purchase';
 
 /** Says which closed periods the permit runs into, if any. */
@@ -18,7 +16,7 @@ export function ClosedNotice({
   product: PermitProduct;
   quote: Quote;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('checkout');
   const words = useProductWords();
   const { closedDays } = quote;
   const met = product.closedPeriods.filter((range) =>
@@ -33,10 +31,9 @@ export function ClosedNotice({
 }
 
 export function SetbackNotice({ setback }: { setback: Setback }): ReactNode {
-  const t = useStrings(strings);
-  const describeDecline = useStrings(declineStrings);
+  const t = useWords('checkout');
   if (setback === 'unfinished') return <Banner message={t('unfinished')} />;
   if (setback === 'provider_failed')
     return <ErrorBanner error={new Refusal('payment_unavailable')} />;
-  return <Banner tone="danger" message={describeDecline(setback)} />;
+  return <Banner tone="danger" message={t(`declines.${setback}`)} />;
 }

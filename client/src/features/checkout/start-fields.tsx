@@ -8,7 +8,7 @@ import {
 } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { RadioList } from '@/ui/choices';
 import { Chip, Chips } from '@/ui/chips';
 import { DateField } from '@/ui/date-field';
@@ -16,7 +16,6 @@ import { useField } from '@/ui/form/use-field';
 import { VStack } from '@/ui/layout';
 import { Select } from '@/ui/select';
 import type { CheckoutForm } from './checkout-values';
-import { strings } from './strings';
 import type { Offer } from './use-offers';
 
 const HOURS_AFTER_MIDNIGHT = Array.from({ length: 23 }, (_, index) => index + 1);
@@ -43,7 +42,7 @@ function seasonsOnSale(product: PermitProduct, now: Date): (Period & { startDate
 }
 
 function HourField({ form, start, now }: StartFieldsProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('checkout');
   const { onChange, error } = useField({ form, name: 'startHour' });
   const hours = HOURS_AFTER_MIDNIGHT.filter((hour) => swedishInstant(start.startDate, hour) > now);
   const options = [
@@ -57,7 +56,7 @@ function HourField({ form, start, now }: StartFieldsProps): ReactNode {
 
 export function StartFields(props: StartFieldsProps): ReactNode {
   const { form, product, start, offerFor, now } = props;
-  const t = useStrings(strings);
+  const t = useWords('checkout');
   const format = useFormat();
   const { onChange, error } = useField({ form, name: 'startDate' });
 

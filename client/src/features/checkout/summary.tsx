@@ -4,12 +4,11 @@ import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import { type ReactNode, useState } from 'react';
 import { useProductWords } from '@/features/area/product-words';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { strings } from './strings';
 
 interface SummaryProps {
   area: Area;
@@ -20,7 +19,7 @@ interface SummaryProps {
 
 /** What the buyer gets and agrees to, before paying. */
 export function Summary({ area, product, quote, now }: SummaryProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('checkout');
   const format = useFormat();
   const words = useProductWords();
   const [showsRules, setShowsRules] = useState(false);

@@ -3,14 +3,14 @@ import { distanceMeters } from '@fishing-permits/domain/geo';
 import { formatOre } from '@fishing-permits/domain/money';
 import type { Point } from '@fishing-permits/domain/schemas/fields';
 import type { Species } from '@fishing-permits/domain/schemas/guides';
+import { speciesName } from '@fishing-permits/domain/species-name';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { mediaUrl } from '@/data/api';
-import { speciesName } from '@/features/guides/species-name';
 import { SpeciesPicture } from '@/features/guides/species-picture';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { HStack, VStack } from '@/ui/layout';
 import { Picture } from '@/ui/picture';
 import { Tappable } from '@/ui/tappable';
@@ -19,7 +19,6 @@ import { themedStyles } from '@/ui/theme';
 import { radius, size, space } from '@/ui/tokens';
 import { FavouriteButton } from './favourites';
 import { placeOf } from './place-of';
-import { strings } from './strings';
 
 interface AreaCardProps {
   area: ListedArea;
@@ -34,7 +33,7 @@ export const AreaCard = memo(function AreaCard({
   position,
   compact,
 }: AreaCardProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('explore');
   const format = useFormat();
   const styles = useStyles();
   const { lowestPriceOre } = area;
@@ -77,7 +76,7 @@ export const AreaCard = memo(function AreaCard({
 const SPECIES_WIDTH = 42;
 
 function SpeciesRow({ species, most }: { species: Species[]; most: number }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('explore');
   const language = useLanguage();
   if (species.length === 0) return null;
   const shown = species.slice(0, most);

@@ -2,7 +2,7 @@ import { isSearchable } from '@fishing-permits/domain/search';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSyncStatus } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SearchField } from '@/ui/search-field';
@@ -14,11 +14,10 @@ import { FilterChips } from './filter-chips';
 import { LocateOnce } from './locate-once';
 import { NoResults } from './no-results';
 import { SpeciesSheet } from './species-sheet';
-import { strings } from './strings';
 import { type Filters, NO_FILTERS, useResults } from './use-results';
 
 export function ExploreScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('explore');
   const { isFirstSyncPending } = useSyncStatus();
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -65,7 +64,7 @@ export function ExploreScreen(): ReactNode {
   );
 
   return (
-    <Screen title={t('title')} tab width="page" scroll={false}>
+    <Screen title={t('tabs.explore')} tab width="page" scroll={false}>
       <View style={styles.search}>
         <SearchField
           label={t('search')}

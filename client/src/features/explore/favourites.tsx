@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { deviceValue, useDeviceValue } from '@/data/device-value';
 import { useDescribeError } from '@/i18n/describe-error';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Tappable } from '@/ui/tappable';
 import { useColors } from '@/ui/theme';
 import { useToast } from '@/ui/toast';
 import { radius, size, space } from '@/ui/tokens';
-import { strings } from './strings';
 
 const favourites = deviceValue<string[]>('favourites', []);
 
@@ -24,7 +23,7 @@ interface FavouriteButtonProps {
 }
 
 export function FavouriteButton({ area: { id, name }, floating }: FavouriteButtonProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('explore');
   const colors = useColors();
   const toast = useToast();
   const describeError = useDescribeError();

@@ -1,14 +1,13 @@
+import { speciesName } from '@fishing-permits/domain/species-name';
 import Fish from 'lucide-react-native/icons/fish';
 import Heart from 'lucide-react-native/icons/heart';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { useSpecies } from '@/data/catalogue';
-import { speciesName } from '@/features/guides/species-name';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { askForLocation } from '@/platform/location';
 import { Chip, Chips } from '@/ui/chips';
-import { strings } from './strings';
 import type { Filters } from './use-results';
 
 interface FilterChipsProps {
@@ -18,7 +17,7 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ filters, onChange, onChooseSpecies }: FilterChipsProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('explore');
   const language = useLanguage();
   const { speciesIds, onlyFavourites, nearest } = filters;
   const first = useSpecies()?.find(({ id }) => id === speciesIds[0]);

@@ -1,19 +1,13 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactNode } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import type { Fix } from '@/platform/location';
 import { Banner } from '@/ui/banner';
-import { strings } from './strings';
-
-const MESSAGES = {
-  unasked: 'locating',
-  locating: 'locating',
-  denied: 'locationDenied',
-  unavailable: 'locationUnavailable',
-} as const;
 
 /** Says why distances that the user asked for are not showing yet. */
 export function LocationNotice({ status }: Pick<Fix, 'status'>): ReactNode {
-  const t = useStrings(strings);
-  return status === 'found' ? null : <Banner icon={LocateFixed} message={t(MESSAGES[status])} />;
+  const t = useWords('explore');
+  if (status === 'found') return null;
+  const step = status === 'unasked' ? 'locating' : status;
+  return <Banner icon={LocateFixed} message={t(`location.${step}`)} />;
 }

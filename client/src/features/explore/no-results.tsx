@@ -3,10 +3,9 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Waves from 'lucide-react-native/icons/waves';
 import type { ReactNode } from 'react';
 import { syncNow, useSyncStatus } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Empty, Failure, Loading } from '@/ui/states';
 import { useFavouriteIds } from './favourites';
-import { strings } from './strings';
 
 interface NoResultsProps {
   hasAreas: boolean;
@@ -16,7 +15,7 @@ interface NoResultsProps {
 
 /** Says why the list is empty, and what to do about it. */
 export function NoResults({ hasAreas, onlyFavourites, onShowAll }: NoResultsProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('explore');
   const { isFirstSyncPending, error } = useSyncStatus();
   const hasFavourites = useFavouriteIds().length > 0;
   const retry = (): void => void syncNow();

@@ -1,18 +1,17 @@
 import type { ListedArea } from '@fishing-permits/domain/catalogue-list';
 import type { Species } from '@fishing-permits/domain/schemas/guides';
+import { speciesName } from '@fishing-permits/domain/species-name';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactNode, useMemo } from 'react';
-import { speciesName } from '@/features/guides/species-name';
 import { SpeciesPicture } from '@/features/guides/species-picture';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
-import { strings } from './strings';
 
 interface SpeciesSheetProps {
   areas: ListedArea[];
@@ -38,7 +37,7 @@ export function SpeciesSheet({
   resultCount,
   onClose,
 }: SpeciesSheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('explore');
   const language = useLanguage();
   const options = useMemo(() => speciesIn(areas), [areas]);
 

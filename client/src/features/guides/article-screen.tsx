@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { mediaUrl } from '@/data/api';
 import { useArticles } from '@/data/catalogue';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { HeroFrame } from '@/ui/hero-frame';
 import { Picture } from '@/ui/picture';
 import { Screen } from '@/ui/screen';
@@ -11,11 +11,10 @@ import { Text } from '@/ui/text';
 import { readableIn } from './find-guides';
 import { ARTICLE_PICTURE_RATIO } from './guide-cards';
 import { Markdown } from './markdown';
-import { strings } from './strings';
 import { MissingGuideScreen } from './synced';
 
 export function ArticleScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   const language = useLanguage();
   const { id } = useLocalSearchParams<{ id: string }>();
   const articles = useArticles();

@@ -1,7 +1,7 @@
+import { everyNameOf, speciesName } from '@fishing-permits/domain/species-name';
 import { foldText } from '@fishing-permits/domain/fold-text';
 import { type Language, localize } from '@fishing-permits/domain/languages';
 import type { Article, Species } from '@fishing-permits/domain/schemas/guides';
-import { everyNameOf, speciesName } from './species-name';
 
 /** Those that hold every word of the query. One with a text that is exactly the query comes first. */
 function matching<Guide>(
@@ -26,12 +26,12 @@ export function findSpecies(all: Species[], language: Language, query = ''): Spe
   return matching(sorted, query, everyNameOf);
 }
 
-/** A German reader is likelier to know English than Swedish, so English fills the gaps first. */
+/** A visitor is likelier to know English than Swedish, so English fills the gaps first. */
 export function readableIn<Guide extends Species | Article>(
   guide: Guide,
   language: Language,
 ): Guide {
-  return localize(language === 'de' ? localize(guide, 'en') : guide, language);
+  return language === 'sv' ? guide : localize(localize(guide, 'en'), language);
 }
 
 /** Newest first, in the reader's language. */

@@ -1,4 +1,5 @@
 import type { Article, Species } from '@fishing-permits/domain/schemas/guides';
+import { speciesName } from '@fishing-permits/domain/species-name';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { mediaUrl } from '@/data/api';
@@ -9,7 +10,6 @@ import { Picture } from '@/ui/picture';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { useIsWide } from '@/ui/use-is-wide';
-import { speciesName } from './species-name';
 import { SpeciesPicture } from './species-picture';
 
 export const ARTICLE_PICTURE_RATIO = 16 / 9;

@@ -3,13 +3,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useArticles, useSpecies } from '@/data/catalogue';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { VStack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Empty } from '@/ui/states';
 import { findArticles, findSpecies } from './find-guides';
 import { ArticleGrid, SpeciesGrid } from './guide-cards';
-import { strings } from './strings';
 import { WhenSynced } from './synced';
 
 interface SearchableProps<Guide> {
@@ -20,7 +19,7 @@ interface SearchableProps<Guide> {
 }
 
 function Searchable<Guide>({ label, guides, find, children }: SearchableProps<Guide>): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   const [query, setQuery] = useState('');
   const found = find(guides ?? [], query);
   const showAll = { label: t('showAll'), onPress: () => setQuery('') };
@@ -48,7 +47,7 @@ function Searchable<Guide>({ label, guides, find, children }: SearchableProps<Gu
 }
 
 export function SpeciesList({ path }: { path?: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   const language = useLanguage();
   return (
     <Searchable
@@ -62,7 +61,7 @@ export function SpeciesList({ path }: { path?: string }): ReactNode {
 }
 
 export function ArticleList({ path }: { path?: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   const language = useLanguage();
   return (
     <Searchable

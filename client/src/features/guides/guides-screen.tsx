@@ -1,23 +1,27 @@
 import { type ReactNode, useState } from 'react';
 import { syncNow } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { ArticleList, SpeciesList } from './guide-lists';
-import { strings } from './strings';
 
 const VIEWS = ['species', 'articles'] as const;
 
 export function GuidesScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   const [view, setView] = useState<(typeof VIEWS)[number]>('species');
-  const options = VIEWS.map((value) => ({ value, label: t(value) }));
+  const options = VIEWS.map((value) => ({ value, label: t(`guideViews.${value}`) }));
   return (
-    <Screen tab title={t('title')} width="page" onRefresh={syncNow}>
+    <Screen tab title={t('tabs.guides')} width="page" onRefresh={syncNow}>
       <VStack>
-        <SegmentedControl label={t('title')} options={options} value={view} onChange={setView} />
+        <SegmentedControl
+          label={t('tabs.guides')}
+          options={options}
+          value={view}
+          onChange={setView}
+        />
         {view === 'species' ? <SpeciesList /> : <ArticleList />}
       </VStack>
       <Text variant="caption">{t('disclosure')}</Text>

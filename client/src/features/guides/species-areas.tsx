@@ -1,16 +1,15 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useAreas } from '@/data/catalogue';
 import { placeOf } from '@/features/explore/place-of';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 import { WhenSynced } from './synced';
 
 const SHOWN = { first: 6, more: 30 };
 
 export function SpeciesAreas({ speciesId }: { speciesId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   const areas = useAreas();
   const [count, setCount] = useState(SHOWN.first);
   const holding = useMemo(

@@ -1,11 +1,12 @@
 import { LANGUAGES } from '@fishing-permits/domain/languages';
 import { type Species, SPECIES_TOPICS } from '@fishing-permits/domain/schemas/guides';
+import { hasSpeciesNames, speciesName } from '@fishing-permits/domain/species-name';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useSpecies } from '@/data/catalogue';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Card } from '@/ui/card';
 import { Group, Section } from '@/ui/group';
 import { Columns } from '@/ui/layout';
@@ -16,24 +17,23 @@ import { readableIn } from './find-guides';
 import { SpeciesGrid } from './guide-cards';
 import { lookalikesOf } from './lookalikes';
 import { SpeciesAreas } from './species-areas';
-import { speciesName } from './species-name';
 import { SpeciesPicture } from './species-picture';
-import { strings } from './strings';
 import { MissingGuideScreen } from './synced';
 
-const NAME_LABELS = { sv: 'nameInSv', en: 'nameInEn', de: 'nameInDe' } as const;
 const TOPICS = SPECIES_TOPICS.filter((topic) => topic !== 'description');
 
 function Facts({ species }: { species: Species }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   const format = useFormat();
   const language = useLanguage();
   const grams = species.maxWeightGrams;
   return (
     <Group title={t('facts')}>
-      {LANGUAGES.filter((other) => other !== language).map((other) => (
-        <Row key={other} title={t(NAME_LABELS[other])} value={speciesName(species, other)} />
-      ))}
+      {LANGUAGES.filter(hasSpeciesNames)
+        .filter((other) => other !== language)
+        .map((other) => (
+          <Row key={other} title={t(`nameIn.${other}`)} value={speciesName(species, other)} />
+        ))}
       <Row title={t('maxLength')} value={`${format.number(species.maxLengthCm)} cm`} />
       <Row
         title={t('maxWeight')}
@@ -44,7 +44,7 @@ function Facts({ species }: { species: Species }): ReactNode {
 }
 
 export function SpeciesScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   const language = useLanguage();
   const { id } = useLocalSearchParams<{ id: string }>();
   const all = useSpecies();
@@ -61,7 +61,7 @@ export function SpeciesScreen(): ReactNode {
         <Text selectable>{species.description}</Text>
       </Card>
       {TOPICS.filter((topic) => species[topic]).map((topic) => (
-        <Section key={topic} title={t(topic)}>
+        <Section key={topic} title={t(`speciesTopics.${topic}`)}>
           <Text selectable>{species[topic]}</Text>
         </Section>
       ))}
@@ -70,7 +70,7 @@ export function SpeciesScreen(): ReactNode {
   const side = (
     <>
       {lookalikes.length > 0 && (
-        <Section title={t('lookalikes')}>
+        <Section title={t('speciesTopics.lookalikes')}>
           <SpeciesGrid species={lookalikes} />
         </Section>
       )}

@@ -1,10 +1,9 @@
 import BookX from 'lucide-react-native/icons/book-x';
 import type { ReactNode } from 'react';
 import { syncNow, useSyncStatus } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { Empty, Failure, Loading } from '@/ui/states';
-import { strings } from './strings';
 
 /** Shows `children` once the store is read and the catalogue is whole, so that "none" is true. */
 export function WhenSynced({
@@ -21,9 +20,9 @@ export function WhenSynced({
 
 /** Stands in for a guide that the device does not hold, or not yet. */
 export function MissingGuideScreen({ isRead }: { isRead: boolean }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guides');
   return (
-    <Screen compact title={t('title')} backTo="/guides">
+    <Screen compact title={t('tabs.guides')} backTo="/guides">
       <WhenSynced isRead={isRead}>
         <Empty
           icon={BookX}

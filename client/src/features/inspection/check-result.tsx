@@ -7,7 +7,7 @@ import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useStoredArea } from '@/data/catalogue';
 import { deviceValue, useDeviceValue } from '@/data/device-value';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { clockErrorMs } from '@/platform/clock';
 import { askForLocation, useLocation } from '@/platform/location';
 import { Afterwards } from '@/ui/afterwards';
@@ -25,7 +25,6 @@ import { EarlierChecks, LicenseFacts } from './checked-license';
 import { useChosenOrg } from './chosen-org';
 import { useCacheAge } from './inspectors-lists';
 import { logsEveryCheck } from './logs';
-import { strings } from './strings';
 import type { Progress } from './use-check';
 import { useLog } from './use-log';
 import { VerdictPanel } from './verdict-panel';
@@ -41,7 +40,7 @@ interface Exit {
 const leaveRoute = (): void => goBack('/inspect');
 
 export function CheckResult({ check, failure, onClose }: Progress & Exit): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const org = useChosenOrg();
   if (check && org)
     return <Result check={check} orgId={check.license?.orgId ?? org.orgId} onClose={onClose} />;
@@ -59,12 +58,12 @@ export function CheckResult({ check, failure, onClose }: Progress & Exit): React
 }
 
 function ScanNextButton({ onClose }: Exit): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   return <Button icon={ScanLine} label={t('scanNext')} onPress={onClose ?? leaveRoute} />;
 }
 
 function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const format = useFormat();
   const { code, cardNumber, result, license, judgedAt, wasOffline, overturned } = check;
   const area = useStoredArea(license?.areaId ?? '') ?? undefined;
@@ -108,7 +107,10 @@ function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string 
       {overturned && (
         <Banner
           tone="warning"
-          message={t('overturned', { before: t(overturned), result: t(result) })}
+          message={t('overturned', {
+            before: t(`results.${overturned}`),
+            result: t(`results.${result}`),
+          })}
         />
       )}
       <ErrorBanner error={failure} />
@@ -137,7 +139,7 @@ function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string 
     <Screen compact title={t('result')} backTo="/inspect" onClose={onClose} actions={actions}>
       <VerdictPanel check={check} />
       {verdictWarnings(check, { area, position, now: new Date(judgedAt) }).map((warning) => (
-        <Banner key={warning} tone="warning" message={t(warning)} />
+        <Banner key={warning} tone="warning" message={t(`warnings.${warning}`)} />
       ))}
       {wasOffline && minutes >= TOLERATED_SKEW_MINUTES && (
         <Banner tone="warning" message={t('clockWrong', { minutes })} />

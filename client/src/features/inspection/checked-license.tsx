@@ -4,12 +4,11 @@ import { type CheckedLicense, latestChecks } from '@fishing-permits/domain/schem
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Facts } from '@/ui/facts';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { useOwnLogs } from './logs';
-import { strings } from './strings';
 
 /** A license known only by its proof borrows the names of its area and product from the catalogue. */
 export function LicenseFacts({
@@ -19,7 +18,7 @@ export function LicenseFacts({
   license: CheckedLicense;
   area: Area | undefined;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const format = useFormat();
   const language = useLanguage();
   const terms = license.product ?? area?.products.find(({ id }) => id === license.productId);
@@ -31,8 +30,8 @@ export function LicenseFacts({
       facts={[
         [t('area'), license.areaName ?? area?.name],
         [t('product'), product?.name],
-        [t('from'), format.dateTime(license.validFrom)],
-        [t('until'), format.dateTime(license.validTo)],
+        [t('validFrom'), format.dateTime(license.validFrom)],
+        [t('validTo'), format.dateTime(license.validTo)],
         [t('condition'), product?.condition],
         [t('companions'), license.companions?.join(', ')],
         [product?.question, license.answer],
@@ -51,7 +50,7 @@ export function EarlierChecks({
   /** The log of the check that is on screen. */
   exceptId: string;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const format = useFormat();
   const own = (useOwnLogs() ?? []).flatMap(({ id, body, reply }) =>
     id !== exceptId &&
@@ -66,7 +65,7 @@ export function EarlierChecks({
     <Group title={t('earlier')}>
       {checks.length === 0 && <Row title={t('noEarlier')} color="secondaryText" />}
       {checks.map(({ checkedAt, result }) => (
-        <Row key={checkedAt} title={format.dateTime(checkedAt)} value={t(result)} />
+        <Row key={checkedAt} title={format.dateTime(checkedAt)} value={t(`results.${result}`)} />
       ))}
     </Group>
   );

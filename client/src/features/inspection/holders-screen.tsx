@@ -8,7 +8,7 @@ import { syncNow } from '@/data/sync-status';
 import { StateBadge } from '@/features/licenses/state-badge';
 import { RequireMember } from '@/features/shell/guards';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { LongGroup } from '@/ui/long-group';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -17,10 +17,9 @@ import { Empty, Loading } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
 import { useChosenOrg } from './chosen-org';
 import { useCacheAge } from './inspectors-lists';
-import { strings } from './strings';
 
 export function HoldersScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const { orgId = '', orgName = '' } = useChosenOrg() ?? {};
   const cacheAge = useCacheAge(orgId);
   const [typed, setTyped] = useState('');
@@ -41,7 +40,7 @@ export function HoldersScreen(): ReactNode {
 }
 
 function ValidToday({ orgId }: { orgId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const records = useRecordsValidOn(orgId, swedishDay(useNow()));
   const byName =
     records && [...records].sort((a, b) => a.holderName.localeCompare(b.holderName, 'sv'));
@@ -55,7 +54,7 @@ function ValidToday({ orgId }: { orgId: string }): ReactNode {
 }
 
 function Named({ orgId, name }: { orgId: string; name: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   return <Holders records={useRecordsNamed(orgId, name)} nobody={t('nobodyNamed')} />;
 }
 
@@ -68,7 +67,7 @@ function Holders({
   title?: string;
   nobody: string;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const format = useFormat();
   const now = useNow();
   if (!records) return <Loading />;

@@ -4,7 +4,7 @@ import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { syncNow } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Layer } from '@/ui/layer';
@@ -14,7 +14,6 @@ import { TextField } from '@/ui/text-field';
 import { CheckResult } from './check-result';
 import { useChosenOrg } from './chosen-org';
 import { InspectorsLists } from './inspectors-lists';
-import { strings } from './strings';
 import { useCheck } from './use-check';
 import { Viewfinder } from './viewfinder';
 
@@ -22,7 +21,7 @@ import { Viewfinder } from './viewfinder';
 const SAME_CODE_PAUSE_MS = 3000;
 
 export function InspectScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const org = useChosenOrg();
   useEffect(warmUpProofs, []);
   return (
@@ -33,7 +32,7 @@ export function InspectScreen(): ReactNode {
 }
 
 function CodeInput(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const [typed, setTyped] = useState('');
   const [isUnreadable, setIsUnreadable] = useState(false);
   const [shown, setShown] = useState<string>();
@@ -90,7 +89,7 @@ function CodeInput(): ReactNode {
 
 /** Laid over the scanner, since navigating to it takes longer than the check itself. */
 function ResultLayer({ code, onClose }: { code: string; onClose: () => void }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const progress = useCheck(code);
   if (!progress) return null;
   return (

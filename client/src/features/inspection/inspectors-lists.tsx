@@ -6,7 +6,7 @@ import { useDeviceValue } from '@/data/device-value';
 import { useCacheSyncedAt } from '@/data/org-licenses';
 import { useProfile } from '@/data/session';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
 import { Switch } from '@/ui/choices';
 import { Group } from '@/ui/group';
@@ -14,18 +14,17 @@ import { Row } from '@/ui/row';
 import { Select } from '@/ui/select';
 import { chosenOrgId } from './chosen-org';
 import { logsEveryCheck, useOwnLogs } from './logs';
-import { strings } from './strings';
 
 /** How fresh an organization's licenses on this device are. */
 export function useCacheAge(orgId: string): string {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const format = useFormat();
   const syncedAt = useCacheSyncedAt(orgId);
   return syncedAt ? t('updated', { time: format.dateTime(syncedAt) }) : t('neverUpdated');
 }
 
 export function InspectorsLists({ orgId }: { orgId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const cacheAge = useCacheAge(orgId);
   const orgs =
     useProfile()?.memberships.map((org) => ({ value: org.orgId, label: org.orgName })) ?? [];
@@ -50,7 +49,7 @@ export function InspectorsLists({ orgId }: { orgId: string }): ReactNode {
           trailing={count > 0 && <Badge tone="warning" label={t('waiting', { count })} />}
           href="/inspection/log"
         />
-        <Row icon={ReceiptText} title={t('sales')} href={`/orgs/${orgId}/sales`} />
+        <Row icon={ReceiptText} title={t('sellerPages.sales')} href={`/orgs/${orgId}/sales`} />
       </Group>
       <Group>
         <Switch

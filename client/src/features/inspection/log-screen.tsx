@@ -5,7 +5,7 @@ import { useApiPages } from '@/data/api-query';
 import { discardWrite } from '@/data/outbox';
 import { syncNow } from '@/data/sync-status';
 import { RequireSignIn } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { VStack } from '@/ui/layout';
@@ -17,12 +17,11 @@ import { Empty, Loading } from '@/ui/states';
 import { useChosenOrg } from './chosen-org';
 import { useOwnLogs } from './logs';
 import { StrandedLogs } from './stranded-logs';
-import { strings } from './strings';
 import { type ShownLog, useLogWords } from './use-log-words';
 
 /** Open to whoever is signed in, since a removed inspector's logs are still on their device. */
 export function LogScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const org = useChosenOrg();
   const [isOwn, setIsOwn] = useState(true);
   const views = [
@@ -43,12 +42,12 @@ export function LogScreen(): ReactNode {
 }
 
 function NoLogs(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   return <Empty icon={ClipboardList} title={t('noLogs')} message={t('noLogsMessage')} />;
 }
 
 function OwnLogs(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const logs = useOwnLogs();
   if (!logs) return <Loading />;
   return (
@@ -60,7 +59,7 @@ function OwnLogs(): ReactNode {
             {state === 'waiting' && <Badge tone="warning" label={t('unsent')} />}
             {state === 'refused' && (
               <VStack gap="xs" align="flex-end">
-                <Badge tone="danger" label={t('refused')} />
+                <Badge tone="danger" label={t('notAccepted')} />
                 {refusal !== 'not_a_member' && (
                   <Button
                     variant="plain"

@@ -2,19 +2,18 @@ import Download from 'lucide-react-native/icons/download';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { discardWrite } from '@/data/outbox';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { saveFile } from '@/platform/files';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { useConfirm } from '@/ui/confirm';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { useOwnLogs } from './logs';
-import { strings } from './strings';
 import { useLogWords } from './use-log-words';
 
 /** The server takes no log from a removed inspector, who can still hand them to the board. */
 export function StrandedLogs(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const confirm = useConfirm();
   const wordsOf = useLogWords();
   const [failure, setFailure] = useState<unknown>(null);

@@ -3,8 +3,7 @@ import type { Reply } from '@fishing-permits/domain/api/endpoint';
 import type { putInspectionLog } from '@fishing-permits/domain/api/inspection';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
-import { strings } from './strings';
+import { useWords } from '@/i18n/use-words';
 
 type Arrived = Reply<typeof putInspectionLog> & { inspectorName?: string | null };
 type Unsent = Input<typeof putInspectionLog>['body'];
@@ -12,7 +11,7 @@ export type ShownLog = Partial<Arrived> & (Arrived | Unsent);
 
 /** Puts a log into words: its title, and the lines below it. */
 export function useLogWords(): (log: ShownLog) => [string, ...string[]] {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const format = useFormat();
   return (log) => {
     const { result, serverResult = result, wasOffline, checkedAt, misdatedAs, note } = log;
@@ -22,11 +21,11 @@ export function useLogWords(): (log: ShownLog) => [string, ...string[]] {
         .filter(Boolean)
         .join(' · '),
       misdatedAs && t('misdated', { time: format.dateTime(misdatedAs) }),
-      serverResult !== result && t('serverSaid', { result: t(serverResult) }),
+      serverResult !== result && t('serverSaid', { result: t(`results.${serverResult}`) }),
       note,
     ];
     return [
-      `${t(result)} · ${formatCardNumber(cardNumber)}`,
+      `${t(`results.${result}`)} · ${formatCardNumber(cardNumber)}`,
       ...lines.flatMap((line) => line || []),
     ];
   };

@@ -4,9 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { queueWrite } from '@/data/outbox';
 import { useDescribeError } from '@/i18n/describe-error';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { useConfirm } from '@/ui/confirm';
-import { strings } from './strings';
 
 interface Log {
   id: string;
@@ -16,7 +15,7 @@ interface Log {
 
 /** One check's log. One that `isWanted` is written however the result is left. */
 export function useLog(body: Input<typeof putInspectionLog>['body'], isWanted: boolean): Log {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const confirm = useConfirm();
   const describeError = useDescribeError();
   const [id] = useState(randomUUID);

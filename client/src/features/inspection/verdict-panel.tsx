@@ -4,7 +4,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import { type ReactNode, useEffect } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { buzz } from '@/platform/haptics';
 import { Icon } from '@/ui/icon';
 import { VStack } from '@/ui/layout';
@@ -13,7 +13,6 @@ import { useColors } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { useAnnounce } from '@/ui/use-announce';
 import type { Check } from './check-code';
-import { strings } from './strings';
 
 const LOOKS = {
   valid: { ground: 'valid', ink: 'onValid', icon: CircleCheck },
@@ -30,14 +29,16 @@ function toneOf({ result, doubt }: Verdict): keyof typeof LOOKS {
 }
 
 export function VerdictPanel({ check }: { check: Check }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const colors = useColors();
   const { result, doubt, license, wasOffline } = check;
   const tone = toneOf(check);
   const { ground, ink, icon } = LOOKS[tone];
-  const reason = t(doubt ?? (result === 'wrong_org' ? 'othersCard' : 'noSuchCard'));
+  const reason = doubt
+    ? t(`doubts.${doubt}`)
+    : t(result === 'wrong_org' ? 'othersCard' : 'noSuchCard');
 
-  useAnnounce(`${t(result)}. ${license?.holderName ?? reason}`);
+  useAnnounce(`${t(`results.${result}`)}. ${license?.holderName ?? reason}`);
   useEffect(() => buzz(tone), [tone]);
 
   return (
@@ -54,7 +55,7 @@ export function VerdictPanel({ check }: { check: Check }): ReactNode {
         strokeWidth={2.5}
       />
       <Text variant="largeTitle" heading={2} color={ink} centered>
-        {t(result)}
+        {t(`results.${result}`)}
       </Text>
       <Text variant={license ? 'title' : 'body'} color={ink} centered>
         {license?.holderName ?? reason}

@@ -4,12 +4,11 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { canAskFor, Scanner, useCameraPermission } from '@/platform/scanner';
 import { Button, IconButton } from '@/ui/button';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
-import { strings } from './strings';
 
 interface ViewfinderProps {
   isPaused: boolean;
@@ -18,7 +17,7 @@ interface ViewfinderProps {
 
 /** Shows nothing when the camera is denied or missing, which leaves the manual field. */
 export function Viewfinder({ isPaused, onScan }: ViewfinderProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('inspection');
   const styles = useStyles();
   const isFocused = useIsFocused();
   const [permission, askForCamera] = useCameraPermission();

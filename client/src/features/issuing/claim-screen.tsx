@@ -3,8 +3,7 @@ import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { LinkScreen } from '@/features/seller/link-screen';
-import { useStrings } from '@/i18n/use-strings';
-import { strings } from './strings';
+import { useWords } from '@/i18n/use-words';
 
 async function claim(token: string): Promise<string> {
   const { licenseId } = await api(claimLicense, { body: { token } });
@@ -12,7 +11,7 @@ async function claim(token: string): Promise<string> {
 }
 
 export function ClaimScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   return (
     <LinkScreen
       icon={TicketPlus}

@@ -20,7 +20,7 @@ import { DownloadRow } from '@/features/books/download-row';
 import { adminPage } from '@/features/seller/admin-page';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { DateField } from '@/ui/date-field';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
@@ -35,10 +35,9 @@ import { Sheet } from '@/ui/sheet';
 import { Empty, QueryState } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
 import { MemberListForm } from './member-list-form';
-import { strings } from './strings';
 
 export const IssueScreen = adminPage(function Issue({ orgId }) {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const list = useApiQuery(listOwnAreas, { params: { orgId } });
   const [chosenId, setChosenId] = useState<string>();
   const areas = list.data?.areas ?? [];
@@ -52,15 +51,15 @@ export const IssueScreen = adminPage(function Issue({ orgId }) {
     <Empty
       icon={TicketPlus}
       title={t('noAreas')}
-      action={{ label: t('toAreas'), href: `/orgs/${orgId}/areas` }}
+      action={{ label: t('sellerPages.areas'), href: `/orgs/${orgId}/areas` }}
     />
   );
 
   return (
-    <Screen title={t('title')} subtitle={t('intro')} backTo={`/orgs/${orgId}`}>
+    <Screen title={t('sellerPages.issue')} subtitle={t('intro')} backTo={`/orgs/${orgId}`}>
       {areas.length > 1 && (
         <Select
-          label={t('area')}
+          label={t('water')}
           options={areas.map(({ id, name }) => ({ value: id, label: name }))}
           value={areaId}
           onChange={setChosenId}
@@ -92,7 +91,7 @@ function IssueForm({
   orgId: string;
   products: [PermitProduct, ...PermitProduct[]];
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const format = useFormat();
   const language = useLanguage();
   const words = useProductWords();
@@ -144,7 +143,7 @@ function IssueForm({
 }
 
 function OnePersonForm({ issue }: { issue: (holders: Holder[]) => Promise<unknown> }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const nobody = { holderName: '', email: null, holderPhone: null };
   const form = useSchemaForm(holder, {
     defaultValues: nobody,
@@ -156,7 +155,7 @@ function OnePersonForm({ issue }: { issue: (holders: Holder[]) => Promise<unknow
   useLeaveGuard(form.hasUnsavedChanges);
   return (
     <>
-      <FormText form={form} name="holderName" autoCapitalize="words" label={t('holderName')} />
+      <FormText form={form} name="holderName" autoCapitalize="words" label={t('name')} />
       <FormText form={form} name="email" kind="email" autoComplete="off" label={t('email')} />
       <FormText
         form={form}
@@ -180,7 +179,7 @@ function BatchSheet({
   batch: Reply<typeof issueLicenses>;
   onClose: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const { batchId, licenseIds, mailed, toPrint, skipped } = batch;
   return (
     <Sheet title={t('done')} onClose={onClose}>

@@ -9,7 +9,7 @@ import { licenseState, startDateRange } from '@fishing-permits/domain/validity';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApiMutation } from '@/data/api-query';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { FormDate } from '@/ui/form/form-date';
 import { FormSheet } from '@/ui/form/form-sheet';
@@ -17,7 +17,6 @@ import { FormText } from '@/ui/form/form-text';
 import { useEditForm } from '@/ui/form/use-edit-form';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { useNow } from '@/ui/use-now';
-import { strings } from './strings';
 
 interface Props {
   license: SoldLicense;
@@ -25,7 +24,7 @@ interface Props {
 }
 
 export function CorrectSheet({ license, onClose }: Props): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const now = useNow();
   const { first, last } = startDateRange(now);
   const correct = useApiMutation(correctLicense);
@@ -37,7 +36,7 @@ export function CorrectSheet({ license, onClose }: Props): ReactNode {
     licenseState(license, now) === 'upcoming' && license.snapshot.product.kind !== 'season';
   return (
     <FormSheet form={form} title={t('correct')} submitLabel={t('save')} onClose={onClose}>
-      <FormText form={form} name="holderName" label={t('holderName')} />
+      <FormText form={form} name="holderName" label={t('name')} />
       {canMove && (
         <FormDate form={form} name="startDate" label={t('startDate')} min={first} max={last} />
       )}
@@ -46,7 +45,7 @@ export function CorrectSheet({ license, onClose }: Props): ReactNode {
 }
 
 export function ReissueSheet({ license, onClose }: Props): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const reissue = useApiMutation(reissueLicense);
   const form = useSchemaForm(reissueLicense.body, {
     defaultValues: { email: license.issuedTo },
@@ -65,7 +64,7 @@ export function ReissueSheet({ license, onClose }: Props): ReactNode {
 }
 
 export function RevokeSheet({ license, onClose }: Props): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const revoke = useApiMutation(revokeSoldLicense);
   const form = useSchemaForm(revokeSoldLicense.body, {
     defaultValues: { reason: '' },

@@ -4,14 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { upload } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
 import { useUpload } from '@/data/use-upload';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { pickFiles } from '@/platform/pick-files';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
 import { LongGroup } from '@/ui/long-group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 /** Nothing can be issued from a file until all of its rows are good. */
 export function MemberListForm({
@@ -21,7 +20,7 @@ export function MemberListForm({
   orgId: string;
   issue: (holders: Holder[]) => Promise<unknown>;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const [list, setList] = useState<MemberList>();
   const reading = useUpload(pickFiles, async ({ content }) => {
     setList(undefined);
@@ -48,7 +47,11 @@ export function MemberListForm({
       {badRows.length > 0 && <Banner tone="danger" message={t('badRows')} />}
       <LongGroup items={badRows}>
         {({ row, field, value }) => (
-          <Row key={row} title={t('row', { row, problem: t(`bad_${field}`) })} subtitle={value} />
+          <Row
+            key={row}
+            title={t('row', { row, problem: t(`problems.${field}`) })}
+            subtitle={value}
+          />
         )}
       </LongGroup>
       {list && badRows.length === 0 && (

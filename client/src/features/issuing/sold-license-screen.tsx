@@ -20,7 +20,7 @@ import { Debts, isDebt } from '@/features/payouts/debts';
 import { adminPage } from '@/features/seller/admin-page';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Facts } from '@/ui/facts';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
@@ -28,7 +28,6 @@ import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
 import { CorrectSheet, ReissueSheet, RevokeSheet } from './license-sheets';
-import { strings } from './strings';
 
 const SHEETS = {
   refund: RefundSheet,
@@ -38,7 +37,7 @@ const SHEETS = {
 };
 
 export const SoldLicenseScreen = adminPage(function SoldLicensePage({ orgId, id }) {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const query = useApiQuery(getSoldLicense, { params: { orgId, id } });
   const { data } = query;
   return (
@@ -54,7 +53,7 @@ export const SoldLicenseScreen = adminPage(function SoldLicensePage({ orgId, id 
 });
 
 function Details({ license }: { license: SoldLicense }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('issuing');
   const format = useFormat();
   const product = localize(license.snapshot.product, useLanguage());
   const [open, setOpen] = useState<keyof typeof SHEETS>();
@@ -70,10 +69,10 @@ function Details({ license }: { license: SoldLicense }): ReactNode {
       <Debts orgId={orgId} debts={debts} />
       <Facts
         facts={[
-          [t('area'), license.snapshot.area.name],
+          [t('water'), license.snapshot.area.name],
           [t('product'), product.name],
-          [t('from'), format.dateTime(license.validFrom)],
-          [t('until'), format.dateTime(license.validTo)],
+          [t('validFrom'), format.dateTime(license.validFrom)],
+          [t('validTo'), format.dateTime(license.validTo)],
           [t('phone'), license.holderPhone],
           [t('issuedTo'), license.issuedTo],
           [t('companions'), license.companions.join(', ')],

@@ -4,14 +4,13 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useArea } from '@/data/catalogue';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 /** Leads to Checkout with this license's product and holder, while its area sells anything. */
 export function BuyAgain({ license }: { license: License }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const language = useLanguage();
   const { id, areaId, productId, snapshot } = license;
   const { area } = useArea(areaId);

@@ -4,10 +4,9 @@ import type { License } from '@fishing-permits/domain/schemas/license';
 import type { ReactNode } from 'react';
 import { useProductWords } from '@/features/area/product-words';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 export function LicenseDetails({
   license,
@@ -16,7 +15,7 @@ export function LicenseDetails({
   license: License;
   isListed: boolean;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const words = useProductWords();
   const { seller, area } = license.snapshot;
   const { condition, question, closedPeriods } = localize(license.snapshot.product, useLanguage());

@@ -6,15 +6,14 @@ import type { ReactNode } from 'react';
 import { download } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
 import { useIsOnline } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { saveFile } from '@/platform/files';
 import { ErrorBanner } from '@/ui/banner';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 export function LicensePapers({ license }: { license: License }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const hint = t(useIsOnline() ? 'pdfHint' : 'needsConnection');
   const pdf = useServerChange(async (id: string) =>
     saveFile(await download(getPermitPdf, { params: { id }, query: {} })),

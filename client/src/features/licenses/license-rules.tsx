@@ -3,13 +3,12 @@ import type { Area } from '@fishing-permits/domain/schemas/area';
 import type { License } from '@fishing-permits/domain/schemas/license';
 import { type ReactNode, useState } from 'react';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { Section } from '@/ui/group';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { strings } from './strings';
 
 /** The area's current rules. Those kept on the license stand in when the area is gone or not cached. */
 export function LicenseRules({
@@ -19,7 +18,7 @@ export function LicenseRules({
   license: License;
   area: Area | undefined;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const language = useLanguage();
   const [isEarlierShown, setIsEarlierShown] = useState(false);
   const issued = license.snapshot.area;

@@ -7,7 +7,7 @@ import { useLicense } from '@/data/licenses';
 import { syncNow } from '@/data/sync-status';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { RequireSignIn } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { restartPage } from '@/platform/page';
 import { Afterwards } from '@/ui/afterwards';
 import { VStack } from '@/ui/layout';
@@ -15,7 +15,6 @@ import { Screen } from '@/ui/screen';
 import { Empty, Failure, Loading } from '@/ui/states';
 import { useIsWide } from '@/ui/use-is-wide';
 import { Pass } from './pass';
-import { strings } from './strings';
 
 // The pass waits for none of this, and stays if its script fails to load.
 const BelowPass = lazy(() =>
@@ -26,7 +25,7 @@ const BelowPass = lazy(() =>
 
 /** Asks for no session: a license that is on the device is shown, whatever the server thinks. */
 export function LicenseScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const { id } = useLocalSearchParams<{ id: string }>();
   const license = useLicense(id);
   return (
@@ -48,7 +47,7 @@ export function LicenseScreen(): ReactNode {
 }
 
 function LicenseView({ license }: { license: License }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   return (
     <PassAndMore pass={<Pass license={license} />}>
       <DemoNotice message={t('demo')} />

@@ -2,7 +2,7 @@ import type { License } from '@fishing-permits/domain/schemas/license';
 import { licenseState } from '@fishing-permits/domain/validity';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Card } from '@/ui/card';
 import { Grid } from '@/ui/layout';
 import { SegmentedControl } from '@/ui/segmented-control';
@@ -11,7 +11,6 @@ import { useNow } from '@/ui/use-now';
 import { BuyAgain } from './buy-again';
 import { PassField, PeriodFields } from './pass-fields';
 import { PassHeader } from './pass-header';
-import { strings } from './strings';
 
 const TABS = ['active', 'upcoming', 'expired'] as const;
 type Tab = (typeof TABS)[number];
@@ -29,7 +28,7 @@ function licensesIn(tab: Tab, licenses: License[], now: Date): License[] {
 
 /** Until the reader picks a tab, the first one that holds something is shown. */
 export function LicenseTabs({ licenses }: { licenses: License[] }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const now = useNow(5000);
   const [picked, setPicked] = useState<Tab>();
   const tab = picked ?? TABS.find((each) => licensesIn(each, licenses, now).length > 0) ?? 'active';
@@ -39,8 +38,8 @@ export function LicenseTabs({ licenses }: { licenses: License[] }): ReactNode {
   return (
     <>
       <SegmentedControl
-        label={t('myLicenses')}
-        options={TABS.map((value) => ({ value, label: t(`tab.${value}`) }))}
+        label={t('tabs.licenses')}
+        options={TABS.map((value) => ({ value, label: t(`licenseFilters.${value}`) }))}
         value={tab}
         onChange={setPicked}
       />
@@ -48,7 +47,7 @@ export function LicenseTabs({ licenses }: { licenses: License[] }): ReactNode {
         <Empty
           icon={Ticket}
           title={t(`none.${tab}`)}
-          action={{ label: t('toExplore'), href: '/' }}
+          action={{ label: t('tabs.explore'), href: '/' }}
         />
       )}
       {/* A license that can be shown comes first, and past ones may be many. */}

@@ -5,20 +5,19 @@ import { useProfile } from '@/data/session';
 import { syncNow } from '@/data/sync-status';
 import { DueReportBanner } from '@/features/catches/license-reports';
 import { OwedMoney } from '@/features/payments/owed-money';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Empty, Loading } from '@/ui/states';
 import { LicenseTabs } from './license-tabs';
-import { strings } from './strings';
 
 const SIGN_IN = '/sign-in?next=/licenses';
 
 export function LicensesScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   return (
-    <Screen title={t('myLicenses')} tab width="page" onRefresh={syncNow}>
+    <Screen title={t('tabs.licenses')} tab width="page" onRefresh={syncNow}>
       <OwedMoney />
       <Licenses />
     </Screen>
@@ -26,7 +25,7 @@ export function LicensesScreen(): ReactNode {
 }
 
 function Licenses(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const licenses = useLicenses();
   const isGuest = useProfile() === null;
   if (!licenses) return <Loading />;
@@ -37,7 +36,7 @@ function Licenses(): ReactNode {
           icon={Ticket}
           title={t('noLicenses')}
           message={t('noLicensesMessage')}
-          action={{ label: t('toExplore'), href: '/' }}
+          action={{ label: t('tabs.explore'), href: '/' }}
         />
         {isGuest && <Button variant="plain" label={t('haveLicenses')} href={SIGN_IN} />}
       </>

@@ -2,10 +2,9 @@ import type { Period } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { HStack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { strings } from './strings';
 
 export function PassField({ label, value }: { label: string; value: string }): ReactNode {
   return (
@@ -17,7 +16,7 @@ export function PassField({ label, value }: { label: string; value: string }): R
 }
 
 export function PeriodFields({ period }: { period: Period }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const format = useFormat();
   return (
     <HStack align="flex-start" justify="space-between" wrap>

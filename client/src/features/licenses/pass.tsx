@@ -4,7 +4,7 @@ import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { isClosed, licenseState } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Card } from '@/ui/card';
 import { VStack } from '@/ui/layout';
@@ -15,14 +15,13 @@ import { radius, space } from '@/ui/tokens';
 import { useNow } from '@/ui/use-now';
 import { PassField, PeriodFields } from './pass-fields';
 import { PassHeader } from './pass-header';
-import { strings } from './strings';
 import { useLitScreen } from './use-lit-screen';
 
 const NOTCH = 20;
 
 /** What an inspector is shown. All of it comes from the license itself, so it needs nothing else. */
 export function Pass({ license }: { license: License }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const styles = useStyles();
   const now = useNow(1000);
   const state = licenseState(license, now);

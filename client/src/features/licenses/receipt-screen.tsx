@@ -6,15 +6,14 @@ import { useApiQuery } from '@/data/api-query';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Empty, QueryState } from '@/ui/states';
-import { strings } from './strings';
 
 export function ReceiptScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <RequireSignIn>
@@ -27,7 +26,7 @@ export function ReceiptScreen(): ReactNode {
 }
 
 function Receipts({ licenseId }: { licenseId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('licenses');
   const query = useApiQuery(listReceipts, {
     params: { id: licenseId },
     query: { language: useLanguage() },

@@ -4,9 +4,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
-import { strings } from './strings';
 
 const LOOKS = {
   active: { tone: 'valid', icon: CircleCheck },
@@ -16,6 +15,6 @@ const LOOKS = {
 } as const;
 
 export function StateBadge({ state }: { state: LicenseState }): ReactNode {
-  const t = useStrings(strings);
-  return <Badge label={t(state)} {...LOOKS[state]} />;
+  const t = useWords('licenses');
+  return <Badge label={t(`states.${state}`)} {...LOOKS[state]} />;
 }

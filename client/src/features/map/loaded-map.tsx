@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Canvas } from '@/platform/map/canvas';
 import type { CanvasCamera, CanvasMarker, Region } from '@/platform/map/canvas.types';
 import { BUNDLED_STYLES, shapeLayers } from '@/platform/map/styles';
@@ -15,7 +15,6 @@ import { type Cluster, clusterPins } from './cluster-pins';
 import type { MapPin, MapViewProps } from './map-view.types';
 import { ClusterMarker, LocationDot, PinMarker } from './markers';
 import { useTiles } from './use-tiles';
-import { viewStrings } from './view-strings';
 
 const BUNDLED_CREDIT = '© OpenStreetMap contributors · Natural Earth';
 const SHAPE_LAYERS = {
@@ -39,7 +38,7 @@ export function LoadedMap({
   onPinPress,
   onRegionChange,
 }: MapViewProps): ReactNode {
-  const t = useStrings(viewStrings);
+  const t = useWords('map');
   const styles = useStyles();
   const scheme = useScheme();
   const camera = useRef<CanvasCamera>(null);

@@ -1,10 +1,9 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type ReactNode, useState } from 'react';
 import { syncNow, useSyncStatus } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import type { Fix } from '@/platform/location';
 import { Banner } from '@/ui/banner';
-import { strings } from './strings';
 
 interface MapNoticeProps {
   /** Undefined while the store is read. */
@@ -16,7 +15,7 @@ interface MapNoticeProps {
 
 /** Says why the map has no pins or no location dot. */
 export function MapNotice({ areaCount, location, hasAsked }: MapNoticeProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('map');
   const { isFirstSyncPending, isOnline, error } = useSyncStatus();
   const [isDismissed, setIsDismissed] = useState(false);
 
@@ -27,7 +26,7 @@ export function MapNotice({ areaCount, location, hasAsked }: MapNoticeProps): Re
       <Banner
         tone="warning"
         message={t('notFetched')}
-        action={{ label: t('retry'), onPress: () => void syncNow() }}
+        action={{ label: t('tryAgain'), onPress: () => void syncNow() }}
       />
     );
   }

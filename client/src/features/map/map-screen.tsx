@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAreas } from '@/data/catalogue';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { useLocation } from '@/platform/location';
 import type { CanvasCamera, Region } from '@/platform/map/canvas.types';
 import { IconButton } from '@/ui/button';
@@ -17,7 +17,6 @@ import { MapNotice } from './map-notice';
 import { MapView } from './map-view';
 import { PinSheet } from './pin-sheet';
 import { RegionSheet } from './region-sheet';
-import { strings } from './strings';
 import { useGoToUser } from './use-go-to-user';
 import { useOutlinedAreas } from './use-outlined-areas';
 import { WhereAmISheet } from './where-am-i-sheet';
@@ -30,7 +29,7 @@ type OpenSheet = { kind: 'pin'; areaId: string } | { kind: 'region' | 'whereAmI'
 const NONE: never[] = [];
 
 export function MapScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('map');
   const stored = useAreas();
   const areas = stored ?? NONE;
   const fix = useLocation();
@@ -52,7 +51,7 @@ export function MapScreen(): ReactNode {
   const close = (): void => setSheet(undefined);
 
   return (
-    <Screen tab compact scroll={false} width="full" title={t('title')}>
+    <Screen tab compact scroll={false} width="full" title={t('tabs.map')}>
       <MapView
         ref={camera}
         label={t('mapOfWaters')}

@@ -1,17 +1,16 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import { Component, lazy, type ReactNode, Suspense } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Empty, Loading } from '@/ui/states';
 import { themedStyles } from '@/ui/theme';
 import type { MapViewProps } from './map-view.types';
-import { viewStrings } from './view-strings';
 
 const LoadedMap = lazy(async () => ({ default: (await import('./loaded-map')).LoadedMap }));
 
 /** The app's one map. It fills its parent, and fetches MapLibre only when it is first shown. */
 export function MapView(props: MapViewProps): ReactNode {
-  const t = useStrings(viewStrings);
+  const t = useWords('map');
   const styles = useStyles();
   return (
     <View style={styles.frame}>

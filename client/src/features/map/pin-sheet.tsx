@@ -5,11 +5,10 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSpecies } from '@/data/catalogue';
 import { AreaCard } from '@/features/explore/area-card';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/tokens';
-import { strings } from './strings';
 
 interface PinSheetProps {
   area: AreaSummary;
@@ -18,7 +17,7 @@ interface PinSheetProps {
 }
 
 export function PinSheet({ area, position, onClose }: PinSheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('map');
   const species = useSpecies();
   const [listed] = useMemo(() => listCatalogue([area], species ?? []).areas, [area, species]);
   return (

@@ -2,14 +2,13 @@ import { cornersOf, isInBounds, isInside } from '@fishing-permits/domain/geo';
 import type { Area, AreaSummary } from '@fishing-permits/domain/schemas/area';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import type { Region } from '@/platform/map/canvas.types';
 import { Group } from '@/ui/group';
 import { Sheet } from '@/ui/sheet';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { AreaRow } from './area-row';
-import { strings } from './strings';
 import { areasAround } from './whereabouts';
 
 const MOST_LISTED = 50;
@@ -30,7 +29,7 @@ export function RegionSheet({
   onShowSweden,
   onClose,
 }: RegionSheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('map');
   const shoresInView = new Set(
     outlined
       .filter(

@@ -4,7 +4,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type ReactNode, useMemo } from 'react';
 import { useLicenses } from '@/data/licenses';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { askForLocation, type Fix } from '@/platform/location';
 import { Banner } from '@/ui/banner';
 import { Group } from '@/ui/group';
@@ -14,7 +14,6 @@ import { Empty, Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
 import { AreaRow } from './area-row';
-import { strings } from './strings';
 import { useWholeAreas } from './use-whole-areas';
 import {
   AREA_REACH_METERS,
@@ -35,7 +34,7 @@ interface WhereAmIProps {
 }
 
 export function WhereAmISheet({ areas, fix, onClose }: WhereAmIProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('map');
   const { status, position, accuracyMeters } = fix;
   return (
     <Sheet title={t('whereAmI')} onClose={onClose}>
@@ -47,7 +46,7 @@ export function WhereAmISheet({ areas, fix, onClose }: WhereAmIProps): ReactNode
         <Banner
           tone="warning"
           message={t('noSignal')}
-          action={{ label: t('retry'), onPress: askForLocation }}
+          action={{ label: t('tryAgain'), onPress: askForLocation }}
         />
       )}
       {(status === 'unasked' || status === 'denied') && (
@@ -69,7 +68,7 @@ interface AnswerProps {
 }
 
 function Answer({ areas, position, accuracyMeters }: AnswerProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('map');
   const format = useFormat();
   const licenses = useLicenses();
   const now = useNow();
@@ -126,18 +125,21 @@ function Answer({ areas, position, accuracyMeters }: AnswerProps): ReactNode {
 }
 
 function CoverBanner({ cover }: { cover: Cover }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('map');
   const format = useFormat();
   if (!('license' in cover))
     return (
-      <Banner tone={cover.kind === 'notSold' ? 'neutral' : 'warning'} message={t(cover.kind)} />
+      <Banner
+        tone={cover.kind === 'notSold' ? 'neutral' : 'warning'}
+        message={t(`cover.${cover.kind}`)}
+      />
     );
   const { kind, license } = cover;
   const time = format.dateTime(kind === 'upcoming' ? license.validFrom : license.validTo);
   return (
     <Banner
       tone={kind === 'covered' ? 'valid' : 'warning'}
-      message={kind === 'closed' ? t('closed') : t(kind, { time })}
+      message={kind === 'closed' ? t('cover.closed') : t(`cover.${kind}`, { time })}
       action={{ label: t('showLicense'), href: `/licenses/${license.id}` }}
     />
   );

@@ -14,7 +14,7 @@ import { unlessGone, useApiPages, useServerChange } from '@/data/api-query';
 import { WithPrivatePictures } from '@/data/upload-access';
 import { DownloadRow } from '@/features/books/download-row';
 import { RequireOperator } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { FormSheet } from '@/ui/form/form-sheet';
 import { FormText } from '@/ui/form/form-text';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
@@ -28,7 +28,6 @@ import { SearchField } from '@/ui/search-field';
 import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 
 export function FilesScreen(): ReactNode {
   return (
@@ -41,7 +40,7 @@ export function FilesScreen(): ReactNode {
 }
 
 function Files(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('operator');
   const [typed, setTyped] = useState('');
   const [open, setOpen] = useState<HostedFile>();
   const q = typed.trim().slice(0, LIMITS.line) || undefined;
@@ -82,7 +81,7 @@ function Thumbnail({ url }: { url: string | null }): ReactNode {
 }
 
 function RemovalSheet({ file, onClose }: { file: HostedFile; onClose: () => void }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('operator');
   const toast = useToast();
   const { url } = file;
   const removal = useServerChange((reason: string) =>

@@ -7,7 +7,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { type ReactNode, useState } from 'react';
 import { useApiMutation, useApiQuery } from '@/data/api-query';
 import { RequireOperator } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Group } from '@/ui/group';
@@ -18,7 +18,6 @@ import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
 import { QueryState } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { strings } from './strings';
 
 type ListedSeller = Reply<typeof listSellers>['sellers'][number];
 
@@ -31,7 +30,7 @@ export function OperatorScreen(): ReactNode {
 }
 
 function Sellers(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('operator');
   const query = useApiQuery(listSellers, {});
   const [typed, setTyped] = useState('');
   const [open, setOpen] = useState<ListedSeller>();
@@ -40,8 +39,8 @@ function Sellers(): ReactNode {
   return (
     <Screen title={t('title')} backTo="/account" onRefresh={query.refetch}>
       <Group>
-        <Row icon={Fish} title={t('species')} href="/operator/species" />
-        <Row icon={Newspaper} title={t('articles')} href="/operator/articles" />
+        <Row icon={Fish} title={t('guideViews.species')} href="/operator/species" />
+        <Row icon={Newspaper} title={t('guideViews.articles')} href="/operator/articles" />
         <Row icon={Images} title={t('files')} href="/operator/files" />
       </Group>
       <SearchField label={t('find')} value={typed} onChange={setTyped} />
@@ -50,7 +49,7 @@ function Sellers(): ReactNode {
           (['applied', 'active', 'suspended'] as const).map((status) => (
             <LongGroup
               key={status}
-              title={t(status)}
+              title={t(`statuses.${status}`)}
               items={sellers.filter((seller) => seller.status === status && matches(seller))}
             >
               {(seller) => (
@@ -77,7 +76,7 @@ function ReviewSheet({
   seller: ListedSeller;
   onClose: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('operator');
   const review = useApiMutation(setSellerStatus);
   const set = (status: 'active' | 'suspended'): void =>
     review.mutate({ params: { id: seller.id }, body: { status } }, { onSuccess: onClose });

@@ -1,11 +1,10 @@
 import type { PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
 import { formatOre } from '@fishing-permits/domain/money';
 import type { ReactNode } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { VStack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { strings } from './strings';
 
 export interface Bill {
   paymentId: string;
@@ -28,7 +27,7 @@ interface PaymentFrameProps extends Pick<MethodProps, 'bill' | 'onClose'> {
 
 /** The sheet with the total and who gets it, whichever provider's fields it holds. */
 export function PaymentFrame({ bill, children, ...sheet }: PaymentFrameProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payments');
   return (
     <Sheet title={t('title')} {...sheet}>
       <VStack gap="xs">

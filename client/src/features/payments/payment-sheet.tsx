@@ -1,13 +1,12 @@
 import type { PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
 import type { PaymentOutcome } from '@fishing-permits/domain/api/payments';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { type Bill, PaymentFrame } from './payment-frame';
-import { strings } from './strings';
 import { StripePaymentSheet } from './stripe-payment-sheet';
 import { TestPaymentSheet } from './test-payment-sheet';
 import { watchPayment } from './follow-payment';
@@ -22,7 +21,7 @@ interface PaymentSheetProps {
 }
 
 function Confirming({ bill, onClose, ...props }: PaymentSheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payments');
   const [wait, setWait] = useState<{ error: unknown }>();
   const onOutcome = useEffectEvent(props.onOutcome);
   useEffect(

@@ -9,46 +9,13 @@ import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { object } from 'yup';
 import { useApiMutation } from '@/data/api-query';
-import { defineStrings, useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { FormNumber } from '@/ui/form/form-number';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
-
-const strings = defineStrings({
-  en: {
-    title: 'Refund {{cardNumber}}',
-    amount: 'Amount',
-    left: '{{left}} of {{paid}} can be refunded. Payment fees are not returned to you.',
-    full: 'A full refund revokes the license. This cannot be undone.',
-    partial: 'The license stays valid after a partial refund.',
-    refund: 'Refund {{amount}}',
-    done: '{{amount}} is on its way back to the buyer',
-    waiting: '{{amount}} is sent when your balance at Stripe covers it',
-  },
-  sv: {
-    title: 'Återbetala {{cardNumber}}',
-    amount: 'Belopp',
-    left: '{{left}} av {{paid}} kan återbetalas. Betalavgifterna får ni inte tillbaka.',
-    full: 'En full återbetalning spärrar fiskekortet. Det går inte att ångra.',
-    partial: 'Fiskekortet fortsätter att gälla efter en delvis återbetalning.',
-    refund: 'Återbetala {{amount}}',
-    done: '{{amount}} är på väg tillbaka till köparen',
-    waiting: '{{amount}} skickas när saldot hos Stripe räcker',
-  },
-  de: {
-    title: '{{cardNumber}} erstatten',
-    amount: 'Betrag',
-    left: '{{left}} von {{paid}} können erstattet werden. Zahlungsgebühren erhaltet ihr nicht zurück.',
-    full: 'Eine volle Erstattung widerruft die Karte. Das lässt sich nicht rückgängig machen.',
-    partial: 'Nach einer Teilerstattung bleibt die Karte gültig.',
-    refund: '{{amount}} erstatten',
-    done: '{{amount}} gehen an den Käufer zurück',
-    waiting: '{{amount}} gehen hinaus, sobald euer Guthaben bei Stripe reicht',
-  },
-});
 
 interface RefundSheetProps {
   license: Pick<License, 'id' | 'cardNumber' | 'pricePaidOre' | 'refundedOre'>;
@@ -57,7 +24,7 @@ interface RefundSheetProps {
 
 /** For the seller's admin. Render it to open it. */
 export function RefundSheet({ license, onClose }: RefundSheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('refund');
   const toast = useToast();
   const refund = useApiMutation(refundLicense);
   // Kept over a lost reply, so that trying again cannot refund twice.

@@ -1,7 +1,7 @@
 import { formatOre } from '@fishing-permits/domain/money';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import type { StripeFields } from '@/platform/payment.types';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -9,7 +9,6 @@ import { Loading } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useColors, useScheme } from '@/ui/theme';
 import { type MethodProps, PaymentFrame } from './payment-frame';
-import { strings } from './strings';
 
 const StripePayment = lazy(() => import('@/platform/payment'));
 
@@ -48,7 +47,7 @@ function FramedFields({
 /** Card numbers go from Stripe's own fields to Stripe, and never reach our server. */
 export function StripePaymentSheet(props: Props): ReactNode {
   const { bill, ...shared } = props;
-  const t = useStrings(strings);
+  const t = useWords('payments');
   const payLabel = t('pay', { amount: formatOre(bill.amountOre) });
   const look = { language: useLanguage(), scheme: useScheme(), accentColor: useColors().accent };
   const words = {

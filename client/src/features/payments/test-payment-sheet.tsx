@@ -5,7 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Chip, Chips } from '@/ui/chips';
@@ -16,7 +16,6 @@ import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { type MethodProps, PaymentFrame } from './payment-frame';
-import { strings } from './strings';
 
 type Method = 'card' | 'swish';
 
@@ -39,7 +38,7 @@ function Approval({
   onSubmitted,
   onClose,
 }: MethodProps & { method: Method }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payments');
   const [error, setError] = useState<unknown>();
   const answer = (approved: boolean): void =>
     void api(testApproval, { body: { paymentId: bill.paymentId, method, approved } }).then(
@@ -57,7 +56,7 @@ function Approval({
     <PaymentFrame {...{ bill, onClose, actions }}>
       <Banner
         icon={method === 'swish' ? Smartphone : ShieldCheck}
-        title={t(`approve_${method}`)}
+        title={t(`approveBy.${method}`)}
         message={t('approvalHint')}
       />
     </PaymentFrame>
@@ -67,7 +66,7 @@ function Approval({
 /** The local provider's sheet, which takes test cards only. */
 export function TestPaymentSheet(props: MethodProps): ReactNode {
   const { bill, setup, onSubmitted, onClose } = props;
-  const t = useStrings(strings);
+  const t = useWords('payments');
   const [method, setMethod] = useState<Method>('card');
   const [needsApproval, setNeedsApproval] = useState(false);
   const form = useSchemaForm(testPayment.body, {
@@ -88,7 +87,7 @@ export function TestPaymentSheet(props: MethodProps): ReactNode {
       <Button label={label} onPress={() => setNeedsApproval(true)} />
     );
   const methods = [
-    { value: 'card', label: t('card') },
+    { value: 'card', label: t('bankCard') },
     { value: 'swish', label: 'Swish' },
   ] as const;
 
@@ -122,7 +121,7 @@ export function TestPaymentSheet(props: MethodProps): ReactNode {
               {OFFERED_CARDS.map((card) => (
                 <Chip
                   key={card}
-                  label={t(card)}
+                  label={t(`testCardNames.${card}`)}
                   onPress={() =>
                     form.setValue('cardNumber', inFours(TEST_CARDS[card]), { shouldValidate: true })
                   }

@@ -7,7 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -16,14 +16,13 @@ import { Section } from '@/ui/group';
 import { HStack, VStack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 
 export function isDebt({ kind }: PayoutProblem): boolean {
   return kind === 'failed_refund' || kind === 'waiting_refund';
 }
 
 function DebtCard({ debt, children }: { debt: PayoutProblem; children: ReactNode }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payouts');
   const format = useFormat();
   const { kind, cardNumber, retryAt } = debt;
   const which = cardNumber ? formatCardNumber(cardNumber) : debt.reference;
@@ -46,7 +45,7 @@ function DebtCard({ debt, children }: { debt: PayoutProblem; children: ReactNode
         </Text>
       </VStack>
       <Text>
-        {t(kind)} {retryAt && t('nextTry', { time: format.dateTime(retryAt) })}
+        {t(`problemKinds.${kind}`)} {retryAt && t('nextTry', { time: format.dateTime(retryAt) })}
       </Text>
       {children}
     </Card>
@@ -60,7 +59,7 @@ interface DebtsProps {
 
 /** What a seller owes its buyers. An error stays in view even if its debt has left the list. */
 export function Debts({ orgId, debts }: DebtsProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payouts');
   const toast = useToast();
   const confirm = useConfirm();
   // Kept over a lost reply, so that recording again is answered as the same request.
@@ -72,7 +71,7 @@ export function Debts({ orgId, debts }: DebtsProps): ReactNode {
       if (how === 'retried') await api(retryDebt, { params });
       else await api(recordRepayment, { params, body: { requestId, amountOre: debt.amountOre } });
       setRequestId(randomUUID());
-      toast(t(how));
+      toast(t(`settled.${how}`));
     },
   );
   const send = (debt: PayoutProblem, how: 'retried' | 'repaid'): void =>
@@ -100,7 +99,7 @@ export function Debts({ orgId, debts }: DebtsProps): ReactNode {
           {debt.kind === 'failed_refund' && (
             <HStack wrap>
               <Button
-                label={t('retry')}
+                label={t('tryAgain')}
                 variant="tinted"
                 {...stateOf(debt, 'retried')}
                 onPress={() => send(debt, 'retried')}

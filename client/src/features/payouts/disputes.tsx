@@ -3,10 +3,9 @@ import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { formatOre } from '@fishing-permits/domain/money';
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
-import { strings } from './strings';
 
 export function Disputes({
   orgId,
@@ -15,7 +14,7 @@ export function Disputes({
   orgId: string;
   disputes: PayoutProblem[];
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payouts');
   const format = useFormat();
   const isEmpty = disputes.length === 0;
   return (
@@ -26,7 +25,7 @@ export function Disputes({
         return (
           <Row
             key={reference}
-            title={t(kind)}
+            title={t(`problemKinds.${kind}`)}
             subtitle={[license.holderName, which, format.date(happenedAt)]
               .filter(Boolean)
               .join(' · ')}

@@ -12,7 +12,7 @@ import { api } from '@/data/api';
 import { useApiMutation, useApiQuery, useServerChange } from '@/data/api-query';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { RequireAdmin } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Switch } from '@/ui/choices';
@@ -23,7 +23,6 @@ import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
 import { Debts, isDebt } from './debts';
 import { Disputes } from './disputes';
-import { strings } from './strings';
 
 const TONES = {
   not_connected: 'info',
@@ -36,7 +35,7 @@ const STRIPE_DASHBOARD = 'https://dashboard.stripe.com';
 const APPROVAL_POLL_MS = 15_000;
 
 function Account({ orgId, status, provider, paysOut }: Payouts & { orgId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payouts');
   const onboard = useServerChange(async () => {
     const { url } = await api(startOnboarding, { params: { orgId } });
     if (url) await openURL(url);
@@ -44,7 +43,11 @@ function Account({ orgId, status, provider, paysOut }: Payouts & { orgId: string
   const shown = status === 'active' && !paysOut ? 'no_payouts' : status;
   return (
     <VStack>
-      <Banner tone={TONES[shown]} title={t(shown)} message={t(`${shown}_message`)} />
+      <Banner
+        tone={TONES[shown]}
+        title={t(`statuses.${shown}.title`)}
+        message={t(`statuses.${shown}.message`)}
+      />
       <ErrorBanner error={onboard.error} />
       {status !== 'active' && (
         <Button
@@ -71,13 +74,13 @@ function Methods({
   offersSwish,
   takesSwish,
 }: Payouts & { orgId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payouts');
   const change = useApiMutation(setSwish);
   const isSwishPending = status === 'active' && offersSwish && !takesSwish;
   return (
     <VStack>
       <Group title={t('methods')} footer={isSwishPending ? t('swishPending') : undefined}>
-        <Row title={t('card')} value={t('always')} />
+        <Row title={t('bankCard')} value={t('always')} />
         <Switch
           label="Swish"
           value={change.isPending ? !offersSwish : offersSwish}
@@ -91,7 +94,7 @@ function Methods({
 }
 
 function PayoutsPage(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('payouts');
   const { orgId } = useLocalSearchParams<{ orgId: string }>();
   const query = useApiQuery(
     getPayouts,
@@ -99,7 +102,7 @@ function PayoutsPage(): ReactNode {
     { refetchInterval: ({ state }) => state.data?.status === 'incomplete' && APPROVAL_POLL_MS },
   );
   return (
-    <Screen title={t('title')} backTo={`/orgs/${orgId}`} onRefresh={query.refetch}>
+    <Screen title={t('sellerPages.payouts')} backTo={`/orgs/${orgId}`} onRefresh={query.refetch}>
       <QueryState query={query}>
         {(payouts) => (
           <>

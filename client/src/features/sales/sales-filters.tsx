@@ -1,7 +1,7 @@
 import type { SalesFilter } from '@fishing-permits/domain/api/sales';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Chip, Chips } from '@/ui/chips';
 import { DateField } from '@/ui/date-field';
@@ -9,7 +9,6 @@ import { Grid, VStack } from '@/ui/layout';
 import { SearchField } from '@/ui/search-field';
 import { Select } from '@/ui/select';
 import { useIsWide } from '@/ui/use-is-wide';
-import { strings } from './strings';
 
 const STATUSES = [undefined, 'active', 'upcoming', 'expired', 'revoked'] as const;
 
@@ -20,7 +19,7 @@ interface SalesFiltersProps {
 }
 
 export function SalesFilters({ filter, areas, onChange }: SalesFiltersProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('sales');
   // On a phone they would push what a search finds out of sight.
   const [hasAskedForMore, setHasAskedForMore] = useState(false);
   const showsMore = useIsWide() || hasAskedForMore;
@@ -31,7 +30,7 @@ export function SalesFilters({ filter, areas, onChange }: SalesFiltersProps): Re
         {STATUSES.map((status) => (
           <Chip
             key={status ?? 'all'}
-            label={t(status ?? 'all')}
+            label={t(`licenseFilters.${status ?? 'all'}`)}
             selected={status === filter.status}
             onPress={() => onChange({ status })}
           />
@@ -52,13 +51,13 @@ export function SalesFilters({ filter, areas, onChange }: SalesFiltersProps): Re
 }
 
 function DatesAndArea({ filter, areas, onChange }: SalesFiltersProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('sales');
   return (
     <Grid minWidth={200}>
       {(['from', 'to'] as const).map((end) => (
         <DateField
           key={end}
-          label={t(end)}
+          label={t(`ends.${end}`)}
           placeholder={t('anyDay')}
           {...(end === 'to' ? { min: filter.from } : { max: filter.to })}
           value={filter[end] ?? null}

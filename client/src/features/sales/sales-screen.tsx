@@ -13,7 +13,7 @@ import { ExportRows } from '@/features/books/export-rows';
 import { StateBadge } from '@/features/licenses/state-badge';
 import { RequireMember } from '@/features/shell/guards';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { VStack } from '@/ui/layout';
 import { PagedGroup } from '@/ui/long-group';
@@ -23,7 +23,6 @@ import { Empty } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
 import { SalesFilters } from './sales-filters';
-import { strings } from './strings';
 
 export function SalesScreen(): ReactNode {
   const { orgId } = useLocalSearchParams<{ orgId: string }>();
@@ -35,7 +34,7 @@ export function SalesScreen(): ReactNode {
 }
 
 function Sales({ orgId }: { orgId: string }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('sales');
   const membership = useProfile()?.memberships.find((each) => each.orgId === orgId);
   const isAdmin = membership?.role === 'admin';
   const [filter, setFilter] = useState<SalesFilter>({});
@@ -48,7 +47,7 @@ function Sales({ orgId }: { orgId: string }): ReactNode {
 
   return (
     <Screen
-      title={t('title')}
+      title={t('sellerPages.sales')}
       subtitle={membership?.orgName}
       backTo={isAdmin ? `/orgs/${orgId}` : '/inspect'}
       onRefresh={sales.refetch}

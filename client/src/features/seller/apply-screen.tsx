@@ -4,15 +4,14 @@ import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { syncNow } from '@/data/sync-status';
 import { RequireSignIn } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { Screen } from '@/ui/screen';
-import { strings } from './strings';
 
 export function ApplyScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const form = useSchemaForm(applyAsSeller.body, {
     defaultValues: { name: '', orgNumber: '' },
     async onSubmit(body) {

@@ -14,7 +14,7 @@ import TicketPlus from 'lucide-react-native/icons/ticket-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useApiQuery } from '@/data/api-query';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Group } from '@/ui/group';
 import { Icon } from '@/ui/icon';
@@ -24,7 +24,6 @@ import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
 import { adminPage } from './admin-page';
 import { RestoreNotice } from './restore-notice';
-import { strings } from './strings';
 
 /** Each page's key is its path and the name of its words. */
 const SECTIONS = [
@@ -56,7 +55,7 @@ const SECTIONS = [
 ] as const;
 
 export const SellerHomeScreen = adminPage(function SellerHome({ orgId }) {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const query = useApiQuery(getSeller, { params: { orgId } });
   return (
     <Screen
@@ -80,9 +79,14 @@ export const SellerHomeScreen = adminPage(function SellerHome({ orgId }) {
             <Checklist seller={seller} />
             <Grid minWidth={300}>
               {SECTIONS.map(({ title, pages }) => (
-                <Group key={title} title={t(title)}>
+                <Group key={title} title={t(`groups.${title}`)}>
                   {pages.map(([page, icon]) => (
-                    <Row key={page} icon={icon} title={t(page)} href={`/orgs/${orgId}/${page}`} />
+                    <Row
+                      key={page}
+                      icon={icon}
+                      title={t(`sellerPages.${page}`)}
+                      href={`/orgs/${orgId}/${page}`}
+                    />
                   ))}
                 </Group>
               ))}
@@ -96,14 +100,14 @@ export const SellerHomeScreen = adminPage(function SellerHome({ orgId }) {
 
 /** Goes away once every step is done. */
 function Checklist({ seller }: { seller: Seller }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const areas = `/orgs/${seller.id}/areas`;
   const area = seller.firstAreaId ? `${areas}/${seller.firstAreaId}` : areas;
   const steps = [
     { title: t('stepPayouts'), isDone: seller.takesPayments, href: `/orgs/${seller.id}/payouts` },
     { title: t('stepArea'), isDone: seller.firstAreaId !== null, href: `${areas}?add=1` },
     { title: t('stepProduct'), isDone: seller.hasProduct, href: area },
-    { title: t('stepPublish'), isDone: seller.hasPublished, href: area },
+    { title: t('publish'), isDone: seller.hasPublished, href: area },
     {
       title: t('stepApproval'),
       isDone: seller.status !== 'applied',

@@ -3,9 +3,8 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
 import { useProfile } from '@/data/session';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { LinkScreen } from './link-screen';
-import { strings } from './strings';
 
 async function accept(token: string): Promise<string> {
   const { orgId, role } = await api(acceptInvitation, { body: { token } });
@@ -13,7 +12,7 @@ async function accept(token: string): Promise<string> {
 }
 
 export function InvitationScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const email = useProfile()?.email ?? '';
   return (
     <LinkScreen

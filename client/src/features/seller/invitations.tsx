@@ -7,7 +7,7 @@ import {
 import { type ReactNode, useState } from 'react';
 import { useApiMutation } from '@/data/api-query';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -16,7 +16,6 @@ import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 
 type Invitation = Reply<typeof listMembers>['invitations'][number];
 
@@ -27,7 +26,7 @@ export function Invitations({
   orgId: string;
   invitations: Invitation[];
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const format = useFormat();
   const [open, setOpen] = useState<Invitation>();
   return (
@@ -41,7 +40,7 @@ export function Invitations({
               <Row
                 key={id}
                 title={email}
-                subtitle={t('until', { role: t(role), date: format.date(expiresAt) })}
+                subtitle={t('until', { role: t(`roles.${role}`), date: format.date(expiresAt) })}
                 trailing={(isPaused || !senderName) && <Badge tone="warning" label={warning} />}
                 onPress={() => setOpen(invitation)}
               />
@@ -65,7 +64,7 @@ function InvitationSheet({
   invitation: Invitation;
   onClose: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const toast = useToast();
   const resend = useApiMutation(inviteMember);
   const withdraw = useApiMutation(withdrawInvitation);
@@ -99,7 +98,7 @@ function InvitationSheet({
       <Facts
         facts={[
           [t('email'), email],
-          [t('role'), t(role)],
+          [t('role'), t(`roles.${role}`)],
           [t('sender'), senderName],
         ]}
       />

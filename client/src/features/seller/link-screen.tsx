@@ -4,11 +4,10 @@ import type { ReactNode } from 'react';
 import { useServerChange } from '@/data/api-query';
 import { syncNow } from '@/data/sync-status';
 import { RequireSignIn } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
-import { strings } from '@/ui/strings';
 
 interface LinkScreenProps {
   icon: LucideIcon;
@@ -21,7 +20,7 @@ interface LinkScreenProps {
 
 /** A mailed link that works once. It waits for a tap, since mail programs open links by themselves. */
 export function LinkScreen({ icon, title, message, label, spend }: LinkScreenProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const { token } = useLocalSearchParams<{ token: string }>();
   const spending = useServerChange(async () => {
     const next = await spend(token);

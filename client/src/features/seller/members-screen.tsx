@@ -10,7 +10,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { unlessGone, useApiMutation, useApiQuery, useServerChange } from '@/data/api-query';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import type { Option } from '@/ui/choices';
@@ -27,28 +27,27 @@ import { QueryState } from '@/ui/states';
 import { useToast } from '@/ui/toast';
 import { adminPage } from './admin-page';
 import { Invitations } from './invitations';
-import { strings } from './strings';
 
 type Member = Reply<typeof listMembers>['members'][number];
 
 function useRoleOptions(): Option<Role>[] {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   return (['inspector', 'admin'] as const).map((role) => ({
     value: role,
-    label: t(role),
-    description: t(`${role}Note`),
+    label: t(`roles.${role}`),
+    description: t(`roleNotes.${role}`),
   }));
 }
 
 export const MembersScreen = adminPage(function Members({ orgId }) {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const query = useApiQuery(listMembers, { params: { orgId } });
   const [open, setOpen] = useState<Member | 'invitation'>();
   const close = (): void => setOpen(undefined);
 
   return (
     <Screen
-      title={t('members')}
+      title={t('sellerPages.members')}
       backTo={`/orgs/${orgId}`}
       onRefresh={query.refetch}
       actions={
@@ -64,7 +63,7 @@ export const MembersScreen = adminPage(function Members({ orgId }) {
                   key={member.id}
                   title={member.displayName}
                   subtitle={member.email}
-                  value={t(member.role)}
+                  value={t(`roles.${member.role}`)}
                   onPress={() => setOpen(member)}
                 />
               ))}
@@ -82,7 +81,7 @@ export const MembersScreen = adminPage(function Members({ orgId }) {
 });
 
 function InviteSheet({ orgId, onClose }: { orgId: string; onClose: () => void }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const toast = useToast();
   const invite = useApiMutation(inviteMember);
   const form = useSchemaForm(inviteMember.body, {
@@ -109,7 +108,7 @@ interface MemberSheetProps {
 
 function MemberSheet(props: MemberSheetProps): ReactNode {
   const { params, member, onClose } = props;
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const change = useApiMutation(setMemberRole);
   const form = useEditForm(setMemberRole.body, {
     defaultValues: { role: member.role },
@@ -124,7 +123,7 @@ function MemberSheet(props: MemberSheetProps): ReactNode {
 }
 
 function MemberRemoval({ params, member, onClose }: MemberSheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const confirm = useConfirm();
   const removal = useServerChange(async () => {
     const question = {

@@ -2,7 +2,7 @@ import { getSeller, saveSellerSettings } from '@fishing-permits/domain/api/selle
 import type { Seller } from '@fishing-permits/domain/schemas/seller';
 import type { ReactNode } from 'react';
 import { useApiMutation, useApiQuery } from '@/data/api-query';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { FormChoice } from '@/ui/form/form-choices';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
@@ -12,20 +12,23 @@ import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
 import { useToast } from '@/ui/toast';
 import { adminPage } from './admin-page';
-import { strings } from './strings';
 
 export const SettingsScreen = adminPage(function Settings({ orgId }) {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const query = useApiQuery(getSeller, { params: { orgId } });
   return (
-    <Screen title={t('settings')} subtitle={query.data?.orgNumber} backTo={`/orgs/${orgId}`}>
+    <Screen
+      title={t('sellerPages.settings')}
+      subtitle={query.data?.orgNumber}
+      backTo={`/orgs/${orgId}`}
+    >
       <QueryState query={query}>{(seller) => <SettingsForm seller={seller} />}</QueryState>
     </Screen>
   );
 });
 
 function SettingsForm({ seller: { id: orgId, name, vat } }: { seller: Seller }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('seller');
   const toast = useToast();
   const save = useApiMutation(saveSellerSettings);
   const form = useEditForm(saveSellerSettings.body, {

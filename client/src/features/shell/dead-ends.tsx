@@ -1,15 +1,13 @@
+import type { ErrorCode } from '@fishing-permits/domain/api/refusal';
 import Compass from 'lucide-react-native/icons/compass';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { generalMessages } from '@/i18n/errors/general';
-import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { Empty } from '@/ui/states';
-import { strings } from './strings';
 
 export function NotFoundScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('shell');
   return (
     <Screen title={t('notFound')} compact>
       <Empty
@@ -22,9 +20,9 @@ export function NotFoundScreen(): ReactNode {
   );
 }
 
-export function NoAccessScreen({ reason }: { reason: keyof typeof generalMessages }): ReactNode {
-  const t = useStrings(strings);
-  const message = generalMessages[reason][useLanguage()];
+export function NoAccessScreen({ reason }: { reason: ErrorCode }): ReactNode {
+  const t = useWords('shell');
+  const message = useWords('refusals')(`codes.${reason}`);
   return (
     <Screen title={t('noAccess')} compact>
       <Empty

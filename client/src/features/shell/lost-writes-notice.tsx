@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDeviceValue } from '@/data/device-value';
 import { lostWriteCount } from '@/data/outbox';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { space } from '@/ui/tokens';
-import { strings } from './strings';
 
 export function LostWritesNotice(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('shell');
   const count = useDeviceValue(lostWriteCount);
   if (count === 0) return null;
   const dismiss = { label: t('dismiss'), onPress: () => void lostWriteCount.reset() };

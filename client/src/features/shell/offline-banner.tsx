@@ -2,17 +2,16 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useSyncStatus } from '@/data/sync-status';
 import { useFormat } from '@/i18n/format';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Icon } from '@/ui/icon';
 import { HStack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
-import { strings } from './strings';
 
 /** Grey, not amber: being offline is ordinary at the water. */
 export function OfflineBanner(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('shell');
   const format = useFormat();
   const styles = useStyles();
   const { isOnline, lastSyncedAt } = useSyncStatus();

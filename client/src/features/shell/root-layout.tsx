@@ -5,6 +5,7 @@ import { lazy, type ReactNode, useEffect, useState } from 'react';
 import { DataProvider } from '@/data/data-provider';
 import { useProfile } from '@/data/session';
 import { useIsOnline } from '@/data/sync-status';
+import { useLoadedLanguage } from '@/i18n/language';
 import { keepPageOffline } from '@/platform/page';
 import { Afterwards } from '@/ui/afterwards';
 import { ConfirmProvider } from '@/ui/confirm';
@@ -44,22 +45,25 @@ function Screens(): ReactNode {
 export function RootLayout(): ReactNode {
   const { background } = useColors();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const language = useLoadedLanguage();
 
-  useEffect(keepPageOffline, []);
+  useEffect(() => language && keepPageOffline(language), [language]);
   useEffect(() => void setBackgroundColorAsync(background), [background]);
 
   return (
     <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background } }}>
       <StatusBar style="auto" />
       <DataProvider>
-        <ChoresOnceSignedIn />
-        <ToastProvider>
-          <ConfirmProvider>
-            <ScreenNotice value={NOTICE}>
-              <Screens />
-            </ScreenNotice>
-          </ConfirmProvider>
-        </ToastProvider>
+        {language && (
+          <ToastProvider>
+            <ChoresOnceSignedIn />
+            <ConfirmProvider>
+              <ScreenNotice value={NOTICE}>
+                <Screens />
+              </ScreenNotice>
+            </ConfirmProvider>
+          </ToastProvider>
+        )}
       </DataProvider>
     </ThemeProvider>
   );

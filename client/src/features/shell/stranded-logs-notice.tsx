@@ -2,10 +2,9 @@ import { usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStrandedCount } from '@/data/outbox';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { space } from '@/ui/tokens';
-import { strings } from './strings';
 
 const LOG = '/inspection/log';
 
@@ -16,7 +15,7 @@ export function StrandedLogsNotice(): ReactNode {
 }
 
 function Notice({ count }: { count: number }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('shell');
   if (usePathname() === LOG) return null;
   const show = { label: t('showLog'), href: LOG } as const;
   return (

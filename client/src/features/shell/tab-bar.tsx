@@ -8,17 +8,15 @@ import Search from 'lucide-react-native/icons/search';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { useTextScale } from '@/platform/text-size';
 import { Icon } from '@/ui/icon';
 import { HStack } from '@/ui/layout';
-import { strings as kitStrings } from '@/ui/strings';
 import { Tappable } from '@/ui/tappable';
 import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { radius, size, space } from '@/ui/tokens';
 import { useIsWide } from '@/ui/use-is-wide';
-import { strings } from './strings';
 
 const SIDEBAR_WIDTH = 240;
 
@@ -33,8 +31,7 @@ const TABS = [
 
 /** A bar on a phone and a sidebar in a wide window. A tab is as wide as its name needs. */
 export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarProps): ReactNode {
-  const t = useStrings(strings);
-  const appName = useStrings(kitStrings)('appName');
+  const t = useWords('shell');
   const styles = useStyles();
   const isWide = useIsWide();
   const sidebarWidth = SIDEBAR_WIDTH * Math.min(useTextScale(), 1.4);
@@ -63,7 +60,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
           bold={isWide && isChosen}
           numberOfLines={1}
         >
-          {t(tab.label)}
+          {t(`tabs.${tab.label}`)}
         </Text>
       </Tappable>
     );
@@ -83,7 +80,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
             <Icon of={Fish} color="onAccent" />
           </View>
           <Text variant="headline" maxScale={1.4}>
-            {appName}
+            {t('appName')}
           </Text>
         </HStack>
       )}

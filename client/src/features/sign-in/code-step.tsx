@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { FieldPath, FieldValues } from 'react-hook-form';
 import { useServerChange } from '@/data/api-query';
 import { useSyncStatus } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { FormText } from '@/ui/form/form-text';
@@ -15,7 +15,6 @@ import { Screen } from '@/ui/screen';
 import { useToast } from '@/ui/toast';
 import { DemoMail } from './demo-mail';
 import { useStepLink } from './next';
-import { strings } from './strings';
 
 interface CodeStepProps<Values extends FieldValues> {
   form: SchemaForm<Values>;
@@ -38,7 +37,7 @@ export function CodeStep<Values extends FieldValues>({
   onOtherAddress,
   children,
 }: CodeStepProps<Values>): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('signIn');
   const toast = useToast();
   const linkTo = useStepLink();
   const { mode } = useSyncStatus();

@@ -3,14 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useProfile } from '@/data/session';
 import { useSyncStatus } from '@/data/sync-status';
 import { NotFoundScreen } from '@/features/shell/dead-ends';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { DemoMail } from './demo-mail';
-import { strings } from './strings';
 
 export function MailboxScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('signIn');
   const { mode } = useSyncStatus();
   const [address, setAddress] = useState(useProfile()?.email ?? '');
   if (mode === 'serve') return <NotFoundScreen />;

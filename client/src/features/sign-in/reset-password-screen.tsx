@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { useProfile } from '@/data/session';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
@@ -13,12 +13,11 @@ import { Screen } from '@/ui/screen';
 import { useToast } from '@/ui/toast';
 import { CodeStep } from './code-step';
 import { useNext, useStepLink } from './next';
-import { strings } from './strings';
 import { useCodeSignIn } from './use-code-sign-in';
 
 /** Also for someone who is signed in, but has forgotten the password that a change would ask for. */
 export function ResetPasswordScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('signIn');
   const linkTo = useStepLink();
   const profile = useProfile();
   const [sentTo, setSentTo] = useState<string>();
@@ -46,7 +45,7 @@ function ChoosePassword({
   email: string;
   onOtherAddress: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('signIn');
   const toast = useToast();
   const next = useNext();
   const signInWith = useCodeSignIn();

@@ -3,7 +3,7 @@ import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import type { ReactNode } from 'react';
 import { signIn } from '@/data/session';
 import { useSyncStatus } from '@/data/sync-status';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
@@ -12,10 +12,9 @@ import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { DemoAccounts } from './demo-accounts';
 import { useLeaveOnceSignedIn, useNext, useStepLink } from './next';
-import { strings } from './strings';
 
 export function SignInScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('signIn');
   const linkTo = useStepLink();
   const isBuying = useNext().startsWith('/checkout/');
   const { mode } = useSyncStatus();
@@ -37,7 +36,7 @@ export function SignInScreen(): ReactNode {
           label={t(form.failure instanceof Unreachable ? 'tryAgain' : 'signIn')}
         />
         <Button variant="tinted" label={t('createAccount')} {...linkTo('/sign-up')} />
-        <Button variant="plain" label={t('forgot')} {...linkTo('/reset-password')} />
+        <Button variant="plain" label={t('forgotPassword')} {...linkTo('/reset-password')} />
       </VStack>
       {mode === 'demo' && <DemoAccounts />}
     </Screen>

@@ -2,7 +2,7 @@ import { confirmEmail, signUp } from '@fishing-permits/domain/api/accounts';
 import { type ReactNode, useState } from 'react';
 import type { InferType } from 'yup';
 import { api } from '@/data/api';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
@@ -11,13 +11,12 @@ import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { CodeStep } from './code-step';
 import { useLeaveOnceSignedIn, useStepLink } from './next';
-import { strings } from './strings';
 import { useCodeSignIn } from './use-code-sign-in';
 
 type Details = InferType<typeof signUp.body>;
 
 export function SignUpScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('signIn');
   const linkTo = useStepLink();
   const [sent, setSent] = useState<Details>();
   const form = useSchemaForm(signUp.body, {
@@ -64,7 +63,7 @@ function ConfirmEmail({
   details: Details;
   onOtherAddress: () => void;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('signIn');
   const signInWith = useCodeSignIn();
   const form = useSchemaForm(confirmEmail.body, {
     defaultValues: { ...details, code: '' },

@@ -1,12 +1,11 @@
+import { LANGUAGE_DETAILS } from '@fishing-permits/domain/languages';
 import type { ReactNode } from 'react';
-import { LANGUAGE_NAMES } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '../button';
 import { Card } from '../card';
 import { Field } from '../field';
 import { VStack } from '../layout';
 import { Sheet } from '../sheet';
-import { strings } from '../strings';
 import { Text } from '../text';
 import type { FieldWords } from './use-schema-form';
 
@@ -26,10 +25,10 @@ interface ConflictSheetProps {
 }
 
 function titleOf({ path, words }: Clash): string {
-  const language = Object.entries(LANGUAGE_NAMES).find(([code]) =>
+  const language = Object.entries(LANGUAGE_DETAILS).find(([code]) =>
     path.startsWith(`translations.${code}.`),
   );
-  return [words?.label, language?.[1]].filter(Boolean).join(' · ');
+  return [words?.label, language?.[1].name].filter(Boolean).join(' · ');
 }
 
 function inWords(clash: Clash, side: 'saved' | 'mine'): string | undefined {
@@ -38,7 +37,7 @@ function inWords(clash: Clash, side: 'saved' | 'mine'): string | undefined {
 }
 
 export function ConflictSheet({ clashes, settle, onClose }: ConflictSheetProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const actions = (
     <>
       <Button label={t('keepMine')} onPress={() => settle(true)} />
@@ -55,7 +54,7 @@ export function ConflictSheet({ clashes, settle, onClose }: ConflictSheetProps):
               <Card>
                 {(['saved', 'mine'] as const).map((side) => (
                   <VStack key={side} gap="xs">
-                    <Text variant="caption">{t(`${side}Version`)}</Text>
+                    <Text variant="caption">{t(`versions.${side}`)}</Text>
                     <Text selectable>{inWords(clash, side) || t('nothing')}</Text>
                   </VStack>
                 ))}

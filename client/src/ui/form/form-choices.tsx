@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Checkbox, type Option, RadioList, Switch, type ToggleProps } from '../choices';
 import { Field, type FieldProps } from '../field';
 import { Group } from '../group';
 import { Select } from '../select';
-import { strings } from '../strings';
 import { type Binding, useField, useFieldWords } from './use-field';
 
 type FormChoiceProps<Values extends FieldValues> = Binding<Values> &
@@ -45,7 +44,7 @@ export function FormToggle<Values extends FieldValues>({
 }: FormToggleProps<Values>): ReactNode {
   const { value, onChange, error } = useField({ form, name, messages });
   const Control = as === 'switch' ? Switch : Checkbox;
-  const t = useStrings(strings);
+  const t = useWords('ui');
   useFieldWords({ form, name }, { label: toggle.label, show: (isOn) => t(isOn ? 'yes' : 'no') });
   return (
     <Field error={error}>

@@ -1,7 +1,7 @@
 import { formatOre } from '@fishing-permits/domain/money';
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useLanguage } from '@/i18n/language';
+import { useFormat } from '@/i18n/format';
 import { TextField } from '../text-field';
 import type { FormTextProps } from './form-text';
 import { parseNumber, parseOre } from './parse-number';
@@ -28,7 +28,8 @@ export function FormNumber<Values extends FieldValues>({
     { form, name, messages },
     isMoney ? formatOre : undefined,
   );
-  const decimalMark = useLanguage() === 'en' && !isMoney ? '.' : ',';
+  const format = useFormat();
+  const decimalMark = isMoney ? ',' : format.decimalMark;
   const parse = isMoney ? parseOre : parseNumber;
   const [typed, setTyped] = useState('');
   useFieldWords({ form, name }, { label: field.label, show: isMoney ? formatOre : String });

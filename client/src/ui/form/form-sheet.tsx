@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner } from '../banner';
 import { Sheet } from '../sheet';
-import { strings } from '../strings';
 import { SubmitButton } from './submit-button';
 import type { SchemaForm } from './use-schema-form';
 
@@ -23,7 +22,7 @@ export function FormSheet<Values extends FieldValues>({
   onClose,
   children,
 }: FormSheetProps<Values>): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const [isAsking, setIsAsking] = useState(false);
   const actions = (
     <>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Banner, ErrorBanner } from '../banner';
 import { Button, type ButtonProps } from '../button';
 import { VStack } from '../layout';
-import { strings } from '../strings';
 import type { SchemaForm } from './use-schema-form';
 
 /** Sends the form, and says above itself why that failed. */
@@ -12,7 +11,7 @@ export function SubmitButton<Values extends FieldValues>({
   form,
   ...button
 }: ButtonProps & { form: SchemaForm<Values> }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const { isSubmitting, errors } = useFormState({ control: form.control });
   const hasErrors = Object.keys(errors).length > 0;
   return (

@@ -1,12 +1,11 @@
 import { usePreventRemove } from 'expo-router';
 import { useState } from 'react';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { useConfirm } from '../confirm';
-import { strings } from '../strings';
 
 /** Asks before the reader leaves a screen with something typed and not saved. */
 export function useLeaveGuard(hasUnsavedChanges: boolean): void {
-  const t = useStrings(strings);
+  const t = useWords('ui');
   const confirm = useConfirm();
   const [isDiscarded, setIsDiscarded] = useState(false);
 

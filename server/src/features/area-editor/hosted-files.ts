@@ -32,26 +32,10 @@ export const findHostedFiles: Action<typeof api.findHostedFiles> = async (
 };
 
 function removalLetter(reason: string, link: string): Letter {
-  return {
-    sv: {
-      subject: 'En av era filer har tagits bort',
-      paragraphs: [
-        `Vi har tagit bort en bild eller fil från ett av era vatten. Skäl: ${reason}`,
-        link,
-      ],
-    },
-    en: {
-      subject: 'One of your files was removed',
-      paragraphs: [`We removed a photo or a file from one of your waters. Reason: ${reason}`, link],
-    },
-    de: {
-      subject: 'Eine eurer Dateien wurde entfernt',
-      paragraphs: [
-        `Wir haben ein Foto oder eine Datei von einem eurer Gewässer entfernt. Grund: ${reason}`,
-        link,
-      ],
-    },
-  };
+  return (t) => ({
+    subject: t('fileRemoved.subject'),
+    paragraphs: [t('fileRemoved.body', { reason }), link],
+  });
 }
 
 export const removeHostedFile: Action<typeof api.removeHostedFile> = async (

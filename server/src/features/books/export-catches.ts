@@ -1,60 +1,24 @@
 import type { exportCatchesCsv } from '@fishing-permits/domain/api/books';
-import { METHOD_NAMES } from '@fishing-permits/domain/fishing-methods';
-import type { Language } from '@fishing-permits/domain/languages';
+import { speciesName } from '@fishing-permits/domain/species-name';
+import { wordsIn } from '@fishing-permits/domain/words';
 import type { Context } from '../../context.ts';
 import type { Download } from '../../http/download.ts';
 import type { Call } from '../../http/route.ts';
 import { reportsOf } from '../catch-reports/read-statistics.ts';
 import { type Cells, type SheetFormat, spreadsheet } from './spreadsheet.ts';
 
-const WORDS: Record<Language, { fileName: string; headings: string[] }> = {
-  sv: {
-    fileName: 'fangster',
-    headings: [
-      'Rapport',
-      'Datum',
-      'Vatten',
-      'Metod',
-      'Timmar',
-      'Art',
-      'Antal',
-      'Återutsatta',
-      'Längd (cm)',
-      'Vikt (g)',
-    ],
-  },
-  en: {
-    fileName: 'catches',
-    headings: [
-      'Report',
-      'Date',
-      'Area',
-      'Method',
-      'Hours',
-      'Species',
-      'Count',
-      'Released',
-      'Length (cm)',
-      'Weight (g)',
-    ],
-  },
-  de: {
-    fileName: 'faenge',
-    headings: [
-      'Meldung',
-      'Datum',
-      'Gewässer',
-      'Methode',
-      'Stunden',
-      'Art',
-      'Anzahl',
-      'Zurückgesetzt',
-      'Länge (cm)',
-      'Gewicht (g)',
-    ],
-  },
-};
-const NAME_COLUMNS = { sv: 'commonNameSv', en: 'commonNameEn', de: 'commonNameDe' } as const;
+const COLUMNS = [
+  'report',
+  'date',
+  'area',
+  'method',
+  'hours',
+  'species',
+  'count',
+  'released',
+  'length',
+  'weight',
+] as const;
 
 /** A row for each catch, and one for a report of none. Hours stand once, so that the column adds up. */
 export async function exportCatches(
@@ -62,11 +26,11 @@ export async function exportCatches(
   { params, query, language }: Call<typeof exportCatchesCsv>,
   format: SheetFormat,
 ): Promise<Download> {
-  const words = WORDS[language];
+  const t = wordsIn(language, 'catchesExport');
   const species = new Map(
     (await db.selectFrom('species').selectAll().execute()).map((fish) => [
       fish.id,
-      fish[NAME_COLUMNS[language]],
+      speciesName(fish, language),
     ]),
   );
   const reports = await db
@@ -79,7 +43,7 @@ export async function exportCatches(
     .execute();
 
   function* rows(): Generator<Cells> {
-    yield words.headings;
+    yield COLUMNS.map((column) => t(`columns.${column}`));
     for (const [index, { date, name, method, hoursFished, catches }] of reports.entries()) {
       const caught = catches.map((fish) => [
         species.get(fish.speciesId) ?? null,
@@ -96,12 +60,12 @@ export async function exportCatches(
           index + 1,
           date,
           name,
-          method && METHOD_NAMES[language][method],
+          method && t(`fishingMethods.${method}`),
           line === 0 ? hoursFished : null,
           ...cells,
         ];
       }
     }
   }
-  return spreadsheet(format, `${words.fileName}-${query.year}`, rows());
+  return spreadsheet(format, `${t('fileName')}-${query.year}`, rows());
 }

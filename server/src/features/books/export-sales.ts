@@ -1,8 +1,8 @@
 import type { exportSalesCsv } from '@fishing-permits/domain/api/books';
 import type { Sale } from '@fishing-permits/domain/api/sales';
-import type { Language } from '@fishing-permits/domain/languages';
 import { swedishDay, swedishDayAndTime } from '@fishing-permits/domain/swedish-time';
-import { type LicenseState, licenseState } from '@fishing-permits/domain/validity';
+import { licenseState } from '@fishing-permits/domain/validity';
+import { wordsIn } from '@fishing-permits/domain/words';
 import type { Context } from '../../context.ts';
 import type { Download } from '../../http/download.ts';
 import type { Call } from '../../http/route.ts';
@@ -11,69 +11,19 @@ import { type Cells, type SheetFormat, spreadsheet } from './spreadsheet.ts';
 
 const ROWS_AT_A_TIME = 1000;
 
-const WORDS: Record<Language, Record<LicenseState | 'fileName', string> & { headings: string[] }> =
-  {
-    sv: {
-      fileName: 'salda-kort',
-      active: 'Aktivt',
-      upcoming: 'Kommande',
-      expired: 'Utgånget',
-      revoked: 'Återkallat',
-      headings: [
-        'Kortnummer',
-        'Sålt',
-        'Innehavare',
-        'Telefon',
-        'Vatten',
-        'Korttyp',
-        'Gäller från',
-        'Gäller till',
-        'Status',
-        'Pris (kr)',
-        'Återbetalt (kr)',
-      ],
-    },
-    en: {
-      fileName: 'sales',
-      active: 'Active',
-      upcoming: 'Upcoming',
-      expired: 'Expired',
-      revoked: 'Revoked',
-      headings: [
-        'Card number',
-        'Sold',
-        'Holder',
-        'Phone',
-        'Area',
-        'Product',
-        'Valid from',
-        'Valid until',
-        'Status',
-        'Price (kr)',
-        'Refunded (kr)',
-      ],
-    },
-    de: {
-      fileName: 'verkaeufe',
-      active: 'Aktiv',
-      upcoming: 'Künftig',
-      expired: 'Abgelaufen',
-      revoked: 'Widerrufen',
-      headings: [
-        'Kartennummer',
-        'Verkauft',
-        'Inhaber',
-        'Telefon',
-        'Gewässer',
-        'Kartenart',
-        'Gültig ab',
-        'Gültig bis',
-        'Status',
-        'Preis (kr)',
-        'Erstattet (kr)',
-      ],
-    },
-  };
+const COLUMNS = [
+  'cardNumber',
+  'sold',
+  'holder',
+  'phone',
+  'area',
+  'product',
+  'validFrom',
+  'validTo',
+  'status',
+  'price',
+  'refunded',
+] as const;
 
 function cellsOf(sale: Sale, state: string): Cells {
   // The hyphen keeps Excel from reading it as a figure and dropping the 0.
@@ -99,17 +49,17 @@ export function exportSales(
   format: SheetFormat,
 ): Promise<Download> {
   const now = clock();
-  const words = WORDS[language];
+  const t = wordsIn(language, 'salesExport');
   const isChosen = isSaleOf(params.orgId, query, now);
 
   async function* rows(): AsyncGenerator<Cells> {
-    yield words.headings;
+    yield COLUMNS.map((column) => t(`columns.${column}`));
     let after: string | undefined;
     do {
       const sales = await selectSales(db, isChosen, ROWS_AT_A_TIME, after).execute();
-      for (const sale of sales) yield cellsOf(sale, words[licenseState(sale, now)]);
+      for (const sale of sales) yield cellsOf(sale, t(`states.${licenseState(sale, now)}`));
       after = sales[ROWS_AT_A_TIME - 1]?.id;
     } while (after);
   }
-  return spreadsheet(format, `${words.fileName}-${swedishDay(now)}`, rows());
+  return spreadsheet(format, `${t('fileName')}-${swedishDay(now)}`, rows());
 }

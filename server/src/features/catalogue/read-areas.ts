@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@fishing-permits/domain/languages';
+import { translationsFrom } from '@fishing-permits/domain/languages';
 import { pickFields } from '@fishing-permits/domain/pick-fields';
 import type { Area } from '@fishing-permits/domain/schemas/area';
 import type { LicenseSnapshot } from '@fishing-permits/domain/schemas/license';
@@ -28,12 +28,12 @@ function snapshotOf(
   product: Row<'permitProducts'>,
 ): LicenseSnapshot {
   const { orgNumber, vatRate, vatExemption, isSample } = org;
-  const translatedRules = LANGUAGES.flatMap((language) =>
-    language === 'sv' ? [] : [[language, { rules: translations[language]?.rules }]],
-  );
+  const translatedRules = translationsFrom((language) => ({
+    rules: translations[language]?.rules,
+  }));
   return {
     seller: { name: org.name, orgNumber, vatRate, vatExemption, isSample },
-    area: { name, rules, translations: Object.fromEntries(translatedRules) },
+    area: { name, rules, translations: translatedRules },
     product: pickFields(productTerms, product),
   };
 }

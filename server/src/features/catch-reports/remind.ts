@@ -11,32 +11,10 @@ const LOOK_BACK_MS = 7 * DAY_MS;
 const BATCH_SIZE = 200;
 
 function reminder(areaName: string, isRequired: boolean, link: string): Letter {
-  return {
-    sv: {
-      subject: `Hur gick fisket i ${areaName}?`,
-      paragraphs: [
-        'Ditt fiskekort har gått ut. Rapportera din fångst, även om det inte nappade. Föreningen sköter fisken med hjälp av rapporterna.',
-        isRequired ? 'Rapporten krävs innan du köper ett nytt kort här.' : null,
-        link,
-      ],
-    },
-    en: {
-      subject: `How was the fishing in ${areaName}?`,
-      paragraphs: [
-        'Your permit has ended. Please report your catch, even if nothing bit. The association looks after the fish with the help of these reports.',
-        isRequired ? 'The report is required before you buy another permit here.' : null,
-        link,
-      ],
-    },
-    de: {
-      subject: `Wie lief es am Gewässer ${areaName}?`,
-      paragraphs: [
-        'Deine Angelkarte ist abgelaufen. Bitte melde deinen Fang, auch wenn nichts gebissen hat. Der Verein pflegt den Bestand mithilfe der Meldungen.',
-        isRequired ? 'Die Meldung ist nötig, bevor du hier eine neue Karte kaufst.' : null,
-        link,
-      ],
-    },
-  };
+  return (t) => ({
+    subject: t('reminder.subject', { area: areaName }),
+    paragraphs: [t('reminder.body'), isRequired ? t('reminder.required') : null, link],
+  });
 }
 
 /** Resolves to how many were reminded. Noting a reminder and queueing its mail commit together. */

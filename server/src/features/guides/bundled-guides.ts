@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import type { Language } from '@fishing-permits/domain/languages';
+import { type Language, translationsFrom } from '@fishing-permits/domain/languages';
 import { id, listOf, plain, timestamp } from '@fishing-permits/domain/schemas/fields';
 import {
   type Article,
@@ -13,34 +13,32 @@ import { ASSETS_DIR } from '../../paths.ts';
 
 const articleIndex = listOf(object({ id, slug: plain, publishedAt: timestamp }).required());
 
-function read(path: string): Promise<string> {
-  return readFile(join(ASSETS_DIR, 'guides', path), 'utf8');
+const GUIDES_DIR = join(ASSETS_DIR, 'guides');
+
+function read(path: string): string {
+  return readFileSync(join(GUIDES_DIR, path), 'utf8');
 }
 
-/** A file holds a heading, a one-paragraph summary and the body. */
-async function readArticleText(slug: string, language: Language): Promise<object> {
-  const markdown = await read(`articles/${slug}.${language}.md`);
-  const [heading, summary, ...body] = markdown.split(/\r?\n\r?\n/);
+/** A file holds a heading, a one-paragraph summary and the body. A language may lack one. */
+function readArticleText(slug: string, language: Language): object | undefined {
+  const path = `articles/${slug}.${language}.md`;
+  if (!existsSync(join(GUIDES_DIR, path))) return undefined;
+  const [heading, summary, ...body] = read(path).split(/\r?\n\r?\n/);
   return { title: heading?.replace(/^# /, ''), summary, body: body.join('\n\n') };
 }
 
-export async function readBundledSpecies(): Promise<Species[]> {
-  return listOf(species).validateSync(JSON.parse(await read('species.json')));
+export function readBundledSpecies(): Species[] {
+  return listOf(species).validateSync(JSON.parse(read('species.json')));
 }
 
-export async function readBundledArticles(): Promise<Article[]> {
-  const index = articleIndex.validateSync(JSON.parse(await read('articles.json')));
-  return Promise.all(
-    index.map(async ({ slug, ...entry }) =>
-      article.validateSync({
-        ...entry,
-        ...(await readArticleText(slug, 'sv')),
-        translations: {
-          en: await readArticleText(slug, 'en'),
-          de: await readArticleText(slug, 'de'),
-        },
-        imageUrl: `/media/articles/${slug}.webp`,
-      }),
-    ),
+export function readBundledArticles(): Article[] {
+  const index = articleIndex.validateSync(JSON.parse(read('articles.json')));
+  return index.map(({ slug, ...entry }) =>
+    article.validateSync({
+      ...entry,
+      ...readArticleText(slug, 'sv'),
+      translations: translationsFrom((language) => readArticleText(slug, language)),
+      imageUrl: `/media/articles/${slug}.webp`,
+    }),
   );
 }

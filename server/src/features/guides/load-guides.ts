@@ -7,7 +7,8 @@ import { readBundledArticles, readBundledSpecies } from './bundled-guides.ts';
 /** Fills a new database with the bundled guides. From then on they are the operator's. */
 export async function loadGuides(db: Db): Promise<void> {
   await once(db, 'load-guides', async (trx) => {
-    const [species, articles] = await Promise.all([readBundledSpecies(), readBundledArticles()]);
+    const species = readBundledSpecies();
+    const articles = readBundledArticles();
     await trx
       .insertInto('species')
       .values(species.map((row) => ({ ...row, translations: json(row.translations) })))

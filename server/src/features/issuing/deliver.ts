@@ -20,32 +20,10 @@ function permitLetter(
   link: string,
 ): Letter {
   const number = formatCardNumber(cardNumber);
-  return {
-    sv: {
-      subject: `Ditt fiskekort från ${seller}`,
-      paragraphs: [
-        `${seller} har utfärdat kort ${number} till ${holderName}. Det är bifogat, och gäller utskrivet eller på skärmen.`,
-        'Med den här länken lägger du till det i appen. Den fungerar en gång.',
-        link,
-      ],
-    },
-    en: {
-      subject: `Your fishing permit from ${seller}`,
-      paragraphs: [
-        `${seller} has issued card ${number} to ${holderName}. It is attached, and is valid printed or on screen.`,
-        'This link adds it to the app. It works once.',
-        link,
-      ],
-    },
-    de: {
-      subject: `Deine Angelkarte von ${seller}`,
-      paragraphs: [
-        `${seller} hat die Karte ${number} für ${holderName} ausgestellt. Sie liegt bei und gilt gedruckt oder am Bildschirm.`,
-        'Mit diesem Link kommt sie in die App. Er funktioniert einmal.',
-        link,
-      ],
-    },
-  };
+  return (t) => ({
+    subject: t('issued.subject', { seller }),
+    paragraphs: [t('issued.body', { seller, number, holder: holderName }), t('issued.claim'), link],
+  });
 }
 
 /** Notes that the board issued the license, and mails it if there is an address. */

@@ -1,11 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import type * as api from '@fishing-permits/domain/api/issuing';
+import { wordsIn } from '@fishing-permits/domain/words';
 import { notFound } from '../../http/errors.ts';
 import type { Action } from '../../http/route.ts';
 import { renderPdf } from '../../pdf/render-pdf.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
 import { drawPermit } from '../receipts/draw-permit.ts';
-import { PERMIT_WORDS } from '../receipts/permit-words.ts';
 import { inTurn } from '../uploads/heavy-work.ts';
 
 export const printBatch: Action<typeof api.printBatch> = async (
@@ -20,9 +20,9 @@ export const printBatch: Action<typeof api.printBatch> = async (
     .execute();
   if (licenses.length === 0) throw notFound();
 
-  const { permit: title, fileName } = PERMIT_WORDS[language];
+  const t = wordsIn(language, 'permit');
   const content = await inTurn(() =>
-    renderPdf({ title, language }, async (pdf) => {
+    renderPdf({ title: t('permit'), language }, async (pdf) => {
       for (const license of licenses) {
         drawPermit(pdf, license, { language, isDemo: settings.mode === 'demo' });
         // Lets card checks in between the pages.
@@ -30,5 +30,5 @@ export const printBatch: Action<typeof api.printBatch> = async (
       }
     }),
   );
-  return { fileName: `${fileName}.pdf`, content };
+  return { fileName: `${t('fileName')}.pdf`, content };
 };

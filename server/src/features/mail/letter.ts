@@ -1,4 +1,4 @@
-import type { Language } from '@fishing-permits/domain/languages';
+import type { Words } from '@fishing-permits/domain/words';
 
 /** Plain text, so that what users wrote stays text. Paragraphs that are null are left out. */
 export interface Message {
@@ -6,5 +6,5 @@ export interface Message {
   paragraphs: (string | null)[];
 }
 
-/** One mail in every language. */
-export type Letter = Record<Language, Message>;
+/** One mail, worded once its reader's language is known. */
+export type Letter = (t: Words<'mail'>) => Message;

@@ -2,6 +2,7 @@
 import { hash } from 'node:crypto';
 import type { Language } from '@fishing-permits/domain/languages';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
+import { wordsIn } from '@fishing-permits/domain/words';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import { KEEP_DAYS, mailQueue } from './deliver-mail.ts';
@@ -60,7 +61,7 @@ export function queueMail(
   trx: Trx,
   { letter, ...envelope }: Envelope & { letter: Letter },
 ): Promise<void> {
-  return queueMessage(context, trx, envelope, letter[envelope.language]);
+  return queueMessage(context, trx, envelope, letter(wordsIn(envelope.language, 'mail')));
 }
 
 /** Cancels what is still queued for an address, and empties its demo mailbox. */

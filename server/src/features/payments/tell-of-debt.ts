@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import { queueMail } from '../mail/queue-mail.ts';
 import { mailAdmins } from '../members/mail-admins.ts';
-import { DEBT_LETTERS, type DebtFacts } from './debt-letters.ts';
+import { type DebtFacts, type DebtNews, letterToAdmins, letterToBuyer } from './debt-letters.ts';
 import type { PaymentRow } from './payment-row.ts';
 
 async function factsOf(
@@ -30,7 +30,7 @@ export async function tellOfReturn(
   trx: Trx,
   context: Context,
   payment: PaymentRow,
-  { news, amountOre }: { news: 'delayed' | 'returned' | 'repaid'; amountOre: number },
+  { news, amountOre }: { news: DebtNews; amountOre: number },
 ): Promise<void> {
   const buyer = await trx
     .selectFrom('users')
@@ -38,7 +38,7 @@ export async function tellOfReturn(
     .where('id', '=', payment.userId)
     .executeTakeFirst();
   if (!buyer) return;
-  const letter = DEBT_LETTERS[news](await factsOf(trx, context, payment, amountOre));
+  const letter = letterToBuyer(news, await factsOf(trx, context, payment, amountOre));
   await queueMail(context, trx, { ...buyer, letter });
 }
 
@@ -54,6 +54,6 @@ export async function tellOfDebt(trx: Trx, context: Context, payment: PaymentRow
   const owedOre = debt.unsentOre + debt.waitingOre;
   await tellOfReturn(trx, context, payment, { news: 'delayed', amountOre: owedOre });
 
-  const letter = DEBT_LETTERS.toAdmins(await factsOf(trx, context, payment, owedOre));
+  const letter = letterToAdmins(await factsOf(trx, context, payment, owedOre));
   await mailAdmins(context, trx, payment.orgId, letter);
 }

@@ -2,9 +2,10 @@ import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { type Language, localize } from '@fishing-permits/domain/languages';
 import type { Line, Receipt } from '@fishing-permits/domain/receipt';
 import type { License } from '@fishing-permits/domain/schemas/license';
+import { wordsIn } from '@fishing-permits/domain/words';
 import { drawQrCode } from '../../pdf/draw-qr-code.ts';
 import { COLORS, contentWidth, MARGIN, type Pdf } from '../../pdf/render-pdf.ts';
-import { PERMIT_WORDS, permitLines } from './permit-words.ts';
+import { permitLines } from './permit-lines.ts';
 
 const QR_SIZE = 220;
 const GAP = 16;
@@ -34,15 +35,15 @@ export function drawPermit(
   license: License,
   { language, isDemo }: { language: Language; isDemo: boolean },
 ): void {
-  const words = PERMIT_WORDS[language];
+  const t = wordsIn(language, 'permit');
   const { area, product } = license.snapshot;
   pdf.addPage();
-  pdf.font('regular', 12).fillColor(COLORS.secondary).text(words.permit);
+  pdf.font('regular', 12).fillColor(COLORS.secondary).text(t('permit'));
   pdf.font('bold', 28).fillColor(COLORS.text).text(area.name);
   pdf.font('regular', 15).text(localize(product, language).name);
   pdf.font('bold', 12).fillColor(COLORS.danger);
-  if (license.status === 'revoked') pdf.moveDown(0.5).text(words.revoked);
-  if (isDemo) pdf.moveDown(0.5).text(words.demo);
+  if (license.status === 'revoked') pdf.moveDown(0.5).text(t('revoked'));
+  if (isDemo) pdf.moveDown(0.5).text(t('demo'));
   drawRule(pdf);
 
   const { page, y: top } = pdf;
@@ -50,7 +51,7 @@ export function drawPermit(
   const underQr = { width: QR_SIZE, align: 'center' } as const;
   drawQrCode(pdf, license.qrCode, { x: qrLeft, y: top - GAP / 2, size: QR_SIZE });
   pdf.font('regular', 9).fillColor(COLORS.secondary);
-  pdf.text(words.cardNumber, qrLeft, top + QR_SIZE - GAP / 2, underQr);
+  pdf.text(t('cardNumber'), qrLeft, top + QR_SIZE - GAP / 2, underQr);
   pdf.font('bold', 22).fillColor(COLORS.text).text(formatCardNumber(license.cardNumber), underQr);
   const qrBottom = pdf.y;
 
@@ -58,13 +59,13 @@ export function drawPermit(
   pdf.y = top;
   const width = qrLeft - MARGIN - GAP;
   drawFacts(pdf, permitLines(license, language), width);
-  pdf.font('regular', 9).fillColor(COLORS.secondary).text(words.carry, { width });
+  pdf.font('regular', 9).fillColor(COLORS.secondary).text(t('carry'), { width });
   if (pdf.page === page) pdf.y = Math.max(pdf.y, qrBottom);
   drawRule(pdf);
 
   const { rules } = localize(area, language);
   if (!rules) return;
-  pdf.font('bold', 12).fillColor(COLORS.text).text(words.rules).moveDown(0.4);
+  pdf.font('bold', 12).fillColor(COLORS.text).text(t('rules')).moveDown(0.4);
   pdf.font('regular', 10).text(rules.replaceAll('\t', ' '), { lineGap: 2 });
   drawRule(pdf);
 }

@@ -1,33 +1,10 @@
 import { type Language, localize } from '@fishing-permits/domain/languages';
 import type { Line, Receipt } from '@fishing-permits/domain/receipt';
 import type { License } from '@fishing-permits/domain/schemas/license';
+import { wordsIn } from '@fishing-permits/domain/words';
 import type { Settings } from '../../context.ts';
 import type { Message } from '../mail/letter.ts';
-import { PERMIT_WORDS, permitLines } from './permit-words.ts';
-
-const en = {
-  purchased: 'Your fishing permit for',
-  show: 'Show it in the app, which needs no coverage, or print the attached PDF.',
-  refunded: 'Refund for your fishing permit for',
-  onItsWay: 'The money goes back the way you paid. It can take some days to arrive.',
-};
-
-const WORDS: Record<Language, typeof en> = {
-  en,
-  sv: {
-    purchased: 'Ditt fiskekort för',
-    show: 'Visa det i appen, som inte behöver täckning, eller skriv ut bifogad PDF.',
-    refunded: 'Återbetalning av ditt fiskekort för',
-    onItsWay: 'Pengarna går tillbaka samma väg som du betalade. Det kan ta några dagar.',
-  },
-  de: {
-    purchased: 'Deine Angelkarte für',
-    show: 'Zeige sie in der App, die keinen Empfang braucht, oder drucke das angehängte PDF aus.',
-    refunded: 'Erstattung deiner Angelkarte für',
-    onItsWay:
-      'Das Geld geht auf dem Weg zurück, auf dem du bezahlt hast. Das kann einige Tage dauern.',
-  },
-};
+import { permitLines } from './permit-lines.ts';
 
 export interface Purchase {
   license: License;
@@ -44,14 +21,14 @@ function receiptAsText({ title, lines, note }: Receipt): string {
 }
 
 function aboutThePermit({ license, language, settings }: Purchase): Message['paragraphs'] {
-  const words = PERMIT_WORDS[language];
+  const t = wordsIn(language, 'permit');
   const { area, product } = license.snapshot;
   return [
-    settings.mode === 'demo' ? words.demo : null,
-    license.status === 'revoked' ? words.revoked : null,
+    settings.mode === 'demo' ? t('demo') : null,
+    license.status === 'revoked' ? t('revoked') : null,
     linesAsText([
-      { label: words.permit, value: `${localize(product, language).name}, ${area.name}` },
-      { label: words.cardNumber, value: license.cardNumber },
+      { label: t('permit'), value: `${localize(product, language).name}, ${area.name}` },
+      { label: t('cardNumber'), value: license.cardNumber },
       ...permitLines(license, language),
     ]),
   ];
@@ -59,12 +36,14 @@ function aboutThePermit({ license, language, settings }: Purchase): Message['par
 
 export function purchaseMessage(purchase: Purchase, receipt: Receipt | undefined): Message {
   const { license, language, settings } = purchase;
+  const t = wordsIn(language, 'mail');
+  const area = license.snapshot.area.name;
   return {
-    subject: `${WORDS[language].purchased} ${license.snapshot.area.name}: ${license.cardNumber}`,
+    subject: t('purchase.subject', { area, number: license.cardNumber }),
     paragraphs: [
       ...aboutThePermit(purchase),
-      `${WORDS[language].show}\n${settings.publicUrl}/licenses/${license.id}`,
-      PERMIT_WORDS[language].carry,
+      `${t('purchase.show')}\n${settings.publicUrl}/licenses/${license.id}`,
+      wordsIn(language, 'permit')('carry'),
       receipt ? receiptAsText(receipt) : null,
     ],
   };
@@ -72,8 +51,9 @@ export function purchaseMessage(purchase: Purchase, receipt: Receipt | undefined
 
 export function creditNoteMessage(purchase: Purchase, creditNote: Receipt): Message {
   const { license, language } = purchase;
+  const t = wordsIn(language, 'mail');
   return {
-    subject: `${WORDS[language].refunded} ${license.snapshot.area.name}`,
-    paragraphs: [WORDS[language].onItsWay, receiptAsText(creditNote), ...aboutThePermit(purchase)],
+    subject: t('refund.subject', { area: license.snapshot.area.name }),
+    paragraphs: [t('refund.onItsWay'), receiptAsText(creditNote), ...aboutThePermit(purchase)],
   };
 }

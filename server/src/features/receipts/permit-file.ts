@@ -1,10 +1,10 @@
 import type { Language } from '@fishing-permits/domain/languages';
 import type { License } from '@fishing-permits/domain/schemas/license';
+import { wordsIn } from '@fishing-permits/domain/words';
 import type { Context } from '../../context.ts';
 import { renderPdf } from '../../pdf/render-pdf.ts';
 import type { Attachment } from '../../providers/mail/mail-provider.ts';
 import { drawPermit, drawReceipt } from './draw-permit.ts';
-import { PERMIT_WORDS } from './permit-words.ts';
 import { readReceipts } from './read-receipts.ts';
 
 /** The printable permit, followed by its receipt and credit notes. */
@@ -13,12 +13,12 @@ export function permitFile(
   license: License,
   language: Language,
 ): Attachment {
-  const words = PERMIT_WORDS[language];
+  const t = wordsIn(language, 'permit');
   return {
-    fileName: `${words.fileName}-${license.cardNumber}.pdf`,
+    fileName: `${t('fileName')}-${license.cardNumber}.pdf`,
     async render() {
       const receipts = await readReceipts(db, license, language);
-      return renderPdf({ title: `${words.permit} ${license.cardNumber}`, language }, (pdf) => {
+      return renderPdf({ title: `${t('permit')} ${license.cardNumber}`, language }, (pdf) => {
         drawPermit(pdf, license, { language, isDemo: settings.mode === 'demo' });
         for (const receipt of receipts) drawReceipt(pdf, receipt);
       });

@@ -107,7 +107,7 @@ test('queued mail waits out a provider that is down, and can carry a permit', as
   const queued = {
     to: 'guest@example.com',
     language: 'sv',
-    letter: { sv: message, en: message, de: message },
+    letter: () => message,
     permitId,
   } as const;
   await server.db.transaction().execute((trx) => queueMail(server.context, trx, queued));

@@ -8,7 +8,7 @@ import { lockCatalogue } from '../catalogue/entries.ts';
 import { publishSeller } from '../catalogue/publish-areas.ts';
 import { mailAdmins } from '../members/mail-admins.ts';
 import { requireFreeOrgNumber } from './apply.ts';
-import { STATUS_LETTERS } from './letters.ts';
+import { statusLetter } from './letters.ts';
 
 export const listSellers: Action<typeof api.listSellers> = async ({ db }) => ({
   sellers: await db
@@ -48,10 +48,7 @@ export const setSellerStatus: Action<typeof api.setSellerStatus> = (
       subject: seller.name,
       happenedAt: context.now(),
     });
-    const letter = STATUS_LETTERS[status](
-      seller.name,
-      `${context.settings.publicUrl}/orgs/${orgId}`,
-    );
+    const letter = statusLetter(status, seller.name, `${context.settings.publicUrl}/orgs/${orgId}`);
     await mailAdmins(context, trx, orgId, letter);
     await publishSeller(trx, orgId);
     return {};

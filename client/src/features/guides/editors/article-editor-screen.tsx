@@ -7,7 +7,7 @@ import { unlessGone, useServerChange } from '@/data/api-query';
 import { useArticles } from '@/data/catalogue';
 import { syncNow, useSyncStatus } from '@/data/sync-status';
 import { RequireOperator } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
@@ -25,14 +25,13 @@ import { Markdown } from '../markdown';
 import { MissingGuideScreen } from '../synced';
 import { fieldIn, LanguageSections } from './language-sections';
 import { PictureUpload } from './picture-upload';
-import { strings } from './strings';
 
 const LIST = '/operator/articles';
 const BLANK = { title: '', summary: '', body: '', translations: {} };
 
 /** Without an `article`, the first save creates one under `id`. */
 function ArticleEditor({ id, article }: { id: string; article: Article | undefined }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guideEditor');
   const toast = useToast();
   const confirm = useConfirm();
   const [preview, setPreview] = useState<string>();

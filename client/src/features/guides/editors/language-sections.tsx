@@ -1,11 +1,9 @@
-import { type Language, LANGUAGES } from '@fishing-permits/domain/languages';
+import { type Language, LANGUAGE_DETAILS, LANGUAGES } from '@fishing-permits/domain/languages';
 import type { ReactNode } from 'react';
-import { LANGUAGE_NAMES } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Section } from '@/ui/group';
 import { VStack } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { strings } from './strings';
 
 /** A record's own fields are Swedish. */
 export function fieldIn<Field extends string>(
@@ -21,9 +19,9 @@ export function LanguageSections({
 }: {
   children: (language: Language) => ReactNode;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guideEditor');
   return LANGUAGES.map((language) => (
-    <Section key={language} title={LANGUAGE_NAMES[language]}>
+    <Section key={language} title={LANGUAGE_DETAILS[language].name}>
       <VStack gap="lg">
         {language !== 'sv' && <Text variant="secondary">{t('fallbackHint')}</Text>}
         {children(language)}

@@ -4,14 +4,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { syncNow } from '@/data/sync-status';
 import { RequireOperator } from '@/features/shell/guards';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { ArticleList, SpeciesList } from '../guide-lists';
-import { strings } from './strings';
 
 export function EditSpeciesListScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guideEditor');
   return (
     <RequireOperator>
       <Screen title={t('editSpecies')} backTo="/operator" width="page" onRefresh={syncNow}>
@@ -22,7 +21,7 @@ export function EditSpeciesListScreen(): ReactNode {
 }
 
 export function EditArticleListScreen(): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guideEditor');
   const write = (): void => router.push(`/operator/articles/${randomUUID()}`);
   return (
     <RequireOperator>

@@ -3,14 +3,13 @@ import ImageUp from 'lucide-react-native/icons/image-up';
 import type { ReactNode } from 'react';
 import { upload } from '@/data/api';
 import { useUpload } from '@/data/use-upload';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { pickPictures } from '@/platform/pick-pictures';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { useToast } from '@/ui/toast';
-import { strings } from './strings';
 
 interface PictureUploadProps {
   endpoint: typeof setSpeciesPicture | typeof setArticlePicture;
@@ -20,7 +19,7 @@ interface PictureUploadProps {
 }
 
 export function PictureUpload({ endpoint, id, children }: PictureUploadProps): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guideEditor');
   const toast = useToast();
   const replace = useUpload(pickPictures, async ({ content }) => {
     await upload(content, endpoint, { params: { id } });

@@ -1,5 +1,6 @@
 import { setSpeciesPicture, updateSpecies } from '@fishing-permits/domain/api/guides';
 import { type Species, SPECIES_TOPICS } from '@fishing-permits/domain/schemas/guides';
+import { hasSpeciesNames, NAME_FIELDS, speciesName } from '@fishing-permits/domain/species-name';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -9,7 +10,7 @@ import { useSpecies } from '@/data/catalogue';
 import { syncNow } from '@/data/sync-status';
 import { RequireOperator } from '@/features/shell/guards';
 import { useLanguage } from '@/i18n/language';
-import { useStrings } from '@/i18n/use-strings';
+import { useWords } from '@/i18n/use-words';
 import { FormNumber } from '@/ui/form/form-number';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
@@ -20,13 +21,10 @@ import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { useToast } from '@/ui/toast';
-import { NAME_FIELDS, speciesName } from '../species-name';
 import { SpeciesPicture } from '../species-picture';
-import { strings as guideStrings } from '../strings';
 import { MissingGuideScreen } from '../synced';
 import { fieldIn, LanguageSections } from './language-sections';
 import { PictureUpload } from './picture-upload';
-import { strings } from './strings';
 
 const splitNames = (text: string): string[] =>
   text.split(/[,;]/).flatMap((name) => name.trim() || []);
@@ -37,7 +35,7 @@ function OtherNames({
 }: {
   form: SchemaForm<InferType<typeof updateSpecies.body>>;
 }): ReactNode {
-  const t = useStrings(strings);
+  const t = useWords('guideEditor');
   const binding = { form, name: 'otherNames' } as const;
   const { onChange, ref, error } = useField(binding);
   useFieldWords(binding, { label: t('otherNames'), show: joinNames });
@@ -60,8 +58,7 @@ function OtherNames({
 }
 
 function SpeciesEditor({ species }: { species: Species }): ReactNode {
-  const t = useStrings(strings);
-  const topicLabel = useStrings(guideStrings);
+  const t = useWords('guideEditor');
   const toast = useToast();
   const form = useEditForm(updateSpecies.body, {
     defaultValues: species,
@@ -95,14 +92,16 @@ function SpeciesEditor({ species }: { species: Species }): ReactNode {
       <LanguageSections>
         {(language) => (
           <>
-            <FormText form={form} name={NAME_FIELDS[language]} label={t('name')} />
+            {hasSpeciesNames(language) && (
+              <FormText form={form} name={NAME_FIELDS[language]} label={t('name')} />
+            )}
             {SPECIES_TOPICS.map((topic) => (
               <FormText
                 key={topic}
                 form={form}
                 name={fieldIn(language, topic)}
                 kind="multiline"
-                label={topicLabel(topic)}
+                label={t(`speciesTopics.${topic}`)}
               />
             ))}
           </>
