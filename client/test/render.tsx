@@ -3,7 +3,7 @@ import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, useUnstableGlobalHref } from 'expo-router';
 import { getMockContext, type MockContextConfig } from 'expo-router/testing-library';
 import { type ComponentType, useEffect } from 'react';
-import { RootLayout } from '@/features/shell/root-layout';
+import { RootLayout } from '@/features/root/root-layout';
 import { setLanguage } from '@/i18n/language';
 import './device';
 

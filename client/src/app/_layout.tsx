@@ -1,3 +1,3 @@
-export { CrashScreen as ErrorBoundary } from '@/features/shell/crash-screen';
-export { RootLayout as default } from '@/features/shell/root-layout';
+export { CrashScreen as ErrorBoundary } from '@/features/root/crash-screen';
+export { RootLayout as default } from '@/features/root/root-layout';
 export { Loading as SuspenseFallback } from '@/ui/states';

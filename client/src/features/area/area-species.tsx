@@ -2,7 +2,7 @@ import type { Area } from '@fishing-permits/domain/schemas/area';
 import { speciesName } from '@fishing-permits/domain/species-name';
 import type { ReactNode } from 'react';
 import { useSpecies } from '@/data/catalogue';
-import { SpeciesPicture } from '@/features/guides/species-picture';
+import { SpeciesPicture } from '@/features/species/species-picture';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';

@@ -3,7 +3,7 @@ import type { Area } from '@fishing-permits/domain/schemas/area';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FavouriteButton } from '@/features/explore/favourites';
-import { placeOf } from '@/features/explore/place-of';
+import { regionOf } from '@/features/explore/region-of';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
@@ -39,7 +39,7 @@ export function AreaView({ area, isPreview = false, backTo = '/' }: AreaViewProp
   return (
     <Screen
       title={area.name}
-      subtitle={placeOf(area)}
+      subtitle={regionOf(area)}
       backTo={backTo}
       width="page"
       hero={area.photos.length > 0 ? <Carousel area={area} /> : undefined}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { SpeciesPicture } from '@/features/guides/species-picture';
+import { SpeciesPicture } from '@/features/species/species-picture';
 import { useWords } from '@/i18n/use-words';
 import { IconButton } from '@/ui/button';
 import { Card } from '@/ui/card';

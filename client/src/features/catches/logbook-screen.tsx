@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { type OwnCatchReport, useCatchReports } from '@/data/catch-reports';
 import { useLicenses } from '@/data/licenses';
 import { syncNow } from '@/data/sync-status';
-import { SpeciesPicture } from '@/features/guides/species-picture';
+import { SpeciesPicture } from '@/features/species/species-picture';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useFormat } from '@/i18n/format';
 import { useWords } from '@/i18n/use-words';

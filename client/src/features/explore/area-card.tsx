@@ -7,7 +7,7 @@ import { speciesName } from '@fishing-permits/domain/species-name';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { mediaUrl } from '@/data/api';
-import { SpeciesPicture } from '@/features/guides/species-picture';
+import { SpeciesPicture } from '@/features/species/species-picture';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/use-words';
@@ -18,7 +18,7 @@ import { Text } from '@/ui/text';
 import { themedStyles } from '@/ui/theme';
 import { radius, size, space } from '@/ui/tokens';
 import { FavouriteButton } from './favourites';
-import { placeOf } from './place-of';
+import { regionOf } from './region-of';
 
 interface AreaCardProps {
   area: ListedArea;
@@ -54,7 +54,9 @@ export const AreaCard = memo(function AreaCard({
             <Text variant={compact ? 'headline' : 'title'} heading={2}>
               {area.name}
             </Text>
-            <Text variant="secondary">{[placeOf(area), distance].filter(Boolean).join(' · ')}</Text>
+            <Text variant="secondary">
+              {[regionOf(area), distance].filter(Boolean).join(' · ')}
+            </Text>
           </View>
           <HStack justify="space-between" gap="xs" wrap>
             <SpeciesRow species={area.species} most={compact ? 2 : 4} />

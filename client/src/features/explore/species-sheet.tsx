@@ -4,7 +4,7 @@ import { speciesName } from '@fishing-permits/domain/species-name';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactNode, useMemo } from 'react';
-import { SpeciesPicture } from '@/features/guides/species-picture';
+import { SpeciesPicture } from '@/features/species/species-picture';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';

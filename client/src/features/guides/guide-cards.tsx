@@ -10,7 +10,7 @@ import { Picture } from '@/ui/picture';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/tokens';
 import { useIsWide } from '@/ui/use-is-wide';
-import { SpeciesPicture } from './species-picture';
+import { SpeciesPicture } from '@/features/species/species-picture';
 
 export const ARTICLE_PICTURE_RATIO = 16 / 9;
 

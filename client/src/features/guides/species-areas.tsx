@@ -1,6 +1,6 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useAreas } from '@/data/catalogue';
-import { placeOf } from '@/features/explore/place-of';
+import { regionOf } from '@/features/explore/region-of';
 import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
@@ -23,7 +23,7 @@ export function SpeciesAreas({ speciesId }: { speciesId: string }): ReactNode {
   return (
     <Group title={t('areas')}>
       {holding.slice(0, count).map((area) => (
-        <Row key={area.id} title={area.name} subtitle={placeOf(area)} href={`/areas/${area.id}`} />
+        <Row key={area.id} title={area.name} subtitle={regionOf(area)} href={`/areas/${area.id}`} />
       ))}
       {holding.length > count && (
         <Row

@@ -17,7 +17,7 @@ import { readableIn } from './find-guides';
 import { SpeciesGrid } from './guide-cards';
 import { lookalikesOf } from './lookalikes';
 import { SpeciesAreas } from './species-areas';
-import { SpeciesPicture } from './species-picture';
+import { SpeciesPicture } from '@/features/species/species-picture';
 import { MissingGuideScreen } from './synced';
 
 const TOPICS = SPECIES_TOPICS.filter((topic) => topic !== 'description');

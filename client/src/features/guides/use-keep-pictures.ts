@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { mediaUrl } from '@/data/api';
 import { useArticles, useSpecies } from '@/data/catalogue';
 import { useIsOnline } from '@/data/sync-status';
-import { smallPictureOf } from './species-picture';
+import { smallPictureOf } from '@/features/species/species-picture';
 
 /** Long enough for the first screen and its own pictures to have loaded. */
 const WAIT_MS = 8000;

@@ -2,7 +2,7 @@ import type { AreaSummary } from '@fishing-permits/domain/schemas/area';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { mediaUrl } from '@/data/api';
-import { placeOf } from '@/features/explore/place-of';
+import { regionOf } from '@/features/explore/region-of';
 import { Picture } from '@/ui/picture';
 import { Row } from '@/ui/row';
 import { space } from '@/ui/tokens';
@@ -12,7 +12,7 @@ export function AreaRow({ area }: { area: AreaSummary }): ReactNode {
   return (
     <Row
       title={area.name}
-      subtitle={placeOf(area)}
+      subtitle={regionOf(area)}
       href={`/areas/${area.id}`}
       leading={<Picture source={source} alt="" aspectRatio={4 / 3} style={styles.thumbnail} />}
     />

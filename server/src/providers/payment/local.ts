@@ -4,7 +4,6 @@ import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { json } from '../../db/columns.ts';
 import { batchedLookup } from '../../db/batched-lookup.ts';
 import type { Db } from '../../db/database.ts';
-import { notFound } from '../../http/errors.ts';
 import { describeLocalPayment, type LocalPayment, localReturns } from './local-payment.ts';
 import type {
   PaymentGateway,
@@ -41,7 +40,7 @@ function withRefund(
 function localProvider({ db, now }: LocalParts, account: string): PaymentProvider {
   async function confirm(id: string): Promise<ProviderPayment> {
     const [payment] = await findPayment(db, id);
-    if (payment?.account !== account) throw notFound();
+    if (payment?.account !== account) throw new Refusal('not_found');
     return describeLocalPayment(payment, now());
   }
 
@@ -64,7 +63,7 @@ function localProvider({ db, now }: LocalParts, account: string): PaymentProvide
           .selectAll()
           .where((eb) => eb.and({ id, account }))
           .forUpdate()
-          .executeTakeFirstOrThrow(notFound);
+          .executeTakeFirstOrThrow(() => new Refusal('not_found'));
         await trx
           .updateTable('localPayments')
           .set({ refunds: json(withRefund(payment, details, now())), changedAt: now() })

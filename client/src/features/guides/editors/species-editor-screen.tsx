@@ -21,7 +21,7 @@ import type { SchemaForm } from '@/ui/form/use-schema-form';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { useToast } from '@/ui/toast';
-import { SpeciesPicture } from '../species-picture';
+import { SpeciesPicture } from '@/features/species/species-picture';
 import { MissingGuideScreen } from '../synced';
 import { fieldIn, LanguageSections } from './language-sections';
 import { PictureUpload } from './picture-upload';

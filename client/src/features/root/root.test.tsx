@@ -4,7 +4,7 @@ import { IDS, sampleId, sampleMember, sampleProfile } from '@test/samples';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { setLanguage } from '@/i18n/language';
 import { Screen } from '@/ui/screen';
-import { RequireAdmin, RequireOperator } from './guards';
+import { RequireAdmin, RequireOperator } from '@/features/shell/guards';
 import { TabsLayout } from './tabs-layout';
 
 const tabs = ['index', 'map', 'guides', 'licenses', 'inspect', 'account'];
