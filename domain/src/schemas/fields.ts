@@ -13,6 +13,7 @@ import {
   type StringSchema,
 } from 'yup';
 import { LANGUAGES, type Translations, translationsFrom } from '../languages.ts';
+import { asciiEmail, normalizeEmail } from '../email-address.ts';
 import { isDay } from '../swedish-time.ts';
 
 export const LIMITS = { name: 100, line: 300, text: 20_000, password: 200 };
@@ -88,7 +89,17 @@ export const line = string().transform(tidyLine).max(LIMITS.line).required();
 export const name = line.max(LIMITS.name);
 export const optionalLine = line.transform(emptyAsNull).nullable().default(null);
 export const text = string().transform(tidyText).max(LIMITS.text).defined();
-export const email = line.transform(lowerCase).max(254).email();
+
+const asciiAddress = string().max(254).email();
+export const email = line
+  .transform((value: unknown) => (typeof value === 'string' ? normalizeEmail(value) : value))
+  .max(254)
+  .test({
+    name: 'email',
+    message: '${path} must be a valid email',
+    skipAbsent: true,
+    test: (value) => asciiAddress.isValidSync(asciiEmail(value)),
+  });
 
 export const phone = string()
   .transform((value: unknown) =>

@@ -1,4 +1,4 @@
-/** A code shows that its reader can open the address's mail. An address has one at a time. */
+/** A code shows that its reader can open the address's mail. An address has one at a time for each purpose. */
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Language } from '@fishing-permits/domain/languages';
 import {
@@ -27,6 +27,14 @@ const SHORT_CODES = { name: 'short-codes', tries: 6, perMinutes: 24 * 60 };
 const LETTERS = { name: 'codes', tries: 24, perMinutes: 24 * 60 };
 const COPIES = { name: 'code-copies', tries: 1, perMinutes: CODE_MINUTES };
 
+/** A code does only what its letter says. */
+export type Purpose = 'sign-up' | 'sign-in' | 'reset' | 'guest' | 'erase';
+
+interface Slot {
+  email: string;
+  purpose: Purpose;
+}
+
 interface Code {
   seed: string;
   isLong: boolean;
@@ -48,7 +56,7 @@ export function wrongCode(): Refusal {
 }
 
 /** A code that still works is sent again, so neither slow mail nor a stranger's request spoils it. */
-async function issueCode(context: Context, trx: Trx, email: string): Promise<Code> {
+async function issueCode(context: Context, trx: Trx, { email, purpose }: Slot): Promise<Code> {
   const now = context.now();
   await trx
     .deleteFrom('emailCodes')
@@ -59,13 +67,17 @@ async function issueCode(context: Context, trx: Trx, email: string): Promise<Cod
   const seed = newSecret();
   const code = await trx
     .insertInto('emailCodes')
-    .values({ email, seed, expiresAt })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ expiresAt }))
+    .values({ email, purpose, seed, expiresAt })
+    .onConflict((conflict) => conflict.columns(['email', 'purpose']).doUpdateSet({ expiresAt }))
     .returning(['seed', 'isLong'])
     .executeTakeFirstOrThrow();
   const isNew = code.seed === seed;
   if (!isNew || (await isWithinLimit({ ...context, db: trx }, SHORT_CODES, email))) return code;
-  await trx.updateTable('emailCodes').set({ isLong: true }).where('email', '=', email).execute();
+  await trx
+    .updateTable('emailCodes')
+    .set({ isLong: true })
+    .where((eb) => eb.and({ email, purpose }))
+    .execute();
   return { seed, isLong: true };
 }
 
@@ -73,14 +85,13 @@ async function issueCode(context: Context, trx: Trx, email: string): Promise<Cod
 export async function mailCode(
   context: Context,
   trx: Trx,
-  { email, language, purpose }: { email: string; language: Language; purpose: string },
+  { email, language, purpose }: Slot & { language: Language },
   write: (code: string, hasAccount: boolean) => Letter,
 ): Promise<void> {
-  const code = await issueCode(context, trx, email);
+  const code = await issueCode(context, trx, { email, purpose });
   const inTrx = { ...context, db: trx };
   const isDue =
-    (await isWithinLimit(inTrx, LETTERS, email)) ||
-    (await isWithinLimit(inTrx, COPIES, `${purpose} ${code.seed}`));
+    (await isWithinLimit(inTrx, LETTERS, email)) || (await isWithinLimit(inTrx, COPIES, code.seed));
   if (!isDue) return;
 
   const user = await trx
@@ -104,13 +115,13 @@ export async function mailCode(
 export async function checkCode(
   context: Context,
   request: FastifyRequest,
-  { email, code }: { email: string; code: string },
+  { email, purpose, code }: Slot & { code: string },
 ): Promise<(trx: Trx) => Promise<unknown>> {
   await throttle(context, CODE_TRIES, { request, email });
   const mailed = await context.db
     .updateTable('emailCodes')
     .set((eb) => ({ tries: eb('tries', '+', 1) }))
-    .where('email', '=', email)
+    .where((eb) => eb.and({ email, purpose }))
     .where((eb) => stillWorks(eb, context.now()))
     .returning(['seed', 'isLong'])
     .executeTakeFirstOrThrow(wrongCode);

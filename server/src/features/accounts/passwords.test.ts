@@ -36,6 +36,16 @@ test('a mailed code sets a new password, once, and ends every session', async ()
   await expect(api(accounts.resetPassword, { body })).rejects.toMatchObject({ code: 'wrong_code' });
 });
 
+test('a code that was mailed for one thing does no other', async () => {
+  const email = 'purpose@example.com';
+  await api(accounts.signUp, { body: { email, password: OLD, displayName: 'Åsa' } });
+  const code = await latestCode(server, email);
+  await createUser(server, { email });
+  await expect(
+    api(accounts.resetPassword, { body: { email, code, password: NEW } }),
+  ).rejects.toMatchObject({ code: 'wrong_code' });
+});
+
 test('no reply tells an address with an account from one without', async () => {
   async function repliesFor(email: string) {
     const replies = [];

@@ -25,7 +25,7 @@ export const forgotPassword: Action<typeof api.forgotPassword> = async (context,
 
 export const resetPassword: Action<typeof api.resetPassword> = async (context, call) => {
   const { body, request } = call;
-  const spendCode = await checkCode(context, request, body);
+  const spendCode = await checkCode(context, request, { ...body, purpose: 'reset' });
   const passwordHash = await hashPassword(body.password);
   await unthrottle(context, PASSWORD_TRIES, { request, email: body.email });
 

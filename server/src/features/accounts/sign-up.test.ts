@@ -62,6 +62,14 @@ test('sign-up, the mailed code and sign-in make an account, from input as people
   expect(JSON.stringify(kept.rows)).not.toMatch(new RegExp(`asa.berg|\\b${code}\\b`));
 });
 
+test('an address at a domain with å is one account in either spelling', async () => {
+  const [email, punycode] = ['kassor@fiskevård.example', 'kassor@xn--fiskevrd-f0a.example'];
+  await register(punycode);
+  const { token } = await confirm(email);
+  expect(await server.as(token).api(getMe)).toMatchObject({ email });
+  expect([await signsIn(email, OWN), await signsIn(punycode, OWN)]).toEqual([true, true]);
+});
+
 test('a short password is refused by its field', async () => {
   await expect(register(newAddress(), 'kort')).rejects.toMatchObject({
     code: 'invalid_input',

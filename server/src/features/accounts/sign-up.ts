@@ -49,7 +49,7 @@ export const signUp: Action<typeof api.signUp> = async (context, { body, languag
 };
 
 export const confirmEmail: Action<typeof api.confirmEmail> = async (context, { body, request }) => {
-  const spendCode = await checkCode(context, request, body);
+  const spendCode = await checkCode(context, request, { ...body, purpose: 'sign-up' });
   const chosenHash = body.password && (await hashPassword(body.password));
 
   return context.db.transaction().execute(async (trx) => {

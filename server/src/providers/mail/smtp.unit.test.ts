@@ -57,6 +57,17 @@ test('delivers a mail with its attachment, and a subject cannot add a header', a
 });
 
 test.for([
+  ['kassor@fiskevård.example', 'kassor@xn--fiskevrd-f0a.example'],
+  ['anna@straße.example', 'anna@xn--strae-oqa.example'],
+] as const)('mail to %s is addressed in ASCII, which every server takes', async ([to, ascii]) => {
+  expect(await smtp.send({ ...mail, to })).toBe('sent');
+  expect(received.at(-1)).toMatchObject({
+    recipients: [to],
+    source: expect.stringContaining(`To: ${ascii}`),
+  });
+});
+
+test.for([
   '550 5.1.1 The email account that you tried to reach does not exist',
   '550 5.1.10 RESOLVER.ADR.RecipientNotFound',
   '553 5.1.2 We were unable to find the recipient domain',
