@@ -8,7 +8,7 @@ import { normalizeEmail } from './email-address.ts';
 const ONLY_COM = ['gmail', 'googlemail', 'icloud'];
 const PROVIDERS = [...ONLY_COM, 'hotmail', 'outlook', 'yahoo', 'protonmail', 'bredband', 'comhem'];
 /** Real, though one slip from a provider. */
-const NEIGHBOURS = /^([^fghv]?mail|.?cloud|breiband)$/;
+const NEIGHBOURS = /^([^fghv]?mail|.?cloud|breiband|bredband2)$/;
 /** No country or registry has these. */
 const SLIPS_FOR_COM = /^(con|c[ilp]m|cmo|ocm|[vx]om|ccom|coom|com[emn])$/;
 /** Colombia, Cameroon and Oman, which are real anywhere but after a provider's name. */
