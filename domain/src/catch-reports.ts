@@ -32,7 +32,10 @@ export function isReportDue(
   );
 }
 
-/** A size that is more likely a slip than a record. The angler is asked, and may insist. */
+/**
+ * Whether a size is more likely a typing mistake than a record. The angler is asked, and may keep
+ * it.
+ */
 export function isUnlikelySize(
   { lengthCm, weightGrams }: Pick<ReportedCatch, 'lengthCm' | 'weightGrams'>,
   species: Pick<Species, 'maxLengthCm' | 'maxWeightGrams'>,
@@ -52,7 +55,7 @@ export interface SpeciesTotal {
   heaviestGrams: number;
 }
 
-/** The most caught first. A size that was never given is 0. */
+/** Sorted with the most caught species first. A size that was never reported is 0. */
 export function totalsBySpecies(reports: readonly Pick<CatchReport, 'catches'>[]): SpeciesTotal[] {
   const totals = new Map<string, SpeciesTotal>();
   for (const { speciesId, count, released, lengthCm, weightGrams } of reports.flatMap(

@@ -1,4 +1,7 @@
-/** How server and app tell what an edit changed, so that it overwrites nothing unseen. */
+/**
+ * Works out what an edit changed, so that it never overwrites a change that its author has not
+ * seen.
+ */
 import { dequal } from 'dequal/lite';
 import { mixed } from 'yup';
 import { id } from './schemas/fields.ts';
@@ -15,7 +18,7 @@ function isRecord(value: unknown): value is Values {
  */
 export const base = mixed(isRecord).nullable();
 
-/** Chosen by the caller. What is added twice with the same one is added once. */
+/** The caller chooses it. Two requests with the same id add only one thing. */
 export const requestId = id.optional();
 
 /** A record's fields by path. Each translated text is a field of its own. */
@@ -29,7 +32,7 @@ export function fieldsOf(values: Values | null, prefix = ''): Map<string, unknow
   );
 }
 
-/** Neither a list's order matters, nor whether an empty field is null or left out. */
+/** The order of a list does not matter, and an empty field may be null or left out. */
 function isSame(one: unknown, other: unknown): boolean {
   if (!Array.isArray(one) || !Array.isArray(other)) return dequal(one ?? null, other ?? null);
   const isWithin = (items: unknown[], all: unknown[]): boolean =>

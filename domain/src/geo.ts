@@ -67,7 +67,10 @@ export function distanceToAreaMeters(boundary: Boundary, point: Point): number {
   return isInside(boundary, point) ? 0 : distanceToEdgeMeters(boundary, point);
 }
 
-/** Flat geometry around `point`, which stays exact where a spherical triangle this thin does not. */
+/**
+ * Treats the earth as flat around `point`. Spherical formulas lose their precision on a triangle
+ * this thin.
+ */
 function nearestOnSegment(start: Point, end: Point, point: Point): Point {
   const lonWeight = Math.cos((point.lat * Math.PI) / 180) ** 2;
   const [dLon, dLat] = [end.lon - start.lon, end.lat - start.lat];

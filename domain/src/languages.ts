@@ -1,4 +1,7 @@
-/** Each has a catalogue in `domain/locales`. Its name is its own, so that any reader finds theirs. */
+/**
+ * Each language has a catalogue in `domain/locales`. It is named in itself, so that every reader
+ * can find theirs.
+ */
 export const LANGUAGE_DETAILS = {
   sv: { name: 'Svenska', locale: 'sv-SE' },
   en: { name: 'English', locale: 'en-GB' },

@@ -15,7 +15,7 @@ import { base64urlnopad, hex, utf8 } from '@scure/base';
 const VERSION = 1;
 const AT = { keyId: 1, orgId: 4, areaId: 20, productId: 36, start: 52, revision: 56, name: 58 };
 const SIGNATURE_BYTES = 64;
-/** What is left of a version 12 QR code at level M. */
+/** The room that is left for the name in a version 12 QR code at level M. */
 const MAX_NAME_BYTES = 58;
 
 export interface ProofFacts {
@@ -78,7 +78,10 @@ export function writeProof(qrPayload: string, facts: ProofFacts, signer: ProofSi
   return base64urlnopad.encode(concatBytes(body, signature));
 }
 
-/** Takes a proof apart without trusting it. Only the one spelling of a whole proof is read. */
+/**
+ * Takes a proof apart without checking its signature. It accepts only the exact encoding that the
+ * server writes.
+ */
 function readProof(qrPayload: string, proof: string): OfflineProof | Flaw {
   try {
     const bytes = base64urlnopad.decode(proof);
@@ -105,7 +108,7 @@ function readProof(qrPayload: string, proof: string): OfflineProof | Flaw {
   }
 }
 
-/** What a genuine proof says. */
+/** Checks a proof's signature, and gives the facts in it if it is genuine. */
 export function openProof(
   qrPayload: string,
   text: string,
@@ -122,7 +125,10 @@ export function openProof(
     : 'forged';
 }
 
-/** A phone's first check is ten times slower than the rest, unless the curve's tables are built. */
+/**
+ * Builds the curve's tables ahead of time. A phone's first check would otherwise be ten times
+ * slower than the rest.
+ */
 export function warmUpProofs(): void {
   ed25519.Point.BASE.multiplyUnsafe(BigInt(2));
 }

@@ -17,7 +17,10 @@ export interface Quote {
   closedDays: string[];
 }
 
-/** What a buyer who pays now gets. Null when it holds no open day, and so is not sold. */
+/**
+ * What a buyer who pays now would get. Null when the water is closed on every one of those days, so
+ * that it is not sold.
+ */
 export function quotePermit(product: ProductTerms, choice: StartChoice, now: Date): Quote | null {
   const period = permitPeriod(product, choice, now);
   if (!period) return null;

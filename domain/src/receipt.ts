@@ -19,17 +19,20 @@ export interface Line {
   value: string;
 }
 
-/** Worded once, so that the app, the mail and the PDF say the same. The total is the last line. */
+/** A receipt as the app, the mail and the PDF all show it. The total is the last line. */
 export interface Receipt {
   movementId: number;
-  /** The card number, and on a credit note a count after it. A restored database gives the same. */
+  /**
+   * The card number, which on a credit note is followed by a count. A restored database gives the
+   * same number.
+   */
   number: string;
   title: string;
   lines: Line[];
   note: string | null;
 }
 
-/** The lines that have something to say. */
+/** Leaves out the lines that have no value. */
 export function linesOf(pairs: [label: string, value: string | null | undefined][]): Line[] {
   return pairs.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }

@@ -5,10 +5,13 @@ import { type Match, matchWord, RANK } from './search/match-word.ts';
 export type { SearchableArea };
 
 const MIN_QUERY_LETTERS = 2;
-/** Words and letters past these are not read, which bounds the work of one query. */
+/** Anything past these limits is ignored, which bounds the work of one query. */
 const MAX_QUERY = { words: 8, letters: 120 };
 
-/** "Lake Vänern", "gädda i Jämtlands län", "Hecht bei Krokom": beside other words these need not match. */
+/**
+ * These need not match when the query has other words, as in "Lake Vänern", "gädda i Jämtlands län"
+ * or "Hecht bei Krokom".
+ */
 const FILLER_WORDS = new Set(
   'lake river see sjon kommun lan county i in im vid near nara bei nahe'.split(' '),
 );
@@ -36,7 +39,8 @@ export function createAreaSearch<Area extends SearchableArea>(
     if (!isSearchable(query)) return [];
     const costs = costsOf(index, wordsOf(query), areas.length);
 
-    // Grouping by cost is linear, where sorting every lake with pike would outlast a frame.
+    // Grouping by cost takes linear time. Sorting every lake that has pike would take longer than a
+    // frame.
     const byCost = new Map<number, Area[]>();
     areas.forEach((area, position) => {
       const cost = costs[position] ?? Infinity;

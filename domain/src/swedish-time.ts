@@ -30,7 +30,10 @@ export function swedishDay(instant: Date | string): string {
   return swedishDayAndTime(instant).slice(0, 10);
 }
 
-/** When Swedish clocks show `hour` on `day`. A skipped hour gives the next; a repeated one, its first. */
+/**
+ * The instant when Swedish clocks show `hour` on `day`. An hour that is skipped in spring gives the
+ * next one, and an hour that is repeated in autumn gives its first.
+ */
 export function swedishInstant(day: string, hour = 0): Date {
   const wallClockMs = Date.parse(day) + hour * HOUR_MS;
   return new Date(wallClockMs - offsetMs(wallClockMs - 2 * HOUR_MS));

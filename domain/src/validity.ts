@@ -70,7 +70,8 @@ function periodMs(
 function seasonAt({ from, to }: YearlyRange, day: string): { first: string; last: string } {
   const lastYear = Number(day.slice(0, 4)) + (day.slice(5) > to ? 1 : 0);
   const firstYear = lastYear - (from > to ? 1 : 0);
-  // 29 February is 1 March as a start, and 28 February as an end, in a year without it.
+  // In a year without 29 February, a season that starts then starts on 1 March, and one that ends
+  // then ends on 28 February.
   return {
     first: addDays(`${firstYear}-${from}`, 0),
     last: to === '02-29' ? addDays(`${lastYear}-03-01`, -1) : `${lastYear}-${to}`,

@@ -5,7 +5,7 @@ import type { Verdict } from './schemas/inspection.ts';
 import { swedishDay } from './swedish-time.ts';
 import { isClosed } from './validity.ts';
 
-/** Wide enough for a car park, a coarse outline and a poor fix. */
+/** The distance allows for a car park, a coarse outline and an inexact position. */
 const FAR_METERS = 2000;
 
 interface Surroundings {
@@ -15,7 +15,7 @@ interface Surroundings {
   now: Date;
 }
 
-/** What a Valid verdict should be read with. A warning never changes the verdict. */
+/** The warnings to show beside a Valid verdict. A warning never changes the verdict. */
 export function verdictWarnings(
   { result, license }: Verdict,
   { area, position, now }: Surroundings,

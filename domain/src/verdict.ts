@@ -56,7 +56,8 @@ function judgeUnrecognised(code: Code, evidence: Evidence): Verdict {
 
   const facts = openProof(code.qrPayload, code.proof, evidence.publicKeys);
   if (facts === 'unknown' && isOffline) {
-    // Spoiling a proof must not turn a permit that has ended into a doubt.
+    // Damaging the proof must not turn a revoked or expired permit into one that cannot be
+    // confirmed.
     const cached = record && judgeGenuine(record, evidence);
     return cached?.result === 'revoked' || cached?.result === 'expired' ? cached : UNCONFIRMED;
   }
@@ -67,7 +68,10 @@ function judgeUnrecognised(code: Code, evidence: Evidence): Verdict {
   return judgeGenuine(record ? reconcile(proven, record) : proven, evidence);
 }
 
-/** Revoked wins, then the higher revision, then `fresher`. The loser adds details that only it has. */
+/**
+ * Revoked wins, then the higher revision, then `fresher`. Details that only the other one has are
+ * kept.
+ */
 function reconcile(other: CheckedLicense | undefined, fresher: CheckedLicense): CheckedLicense {
   if (!other) return fresher;
   const otherWins =

@@ -41,7 +41,10 @@ export type BookPeriod = InferType<typeof period>;
 const compared = listOf(object({ label: plain, ore: integer, lastYearOre: integer }).required());
 const counted = listOf(object({ label: plain, count }).required());
 const dashboard = object({
-  /** Sales net of refunds and disputes. A year under way is set against last year to the same date. */
+  /**
+   * Sales with refunds and disputes taken off. A year that has not ended is compared with the same
+   * part of last year.
+   */
   weeks: compared,
   products: compared,
   areas: compared,

@@ -2,7 +2,7 @@ import { base } from '../edits.ts';
 import { article, articleFields, species, speciesFields } from '../schemas/guides.ts';
 import { endpoint, idParams, nothing } from './endpoint.ts';
 
-/** Room for the longest texts in three languages, and for their base. */
+/** Leaves room for the longest texts in every language, and for their copy in `base`. */
 const maxBodyBytes = 2 * 1024 * 1024;
 
 export const updateSpecies = endpoint({

@@ -12,7 +12,7 @@ import {
 import { inspectionResult, verdict } from '../schemas/inspection.ts';
 import { endpoint, idParams, orgParams } from './endpoint.ts';
 
-/** More than any QR code that a camera could be shown by mistake. */
+/** The limit is above any QR code that a camera could be shown by mistake. */
 const code = string().max(8000).defined();
 
 export const verifyCard = endpoint({
@@ -60,7 +60,9 @@ export const listInspectionLogs = endpoint({
   summary: 'List an organization’s checks, the latest first',
   access: 'member',
   params: orgParams,
-  query: object({ /** The `next` of the page before. */ after: id.optional() }),
+  query: object({
+    /** To get the next page, send the `next` of the previous one. */ after: id.optional(),
+  }),
   response: object({
     logs: listOf(inspectionLog.shape({ inspectorName: plain.nullable() })),
     next: id.nullable(),

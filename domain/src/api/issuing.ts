@@ -28,7 +28,10 @@ export const holder = object({
 }).required();
 export type Holder = InferType<typeof holder>;
 
-/** The field at fault, a repeat of an earlier row, or cells beyond the headings. */
+/**
+ * What is wrong with a row: one of its fields, that it repeats an earlier row, or that it has cells
+ * with no heading.
+ */
 export const rowFault = oneOf(['holderName', 'email', 'holderPhone', 'duplicate', 'columns']);
 
 const memberList = object({

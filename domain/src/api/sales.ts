@@ -33,14 +33,16 @@ export const listSales = endpoint({
   summary: 'List an organization’s licenses, the latest sold first',
   access: 'member',
   params: orgParams,
-  query: salesFilter.shape({ /** The `next` of the page before. */ after: id.optional() }),
+  query: salesFilter.shape({
+    /** To get the next page, send the `next` of the previous one. */ after: id.optional(),
+  }),
   response: object({
     licenses: listOf(sale),
-    /** These two cover every page. The sum is net of refunds. */
+    /** The count and the sum cover every page. The sum has refunds taken off. */
     count,
     sumOre: count,
     next: id.nullable(),
-    /** All of the organization's, for the filter. */
+    /** All of the organization's areas, for the filter to offer. */
     areas: listOf(object({ id, name: plain }).required()),
   }),
 });

@@ -44,7 +44,9 @@ export const listAuditEvents = endpoint({
   method: 'GET',
   path: '/orgs/:orgId/audit',
   summary: 'List who changed, issued, refunded or revoked what, the latest first',
-  query: object({ /** The `next` of the page before. */ after: count.optional() }),
+  query: object({
+    /** To get the next page, send the `next` of the previous one. */ after: count.optional(),
+  }),
   response: object({
     events: listOf(
       object({
@@ -95,7 +97,7 @@ export const findHostedFiles = endpoint({
   access: 'operator',
   query: object({
     q: line.optional(),
-    /** The `next` of the page before. */ skip: count.optional(),
+    /** To get the next page, send the `next` of the previous one. */ skip: count.optional(),
   }),
   response: object({ files: listOf(hostedFile), next: count.nullable() }),
 });

@@ -36,12 +36,12 @@ export type NamedShape = InferType<typeof namedShape>;
 
 export const mapFile = object({
   shapes: listOf(namedShape),
-  /** How many of the file's figures gave no shape, by cause. */
+  /** How many of the file's figures could not be used, for each reason. */
   skipped: object({ outsideSweden: count, openLines: count }).required(),
 });
 export type MapFile = InferType<typeof mapFile>;
 
-/** A product has the length of its own kind, and no other. */
+/** Only the length that belongs to the product's kind is kept. */
 function lengthOf<Length extends AnySchema>(kind: PermitProduct['kind'], length: Length): Length {
   return length.when('kind', ([given]) =>
     given === kind ? length.required() : length.transform(() => null),

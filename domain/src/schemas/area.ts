@@ -51,7 +51,10 @@ const areaPhoto = object({
 }).required();
 export type AreaPhoto = InferType<typeof areaPhoto>;
 
-/** What search, a card and a pin need. Every device holds these for the whole catalogue first. */
+/**
+ * The part of an area that search, a card and a pin need. A device syncs this for all areas before
+ * anything else.
+ */
 export const areaSummary = object({
   id,
   name,

@@ -1,7 +1,7 @@
 import { array, type InferType, object } from 'yup';
 import { count, day, name, oneOf, optionalLine, phone } from './fields.ts';
 
-/** What the buyer fills in. `purchaseFault` holds it against the chosen product. */
+/** What the buyer fills in. `purchaseFault` checks it against the chosen product. */
 export const purchaseDetails = object({
   startDate: day,
   startHour: count.max(23).nullable().default(null),

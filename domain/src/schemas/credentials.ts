@@ -2,11 +2,11 @@ import { string } from 'yup';
 import { LIMITS } from './fields.ts';
 
 export const CODE_DIGITS = 6;
-/** For an address that has had many codes in a day. */
+/** An address that has been sent many codes in a day gets codes of this length. */
 export const LONG_CODE_DIGITS = 12;
 export const CODE_MINUTES = 30;
 
-/** Never trimmed: a space is as good a character as any. */
+/** A password is never trimmed, because a space is as good a character as any. */
 export const password = string().max(LIMITS.password).required();
 export const newPassword = password.min(8);
 

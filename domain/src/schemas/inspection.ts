@@ -16,7 +16,7 @@ export type InspectionResult = InferType<typeof inspectionResult>;
 const earlierCheck = object({ checkedAt: timestamp, result: inspectionResult }).required();
 export type EarlierCheck = InferType<typeof earlierCheck>;
 
-/** The three latest, the latest first and each once. */
+/** Keeps the three latest checks, with the latest first and no repeats. */
 export function latestChecks(checks: EarlierCheck[]): EarlierCheck[] {
   const byTime = new Map(checks.map((check) => [Date.parse(check.checkedAt), check]));
   return [...byTime]
@@ -40,12 +40,12 @@ const recordDetails = object({
 
 /** What a check needs of a license, and all that an inspector's phone keeps. */
 export const licenseRecord = licenseFacts.concat(recordDetails).shape({
-  /** Of every code ever issued for the license, in both forms. */
+  /** The hashes of every code that was ever issued for the license, in both forms. */
   codeHashes: listOf(plain),
 });
 export type LicenseRecord = InferType<typeof licenseRecord>;
 
-/** The details are missing when only the code's own proof speaks for the license. */
+/** The details are missing when the license is known only from the proof in its QR code. */
 const checkedLicense = licenseFacts.concat(recordDetails.partial());
 export type CheckedLicense = InferType<typeof checkedLicense>;
 

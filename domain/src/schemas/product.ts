@@ -22,7 +22,10 @@ const dayOfYear = string()
     test: (value) => isDay(`2028-${value}`),
   });
 
-/** The same days every year, both ends included. It runs across New Year when `from` is the later. */
+/**
+ * The same days every year, with both ends included. If `from` is later than `to`, it runs across
+ * New Year.
+ */
 const yearlyRange = object({ from: dayOfYear, to: dayOfYear }).required();
 export type YearlyRange = InferType<typeof yearlyRange>;
 
@@ -33,7 +36,10 @@ export const productDates = {
   closedPeriods: listOf(yearlyRange).max(12),
 };
 
-/** What a product promises its buyer. A license keeps a copy. Only its kind's length is set. */
+/**
+ * What a product promises its buyer. A license keeps a copy. Of the lengths, only the one for its
+ * kind is set.
+ */
 export const productTerms = object({
   name,
   kind: oneOf(['hours', 'days', 'season']),

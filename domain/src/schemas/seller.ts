@@ -3,7 +3,10 @@ import { type InferType, object, string } from 'yup';
 import { count, flag, id, name, oneOf, plain, timestamp } from './fields.ts';
 import type { LicenseSnapshot } from './license.ts';
 
-/** However it is spaced, and also as a VAT number. A sole trader's personal number is one too. */
+/**
+ * Accepts any spacing, and a VAT number. A sole trader's personal number counts as an organization
+ * number.
+ */
 function tidyOrgNumber(value: unknown): unknown {
   if (typeof value !== 'string') return value;
   const digits = value.replace(/[\s.\-\u2010-\u2015]/g, '').replace(/^SE(\d{10})01$/i, '$1');
@@ -64,7 +67,10 @@ export const seller = sellerFacts.concat(sellerSettings).shape({
   hasPublished: flag,
   /** Failed refunds and disputes. */
   problemCount: count,
-  /** After a restore: until lost sales are rebuilt, and until an admin has checked the rest. */
+  /**
+   * Both are set by a restore. The first lasts until lost sales are rebuilt, and the second until
+   * an admin has checked the rest.
+   */
   salesWait: flag,
   mustCheckRestore: flag,
 });

@@ -6,7 +6,7 @@ export interface SearchableArea {
   name: string;
   municipality: string;
   county?: string;
-  /** In every language that the area should be found by. */
+  /** The names of its species in every language that search should know. */
   speciesNames: readonly string[];
 }
 

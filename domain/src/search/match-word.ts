@@ -1,13 +1,13 @@
 import type { AreaIndex } from './area-index.ts';
 import type { Entry, TermIndex } from './term-index.ts';
 
-/** The areas at `positions` answer a word at this cost. The lowest cost is listed first. */
+/** The areas at `positions` match a word at this cost. Matches with a lower cost are listed first. */
 export interface Match {
   cost: number;
   positions: number[];
 }
 
-/** Room between two ranks, in which a shorter name comes before a longer. */
+/** The distance between two ranks. Within it, a shorter name gets a lower cost than a longer one. */
 export const RANK = 128;
 
 const RANKS = {
@@ -16,18 +16,21 @@ const RANKS = {
   tags: { exact: 3, start: 5, inside: 9, typo: 11 },
 };
 const DROPPED_LETTER_RANK = 6;
-/** Among typos a commoner name comes first, up to this many namesakes. */
+/**
+ * Among matches with a typo, a name that more areas share comes first. More than this many count
+ * the same.
+ */
 const COMMON = 8;
 
 /** Shorter words would be found inside, or one letter from, nearly anything. */
 const SHORTEST = {
-  // The inside of a name's word is the inside of the name, and is found there.
+  // A match inside one of a name's words is also inside the whole name, so it is found there.
   nameWords: { inside: Infinity, typo: 4 },
   names: { inside: 2, typo: 3 },
   tags: { inside: 4, typo: 4 },
 };
 
-/** From this length, a word is more often a whole name less a letter than the inside of another. */
+/** A word this long is more often a whole name with a letter missing than a part of another name. */
 const WHOLE_NAME_LETTERS = 6;
 
 const FIELDS = ['names', 'nameWords', 'tags'] as const;
@@ -49,11 +52,13 @@ function typoMatches(entries: Entry[], field: Field, word: string): Match[] {
   if (field === 'tags') return entries.map(([, positions]) => ({ cost, positions }));
 
   return entries.flatMap(([term, positions]) => {
-    // A letter can be dropped in one way and mistyped in 25, so a dropped one explains most.
+    // There is one way to drop a letter and 25 ways to mistype it, so a dropped letter is the
+    // likeliest typo.
     const isLikely =
       field === 'names' && term.length === word.length + 1 && word.length >= WHOLE_NAME_LETTERS;
     const firstCost = isLikely ? DROPPED_LETTER_RANK * RANK : cost;
-    // One area of each name comes first, or sixty lakes called Långsjön would bury Lyngsjön.
+    // One area of each name is listed first. Otherwise sixty lakes called Långsjön would hide
+    // Lyngsjön.
     return [
       {
         cost: firstCost + Math.max(0, COMMON - positions.length),

@@ -10,7 +10,7 @@ export interface TermIndex {
   startingWith: (word: string) => Entry[];
   /** Terms that are one wrong, missing, extra or swapped letter away. */
   oneTypoFrom: (word: string) => Entry[];
-  /** Terms whose start is that near, for a word that is still being typed. */
+  /** Terms that begin one typo away from a word that is still being typed. */
   startingOneTypoFrom: (word: string) => Entry[];
 }
 
@@ -24,7 +24,8 @@ export function createTermIndex(positionsByTerm: ReadonlyMap<string, number[]>):
     containing: (word) => entries.filter((entry) => entry[0].includes(word)),
     startingWith,
     oneTypoFrom: (word) =>
-      // To the tree a swap is two edits, and allowing any two would match far too much.
+      // The tree counts a swap as two edits. Allowing any two edits would match far too much, so
+      // swaps are tried apart.
       [...tree.fuzzyGet(word, 1).keys(), ...swapsOf(word)].flatMap((term): Entry[] => {
         const positions = positionsByTerm.get(term);
         return positions && term !== word ? [[term, positions]] : [];
@@ -42,7 +43,7 @@ function swapsOf(word: string): string[] {
 }
 
 function startsOneTypoFrom(term: string, word: string): boolean {
-  // The first letter is taken on trust, which spares nearly every term the rest of the work.
+  // The first letter is assumed to be right, which rules out nearly every term at once.
   if (term[0] !== word[0]) return false;
   let at = 1;
   while (at < word.length && term[at] === word[at]) at += 1;

@@ -44,7 +44,10 @@ async function finishRestore(database: Database): Promise<void> {
   console.log(AFTER_RESTORE);
 }
 
-/** Safe while the service runs. The dump takes its name last, so a backup that has one is whole. */
+/**
+ * Can run while the service does. The dump gets its final name last, so a folder with that name in
+ * it is a whole backup.
+ */
 export async function backup(folder: string): Promise<void> {
   const env = readEnvironment(storageEnvironment);
   await using db = (await reachPostgres(env.DATABASE_URL)).db;
@@ -53,7 +56,8 @@ export async function backup(folder: string): Promise<void> {
   if ((await readdir(folder)).length > 0) throw new StartupError(`${folder} is not empty.`);
   await mkdir(join(folder, FILES));
 
-  // The database first: a file is stored before the row that names it.
+  // The database is copied before the files, because a file is always stored before the row that
+  // names it.
   const unfinished = join(folder, `${DUMP}.unfinished`);
   await runPostgresTool('pg_dump', env.DATABASE_URL, ['--format', 'custom', '--file', unfinished]);
   const files = await openFileStore(env);
@@ -83,7 +87,7 @@ export async function restore(folder: string): Promise<void> {
   }
 
   await db.schema.createSchema(UNFINISHED_RESTORE).ifNotExists().execute();
-  // The files first, so that a restore that fails can simply be run again.
+  // The files are restored first, so that a restore that fails can simply be run again.
   const files = await openFileStore(env);
   for (const key of await readdir(join(folder, FILES)))
     await files.put(key, await readFile(join(folder, FILES, key)));

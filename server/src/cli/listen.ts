@@ -17,10 +17,12 @@ export async function listen(app: FastifyInstance, host: string, port: number): 
 
 export function stopSignal(): Promise<void> {
   return new Promise((resolve) => {
-    // Not `once`: Ctrl-C arrives both from the terminal and from npm, and the second must not kill us.
+    // Ctrl-C arrives both from the terminal and from npm. With `once`, the second signal would kill
+    // the process.
     process.on('SIGINT', () => resolve());
     process.on('SIGTERM', () => resolve());
-    // The launcher in `bin` was killed. Its channel alone must not keep us running.
+    // The channel closes if the launcher in `bin` is killed. An open channel must not keep the
+    // process alive by itself.
     process.on('disconnect', resolve);
     process.channel?.unref();
   });

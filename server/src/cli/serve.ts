@@ -7,7 +7,7 @@ import { readEnvironment } from './environment.ts';
 import { listen, stopSignal } from './listen.ts';
 import { openRealContext, realEnvironment } from './real-context.ts';
 
-/** Stops in the opposite order: requests are finished first, then jobs, then the database. */
+/** Things stop in the opposite order to their start: first requests, then jobs, then the database. */
 export async function serve(): Promise<void> {
   const env = readEnvironment(realEnvironment);
   await using running = new AsyncDisposableStack();

@@ -31,7 +31,7 @@ export async function createApp(context: Context, routes: Route[]): Promise<Fast
     done(null, text),
   );
 
-  // The route's pattern rather than its URL, which may hold a name, an address or a token.
+  // Logs the route's pattern rather than its URL, which may hold a name, an address or a token.
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
     request.log.info(

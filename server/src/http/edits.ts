@@ -22,7 +22,10 @@ export function checkEdit<Edit extends { base?: Values | null }>(
   throw new Refusal('edit_conflict', { saved });
 }
 
-/** The id of what a request adds to its owner. A repeat gets the same, and nobody can pick another's. */
+/**
+ * The id for something that a request adds. A repeated request gets the same id, and no caller can
+ * produce another owner's.
+ */
 export function idFor(ownerId: string, requestId: string = randomUUID()): string {
   const digits = hash('sha256', ownerId + requestId);
   return digits.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');

@@ -1,7 +1,10 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-/** A lost or refused connection, a shutdown, a deadlock or too many clients: worth trying again. */
+/**
+ * A lost or refused connection, a shutdown, a deadlock and too many clients may all pass, so the
+ * caller should try again.
+ */
 const PASSING_FAULT =
   /^(ECONN|EPIPE|ETIMEDOUT|08|40|53|57)|Connection terminated|timeout exceeded when trying to connect|not queryable/;
 

@@ -8,7 +8,7 @@ import { requireUploadAccess } from './upload-access.ts';
 
 export const MEDIA_PATH = '/media/uploads/';
 
-/** All that is ever stored. None of these can hold a script that a page would run. */
+/** These are the only types that are stored. None of them can hold a script that a page would run. */
 export const MEDIA_TYPES = {
   webp: 'image/webp',
   jpg: 'image/jpeg',

@@ -1,4 +1,4 @@
-/** Whose an upload is, and who may fetch it. */
+/** Finds the seller that an upload belongs to, and decides who may fetch it. */
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { sql } from 'kysely';
 import type { Context } from '../context.ts';

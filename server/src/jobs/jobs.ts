@@ -80,7 +80,8 @@ export async function openJobs(database: Database, allJobs: Job[], log: Logger):
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
   await boss.start();
   for (const { name, schedule } of allJobs) {
-    // A scheduled job never overlaps or piles up, and its next run is its retry.
+    // Only one run of a scheduled job is queued at a time. It is not retried, since it will run
+    // again anyway.
     await boss.createQueue(
       name,
       schedule ? { ...QUEUE, policy: 'exclusive', retryLimit: 0 } : QUEUE,

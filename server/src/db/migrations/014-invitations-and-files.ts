@@ -11,7 +11,7 @@ export const invitationsAndFiles = [
   `alter table invitations drop column token_digest, alter column token_digests set not null`,
   `create index on invitations using gin (token_digests)`,
 
-  // For finding whose an upload is by its address.
+  // These find the area that an upload belongs to, by the upload's address.
   `create index on areas using gin (photos jsonb_path_ops)`,
   `create index on area_files (url)`,
 

@@ -39,7 +39,7 @@ export async function readDraft(db: Db, { orgId, id }: AreaCall['params']): Prom
   };
 }
 
-/** Makes admins take turns, without holding up a purchase that refers to the area. */
+/** Locks the area so that admins' edits take turns. The lock does not hold up purchases. */
 export async function lockDraft(trx: Trx, params: AreaCall['params']): Promise<AreaDraft> {
   await trx
     .selectFrom('areas')

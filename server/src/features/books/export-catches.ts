@@ -20,7 +20,10 @@ const COLUMNS = [
   'weight',
 ] as const;
 
-/** A row for each catch, and one for a report of none. Hours stand once, so that the column adds up. */
+/**
+ * Gives a row for each catch, and one for a report of no catch. A report's hours are on its first
+ * row only, so that the column adds up.
+ */
 export async function exportCatches(
   { db }: Context,
   { params, query, language }: Call<typeof exportCatchesCsv>,

@@ -8,7 +8,10 @@ import { COLORS, contentWidth, MARGIN, renderPdf } from '../../pdf/render-pdf.ts
 const QR_SIZE = 380;
 const TITLE_POINTS = 60;
 
-/** For the boat ramp, so in three languages at once, which is what fits. It shows no prices, which would go stale. */
+/**
+ * The poster hangs at the boat ramp, so it has three languages, which is as many as fit. It has no
+ * prices, because they change.
+ */
 export const printPoster: Action<typeof api.printPoster> = async ({ db, settings }, { params }) => {
   const { name, sellerName } = await db
     .selectFrom('areas')

@@ -19,7 +19,7 @@ interface DaySales {
 const WEEK = sql`case extract(isoyear from day) - extract(year from day)
   when -1 then 1 when 1 then 52 else extract(week from day) end`;
 
-/** `sales` are from `year` and the year before it. */
+/** `sales` must be from `year` and the year before it. */
 function compare(sales: DaySales[], year: number, labelOf: (row: DaySales) => string): Compared {
   const totals = new Map<string, Compared[number]>();
   for (const row of sales) {

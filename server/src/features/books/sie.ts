@@ -34,7 +34,10 @@ function quoted(text: string): string {
     .replace(/["”“]/g, '\\"')}"`;
 }
 
-/** Debit is positive. What the provider owes the seller is set against income and VAT, or a cost. */
+/**
+ * A debit is positive. One entry is what the provider owes the seller, and the others are income
+ * and VAT, or a cost.
+ */
 function entriesOf({
   kind,
   feeTo,

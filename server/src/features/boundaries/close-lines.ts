@@ -8,7 +8,10 @@ export interface Line<Owner> {
 }
 
 const MAX_GAP = 300 * METRE;
-/** Of the length. A wider gap is a line along one shore, not round the lake. */
+/**
+ * The largest gap that is closed, as a share of the line's length. With a wider gap, the line
+ * follows only one shore.
+ */
 const MAX_GAP_SHARE = 0.1;
 
 function distance(a?: Point64, b?: Point64): number {
@@ -61,14 +64,17 @@ function encloses(outer: Path64, inner: Path64): boolean {
   );
 }
 
-/** The waters that the lines go round, by the owner of the outer line. A ring inside one is an island. */
+/**
+ * Gives the waters that the lines go round, each under the owner of its outer line. A ring inside
+ * another is an island.
+ */
 export function closeLines<Owner>(lines: Line<Owner>[]): {
   waters: Map<Owner, Region>;
   openLines: number;
 } {
   const joined = joinPieces(lines.filter(({ path }) => path.length > 1));
   const openLines = joined.filter(({ path }) => !isRing(path)).length;
-  // With the shore left open, its islands would pass for lakes.
+  // If the shore itself is not closed, its islands would be taken for lakes.
   const [longest] = joined.toSorted((a, b) => lengthOf(b.path) - lengthOf(a.path));
   if (!longest || !isRing(longest.path)) return { waters: new Map(), openLines };
 
@@ -77,7 +83,7 @@ export function closeLines<Owner>(lines: Line<Owner>[]): {
     .map((ring) => ({ ...ring, area: Math.abs(Clipper.area(ring.path)), isWater: true }))
     .toSorted((a, b) => b.area - a.area);
   for (const ring of rings) {
-    // A second lap of the same shore is nearly as large, and no island.
+    // A second lap of the same shore is nearly as large as the first, and is not an island.
     const around = rings.findLast(
       (other) => other.area * 0.9 > ring.area && encloses(other.path, ring.path),
     );

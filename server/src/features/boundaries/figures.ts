@@ -16,7 +16,7 @@ const NAME_KEYS = [
   /^(?!_|.*(style|stroke|fill|icon|desc|type|id$))/i,
 ];
 
-/** A field called name, or else the first that holds words, such as a parcel's `trakt`. */
+/** Uses a field called name, or else the first field that holds words, such as a parcel's `trakt`. */
 function nameIn(properties: GeoJsonProperties): string | undefined {
   const words = Object.entries(properties ?? {}).filter(
     ([, value]) => typeof value === 'string' && /\p{L}\p{M}?\p{L}/u.test(value),

@@ -11,7 +11,7 @@ import { isNearSweden } from './near-sweden.ts';
 import { readLayers } from './read-layers.ts';
 import { merge, pointCount, regionOf, simplify, toBoundary, toGrid } from './region.ts';
 
-/** Of all shapes together, so that a phone can preview them and send any choice of them back. */
+/** The limit is for all shapes together, so that a phone can preview them and send any of them back. */
 const PREVIEW_POINTS = 30_000;
 const LEAST_POINTS = 20;
 

@@ -3,7 +3,7 @@ import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { digestOf } from '../../digest.ts';
 import type { Action } from '../../http/route.ts';
 
-/** The link is spent for everyone but the account that has the license, which may try again. */
+/** Once used, the link works only for the account that used it, so that a lost reply can be retried. */
 export const claimLicense: Action<typeof api.claimLicense> = (
   { db },
   { body, caller: { userId } },

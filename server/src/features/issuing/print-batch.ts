@@ -25,7 +25,7 @@ export const printBatch: Action<typeof api.printBatch> = async (
     renderPdf({ title: t('permit'), language }, async (pdf) => {
       for (const license of licenses) {
         drawPermit(pdf, license, { language, isDemo: settings.mode === 'demo' });
-        // Lets card checks in between the pages.
+        // Pausing between pages lets the server answer card checks meanwhile.
         await setImmediate();
       }
     }),

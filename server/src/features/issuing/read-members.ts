@@ -20,7 +20,7 @@ const HEADINGS = {
   phone: /^(mobil|mobile|mobiltelefon|telefon|tel|tfn|phone|holderphone)(nummer|nr|number)?\d?$/,
 };
 type Column = keyof typeof HEADINGS;
-/** A sum or a rule below the list must not get a permit. */
+/** A row with a sum or a line below the list must not get a permit. */
 const NO_NAME = /^\P{L}*$|^(summa|totalt?|antal)(?!\p{L})/iu;
 /** Titles and notes may stand above the headings. */
 const MAX_ROWS_ABOVE = 30;
@@ -54,7 +54,7 @@ function typedIn(cells: string[], { columnsOf }: Layout): Record<keyof Holder, s
       .map((index) => cells[index]?.trim())
       .find(Boolean) ?? '';
   const [name, firstName, lastName] = [cell('name'), cell('firstName'), cell('lastName')];
-  // Beside a column for one half of the name, "Namn" is the other half.
+  // If there is a column for one half of the name, a column headed "Namn" is the other half.
   const isWhole =
     !(firstName && lastName) && ` ${name} `.includes(` ${firstName || lastName || name} `);
   return {
@@ -67,7 +67,7 @@ function typedIn(cells: string[], { columnsOf }: Layout): Record<keyof Holder, s
   };
 }
 
-/** Blocks, so call it in a worker. */
+/** This blocks the thread, so call it in a worker. */
 export async function readMembers(content: Uint8Array): Promise<MemberList> {
   const [layout] = (await readTables(content))
     .flatMap(layoutOf)

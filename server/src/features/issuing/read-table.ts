@@ -12,7 +12,7 @@ const SEPARATORS = [';', '\t', ',', '|'];
 /** Every table that the file could be: each sheet of a workbook, or its text split at each separator. */
 export async function readTables(content: Uint8Array): Promise<Table[]> {
   if (isZip(content)) {
-    // Only to hold the workbook to the limit on unpacked size.
+    // The workbook is unpacked here only to check its unpacked size against the limit.
     unzip(content, /./);
     const sheets = await readXlsxFile(Buffer.from(content)).catch(() => {
       throw new Refusal('not_a_member_list');

@@ -21,7 +21,8 @@ export const acceptInvitation: Action<typeof api.acceptInvitation> = (
       .executeTakeFirstOrThrow(spent);
     const { id, orgId, role: offered, acceptedBy, senderId } = invitation;
     if (acceptedBy && acceptedBy !== userId) throw spent();
-    // A second try gives nothing more, and nobody gains by an invitation that they sent themselves.
+    // Accepting twice gives nothing more, and neither does an invitation that the user sent to
+    // themselves.
     if (acceptedBy || senderId === userId) {
       return trx
         .selectFrom('orgMemberships')

@@ -30,7 +30,8 @@ export const inviteMember: Action<typeof api.inviteMember> = async (
   };
 
   await context.db.transaction().execute(async (trx) => {
-    // Locked, so that an admin who is being removed cannot slip one past the pause.
+    // The seller is locked, so that an admin who is being removed cannot send an invitation that
+    // escapes being paused.
     const seller = await trx
       .selectFrom('orgMemberships')
       .innerJoin('organizations', 'organizations.id', 'orgId')

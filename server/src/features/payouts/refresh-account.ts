@@ -30,7 +30,7 @@ export async function refreshAccount(
   });
   if (!seller || !status.takesPayments) return;
 
-  // Cards work without it, and the nightly catch-up comes here again.
+  // A failure here is ignored, because cards work without it and the nightly catch-up tries again.
   await payments
     .registerSite(account, new URL(settings.publicUrl).hostname)
     .catch((err: unknown) =>

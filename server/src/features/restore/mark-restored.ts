@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { queueRepairs } from './repair.ts';
 
-/** Distrusts what may have changed since the database was saved, and starts the repair. */
+/** Ends whatever may have been revoked since the database was saved, and starts the repair. */
 export function markRestored({
   db,
   jobs,
@@ -14,7 +14,7 @@ export function markRestored({
       .updateTable('installation')
       .set({ epoch: sql`gen_random_uuid()` })
       .execute();
-    // Nothing tells which of these had been ended or spent.
+    // We cannot know which of these were ended or used after the backup, so all of them go.
     for (const table of ['sessions', 'emailCodes', 'signUps'] as const)
       await trx.deleteFrom(table).execute();
     await trx
@@ -26,7 +26,8 @@ export function markRestored({
         repairFrom: eb.fn.coalesce('repairFrom', 'caughtUpAt'),
       }))
       .execute();
-    // Nothing tells which debts were paid by hand since, so an admin decides about each.
+    // We cannot know which debts were paid by hand after the backup, so an admin decides about
+    // each.
     await trx.updateTable('debts').set({ retryAt: null }).execute();
     await queueRepairs({ db: trx, jobs });
   });

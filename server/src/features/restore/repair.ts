@@ -8,7 +8,7 @@ import { reconcileSeller } from '../payments/reconcile.ts';
 import { restoreLetter } from './letters.ts';
 
 const HOUR_MS = 3_600_000;
-/** After this long, a closed shop does more harm than a sale that may be missing. */
+/** After this long, keeping a seller's sales closed does more harm than a sale that may be missing. */
 const PATIENCE_MS = 6 * HOUR_MS;
 
 export function waitingSellers(db: Db): Promise<{ orgId: string; name: string }[]> {

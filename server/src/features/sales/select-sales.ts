@@ -7,7 +7,7 @@ import type { Tables } from '../../db/tables.ts';
 
 type Condition = RawBuilder<boolean>;
 
-/** The domain's `licenseState` as SQL. A test holds the two together. */
+/** This is `licenseState` from the domain, written as SQL. A test checks that the two agree. */
 function hasStatus(status: SalesFilter['status'], now: Date): Condition {
   const conditions: Record<NonNullable<typeof status>, Condition> = {
     paid: sql`status = 'paid'`,
@@ -53,7 +53,8 @@ export function selectSales(
   limit: number,
   after?: string,
 ): SelectQueryBuilder<Tables, 'licenses' | 'snapshots', Sale> {
-  // Picked from the index alone, since a search may pass over any number of licenses.
+  // The page is picked from the index alone, since a search may have to skip any number of
+  // licenses.
   const page = db
     .selectFrom('licenses')
     .select('id')

@@ -24,7 +24,7 @@ function fromDays(orgId: string, { from, to, areaId, status }: SalesFilter): Raw
   return sql`select count, sum_ore from daily_sales where ${sql.join(conditions, sql` and `)}`;
 }
 
-/** Rows that add up to the totals. Only a search has to look at licenses that have run out. */
+/** Gives rows that add up to the totals. Only a search has to read expired licenses one by one. */
 function partsOf(orgId: string, filter: SalesFilter, now: Date): RawBuilder<Totals> {
   const { status, q } = filter;
   if (q || status === 'active' || status === 'upcoming')

@@ -10,7 +10,7 @@ import { applicationLetter } from './letters.ts';
 const APPLICATIONS = { name: 'apply', tries: 10, perMinutes: 24 * 60 };
 const MAX_WAITING = 3;
 
-/** Only an approved seller holds its number, so a stranger's application blocks nobody. */
+/** Only an approved seller reserves its number, so a stranger who applies with it blocks nobody. */
 export async function requireFreeOrgNumber(db: Db, orgNumber: string): Promise<void> {
   const holder = await db
     .selectFrom('organizations')

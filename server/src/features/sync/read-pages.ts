@@ -18,7 +18,10 @@ interface Page<Row> {
   rows: Row[];
 }
 
-/** The head is read first, so the last page may claim all up to it even where rows were filtered out. */
+/**
+ * The feed's head is read before its rows. The last page can then end at the head, even if some
+ * rows were filtered out.
+ */
 async function readPage<Row extends { counter: number }>(
   db: Db,
   scope: string,

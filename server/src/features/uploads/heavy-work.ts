@@ -6,7 +6,7 @@ const MAX_WAITING = 16;
 
 const queue = pLimit(AT_ONCE);
 
-/** Takes turns with all other pictures, parsers and printouts of this process. */
+/** Runs `work` when it is its turn among this process's pictures, parsers and printouts. */
 export async function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
   if (queue.pendingCount >= MAX_WAITING) throw new Refusal('unavailable');
   return queue(work);

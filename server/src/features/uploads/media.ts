@@ -1,4 +1,4 @@
-/** Uploads as the rest of the server knows them: by their address. */
+/** Stores and deletes uploads. The rest of the server knows an upload only by its address. */
 import { hash, randomUUID } from 'node:crypto';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Context } from '../../context.ts';
@@ -41,7 +41,7 @@ export async function discardMedia({ jobs }: Context, db: Db, urls: string[]): P
   if (keys.length > 0) await jobs.enqueue(db, deleteMedia, { keys });
 }
 
-/** For `catch`, when what was just stored did not get its row. */
+/** Gives a `catch` handler that deletes files whose database row was refused. */
 export function discardOnFailure(
   context: Context,
   urls: string[],

@@ -12,7 +12,10 @@ const LIMITS = { heapMb: 384, seconds: 30 };
 /** Node's exit code for a script that cannot be loaded. Past a limit, it ends in other ways. */
 const NOT_LOADED = 1;
 
-/** A process and not a thread, since one large allocation in a full thread ends the whole server. */
+/**
+ * Uses a process rather than a thread, because a thread that runs out of memory can end the whole
+ * server.
+ */
 function ask<Result>(
   path: string,
   input: unknown,
