@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { type Language, LANGUAGES } from '../domain/src/languages.ts';
 import { addCatalogue, wordsIn } from '../domain/src/words.ts';
-import { palettes } from './src/ui/tokens.ts';
+import { palettes } from '../domain/src/tokens.ts';
 
 const APP_ID = process.env.APP_ID ?? 'se.fishingpermits.app';
 

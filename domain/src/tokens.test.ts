@@ -1,4 +1,5 @@
-import { palettes, tones } from './tokens';
+import { expect, test } from 'vitest';
+import { palettes, tones } from './tokens.ts';
 
 function luminance(hex) {
   const [red, green, blue] = [1, 3, 5]
