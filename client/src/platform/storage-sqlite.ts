@@ -117,7 +117,8 @@ async function openTable<Doc>(
     getAttachmentData: () => Promise.reject(new Error('This storage holds no attachments')),
 
     async cleanup(minimumDeletedTime) {
-      // On a full disk the next cleanup makes up for it. After a rejection RxDB would run no other.
+      // This fails on a full disk, and the next cleanup makes up for it. It must not reject, or
+      // RxDB would never clean up again.
       await run(purgeDeleted(layout, now() - minimumDeletedTime)).catch(() => undefined);
       return true;
     },

@@ -10,7 +10,7 @@ import { QueryState } from '@/ui/states';
 
 export interface AreaPageProps {
   area: AreaDraft;
-  /** Names the area to its endpoints. */
+  /** The path parameters that the area's endpoints take. */
   params: { orgId: string; id: string };
   /** The area's overview, which the other pages lead back to. */
   home: string;

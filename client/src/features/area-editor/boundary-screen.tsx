@@ -98,7 +98,7 @@ export const BoundaryScreen = areaPage(function BoundaryPage(page) {
         label={t('boundary')}
         around={imported?.shapes.map(({ geometry }) => geometry) ?? current}
         shapes={[
-          // Once the shapes are changed, what is saved stays in view behind them.
+          // Once the shapes have been changed, the saved boundary is still drawn behind them.
           ...(form.formState.isDirty ? current : []).map((geometry) => ({ geometry, muted: true })),
           ...leftOut.map(({ geometry }) => ({ geometry, muted: true })),
           ...shapes.map((geometry) => ({ geometry })),

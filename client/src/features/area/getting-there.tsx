@@ -7,7 +7,7 @@ import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { PLACE_ICONS, useNavigateTo } from './places';
 
-/** Past this many, choosing one takes the area's map. */
+/** With more places than this, the angler is better served by the area's map. */
 const MOST_PLACES = 4;
 
 /** An area's ramps and parking places, each one tap from the maps app. */

@@ -15,7 +15,7 @@ export const PLACE_ICONS = {
   other: MapPin,
 };
 
-/** With points in every language, since that is what maps apps read. */
+/** Uses decimal points in every language, since that is what maps apps read. */
 export function coordinatesOf({ lat, lon }: PointOfInterest): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
 }

@@ -12,7 +12,10 @@ type DownloadState =
 
 const ABSENT: DownloadState = { step: 'absent' };
 
-/** By address. It outlives the screen, so that a download goes on while the user looks around. */
+/**
+ * Downloads are kept by address, outside any screen, so that they go on while the user looks
+ * around.
+ */
 const states$ = new BehaviorSubject<Record<string, DownloadState>>({});
 
 function setState({ url }: RemoteFile, state: DownloadState): void {

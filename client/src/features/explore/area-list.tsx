@@ -15,7 +15,7 @@ interface AreaListProps {
   areas: ListedArea[];
   position: Point | null;
   isSearching: boolean;
-  /** When this changes the list answers another question, and starts again from its top. */
+  /** When this changes, the list shows the results of another search and scrolls back to its top. */
   question: string;
   header: ReactElement;
   empty: ReactElement;

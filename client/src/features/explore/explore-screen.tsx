@@ -22,7 +22,7 @@ export function ExploreScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isChoosingSpecies, setIsChoosingSpecies] = useState(false);
-  // The letter shows at once, and the cards follow when there is time.
+  // A typed letter shows at once. The cards are redrawn when there is time.
   const query = useDeferredValue(typed);
   const { areas, results } = useResults(query, filters);
   const count = t('waters', { count: results.length });

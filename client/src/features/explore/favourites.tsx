@@ -18,7 +18,7 @@ export function useFavouriteIds(): string[] {
 
 interface FavouriteButtonProps {
   area: { id: string; name: string };
-  /** Gives it a ground of its own, for use over a picture. */
+  /** Gives the button a background, for use over a picture. */
   floating?: boolean;
 }
 

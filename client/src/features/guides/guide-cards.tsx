@@ -14,7 +14,7 @@ import { SpeciesPicture } from '@/features/species/species-picture';
 
 export const ARTICLE_PICTURE_RATIO = 16 / 9;
 
-/** `path` is where a card leads, less the guide's id. */
+/** A card links to `path` followed by the guide's id. */
 export function SpeciesGrid({
   species,
   path = '/species',
@@ -81,7 +81,7 @@ export function ArticleGrid({
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
   plate: { paddingTop: space.md, paddingHorizontal: space.md },
-  // Half a small phone just holds "Regenbogenforelle".
+  // The margins leave just enough room for "Regenbogenforelle" in half of a small phone.
   names: { marginTop: -space.sm, marginHorizontal: -space.md },
   latin: { fontStyle: 'italic' },
 });

@@ -5,7 +5,10 @@ import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { Empty, Failure, Loading } from '@/ui/states';
 
-/** Shows `children` once the store is read and the catalogue is whole, so that "none" is true. */
+/**
+ * Shows `children` only once the whole catalogue has arrived, so that an empty list really means
+ * that there is none.
+ */
 export function WhenSynced({
   isRead,
   children,

@@ -7,7 +7,7 @@ import { api } from '@/data/api';
 import { findLicenseRecord } from '@/data/org-licenses';
 import { serverNow } from '@/platform/clock';
 
-/** How long a queue at the shore waits for the server when the cache has an answer. */
+/** How long the inspector waits for the server when the cache already has an answer. */
 const PATIENCE_MS = 2000;
 
 export interface Check extends Verdict {
@@ -59,7 +59,8 @@ export async function checkCode(
     show(offline);
   }
 
-  // What the cache cannot tell is worth the whole timeout, unless the network has just failed.
+  // If the cache has no answer, it is worth waiting the whole timeout, unless the network has just
+  // failed.
   const isUnconfirmed = offline.doubt === 'unconfirmed';
   let timer;
   if (!isOnline && !isUnconfirmed) showOffline();

@@ -81,7 +81,7 @@ function Result({ check, orgId, onClose }: Exit & { check: Check; orgId: string 
     logsOnLeaving,
   );
 
-  // As an effect, so that a slow write cannot close the next person's result.
+  // Leaving is done in an effect, so that a slow write cannot close the next person's result.
   const leave = useEffectEvent(onClose ?? leaveRoute);
   useEffect(() => {
     if (isLeaving && isLogged) leave();

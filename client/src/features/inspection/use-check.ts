@@ -6,7 +6,7 @@ import { type Check, checkCode } from './check-code';
 /** The cache answers sooner than this, and drawing a spinner first would only hold up its verdict. */
 const SPINNER_DELAY_MS = 250;
 
-/** With neither, the check is still under way. */
+/** When neither field is set, the check is still under way. */
 export interface Progress {
   check?: Check;
   failure?: unknown;

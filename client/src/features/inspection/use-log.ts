@@ -13,7 +13,10 @@ interface Log {
   log: () => Promise<void>;
 }
 
-/** One check's log. One that `isWanted` is written however the result is left. */
+/**
+ * Writes one check's log. If the log `isWanted`, it is written however the inspector leaves the
+ * result.
+ */
 export function useLog(body: Input<typeof putInspectionLog>['body'], isWanted: boolean): Log {
   const t = useWords('inspection');
   const confirm = useConfirm();

@@ -8,13 +8,16 @@ export interface Cluster {
   id: string;
   at: Point;
   count: number;
-  /** The zoom at which it falls apart. */
+  /** The zoom at which the cluster splits up. */
   opensAt: number;
 }
 
 /** Wide enough to keep names apart, which also holds a phone's screen to a few dozen markers. */
 const RADIUS_POINTS = 62;
-/** Markers this far outside the region, as a share of it, are already there when it is dragged. */
+/**
+ * Markers are also made this far outside the region, as a share of its size, so that they are ready
+ * when the map is dragged.
+ */
 const MARGIN = 0.25;
 
 /** Indexes the pins once, and gives a function for what a region shows. */

@@ -17,7 +17,8 @@ interface PinMarkerProps {
 export function PinMarker({ pin, isSelected, isNamed }: PinMarkerProps): ReactNode {
   const styles = useStyles();
   return (
-    // As much room above the disc as the name takes below it keeps the disc on its spot.
+    // The room above the disc equals the height of the name below it, which keeps the disc centred
+    // on its spot.
     <View style={[styles.target, isNamed && styles.named]}>
       <View
         style={[styles.disc, pin.icon ? styles.pin : styles.dot, isSelected && styles.selected]}

@@ -15,7 +15,7 @@ const MOST_LISTED = 50;
 
 interface RegionSheetProps {
   areas: readonly AreaSummary[];
-  /** Those that are drawn. One may have water in view though its pin is not. */
+  /** The areas whose outlines are drawn. An area may have water in view even though its pin is not. */
   outlined: readonly Area[];
   region: Region;
   onShowSweden: () => void;

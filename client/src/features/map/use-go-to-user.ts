@@ -4,7 +4,7 @@ import { type RefObject, useEffect, useRef, useState } from 'react';
 import { askForLocation } from '@/platform/location';
 import type { CanvasCamera } from '@/platform/map/canvas.types';
 
-/** The district when the map opens, and the water itself when the user asks. */
+/** The map opens on the user's district, and zooms to the water itself when they ask. */
 const ZOOM = { opening: 7.5, asked: 10.5 };
 
 interface GoToUser {
@@ -25,7 +25,7 @@ export function useGoToUser(
     if (!position || !isMapOpen || answered.current === timesAsked) return;
     answered.current = timesAsked;
     if (timesAsked > 0) camera.current?.moveTo(position, ZOOM.asked);
-    // A visitor who plans the trip from home wants to see Sweden.
+    // A visitor who is outside Sweden is planning a trip, and wants to see the whole country.
     else if (isInBounds(SWEDEN, position)) camera.current?.moveTo(position, ZOOM.opening);
   }, [camera, position, isMapOpen, timesAsked]);
 

@@ -10,7 +10,10 @@ interface WholeAreas {
   isComplete: boolean;
 }
 
-/** The stored areas behind `summaries`, with their outlines. The last answer stands until the next. */
+/**
+ * Reads the stored areas for `summaries`, with their outlines. It keeps its last answer until the
+ * next is ready.
+ */
 export function useWholeAreas(
   summaries: readonly AreaSummary[] | undefined,
 ): WholeAreas | undefined {

@@ -71,7 +71,7 @@ export function whereabouts(
   };
 }
 
-/** The best that any of `licenses` does for an angler at `area` right now. */
+/** How well the best of `licenses` covers an angler at `area` right now. */
 export function coverAt(area: Area, licenses: readonly License[], now: Date): Cover {
   const own = licenses
     .filter(({ areaId }) => areaId === area.id)

@@ -28,7 +28,7 @@ const NOTICE = (
 // The app works without them, so a script that fails to load must not take it down.
 const Chores = lazy(() => import('./chores').catch(() => ({ default: () => null })));
 
-/** A guest's first page does without their code. They stay after a sign-out, to tidy up. */
+/** A guest's first page need not load the chores. They keep running after a sign-out, to tidy up. */
 function ChoresOnceSignedIn(): ReactNode {
   const isSignedIn = useProfile() !== null;
   const [hasSignedIn, setHasSignedIn] = useState(isSignedIn);

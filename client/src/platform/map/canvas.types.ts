@@ -16,7 +16,10 @@ export interface Region {
   zoom: number;
 }
 
-/** An ordinary view on the map. So its text needs no map fonts, and screen readers reach it. */
+/**
+ * A marker is an ordinary view on the map, so its text needs no map fonts and screen readers can
+ * reach it.
+ */
 export interface CanvasMarker {
   id: string;
   at: Point;

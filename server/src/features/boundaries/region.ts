@@ -18,9 +18,12 @@ import { SWEREF_99_TM } from './coordinate-systems.ts';
 export type Region = Paths64;
 
 export const METRE = 100;
-/** Smaller than this is a sliver between two survey lines. */
+/** A part smaller than this is only a sliver between two survey lines. */
 const LEAST_AREA = 4 * METRE ** 2;
-/** About 40 kB on each phone. More is kept only where the area would be wrong without it. */
+/**
+ * This many points take about 40 kB on each phone. More are kept only if the area would be wrong
+ * without them.
+ */
 const USUAL_POINTS = 2000;
 const AREA_TOLERANCE = 0.005;
 
@@ -53,7 +56,7 @@ export function pointCount(region: Region): number {
 function thinned(region: Region, maxPoints: number): Region {
   let result = region;
   for (let tolerance = METRE / 4; pointCount(result) > maxPoints; tolerance *= 1.25) {
-    // Thinning can make a shore cross an island, which merging mends.
+    // Thinning can make a shore cross an island. Merging the rings afterwards mends that.
     const rings = Clipper.ramerDouglasPeuckerPaths(region, tolerance).filter(
       (ring) => Math.abs(Clipper.area(ring)) > tolerance ** 2,
     );
@@ -72,7 +75,10 @@ function childrenOf(node: PolyPath64): PolyPath64[] {
   return Array.from({ length: node.count }, (_, index) => node.child(index));
 }
 
-/** Each shore followed by its islands, the largest water first. A pond on an island is a part too. */
+/**
+ * Gives each shore followed by its islands, with the largest water first. A pond on an island is a
+ * part of its own.
+ */
 export function partsOf(region: Region): Paths64[] {
   const partsIn = (land: PolyPath64): Paths64[] =>
     childrenOf(land).flatMap((water) => {

@@ -22,7 +22,10 @@ export async function lockCatalogue(trx: Trx): Promise<void> {
   await sql`select advance_sync_counter('catalogue', 0)`.execute(trx);
 }
 
-/** Moves the entries that changed to the end of the feed. What was never public gets no tombstone. */
+/**
+ * Moves the entries that changed to the end of the feed. An entry that was never public is not
+ * listed as removed.
+ */
 export async function writeEntries(
   trx: Trx,
   feed: Feed,

@@ -1,6 +1,9 @@
 import type { Db } from '../../db/database.ts';
 
-/** A scope is a catalogue feed or an organization's id. All its changes up to the head have committed. */
+/**
+ * A scope is a catalogue feed or an organization's id. Every change up to the head that this gives
+ * has been committed.
+ */
 export async function readHead(db: Db, scope: string): Promise<{ epoch: string; head: number }> {
   const { epoch, value } = await db
     .selectFrom('installation')

@@ -7,7 +7,7 @@ import { selectEntries, sortByKind } from './read-entries.ts';
 
 const lists = new WeakMap<Db, { state: string; list: CatalogueList }>();
 
-/** Rebuilt when the catalogue's counter has moved, whichever instance moved it. */
+/** The list is rebuilt when the catalogue's counter has moved, whichever instance moved it. */
 async function currentList(db: Db): Promise<CatalogueList> {
   const { epoch, head } = await readHead(db, 'catalogue');
   const state = `${epoch}:${head}`;

@@ -63,7 +63,7 @@ export async function publishAreas(trx: Trx, areaIds: string[]): Promise<void> {
   );
 }
 
-/** The same, after a change to the seller itself. */
+/** Publishes all of a seller's areas, after a change to the seller itself. */
 export async function publishSeller(trx: Trx, orgId: string): Promise<void> {
   await lockCatalogue(trx);
   const areas = await trx.selectFrom('areas').select('id').where('orgId', '=', orgId).execute();

@@ -13,12 +13,12 @@ type Row<Table extends keyof Tables> = Selectable<Tables[Table]>;
 
 /** An area as its seller has it now, listed or not. */
 export interface AreaState {
-  /** A draft may lack its place. */
+  /** A draft may have no boundary or centre yet. */
   area: Omit<Area, 'center' | 'boundary'> & Pick<Row<'areas'>, 'center' | 'boundary'>;
   published: boolean;
   /** Published, by a seller who is active. */
   listed: boolean;
-  /** Retired ones too. `area.products` has only those on sale. */
+  /** This includes retired products. `area.products` has only those on sale. */
   products: (PermitProduct & { snapshot: LicenseSnapshot })[];
 }
 
@@ -64,7 +64,7 @@ export async function readAreas(db: Db, areaIds: string[]): Promise<AreaState[]>
         .where('areaId', '=', id);
       return [
         jsonObjectFrom(org).$notNull().as('org'),
-        // The commonest first, which is also the alphabet's order.
+        // The values of `presence` sort alphabetically from the commonest to the rarest.
         jsonArrayFrom(species.orderBy('presence').orderBy('speciesId')).as('species'),
         jsonArrayFrom(points.orderBy('name').orderBy('id')).as('pointsOfInterest'),
         jsonArrayFrom(files.orderBy('title').orderBy('id')).as('files'),

@@ -5,7 +5,7 @@ import type { Job } from '../../jobs/jobs.ts';
 import { publishAreas } from '../catalogue/publish-areas.ts';
 import { REPORTED_CATCHES } from './reported-catches.ts';
 
-/** So that no total gives away one angler's catch or water. */
+/** A total from fewer anglers could give away one angler's catch or favourite water. */
 const MIN_ANGLERS = 5;
 const ROUND_TO = 5;
 const MONTHS_SHOWN = 12;

@@ -51,7 +51,7 @@ async function remindBatch(context: Context, trx: Trx): Promise<number> {
 
 export const remindOfReports: Job = {
   name: 'remind-of-reports',
-  // By day only, since most permits end at midnight.
+  // Reminders go out only in the daytime, since most permits end at midnight.
   schedule: '10 8-20 * * *',
   async run(context) {
     let reminded = BATCH_SIZE;

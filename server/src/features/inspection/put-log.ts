@@ -8,17 +8,23 @@ import { requireAccess } from '../../http/membership.ts';
 import type { Action, Answer } from '../../http/route.ts';
 import { judgeCode } from './judge-code.ts';
 
-/** More than a clock that is kept by the server's can run ahead between two contacts. */
+/**
+ * A device's clock follows the server's, and cannot get further ahead than this between two
+ * contacts.
+ */
 const TOLERATED_LEAD_MS = 60_000;
 
-/** A check cannot be later than its log's arrival. It is kept all the same, with the date it bore. */
+/**
+ * A check cannot be later than its log's arrival. A log that says so is kept, along with the date
+ * that it claimed.
+ */
 function dateCheck(claimed: string, now: Date): { checkedAt: string; misdatedAs: string | null } {
   return Date.parse(claimed) > now.getTime() + TOLERATED_LEAD_MS
     ? { checkedAt: now.toISOString(), misdatedAs: claimed }
     : { checkedAt: claimed, misdatedAs: null };
 }
 
-/** Kept on the license, so that they reach every inspector's cache with it. */
+/** The latest checks are kept on the license, so that they reach every inspector's cache with it. */
 async function noteCheck(
   trx: Trx,
   { orgId, cardNumber, checkedAt, result: seen, serverResult }: Answer<typeof api.putInspectionLog>,

@@ -46,7 +46,7 @@ function ArticleEditor({ id, article }: { id: string; article: Article | undefin
   });
   const removal = useServerChange(() => api(deleteArticle, { params: { id } }).catch(unlessGone));
   useLeaveGuard(form.hasUnsavedChanges && !removal.isSuccess);
-  // In an effect, so that the guard has let go first.
+  // Leaving is done in an effect, so that the guard against leaving has been switched off first.
   useEffect(() => {
     if (removal.isSuccess) goBack(LIST);
   }, [removal.isSuccess]);
