@@ -7,7 +7,7 @@ import {
   startDateRange,
 } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
-import { useFormat } from '@/i18n/format';
+import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
 import { RadioList } from '@/ui/choices';
 import { Chip, Chips } from '@/ui/chips';
@@ -57,7 +57,7 @@ function HourField({ form, start, now }: StartFieldsProps): ReactNode {
 export function StartFields(props: StartFieldsProps): ReactNode {
   const { form, product, start, offerFor, now } = props;
   const t = useWords('checkout');
-  const format = useFormat();
+  const periodWords = usePeriodWords();
   const { onChange, error } = useField({ form, name: 'startDate' });
 
   const { quote, permitsLeft } = offerFor(start);
@@ -72,7 +72,7 @@ export function StartFields(props: StartFieldsProps): ReactNode {
     const seasons = seasonsOnSale(product, now);
     const options = seasons.map((season) => ({
       value: season.startDate,
-      label: format.days(season),
+      label: periodWords(season).whole,
     }));
     const chosen = seasons.find(({ validTo }) => validTo === quote?.period.validTo);
     return <RadioList label={t('season')} options={options} value={chosen?.startDate} {...notes} />;

@@ -3,7 +3,7 @@ import type { Area } from '@fishing-permits/domain/schemas/area';
 import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import { type ReactNode, useState } from 'react';
 import { useProductWords } from '@/features/area/product-words';
-import { useFormat } from '@/i18n/format';
+import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
@@ -20,7 +20,7 @@ interface SummaryProps {
 /** What the buyer gets and agrees to, before paying. */
 export function Summary({ area, product, quote, now }: SummaryProps): ReactNode {
   const t = useWords('checkout');
-  const format = useFormat();
+  const periodWords = usePeriodWords();
   const words = useProductWords();
   const [showsRules, setShowsRules] = useState(false);
 
@@ -32,9 +32,9 @@ export function Summary({ area, product, quote, now }: SummaryProps): ReactNode 
             <Row
               title={t('starts')}
               subtitle={new Date(quote.period.validFrom) <= now ? t('atPayment') : undefined}
-              value={format.dateTime(quote.period.validFrom)}
+              value={periodWords(quote.period).from}
             />
-            <Row title={t('ends')} value={format.dateTime(quote.period.validTo)} />
+            <Row title={t('ends')} value={periodWords(quote.period).to} />
           </>
         )}
         <Row

@@ -4,6 +4,7 @@ import { type CheckedLicense, latestChecks } from '@fishing-permits/domain/schem
 import type { ReactNode } from 'react';
 import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
+import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
 import { Facts } from '@/ui/facts';
 import { Group } from '@/ui/group';
@@ -19,7 +20,7 @@ export function LicenseFacts({
   area: Area | undefined;
 }): ReactNode {
   const t = useWords('inspection');
-  const format = useFormat();
+  const periodWords = usePeriodWords();
   const language = useLanguage();
   const terms = license.product ?? area?.products.find(({ id }) => id === license.productId);
   const product = terms && localize(terms, language);
@@ -30,8 +31,8 @@ export function LicenseFacts({
       facts={[
         [t('area'), license.areaName ?? area?.name],
         [t('product'), product?.name],
-        [t('validFrom'), format.dateTime(license.validFrom)],
-        [t('validTo'), format.dateTime(license.validTo)],
+        [t('validFrom'), periodWords(license).from],
+        [t('validTo'), periodWords(license).to],
         [t('condition'), product?.condition],
         [t('companions'), license.companions?.join(', ')],
         [product?.question, license.answer],

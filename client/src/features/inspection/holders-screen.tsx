@@ -7,7 +7,7 @@ import { useRecordsNamed, useRecordsValidOn } from '@/data/org-licenses';
 import { syncNow } from '@/data/sync-status';
 import { StateBadge } from '@/features/licenses/state-badge';
 import { RequireMember } from '@/features/shell/guards';
-import { useFormat } from '@/i18n/format';
+import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
 import { LongGroup } from '@/ui/long-group';
 import { Row } from '@/ui/row';
@@ -68,7 +68,7 @@ function Holders({
   nobody: string;
 }): ReactNode {
   const t = useWords('inspection');
-  const format = useFormat();
+  const periodWords = usePeriodWords();
   const now = useNow();
   if (!records) return <Loading />;
   return (
@@ -81,7 +81,7 @@ function Holders({
         <Row
           key={record.id}
           title={[record.holderName, ...record.companions].join(', ')}
-          subtitle={`${record.areaName}\n${format.days(record)}`}
+          subtitle={`${record.areaName}\n${periodWords(record).whole}`}
           trailing={<StateBadge state={licenseState(record, now)} />}
           href={`/inspection/result?code=${record.cardNumber}`}
         />

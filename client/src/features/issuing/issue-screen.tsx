@@ -18,8 +18,8 @@ import { useApiMutation, useApiQuery } from '@/data/api-query';
 import { useProductWords } from '@/features/area/product-words';
 import { DownloadRow } from '@/features/books/download-row';
 import { adminPage } from '@/features/seller/admin-page';
-import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
+import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
 import { DateField } from '@/ui/date-field';
 import { FormText } from '@/ui/form/form-text';
@@ -92,7 +92,7 @@ function IssueForm({
   products: [PermitProduct, ...PermitProduct[]];
 }): ReactNode {
   const t = useWords('issuing');
-  const format = useFormat();
+  const periodWords = usePeriodWords();
   const language = useLanguage();
   const words = useProductWords();
   const now = useNow();
@@ -121,7 +121,7 @@ function IssueForm({
       />
       <DateField
         label={t('startDate')}
-        hint={period && `${format.dateTime(period.validFrom)} – ${format.dateTime(period.validTo)}`}
+        hint={period && periodWords(period).whole}
         min={first}
         max={last}
         value={startDate}

@@ -18,8 +18,8 @@ import { StateBadge } from '@/features/licenses/state-badge';
 import { RefundSheet } from '@/features/payments/refund-sheet';
 import { Debts, isDebt } from '@/features/payouts/debts';
 import { adminPage } from '@/features/seller/admin-page';
-import { useFormat } from '@/i18n/format';
 import { useLanguage } from '@/i18n/language';
+import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
 import { Facts } from '@/ui/facts';
 import { Group } from '@/ui/group';
@@ -54,7 +54,7 @@ export const SoldLicenseScreen = adminPage(function SoldLicensePage({ orgId, id 
 
 function Details({ license }: { license: SoldLicense }): ReactNode {
   const t = useWords('issuing');
-  const format = useFormat();
+  const periodWords = usePeriodWords();
   const product = localize(license.snapshot.product, useLanguage());
   const [open, setOpen] = useState<keyof typeof SHEETS>();
   const OpenSheet = open && SHEETS[open];
@@ -71,8 +71,8 @@ function Details({ license }: { license: SoldLicense }): ReactNode {
         facts={[
           [t('water'), license.snapshot.area.name],
           [t('product'), product.name],
-          [t('validFrom'), format.dateTime(license.validFrom)],
-          [t('validTo'), format.dateTime(license.validTo)],
+          [t('validFrom'), periodWords(license).from],
+          [t('validTo'), periodWords(license).to],
           [t('phone'), license.holderPhone],
           [t('issuedTo'), license.issuedTo],
           [t('companions'), license.companions.join(', ')],

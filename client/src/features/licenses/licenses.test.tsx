@@ -88,7 +88,7 @@ test('the pass shows Swedish time and needs neither its area nor an answer from 
   });
   await goOffline();
   await open(DETAIL);
-  expect(await screen.findByText('2 Jul 2099, 00:00')).toBeVisible();
+  expect(await screen.findByText('Wed 1 Jul 2099, 24:00')).toBeVisible();
   expect(screen.getByText('Nils, Eva')).toBeVisible();
   expect(screen.getByText('At most three pike a day.')).toBeVisible();
   expect(screen.queryByText('Buy again')).toBeNull();

@@ -1,7 +1,7 @@
 import type { Period } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '@/i18n/format';
+import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
 import { HStack } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -17,13 +17,17 @@ export function PassField({ label, value }: { label: string; value: string }): R
 
 export function PeriodFields({ period }: { period: Period }): ReactNode {
   const t = useWords('licenses');
-  const format = useFormat();
+  const { from, to } = usePeriodWords()(period);
   return (
-    <HStack align="flex-start" justify="space-between" wrap>
-      <PassField label={t('validFrom')} value={format.dateTime(period.validFrom)} />
-      <PassField label={t('validTo')} value={format.dateTime(period.validTo)} />
+    <HStack align="flex-start" wrap>
+      <View style={styles.half}>
+        <PassField label={t('validFrom')} value={from} />
+      </View>
+      <View style={styles.half}>
+        <PassField label={t('validTo')} value={to} />
+      </View>
     </HStack>
   );
 }
 
-const styles = StyleSheet.create({ field: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ field: { maxWidth: '100%' }, half: { flex: 1, minWidth: 140 } });

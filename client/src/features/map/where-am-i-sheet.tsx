@@ -4,6 +4,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type ReactNode, useMemo } from 'react';
 import { useLicenses } from '@/data/licenses';
 import { useFormat } from '@/i18n/format';
+import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
 import { askForLocation, type Fix } from '@/platform/location';
 import { Banner } from '@/ui/banner';
@@ -126,7 +127,7 @@ function Answer({ areas, position, accuracyMeters }: AnswerProps): ReactNode {
 
 function CoverBanner({ cover }: { cover: Cover }): ReactNode {
   const t = useWords('map');
-  const format = useFormat();
+  const periodWords = usePeriodWords();
   if (!('license' in cover))
     return (
       <Banner
@@ -135,7 +136,7 @@ function CoverBanner({ cover }: { cover: Cover }): ReactNode {
       />
     );
   const { kind, license } = cover;
-  const time = format.dateTime(kind === 'upcoming' ? license.validFrom : license.validTo);
+  const time = periodWords(license)[kind === 'upcoming' ? 'from' : 'to'];
   return (
     <Banner
       tone={kind === 'covered' ? 'valid' : 'warning'}

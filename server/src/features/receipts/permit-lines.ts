@@ -1,7 +1,7 @@
 import { type Language, localize } from '@fishing-permits/domain/languages';
+import { periodWords } from '@fishing-permits/domain/period-words';
 import { type Line, linesOf } from '@fishing-permits/domain/receipt';
 import type { License } from '@fishing-permits/domain/schemas/license';
-import { swedishDayAndTime } from '@fishing-permits/domain/swedish-time';
 import { wordsIn } from '@fishing-permits/domain/words';
 
 function dayAndMonth(dayOfYear: string): string {
@@ -13,13 +13,14 @@ export function permitLines(license: License, language: Language): Line[] {
   const t = wordsIn(language, 'permit');
   const product = localize(license.snapshot.product, language);
   const closed = product.closedPeriods.map(
-    ({ from, to }) => `${dayAndMonth(from)}–${dayAndMonth(to)}`,
+    (range) => `${dayAndMonth(range.from)}–${dayAndMonth(range.to)}`,
   );
+  const { from, to } = periodWords(license, language);
   return linesOf([
     [t('holder'), license.holderName],
     [t('companions'), license.companions.join(', ')],
-    [t('validFrom'), swedishDayAndTime(license.validFrom)],
-    [t('validTo'), swedishDayAndTime(license.validTo)],
+    [t('validFrom'), from],
+    [t('validTo'), to],
     [t('closed'), closed.join(', ')],
     [t('condition'), product.condition],
     [product.question ?? '', license.answer],

@@ -94,7 +94,7 @@ test('a purchase sends one mail in the buyer’s language, even when its job run
   expect(mail).toMatchObject([{ fileNames: [`fiskekort-${cardNumber}.pdf`] }]);
   for (const line of [
     `Kortnummer: ${cardNumber}`,
-    'Gäller till: 2027-07-02 00:30',
+    'Gäller till: fre 2 juli 2027, 00:30',
     'Totalt: 125,00 kr',
     'ingen rätt att fiska',
   ])
