@@ -65,6 +65,7 @@ export function giveCannedReplies() {
       catalogue: 0,
       areaDetails: 0,
       own: own?.digest ?? null,
+      guestOrders: [],
       orgs: own?.profile.memberships.map(({ orgId }) => ({ orgId, counter: 0 })) ?? [],
     };
   });

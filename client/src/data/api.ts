@@ -8,6 +8,7 @@ import {
 } from '@fishing-permits/domain/api/client';
 import type { Endpoint, Reply } from '@fishing-permits/domain/api/endpoint';
 import { readToken } from './account/session-state';
+import { orderWith } from './guest/order-state';
 import { send } from './http/send';
 import { bytesOf, type HttpReply, type HttpRequest } from './http/transport';
 
@@ -20,12 +21,17 @@ export interface DownloadedFile {
   fileName: string | undefined;
 }
 
-async function sendSignedIn(request: Omit<HttpRequest, 'token'>): Promise<HttpReply> {
-  return send({ ...request, token: await readToken() });
+/** A request about a guest's license goes with that order's token, and any other with the session's. */
+async function sendSignedIn(
+  request: Omit<HttpRequest, 'token'>,
+  endpoint?: Endpoint,
+): Promise<HttpReply> {
+  const order = endpoint?.access === 'buyer' ? await orderWith(request.path.split('/')) : null;
+  return send({ ...request, token: order?.token ?? (await readToken()) });
 }
 
 export const api: ApiClient = createApiClient(
-  async (request) => (await sendSignedIn(request)).data,
+  async (request, endpoint) => (await sendSignedIn(request, endpoint)).data,
 );
 
 /** Sends a browser's `File`, or expo-file-system's, to an endpoint that takes an upload. */
@@ -45,11 +51,14 @@ export function download<E extends Endpoint>(
   endpoint: E,
   ...input: InputArgs<E>
 ): Promise<DownloadedFile> {
-  return downloadFrom(requestFor(endpoint, input[0]));
+  return downloadFrom(requestFor(endpoint, input[0]), endpoint);
 }
 
-export async function downloadFrom(request: ApiRequest): Promise<DownloadedFile> {
-  const { data, headers } = await sendSignedIn({ ...request, wantsFile: true });
+export async function downloadFrom(
+  request: ApiRequest,
+  endpoint?: Endpoint,
+): Promise<DownloadedFile> {
+  const { data, headers } = await sendSignedIn({ ...request, wantsFile: true }, endpoint);
   return {
     bytes: bytesOf(data),
     mimeType: headers.get('content-type')?.split(';')[0] ?? 'application/octet-stream',

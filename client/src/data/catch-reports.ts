@@ -1,9 +1,10 @@
 import { putCatchReport } from '@fishing-permits/domain/api/catch-reports';
 import type { CatchReport } from '@fishing-permits/domain/schemas/catch-report';
 import { combineLatest, map } from 'rxjs';
+import { watchLicenses } from './licenses';
 import { type QueuedWrite, watchWrites } from './outbox';
 import { liveHook } from './store/live-hook';
-import { catchReports, licenses, valuesOf } from './store/tables';
+import { catchReports, guestOrders, valuesOf } from './store/tables';
 
 type ReportWrite = QueuedWrite<typeof putCatchReport>;
 
@@ -14,10 +15,16 @@ export interface OwnCatchReport extends CatchReport {
 
 /** The server's list with this device's writes laid over it, the latest day first. */
 export const useCatchReports = liveHook(() =>
-  combineLatest([catchReports.watch(), watchWrites(putCatchReport), licenses.watch()]).pipe(
-    map(([stored, writes, ownLicenses]) => {
-      const areaIds = new Map(valuesOf(ownLicenses).map(({ id, areaId }) => [id, areaId]));
-      return overlay(valuesOf(stored), writes, areaIds);
+  combineLatest([
+    catchReports.watch(),
+    guestOrders.watch(),
+    watchWrites(putCatchReport),
+    watchLicenses(),
+  ]).pipe(
+    map(([stored, orders, writes, licenses]) => {
+      const areaIds = new Map(licenses.map(({ id, areaId }) => [id, areaId]));
+      const ofOrders = orders.flatMap(({ value }) => value.catchReports);
+      return overlay([...valuesOf(stored), ...ofOrders], writes, areaIds);
     }),
   ),
 );

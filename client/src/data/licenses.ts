@@ -1,13 +1,22 @@
 /** The permits on this device. They stay readable after the server has ended the session. */
 import type { License } from '@fishing-permits/domain/schemas/license';
-import { map } from 'rxjs';
+import { combineLatest, map, type Observable } from 'rxjs';
 import { ownerId, withSessionLock } from './account/session-state';
-import { keepLaterLicense } from './store/later-license';
+import { keepLaterLicense, latestLicenses } from './store/later-license';
 import { liveHook } from './store/live-hook';
-import { copiesOf, licenses, UNSYNCED, valuesOf } from './store/tables';
+import { copiesOf, guestOrders, licenses, UNSYNCED, valuesOf } from './store/tables';
 import { requestSync } from './sync/sync-requests';
 
-export const useLicenses = liveHook(() => licenses.watch().pipe(map(valuesOf)));
+/** The account's, and those bought here without one. An order that has joined the account is in both. */
+export function watchLicenses(): Observable<License[]> {
+  return combineLatest([licenses.watch(), guestOrders.watch()]).pipe(
+    map(([own, orders]) =>
+      latestLicenses(valuesOf(own), ...orders.map(({ value }) => value.licenses)),
+    ),
+  );
+}
+
+export const useLicenses = liveHook(watchLicenses);
 
 /** Undefined while the store is read, and null if the device lacks it. */
 export function useLicense(id: string): License | null | undefined {
@@ -18,8 +27,13 @@ export function useLicense(id: string): License | null | undefined {
 /** Keeps a permit that was just bought, unless its buyer has left the device meanwhile. */
 export async function storeLicense(license: License): Promise<void> {
   await withSessionLock(async () => {
-    if (license.userId !== (await ownerId.read())) return;
-    await licenses.put(copiesOf([license], UNSYNCED), keepLaterLicense);
+    const order = await guestOrders.get(Object(license).orderId ?? '');
+    if (order) {
+      const value = { ...order.value, licenses: latestLicenses(order.value.licenses, [license]) };
+      await guestOrders.put([{ ...order, value }]);
+    } else if (license.userId && license.userId === (await ownerId.read())) {
+      await licenses.put(copiesOf([license], UNSYNCED), keepLaterLicense);
+    }
   });
   requestSync();
 }

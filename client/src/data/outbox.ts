@@ -3,12 +3,13 @@ import type { Input } from '@fishing-permits/domain/api/client';
 import type { Reply } from '@fishing-permits/domain/api/endpoint';
 import { type ErrorCode, Refusal } from '@fishing-permits/domain/api/refusal';
 import type { MangoQuerySelector } from 'rxdb';
-import { map, type Observable, of, switchMap } from 'rxjs';
+import { combineLatest, map, type Observable, of, switchMap } from 'rxjs';
 import { profile, userId$, withSessionLock } from './account/session-state';
+import { orderWith } from './guest/order-state';
 import { noteUnsentCount } from './outbox/lost-writes';
 import { addWrite, queueAgain, type WriteEndpoint, type WriteInput } from './outbox/rows';
 import { liveHook } from './store/live-hook';
-import { outbox, type OutboxRow } from './store/tables';
+import { guestOrders, outbox, type OutboxRow } from './store/tables';
 import { requestSync } from './sync/sync-requests';
 
 export { lostWriteCount } from './outbox/lost-writes';
@@ -26,16 +27,27 @@ export interface QueuedWrite<E extends WriteEndpoint> {
   queuedAt: string;
 }
 
+/** A write about a guest's license goes with that order's token, whoever is signed in. */
+async function senderOf({
+  params,
+  body,
+}: {
+  params: { id: string };
+  body?: unknown;
+}): Promise<string> {
+  const [earlier] = body ? [] : await outbox.find({ recordId: params.id });
+  const licenseId: unknown = Object(body ?? earlier?.request.body).licenseId;
+  const sender = (await orderWith([params.id, licenseId]))?.id ?? (await profile.read())?.userId;
+  if (!sender) throw new Refusal('unauthenticated');
+  return sender;
+}
+
 /** Resolves once the write is on the disk. Rejects if it could not be stored: show that. */
 export async function queueWrite<E extends WriteEndpoint>(
   endpoint: E,
   input: WriteInput<E>,
 ): Promise<void> {
-  await withSessionLock(async () => {
-    const signedIn = await profile.read();
-    if (!signedIn) throw new Refusal('unauthenticated');
-    await addWrite(signedIn.userId, endpoint, input);
-  });
+  await withSessionLock(async () => addWrite(await senderOf(input), endpoint, input));
   requestSync();
 }
 
@@ -58,7 +70,7 @@ function watchOwnRows(selector: MangoQuerySelector<OutboxRow>): Observable<Outbo
   );
 }
 
-/** The signed-in user's writes to the endpoint's records, deletions included, newest first. */
+/** The user's and the guest orders' writes to the endpoint's records, deletions included, newest first. */
 export function watchWrites<E extends WriteEndpoint>({ path }: E): Observable<QueuedWrite<E>[]> {
   const toWrite = (row: OutboxRow): QueuedWrite<E> => {
     const { id: key, recordId: id, request, state, reply, refusal, queuedAt } = row;
@@ -66,7 +78,11 @@ export function watchWrites<E extends WriteEndpoint>({ path }: E): Observable<Qu
     // oxlint-disable-next-line typescript/no-unsafe-type-assertion -- `queueWrite` checked it against the endpoint
     return write as QueuedWrite<E>;
   };
-  return watchOwnRows({ route: path }).pipe(
+  return combineLatest([userId$, guestOrders.watch(), outbox.watch({ route: path })]).pipe(
+    map(([userId, orders, rows]) => {
+      const senders = [userId, ...orders.map(({ id }) => id)];
+      return rows.filter((row) => senders.includes(row.userId));
+    }),
     map((rows) => rows.map(toWrite).sort((a, b) => b.queuedAt.localeCompare(a.queuedAt))),
   );
 }

@@ -7,7 +7,7 @@ export const putCatchReport = endpoint({
   method: 'PUT',
   path: '/catch-reports/:id',
   summary: 'File or correct a catch report, under an id that the device picks',
-  access: 'user',
+  access: 'buyer',
   params: idParams,
   body: catchReportInput,
   response: catchReport,
@@ -17,7 +17,7 @@ export const deleteCatchReport = endpoint({
   method: 'DELETE',
   path: '/catch-reports/:id',
   summary: 'Delete one of the caller’s catch reports',
-  access: 'user',
+  access: 'buyer',
   params: idParams,
   response: nothing,
 });
@@ -26,7 +26,7 @@ export const listCatchReports = endpoint({
   method: 'GET',
   path: '/catch-reports',
   summary: 'List the caller’s own catch reports, the latest day first',
-  access: 'user',
+  access: 'buyer',
   response: object({ reports: listOf(catchReport) }),
 });
 

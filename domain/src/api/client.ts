@@ -7,7 +7,12 @@ type Loose<Fields> = Partial<Fields> & {
 
 export type Input<E extends Endpoint> = { [P in keyof Checked<E>]: Loose<Checked<E>[P]> };
 
-export type InputArgs<E extends Endpoint> = keyof Input<E> extends never ? [] : [Input<E>];
+/** An input that would hold only an empty query may be left out. */
+export type InputArgs<E extends Endpoint> = keyof Input<E> extends never
+  ? []
+  : { query: Record<never, never> } extends Input<E>
+    ? [Input<E>?]
+    : [Input<E>];
 
 export type ApiClient = <E extends Endpoint>(
   endpoint: E,

@@ -7,6 +7,6 @@ export const listLicenses = endpoint({
   method: 'GET',
   path: '/licenses',
   summary: 'List the caller’s own licenses',
-  access: 'user',
+  access: 'buyer',
   response: object({ licenses: listOf(license) }),
 });

@@ -9,7 +9,7 @@ export const listReceipts = endpoint({
   method: 'GET',
   path: '/licenses/:id/receipts',
   summary: 'Read a license’s receipt and credit notes, as its owner or the seller’s admin',
-  access: 'user',
+  access: 'buyer',
   params: idParams,
   query: inLanguage,
   response: object({
@@ -28,7 +28,7 @@ export const getPermitPdf = endpoint({
   method: 'GET',
   path: '/licenses/:id/pdf',
   summary: 'Download the printable permit and its receipts, as its owner or the seller’s admin',
-  access: 'user',
+  access: 'buyer',
   params: idParams,
   query: inLanguage,
   response: 'application/pdf',

@@ -2,7 +2,7 @@
  * A device asks for `syncHeads`, and pulls only the feeds whose head differs from its own copy.
  * A feed is paged on a counter that is handed out in commit order, so no change is skipped.
  */
-import { type InferType, object } from 'yup';
+import { type InferType, object, string } from 'yup';
 import { area, areaSummary } from '../schemas/area.ts';
 import { catchReport } from '../schemas/catch-report.ts';
 import { count, flag, id, listOf, oneOf, plain, timestamp } from '../schemas/fields.ts';
@@ -14,6 +14,9 @@ import { endpoint, orgParams } from './endpoint.ts';
 
 /** How long after its end a license stays in inspectors' caches. */
 export const INSPECTION_CACHE_DAYS = 400;
+
+/** So many of a guest's orders keep a sync that finds nothing new under 1 KB. */
+export const ORDERS_PER_SYNC = 8;
 
 /** The version of the documents that the server gives. */
 const version = count;
@@ -31,6 +34,8 @@ const heads = object({
   areaDetails: count,
   /** A digest of the caller's own records. Null for a guest. */
   own: plain.nullable(),
+  /** A digest of each order that was asked about. The order's token gives its records. */
+  guestOrders: listOf(plain),
   orgs: listOf(object({ orgId: id, counter: count }).required()),
 }).required();
 export type SyncHeads = InferType<typeof heads>;
@@ -52,6 +57,14 @@ export const syncHeads = endpoint({
   path: '/sync',
   summary: 'Learn which feeds have changed. A session adds the private ones',
   access: 'public',
+  query: object({
+    /** The ids of a guest's orders, with commas between them. */
+    orders: string().test('ids', '${path} must be a few ids with commas between them', (text) =>
+      listOf(id)
+        .max(ORDERS_PER_SYNC)
+        .isValidSync(text?.split(',') ?? []),
+    ),
+  }),
   response: heads,
 });
 

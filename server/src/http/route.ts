@@ -6,13 +6,17 @@ import { type Download, sendDownload } from './download.ts';
 import { checkInput, parseJson } from './input.ts';
 import { requireAccess } from './membership.ts';
 import { routeSchema } from './openapi.ts';
-import { authenticate, type Caller } from './session.ts';
+import { authenticate, authenticateBuyer, type Caller, type Guest } from './session.ts';
 
 const MAX_BODY_BYTES = 32 * 1024;
 
 /** A request whose access and input have been checked against its endpoint. */
 export type Call<E extends Endpoint> = Checked<E> & {
-  caller: E['access'] extends 'public' ? undefined : Caller;
+  caller: E['access'] extends 'public'
+    ? undefined
+    : E['access'] extends 'buyer'
+      ? Caller | Guest
+      : Caller;
   /** From `Accept-Language`. */
   language: Language;
   /** Its `body` is the text as it was sent. */
@@ -46,7 +50,10 @@ export function route<E extends Endpoint>(endpoint: E, action: NoInfer<Action<E>
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
         if (access === 'public') return;
-        const caller = await authenticate(context, request.headers.authorization);
+        const { authorization } = request.headers;
+        if (access === 'buyer')
+          return request.setDecorator('caller', await authenticateBuyer(context, authorization));
+        const caller = await authenticate(context, authorization);
         requireAccess(caller, access, request.params.orgId?.toLowerCase());
         request.setDecorator('caller', caller);
       },

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { batchedLookup } from '../db/batched-lookup.ts';
 import type { Db } from '../db/database.ts';
-import { readSessionToken, type Session, signSessionToken } from './session-token.ts';
+import { readToken, type Session, signSessionToken } from './session-token.ts';
 
 const SESSION_MS = 180 * DAY_MS;
 
@@ -19,6 +19,11 @@ const MEMBERSHIPS = sql<Profile['memberships']>`to_json(array(
 /** The signed-in user, read afresh for each request. */
 export interface Caller extends Profile {
   sessionId: string;
+}
+
+/** Whoever has the token of an order that was made without an account. */
+export interface Guest {
+  orderId: string;
 }
 
 export async function startSession({ db, keys, now }: Context, userId: string): Promise<string> {
@@ -57,13 +62,7 @@ const findSession = batchedLookup('sessions.id', (db) =>
     .select(MEMBERSHIPS.as('memberships')),
 );
 
-export async function authenticate(
-  { db, keys, now }: Context,
-  authorization = '',
-): Promise<Caller> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  const claimed = token && readSessionToken(keys, token);
-  if (!claimed) throw new Refusal('unauthenticated');
+async function openSession({ db, now }: Context, claimed: Session): Promise<Caller> {
   const sessionId = claimed.id;
 
   const [session] = await findSession(db, sessionId);
@@ -81,3 +80,14 @@ export async function authenticate(
   }
   return { ...profile, sessionId };
 }
+
+export async function authenticate(context: Context, authorization?: string): Promise<Caller> {
+  const claimed = readToken(context.keys, authorization);
+  if (!claimed || 'orderId' in claimed) throw new Refusal('unauthenticated');
+  return openSession(context, claimed);
+}
+
+export const authenticateBuyer: (
+  context: Context,
+  authorization?: string,
+) => Promise<Caller | Guest> = authenticate;

@@ -2,7 +2,7 @@ import type { Reply } from '@fishing-permits/domain/api/endpoint';
 import type { syncOwn } from '@fishing-permits/domain/api/sync';
 import { forgetDeliveredReports, resendLostWrites } from '../outbox/after-pull';
 import { keepLaterLicense } from '../store/later-license';
-import { catchReports, copiesOf, licenses } from '../store/tables';
+import { catchReports, copiesOf, licenses, valuesOf } from '../store/tables';
 import { keepOnlyOrgCaches } from './end-session';
 import { ownCheckpoint, ownerId, profile } from './session-state';
 
@@ -15,7 +15,8 @@ export async function storeOwn(own: OwnRecords): Promise<void> {
   await ownerId.set(userId);
 
   const previous = await ownCheckpoint.read();
-  if (previous && previous.epoch !== epoch) await resendLostWrites(userId, own.catchReports);
+  if (previous && previous.epoch !== epoch)
+    await resendLostWrites(userId, valuesOf(await catchReports.find()), own.catchReports);
 
   // A permit that a restored server lacks bears an older epoch, and so it stays.
   await licenses.put(copiesOf(own.licenses, epoch, version), keepLaterLicense);

@@ -1,6 +1,7 @@
 import { type ApiClient, createApiClient } from '@fishing-permits/domain/api/client';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { dropMembership, type Ending, endSession } from '../account/end-session';
+import { endOrderAccess } from '../guest/order-state';
 import { requestSync } from '../sync/sync-requests';
 import { type HttpReply, type HttpRequest, transmit } from './transport';
 
@@ -20,6 +21,7 @@ export async function send(request: HttpRequest): Promise<HttpReply> {
 async function obey({ code, reason }: Refusal, token: string, request: HttpRequest): Promise<void> {
   if (code === 'unauthenticated') {
     await endSession(token, ENDINGS[reason ?? ''] ?? 'refused');
+    await endOrderAccess(token, reason);
   }
   if (code === 'not_a_member') {
     const orgId = orgIdOf(request);

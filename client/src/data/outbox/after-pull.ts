@@ -2,14 +2,18 @@
 import { putCatchReport } from '@fishing-permits/domain/api/catch-reports';
 import type { CatchReport } from '@fishing-permits/domain/schemas/catch-report';
 import { deepEqual } from 'rxdb';
-import { catchReports, outbox, valuesOf } from '../store/tables';
+import { outbox } from '../store/tables';
 import { addWrite, queueAgain } from './rows';
 
 /** A restored server may have lost anything that it had accepted from this device. */
-export async function resendLostWrites(userId: string, restored: CatchReport[]): Promise<void> {
+export async function resendLostWrites(
+  userId: string,
+  known: CatchReport[],
+  restored: CatchReport[],
+): Promise<void> {
   await queueAgain({ userId, state: 'sent' });
   const queued = await outbox.find({ userId, route: putCatchReport.path });
-  for (const report of valuesOf(await catchReports.find())) {
+  for (const report of known) {
     const isSafe =
       queued.some(({ recordId }) => recordId === report.id) ||
       restored.some((other) => deepEqual(other, report));

@@ -1,6 +1,5 @@
 import { type ErrorCode, Refusal } from '@fishing-permits/domain/api/refusal';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
-import { ifStillSignedIn } from '../account/session-state';
 import { send } from '../http/send';
 import { outbox, type OutboxRow } from '../store/tables';
 import { noteUnsentCount } from './lost-writes';
@@ -13,8 +12,15 @@ const STOPS_DELIVERY: ErrorCode[] = ['unauthenticated', 'unavailable'];
 
 type Outcome = Pick<OutboxRow, 'state' | 'reply' | 'refusal'>;
 
-/** Sends the user's waiting writes, oldest first, and tells whether the server took any. */
-export async function deliverWrites(token: string, userId: string): Promise<boolean> {
+/**
+ * Sends a user's or a guest order's waiting writes, oldest first, and tells whether the server took
+ * any. `locked` runs a task under the session lock, or gives false if the sender has left.
+ */
+export async function deliverWrites(
+  token: string,
+  userId: string,
+  locked: (task: () => Promise<void>) => Promise<boolean | void>,
+): Promise<boolean> {
   const waiting = await outbox.find({ userId, state: 'waiting' });
   waiting.sort((a, b) => a.queuedAt.localeCompare(b.queuedAt));
 
@@ -23,7 +29,7 @@ export async function deliverWrites(token: string, userId: string): Promise<bool
     const outcome = await attempt(write, token);
     if (outcome === 'stop') break;
     if (outcome === 'later') continue;
-    if (!(await ifStillSignedIn(token, () => record(write, outcome)))) break;
+    if ((await locked(() => record(write, outcome))) === false) break;
     hasDelivered ||= outcome.state === 'sent';
   }
   return hasDelivered;

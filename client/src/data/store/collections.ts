@@ -34,7 +34,7 @@ export interface Versioned<Value = unknown> {
 export interface Copy<Value = unknown> extends Versioned<Value> {
   epoch: string;
   /** Filled in by the table that stores it. */
-  kind?: DocumentKind;
+  kind?: DocumentKind | 'guestOrder';
 }
 
 function defineCopies(name: string, former: Record<string, DocumentKind>): OpenCollection<Copy> {
@@ -64,6 +64,7 @@ export const state = defineCollection(
 export interface OutboxRow {
   /** The user and the path, so that a later write to a record replaces an earlier one. */
   id: string;
+  /** Whose token sends it: a user's id, or the id of a guest's order. */
   userId: string;
   /** The endpoint's path before it is filled in, such as `/catch-reports/:id`. */
   route: string;

@@ -10,3 +10,13 @@ export function keepLaterLicense<Row extends Versioned>(incoming: Row, stored: R
     known.status === 'revoked' ? next.revision > known.revision : next.revision >= known.revision;
   return isLater ? incoming : stored;
 }
+
+/** Each license once, in its latest state. Between equals, the later list wins. */
+export function latestLicenses(...lists: License[][]): License[] {
+  const byId = new Map<string, { value: License }>();
+  for (const value of lists.flat()) {
+    const known = byId.get(value.id);
+    byId.set(value.id, known ? keepLaterLicense({ value }, known) : { value });
+  }
+  return [...byId.values()].map(({ value }) => value);
+}

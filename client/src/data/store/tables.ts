@@ -5,7 +5,9 @@ import {
   documentVersion,
   upToDate,
 } from '@fishing-permits/domain/documents';
+import type { CatchReport } from '@fishing-permits/domain/schemas/catch-report';
 import type { LicenseRecord } from '@fishing-permits/domain/schemas/inspection';
+import type { License } from '@fishing-permits/domain/schemas/license';
 import type { Card, Checkpoint, Copy, OutboxRow, Versioned } from './collections';
 import * as collections from './collections';
 import type { OpenCollection } from './database';
@@ -63,6 +65,29 @@ export const articles = copiesIn(collections.catalogue, 'article');
 export const areas = copiesIn(collections.details, 'area');
 export const licenses = copiesIn(collections.own, 'license');
 export const catchReports = copiesIn(collections.own, 'catchReport');
+
+interface GuestRecords {
+  email: string | null;
+  keptAtMs: number;
+  /** What the server last said of the order's state. */
+  digest: string | null;
+  licenses: License[];
+  catchReports: CatchReport[];
+}
+export type GuestOrder = Copy<GuestRecords>;
+
+export const guestOrders = tableOf<Copy, GuestOrder>(collections.own, {
+  part: { kind: 'guestOrder' },
+  read({ version, ...row }) {
+    const stored: GuestRecords = Object(row.value);
+    const value = {
+      ...stored,
+      licenses: stored.licenses.map((license) => upToDate('license', license, version)),
+      catchReports: stored.catchReports.map((report) => upToDate('catchReport', report, version)),
+    };
+    return { ...row, version: Math.max(version, documentVersion()), value };
+  },
+});
 
 export const orgLicenses = tableOf<Card, Card<LicenseRecord>>(collections.cards, {
   mayLag: true,

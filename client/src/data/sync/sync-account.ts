@@ -14,7 +14,8 @@ export async function syncAccount(token: string, heads: SyncHeads): Promise<void
   const userId = (await profile.read())?.userId;
   const isSameUser = await ifStillSignedIn(token, () => pruneSentWrites(heads.serverTime));
   if (!userId || !isSameUser) return;
-  if (await deliverWrites(token, userId)) await pullOwn(token, { retriesRefused: false });
+  const hasDelivered = await deliverWrites(token, userId, (task) => ifStillSignedIn(token, task));
+  if (hasDelivered) await pullOwn(token, { retriesRefused: false });
 
   for (const org of heads.orgs) await pullOrg(token, heads, org).catch(ignoreEndedAccess);
 }

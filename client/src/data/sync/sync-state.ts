@@ -4,7 +4,7 @@ import { deviceValue } from '../device-value';
 import { UNREAD } from '../store/tables';
 
 /** What the server last said that is no user's own. */
-export type Contact = Omit<SyncHeads, 'own' | 'orgs' | 'serverTime'>;
+export type Contact = Omit<SyncHeads, 'own' | 'orgs' | 'guestOrders' | 'serverTime'>;
 
 export const lastContact = deviceValue<Contact | null>('lastContact', null);
 export const lastSyncedAt = deviceValue<string | null>('lastSyncedAt', null);

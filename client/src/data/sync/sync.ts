@@ -2,6 +2,7 @@ import { syncHeads } from '@fishing-permits/domain/api/sync';
 import { clearLeftoverCaches } from '../account/end-session';
 import { sendRevocations } from '../account/revocations';
 import { readToken } from '../account/session-state';
+import { ordersInTurn, syncOrders } from '../guest/sync-orders';
 import { apiAs } from '../http/send';
 import { coalesce } from './coalesce';
 import { pullAreaDetails, pullCatalogue } from './pull-catalogue';
@@ -34,17 +35,20 @@ export const syncAreaDetailsNow = coalesce('sync details', async () => {
 
 async function syncOnce(): Promise<void> {
   const token = await readToken();
-  const heads = await apiAs(token)(syncHeads).catch((error: unknown) => {
+  const orderIds = await ordersInTurn();
+  const query = { orders: orderIds.join(',') || undefined };
+  const heads = await apiAs(token)(syncHeads, { query }).catch((error: unknown) => {
     ignoreEndedAccess(error);
-    return apiAs(null)(syncHeads);
+    return apiAs(null)(syncHeads, { query });
   });
-  const { own: _own, orgs: _orgs, serverTime, ...contact } = heads;
+  const { own: _own, orgs: _orgs, guestOrders: _orders, serverTime, ...contact } = heads;
 
   // Each part gets its chance, and has ended, before another's failure is reported.
   const parts = [
     pullCatalogue(contact),
     lastContact.set(contact),
     sendRevocations(),
+    syncOrders(orderIds, heads),
     token ? syncAccount(token, heads).catch(ignoreEndedAccess) : Promise.resolve(),
   ];
   await Promise.allSettled(parts);

@@ -8,7 +8,7 @@ export const catchReportRoutes = [
   route(api.putCatchReport, putCatchReport),
   route(api.deleteCatchReport, deleteCatchReport),
   route(api.listCatchReports, async ({ db }, { caller }) => ({
-    reports: await readOwnReports(db, caller.userId),
+    reports: await readOwnReports(db, caller),
   })),
   route(api.getCatchStatistics, getCatchStatistics),
 ];

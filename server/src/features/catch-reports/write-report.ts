@@ -7,15 +7,13 @@ import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action } from '../../http/route.ts';
+import { isOwnedBy } from '../licenses/ownership.ts';
+import { isReportOf } from './read-own-reports.ts';
 
 /** For one license. An angler may report each fish as it is landed. */
 const MAX_REPORTS_A_DAY = 50;
 
-/** One write at a time for each angler, so that `hasReported` is never worked out from a stale view. */
-async function lockAngler(trx: Trx, userId: string): Promise<void> {
-  await trx.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-}
-
+/** The license must be locked first, so that this is never worked out from a stale view. */
 async function updateHasReported(trx: Trx, licenseId: string): Promise<void> {
   const hasReport = sql<boolean>`exists (select from catch_reports where license_id = ${licenseId})`;
   await trx
@@ -40,16 +38,18 @@ async function requireKnownSpecies(trx: Trx, catches: ReportedCatch[]): Promise<
 
 export const putCatchReport: Action<typeof api.putCatchReport> = (
   { db, now },
-  { params: { id }, body, caller: { userId } },
+  { params: { id }, body, caller },
 ) =>
   db.transaction().execute(async (trx) => {
     const { licenseId, date, catches } = body;
-    await lockAngler(trx, userId);
+    const userId = 'userId' in caller ? caller.userId : null;
     const license = await trx
       .selectFrom('licenses')
       .select(['areaId', 'validFrom', 'validTo'])
-      .where((eb) => eb.and({ id: licenseId, userId }))
+      .where('id', '=', licenseId)
+      .where(isOwnedBy(caller))
       .where('status', '<>', 'pending')
+      .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => new Refusal('not_found', { field: 'licenseId' }));
     if (!reportableDays(license, now()).includes(date))
       throw new Refusal('day_not_covered', { field: 'date' });
@@ -80,15 +80,18 @@ export const putCatchReport: Action<typeof api.putCatchReport> = (
 /** Succeeds when the report is gone already, since the device may be asking for the second time. */
 export const deleteCatchReport: Action<typeof api.deleteCatchReport> = (
   { db },
-  { params: { id }, caller: { userId } },
+  { params: { id }, caller },
 ) =>
   db.transaction().execute(async (trx) => {
-    await lockAngler(trx, userId);
-    const deleted = await trx
-      .deleteFrom('catchReports')
-      .where((eb) => eb.and({ id, userId }))
-      .returning('licenseId')
+    const report = trx.selectFrom('catchReports').where('id', '=', id).where(isReportOf(caller));
+    const license = await trx
+      .selectFrom('licenses')
+      .select('id')
+      .where('id', '=', report.select('licenseId'))
+      .forNoKeyUpdate()
       .executeTakeFirst();
-    if (deleted?.licenseId) await updateHasReported(trx, deleted.licenseId);
+    if (!license) return {};
+    await trx.deleteFrom('catchReports').where('id', '=', id).execute();
+    await updateHasReported(trx, license.id);
     return {};
   });

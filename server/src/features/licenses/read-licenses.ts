@@ -4,6 +4,7 @@ import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { upgrading } from '../../db/upgrading.ts';
+import { isOwnedBy, type Owner } from './ownership.ts';
 
 type LicenseQuery<Row> = SelectQueryBuilder<Tables, 'licenses' | 'snapshots', Row>;
 
@@ -64,9 +65,9 @@ export function selectLicenseRecords(db: Db): LicenseQuery<LicenseRecord> {
     .withPlugin(upgrading('product', () => 'product'));
 }
 
-export function readOwnLicenses(db: Db, userId: string): Promise<License[]> {
+export function readOwnLicenses(db: Db, owner: Owner): Promise<License[]> {
   return selectLicenses(db)
-    .where('licenses.userId', '=', userId)
+    .where(isOwnedBy(owner))
     .orderBy('validFrom')
     .orderBy('licenses.id')
     .execute();

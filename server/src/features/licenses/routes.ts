@@ -4,6 +4,6 @@ import { readOwnLicenses } from './read-licenses.ts';
 
 export const licenseRoutes = [
   route(api.listLicenses, async ({ db }, { caller }) => ({
-    licenses: await readOwnLicenses(db, caller.userId),
+    licenses: await readOwnLicenses(db, caller),
   })),
 ];

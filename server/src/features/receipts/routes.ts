@@ -3,20 +3,22 @@ import type { License } from '@fishing-permits/domain/schemas/license';
 import type { Db } from '../../db/database.ts';
 import { notFound } from '../../http/errors.ts';
 import { route } from '../../http/route.ts';
-import type { Caller } from '../../http/session.ts';
+import type { Caller, Guest } from '../../http/session.ts';
+import { isOwnedBy } from '../licenses/ownership.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
 import { permitFile } from './permit-file.ts';
 import { readReceipts } from './read-receipts.ts';
 
 /** To anyone but its owner and its seller's admins, a license does not exist. */
-async function readLicenseFor(db: Db, caller: Caller, id: string): Promise<License> {
-  const license = await selectLicenses(db)
+async function readLicenseFor(db: Db, caller: Caller | Guest, id: string): Promise<License> {
+  const { isOwn, ...license } = await selectLicenses(db)
+    .select(isOwnedBy(caller).as('isOwn'))
     .where('licenses.id', '=', id)
     .executeTakeFirstOrThrow(notFound);
-  const isSellersAdmin = caller.memberships.some(
-    ({ orgId, role }) => orgId === license.orgId && role === 'admin',
-  );
-  if (license.userId !== caller.userId && !isSellersAdmin) throw notFound();
+  const isSellersAdmin =
+    'memberships' in caller &&
+    caller.memberships.some(({ orgId, role }) => orgId === license.orgId && role === 'admin');
+  if (!isOwn && !isSellersAdmin) throw notFound();
   return license;
 }
 

@@ -32,6 +32,7 @@ export const readHeads: Action<typeof api.syncHeads> = async (context, { request
     catalogue: headOf('catalogue'),
     areaDetails: headOf('area_details'),
     own: own?.digest ?? null,
+    guestOrders: [],
     orgs: orgIds.map((orgId) => ({ orgId, counter: headOf(orgId) })),
   };
 };

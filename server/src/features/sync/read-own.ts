@@ -13,8 +13,8 @@ export async function readOwn(
   { sessionId: _sessionId, ...profile }: Caller,
 ): Promise<Omit<Answer<typeof api.syncOwn>, 'epoch'>> {
   const [licenses, catchReports] = await Promise.all([
-    readOwnLicenses(db, profile.userId),
-    readOwnReports(db, profile.userId),
+    readOwnLicenses(db, profile),
+    readOwnReports(db, profile),
   ]);
   const records = { version: documentVersion(), profile, licenses, catchReports };
   return { ...records, digest: digestOf(records) };
