@@ -6,7 +6,8 @@ import { defineConfig, type OxlintOverride } from 'oxlint';
  * Every feature folder must be in its list.
  */
 const SERVER_LAYERS = ['db', 'providers', 'jobs', 'http', 'pdf', 'features', 'demo', 'cli'];
-const SERVER_FEATURES = `audit mail members uploads catalogue licenses sales boundaries guides
+const SERVER_FEATURES =
+  `audit mail members uploads catalogue licenses orders sales boundaries guides
   area-editor catch-reports inspection sync sessions receipts payouts payments checkout issuing books
   sellers restore accounts health`.split(/\s+/);
 const CLIENT_LAYERS = ['platform', 'i18n', 'ui', 'data', 'features', 'app'];

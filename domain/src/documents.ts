@@ -28,7 +28,10 @@ type Upgrade = Partial<Record<DocumentKind, (old: Fields) => Fields>>;
  * Each entry leads from one version to the next, starting at 0, and a released one never changes.
  * It must keep what a document already has: `{ area: (old) => ({ zones: [], ...old }) }`.
  */
-export const UPGRADES: Upgrade[] = [];
+export const UPGRADES: Upgrade[] = [
+  // An order of one license that was sold before there were orders has that license's id.
+  { license: (old) => ({ orderId: old.id, ...old }) },
+];
 
 export function documentVersion(): number {
   return UPGRADES.length;

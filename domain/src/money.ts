@@ -3,6 +3,8 @@ import { add, type Dinero, dinero, SEK, subtract, toDecimal, toSnapshot } from '
 /** The least that a card can be charged. A price is 0 or at least this. */
 export const MIN_PRICE_ORE = 300;
 export const MAX_PRICE_ORE = 5_000_000;
+/** The most that one payment can hold. */
+export const MAX_ORDER_ORE = 99_999_999;
 
 export const VAT_RATES = [0, 6, 25] as const;
 export type VatRate = (typeof VAT_RATES)[number];

@@ -17,7 +17,7 @@ export async function expectTotalsToAddUp(db: Db) {
       select org_id, day, product_id, ore from daily_takings
       union all
       select m.org_id, ${swedishDayOf('bookedAt')}, product_id, -m.amount_ore
-      from money_rows m join payments p on p.id = payment_id join licenses l on l.id = p.license_id
+      from money_rows m join licenses l on l.id = license_id
       where kind <> 'fee'
     ) sides group by 1, 2, 3 having sum(ore) <> 0`.execute(db);
   expect([...sales.rows, ...takings.rows], 'days whose totals are wrong').toEqual([]);

@@ -5,7 +5,7 @@ import type { Insertable } from 'kysely';
 import { json } from '../src/db/columns.ts';
 import type { Tables } from '../src/db/tables.ts';
 import { publishAreas } from '../src/features/catalogue/publish-areas.ts';
-import { insertLicense, type NewLicense } from '../src/features/licenses/write-license.ts';
+import { insertLicenses, type NewLicense } from '../src/features/licenses/write-license.ts';
 import { startSession } from '../src/http/session.ts';
 import type { TestServer } from './server.ts';
 
@@ -125,17 +125,27 @@ export async function createLicense(
     .where('productId', '=', productId)
     .executeTakeFirstOrThrow();
   const startMs = Math.floor(server.clock.now().getTime() / 1000) * 1000;
-  return insertLicense(server.db, server.context.keys.signer, {
-    orgId,
-    areaId,
-    productId,
-    snapshotId,
-    holderName: 'Åsa Testsson',
-    pricePaidOre: 0,
-    status: 'paid',
-    validFrom: new Date(startMs).toISOString(),
-    validTo: new Date(startMs + DAY_MS).toISOString(),
-    createdAt: server.clock.now(),
-    ...columns,
-  });
+  const order = await server.db
+    .insertInto('orders')
+    .values({ orgId, channel: 'board', createdAt: server.clock.now() })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  const [license] = await insertLicenses(server.db, server.context.keys.signer, [
+    {
+      orderId: order.id,
+      line: 0,
+      orgId,
+      areaId,
+      productId,
+      snapshotId,
+      holderName: 'Åsa Testsson',
+      pricePaidOre: 0,
+      status: 'paid',
+      validFrom: new Date(startMs).toISOString(),
+      validTo: new Date(startMs + DAY_MS).toISOString(),
+      createdAt: server.clock.now(),
+      ...columns,
+    },
+  ]);
+  return license!;
 }

@@ -14,6 +14,17 @@ export function purchaseOf(server: TestServer, details: Details) {
   return { requestId: randomUUID(), startDate, holderName: 'Åsa Testsson', ...details };
 }
 
+/** The same, with a further line for each of the products in `others`. */
+export function orderOf(server: TestServer, productId: string, others: string[]) {
+  const first = purchaseOf(server, { productId });
+  const lineOf = (id: string, index: number) => ({
+    productId: id,
+    startDate: first.startDate,
+    holderName: `Barn ${index + 1}`,
+  });
+  return { ...first, others: others.map(lineOf) };
+}
+
 /** A whole purchase through the API and the local provider. Gives the paid license. */
 export async function buy(
   server: TestServer,
@@ -23,7 +34,7 @@ export async function buy(
 ) {
   const { paymentId } = await api(createCheckout, { body: purchaseOf(server, details) });
   await api(testPayment, { body: { paymentId, cardNumber } });
-  const { license, reason } = await api(confirmPayment, { body: { paymentId } });
+  const { license, licenses = [], reason } = await api(confirmPayment, { body: { paymentId } });
   if (!license) throw new Error(`The purchase was declined: ${reason}`);
-  return { ...license, paymentId };
+  return { ...license, paymentId, licenses };
 }

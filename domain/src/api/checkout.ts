@@ -1,4 +1,4 @@
-import { type InferType, object, string } from 'yup';
+import { array, type InferType, object, string } from 'yup';
 import { purchaseDetails } from '../schemas/checkout.ts';
 import { count, day, flag, id, listOf, oneOf, plain } from '../schemas/fields.ts';
 import { endpoint, idParams } from './endpoint.ts';
@@ -15,6 +15,16 @@ const paymentSheet = object({
 });
 export type PaymentSheetSetup = InferType<typeof paymentSheet>;
 
+export const MAX_ORDER_LINES = 30;
+
+const whichProduct = {
+  productId: id,
+  expectedPriceOre: count.nullable().default(null),
+  expectedSnapshotId: string().max(100).nullable().default(null),
+};
+const purchaseLine = purchaseDetails.shape(whichProduct);
+export type PurchaseLine = InferType<typeof purchaseLine>;
+
 export const createCheckout = endpoint({
   method: 'POST',
   path: '/create-checkout',
@@ -22,11 +32,16 @@ export const createCheckout = endpoint({
   access: 'user',
   body: purchaseDetails.shape({
     requestId: id,
-    productId: id,
-    expectedPriceOre: count.nullable().default(null),
-    expectedSnapshotId: string().max(100).nullable().default(null),
+    ...whichProduct,
+    /** More permits from the same seller, for the same payment. All are sold, or none. */
+    others: array(purchaseLine)
+      .max(MAX_ORDER_LINES - 1)
+      .optional(),
   }),
+  maxBodyBytes: 200_000,
   response: object({
+    orderId: id,
+    /** The first line's. */
     licenseId: id,
     paymentId: id,
     amountOre: count,

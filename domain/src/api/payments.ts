@@ -9,7 +9,9 @@ const whichPayment = object({ paymentId: id }).required();
 
 const paymentOutcome = object({
   status: oneOf(['paid', 'declined', 'pending']),
+  /** The first of `licenses`, which are in the order of the lines. */
   license: license.default(undefined).optional(),
+  licenses: listOf(license).optional(),
   reason: declineReason.optional(),
 });
 export type PaymentOutcome = InferType<typeof paymentOutcome>;
@@ -17,7 +19,7 @@ export type PaymentOutcome = InferType<typeof paymentOutcome>;
 export const confirmPayment = endpoint({
   method: 'POST',
   path: '/confirm-payment',
-  summary: 'Ask how a payment went, and get its license if it was paid',
+  summary: 'Ask how a payment went, and get its licenses if it was paid',
   access: 'user',
   body: whichPayment,
   response: paymentOutcome,
@@ -26,7 +28,7 @@ export const confirmPayment = endpoint({
 export const cancelPayment = endpoint({
   method: 'POST',
   path: '/cancel-payment',
-  summary: 'Give up a checkout. If it was paid after all, this gives the license',
+  summary: 'Give up a checkout. If it was paid after all, this gives the licenses',
   access: 'user',
   body: whichPayment,
   response: paymentOutcome,
@@ -44,7 +46,7 @@ export const paymentWebhook = endpoint({
 export const refundLicense = endpoint({
   method: 'POST',
   path: '/licenses/:id/refund',
-  summary: 'Refund amountOre, or all that is left. A full refund revokes the license',
+  summary: 'Refund amountOre of one license, or all that is left of it, which revokes it',
   access: 'admin',
   params: idParams,
   body: object({

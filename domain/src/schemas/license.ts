@@ -51,6 +51,7 @@ export const licenseFacts = object({
 /** A license as its owner sees it. */
 export const license = licenseFacts.shape({
   id,
+  orderId: id,
   userId: id.nullable(),
   holderPhone: plain.nullable(),
   companions: listOf(plain),

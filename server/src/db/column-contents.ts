@@ -8,6 +8,7 @@ import type { Article, Species } from '@fishing-permits/domain/schemas/guides';
 import type { EarlierCheck } from '@fishing-permits/domain/schemas/inspection';
 import type { LicenseSnapshot } from '@fishing-permits/domain/schemas/license';
 import type { PermitProduct, YearlyRange } from '@fishing-permits/domain/schemas/product';
+import type { Shares } from '@fishing-permits/domain/shares';
 import type { ProductLength, StartChoice } from '@fishing-permits/domain/validity';
 
 /** What the migrations cannot tell: the shape of each JSON column, and the words in some text columns. */
@@ -21,17 +22,21 @@ export interface ColumnContents {
   'auditEvents.action': AuditAction;
   'catalogueEntries.document': object;
   'catchReports.catches': CatchReport['catches'];
+  'debts.owed': Shares;
   'licenses.recentChecks': EarlierCheck[];
+  'licenses.timing': ProductLength & StartChoice;
   'localPayments.declineReason': DeclineReason;
   'localPayments.refunds': {
     key: string;
     amountOre: number;
     requestedBy: string | null;
+    licenseId?: string;
     at: string;
   }[];
   'localPayments.state': 'open' | 'needs_approval' | 'succeeded' | 'cancelled';
+  'orders.language': Language;
   'organizations.bookAccounts': Partial<BookAccounts>;
-  'payments.timing': ProductLength & StartChoice;
+  'paymentReturns.shares': Shares;
   'permitProducts.closedPeriods': YearlyRange[];
   'permitProducts.currency': 'SEK';
   'permitProducts.season': YearlyRange;

@@ -19,6 +19,7 @@ import { mailAndThrottles } from './migrations/015-mail-and-throttles.ts';
 import { restores } from './migrations/016-restores.ts';
 import { documentVersions } from './migrations/017-document-versions.ts';
 import { anyLanguage } from './migrations/018-any-language.ts';
+import { orders } from './migrations/019-orders.ts';
 import { codesAndAddresses } from './migrations/023-codes-and-addresses.ts';
 
 /** A function is for what SQL cannot do. */
@@ -61,6 +62,7 @@ const MIGRATIONS = {
   '016-restores': migration(restores),
   '017-document-versions': migration(documentVersions),
   '018-any-language': migration(anyLanguage),
+  '019-orders': migration(orders),
   '023-codes-and-addresses': migration(codesAndAddresses),
 };
 

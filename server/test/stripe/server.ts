@@ -6,7 +6,7 @@ import { createLog } from '../../src/log.ts';
 import { sweepPayments } from '../../src/features/payments/sweep.ts';
 import { createStripeGateway, type StripeSettings } from '../../src/providers/payment/stripe.ts';
 import { createSeller, createUser } from '../factories.ts';
-import { purchaseOf } from '../purchases.ts';
+import { orderOf } from '../purchases.ts';
 import { startServer } from '../server.ts';
 import { startStripe } from './stand-in.ts';
 
@@ -19,20 +19,34 @@ export async function startServerOnStripe(settings: Partial<StripeSettings> = {}
   });
   afterAll(stripe.stop);
 
-  /** A new buyer's checkout, not yet paid. */
-  async function checkOut(productId: string) {
+  /** A new buyer's checkout, not yet paid. `others` are the products of more lines. */
+  async function checkOut(productId: string, others: string[] = []) {
     const buyer = await createUser(server);
-    const { paymentId, licenseId, sheet } = await buyer.api(createCheckout, {
-      body: purchaseOf(server, { productId }),
+    const { orderId, paymentId, licenseId, sheet } = await buyer.api(createCheckout, {
+      body: orderOf(server, productId, others),
     });
     return {
       buyer,
+      orderId,
       paymentId,
       licenseId,
       intentId: sheet!.clientSecret.split('_secret')[0]!,
       confirm: () => buyer.api(confirmPayment, { body: { paymentId } }),
       license: () =>
         server.db.selectFrom('licenses').selectAll().where('id', '=', licenseId).executeTakeFirst(),
+      licenses: () =>
+        server.db
+          .selectFrom('licenses')
+          .selectAll()
+          .where('orderId', '=', orderId)
+          .orderBy('line')
+          .execute(),
+      /** Leaves the database as a backup from before the checkout would. */
+      lose: async () => {
+        await server.db.deleteFrom('licenses').where('orderId', '=', orderId).execute();
+        await server.db.deleteFrom('payments').where('orderId', '=', orderId).execute();
+        await server.db.deleteFrom('orders').where('id', '=', orderId).execute();
+      },
     };
   }
 

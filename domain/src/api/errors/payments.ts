@@ -16,6 +16,10 @@ export const paymentErrors = {
   refund_refused: [409, 'The payment provider refused the refund.'],
   refund_failed: [409, 'The refund failed, and no money was sent.'],
   refund_changed: [409, 'What is left to refund has changed.'],
+  refund_unassigned: [
+    409,
+    'An earlier refund of this order must be assigned to its licenses first.',
+  ],
   refund_in_progress: [409, 'Another refund of this payment is in progress.'],
   seller_disconnected: [409, 'The account that took this payment has been disconnected.'],
   payment_unavailable: [503, 'The payment service cannot be reached. Try again.'],

@@ -6,11 +6,4 @@ export const restores = [
     add repair_begun_at timestamptz,
     add repair_from timestamptz,
     add sales_wait boolean not null generated always as (repair_from is not null) stored`,
-
-  // A rebuilt sale whose buyer has no account here, until one is made with that address.
-  `create table lost_buyers (
-    payment_id uuid primary key references payments,
-    email_digest text not null
-  )`,
-  `create index on lost_buyers (email_digest)`,
 ];

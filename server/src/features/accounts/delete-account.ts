@@ -119,8 +119,8 @@ export const deleteAccount: Action<typeof api.deleteAccount> = async (context, {
       .execute();
     // The digest was made from the holder's phone number, among other things.
     await trx
-      .updateTable('payments')
-      .set({ requestDigest: null })
+      .updateTable('orders')
+      .set({ requestDigest: null, buyerName: null })
       .where('userId', '=', userId)
       .execute();
     await anonymizeLicenses(trx, await findLicenses(trx, caller));

@@ -25,9 +25,10 @@ export const exportOwnData: Action<typeof api.exportOwnData> = async ({ db, now 
     catchReports,
     payments: await db
       .selectFrom('payments')
-      .select(['id', 'licenseId', 'amountOre', 'status', 'createdAt'])
+      .innerJoin('orders', 'orders.id', 'orderId')
+      .select(['payments.id', 'orderId', 'buyerName', 'amountOre', 'status', 'orders.createdAt'])
       .where('userId', '=', userId)
-      .orderBy('createdAt')
+      .orderBy('orders.createdAt')
       .execute(),
     checksOfMyLicenses: await checks
       .select(['cardNumber', 'note'])

@@ -1,19 +1,20 @@
 import type * as api from '@fishing-permits/domain/api/checkout';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { digestOf } from '../../digest.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action, Answer } from '../../http/route.ts';
-import type { Caller } from '../../http/session.ts';
 import { unlessDisconnected } from '../../providers/payment/provider.ts';
+import { accountBuyer, type Buyer, isOrderOf } from '../orders/buyer.ts';
+import { readOffer } from '../orders/read-offer.ts';
 import { dropCheckout } from '../payments/book-payment.ts';
-import { sealOrder } from '../payments/order.ts';
-import { hasLapsed, type PaymentRow } from '../payments/payment-row.ts';
+import { hasLapsed, selectPayments } from '../payments/payment-row.ts';
+import { sealOrder } from '../payments/sealed-order.ts';
 import { refreshAccount } from '../payouts/refresh-account.ts';
 import type { Purchase } from './check-purchase.ts';
 import { type Checkout, openCheckout } from './open-checkout.ts';
-import { type Offer, readOffer } from './read-offer.ts';
 
 type Started = Answer<typeof api.createCheckout>;
 
@@ -23,33 +24,31 @@ function lapsed(): Refusal {
   return new Refusal('checkout_lapsed');
 }
 
-function nothingToPay({ id, licenseId, amountOre }: PaymentRow): Started {
-  return { licenseId, paymentId: id, amountOre, sheet: null };
+function nothingToPay({ payment, licenses: [first] }: Checkout): Started {
+  if (!first) throw lapsed();
+  const { id: paymentId, orderId, amountOre } = payment;
+  return { orderId, licenseId: first.id, paymentId, amountOre, sheet: null };
 }
 
-/** Safe to repeat: the provider gives a license one payment, and the buyer can pay only after this. */
-async function startPayment(
-  context: Context,
-  { payment, license }: Checkout,
-  { offersSwish, areaName, terms }: Pick<Offer, 'offersSwish' | 'areaName' | 'terms'>,
-  buyerEmail: string,
-): Promise<Started> {
+/** Safe to repeat: the provider gives an order one payment, and the buyer can pay only after this. */
+async function startPayment(context: Context, checkout: Checkout): Promise<Started> {
   const { db, keys, payments } = context;
+  const { payment, licenses, offersSwish } = checkout;
   const { account, providerRef } = payment;
-  if (!account) return nothingToPay(payment);
+  const started = nothingToPay(checkout);
+  if (!account) return started;
 
   const provider = payments.forAccount(account);
-  const started = providerRef
-    ? provider.confirm(providerRef)
-    : provider.createPayment(license.id, payment.amountOre, {
-        description: `Fiskekort ${formatCardNumber(license.cardNumber)}`,
-        offersSwish,
-        sealedOrder: sealOrder(keys, payment, license, {
-          names: { area: areaName, product: terms.name },
-          buyerEmail,
+  const cardNumbers = licenses.map(({ cardNumber }) => formatCardNumber(cardNumber));
+  const found = await unlessDisconnected(
+    providerRef
+      ? provider.confirm(providerRef)
+      : provider.createPayment(payment.orderId, payment.amountOre, {
+          description: `Fiskekort ${cardNumbers.join(', ')}`,
+          offersSwish,
+          sealedOrder: sealOrder(keys, checkout),
         }),
-      });
-  const found = await unlessDisconnected(started);
+  );
   if (!found) {
     await refreshAccount(context, account);
     await dropCheckout(context, payment);
@@ -57,7 +56,7 @@ async function startPayment(
   }
   const { id, state, clientSecret } = found;
   if (state === 'cancelled') throw lapsed();
-  if (state === 'succeeded') return nothingToPay(payment);
+  if (state === 'succeeded') return started;
   const stored = await db
     .updateTable('payments')
     .set({ providerRef: id })
@@ -69,54 +68,57 @@ async function startPayment(
 
   const { name, publishableKey, swishNotice } = payments;
   const sheet = { provider: name, offersSwish, swishNotice, publishableKey, account, clientSecret };
-  return { ...nothingToPay(payment), sheet };
+  return { ...started, sheet };
 }
 
-/** Answers a `requestId` that has been seen before, whatever has happened to the product since. */
+/** Answers a `requestId` that has been seen before, whatever has happened to the products since. */
 async function resume(
   context: Context,
-  offer: Offer,
   purchase: Purchase,
-  { userId, email }: Caller,
-): Promise<Started | null> {
+  buyer: Buyer,
+  otherwise: Refusal,
+): Promise<Started> {
   const { db, now } = context;
-  const payment = await db
-    .selectFrom('payments')
-    .selectAll()
-    .where((eb) => eb.and({ userId, requestId: purchase.requestId }))
-    .executeTakeFirst();
-  if (!payment) return null;
+  const payment = await selectPayments(db)
+    .select(['requestDigest', 'buyerName', 'language'])
+    .where(isOrderOf(buyer))
+    .where('requestId', '=', purchase.requestId)
+    .executeTakeFirstOrThrow(() => otherwise);
   if (payment.requestDigest !== digestOf(purchase)) throw new Refusal('request_changed');
-  if (payment.status === 'paid') return nothingToPay(payment);
-  if (payment.status !== 'open' || hasLapsed(payment, now())) throw lapsed();
 
-  // The names as they were, since the provider refuses a repeat that differs.
-  const { areaName, terms, ...license } = await db
+  // All as it was, since the provider refuses a repeat that differs.
+  const licenses = await db
     .selectFrom('licenses')
     .innerJoin('snapshots', 'snapshots.id', 'snapshotId')
     .selectAll('licenses')
-    .select(['areaName', 'product as terms'])
-    .where('licenses.id', '=', payment.licenseId)
-    .executeTakeFirstOrThrow(lapsed);
-  return startPayment(context, { payment, license }, { ...offer, areaName, terms }, email);
+    .select(['areaName as area', sql<string>`product ->> 'name'`.as('product')])
+    .where('orderId', '=', payment.orderId)
+    .orderBy('line')
+    .execute();
+  const checkout: Checkout = {
+    payment,
+    buyer: { ...buyer, name: payment.buyerName ?? buyer.name, language: payment.language },
+    licenses,
+    names: licenses,
+    offersSwish: (await readOffer(db, purchase.productId)).offersSwish,
+  };
+  if (payment.status === 'paid') return nothingToPay(checkout);
+  if (payment.status !== 'open' || hasLapsed(payment, now())) throw lapsed();
+  return startPayment(context, checkout);
 }
 
 export const createCheckout: Action<typeof api.createCheckout> = async (
   context,
   { body, caller },
 ) => {
-  const { userId, email } = caller;
-  await countTry(context, CHECKOUTS, userId);
-  const offer = await readOffer(context.db, body.productId);
+  const buyer = accountBuyer(caller);
+  await countTry(context, CHECKOUTS, caller.userId);
 
-  const repeated = await resume(context, offer, body, caller);
-  if (repeated) return repeated;
-
-  const opened = await openCheckout(context, offer, body, userId);
-  if (opened) return startPayment(context, opened, offer, email);
-
-  // Another call by this buyer got there first. It may have been this request, sent twice.
-  const twin = await resume(context, offer, body, caller);
-  if (!twin) throw new Refusal('payment_in_progress');
-  return twin;
+  // Repeats are rare, so an earlier order is looked for only when no new one could be made.
+  const opened = await openCheckout(context, body, buyer).catch((error: unknown) => {
+    if (error instanceof Refusal) return error;
+    throw error;
+  });
+  if (opened && !(opened instanceof Refusal)) return startPayment(context, opened);
+  return resume(context, body, buyer, opened ?? new Refusal('payment_in_progress'));
 };

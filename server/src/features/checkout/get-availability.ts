@@ -1,8 +1,9 @@
 import type * as api from '@fishing-permits/domain/api/checkout';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
+import { sql } from 'kysely';
 import type { Action } from '../../http/route.ts';
 import { sharesTaken } from '../licenses/quota.ts';
-import { readOffer } from './read-offer.ts';
+import { readOffer } from '../orders/read-offer.ts';
 
 /** A permit can start a year ahead and last a year more. */
 const HORIZON_MS = 2 * 367 * DAY_MS;
@@ -20,7 +21,7 @@ export const getAvailability: Action<typeof api.getAvailability> = async (
     db,
     params.id,
     { validFrom: now().toISOString(), validTo },
-    { pendingFor: caller.userId },
+    sql`status = 'pending' and user_id = ${caller.userId}`,
   );
   const days = [...taken.keys()].sort().map((day) => ({
     day,

@@ -1,111 +1,151 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import type { Period } from '@fishing-permits/domain/validity';
+import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
-import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import { digestOf } from '../../digest.ts';
 import { requireReports } from '../catch-reports/require-reports.ts';
-import { insertLicense, type LicenseRow } from '../licenses/write-license.ts';
-import { cancelOpenPayments } from '../payments/cancel-payment.ts';
-import type { PaymentRow } from '../payments/payment-row.ts';
-import { checkPurchase, type Purchase } from './check-purchase.ts';
-import { isFull, sharesTaken, requireShare, soldOut } from '../licenses/quota.ts';
-import type { Offer } from './read-offer.ts';
+import { findSoldOut, firstUnfit, soldOut } from '../licenses/quota.ts';
+import type { LicenseRow } from '../licenses/write-license.ts';
+import { type Buyer, isLicenseOf } from '../orders/buyer.ts';
+import { makeOrder, type NewLine } from '../orders/make-order.ts';
+import { cancelReplacedPayments } from '../payments/cancel-payment.ts';
+import type { Sale } from '../payments/sealed-order.ts';
+import {
+  aboutLine,
+  amountOf,
+  type CheckedLine,
+  checkPurchase,
+  type Purchase,
+} from './check-purchase.ts';
 
 /** Enough for a family. Free permits cost nothing to take, so nothing else stops a hoarder. */
 const MAX_FREE_SHARES = 5;
 
-export interface Checkout {
-  payment: PaymentRow;
-  license: LicenseRow;
+export interface Checkout extends Sale {
+  offersSwish: boolean;
 }
 
-async function requireFairShare(trx: Trx, license: LicenseRow): Promise<void> {
+async function requireFairShare(trx: Trx, buyer: Buyer, license: LicenseRow): Promise<void> {
   const held = await trx
     .selectFrom('licenses')
     .select('id')
-    .where((eb) => eb.and({ userId: license.userId, productId: license.productId }))
+    .where('productId', '=', license.productId)
+    .where((eb) => eb('orderId', '=', license.orderId).or(isLicenseOf(buyer)))
+    .where((eb) => eb('orderId', '<>', license.orderId).or('line', '<=', license.line))
     .where('status', '<>', 'revoked')
     .where('validFrom', '<', license.validTo)
     .where('validTo', '>', license.validFrom)
     .execute();
-  if (held.length > MAX_FREE_SHARES) throw new Refusal('too_many_permits');
+  if (held.length > MAX_FREE_SHARES) throw aboutLine(license.line, new Refusal('too_many_permits'));
 }
 
-/** Frees the buyer's abandoned share, and turns latecomers away before they queue for the lock. */
+/** Takes the quotas' locks. A buyer holds shares of a product for one unpaid order at a time. */
+async function takeShares(trx: Trx, buyer: Buyer, licenses: LicenseRow[]): Promise<void> {
+  const unfit = await findSoldOut(trx, licenses);
+  const otherHold = await trx
+    .selectFrom('licenses')
+    .select('id')
+    .where(isLicenseOf(buyer))
+    .where('status', '=', 'pending')
+    .where('productId', 'in', [...new Set(licenses.map(({ productId }) => productId))])
+    .where('orderId', 'not in', [...new Set(licenses.map(({ orderId }) => orderId))])
+    .executeTakeFirst();
+  if (otherHold) throw new Refusal('payment_in_progress');
+  if (unfit) throw aboutLine(unfit.line, soldOut());
+  for (const license of licenses) {
+    if (license.pricePaidOre === 0) await requireFairShare(trx, buyer, license);
+  }
+}
+
+/** Frees the buyer's abandoned shares, and turns latecomers away before they queue for the locks. */
 async function makeRoom(
   context: Context,
-  offer: Offer,
-  period: Period,
-  buyer: { userId: string; requestId: string },
+  buyer: Buyer,
+  requestId: string,
+  lines: CheckedLine[],
 ): Promise<void> {
-  if (offer.dailyQuota === null) return;
-  const taken = await sharesTaken(context.db, offer.id, period, { pendingFor: buyer.userId });
-  if (isFull(taken, offer.dailyQuota)) throw soldOut();
-  await cancelOpenPayments(context, buyer.userId, {
-    productId: offer.id,
-    requestId: buyer.requestId,
-  });
+  const offers = new Map(lines.map(({ offer }) => [offer.id, offer]));
+  const isOwnHold = sql<boolean>`status = 'pending' and ${isLicenseOf(buyer)}`;
+  const unfit = await firstUnfit(context.db, [...offers.values()], lines, isOwnHold);
+  if (unfit) throw aboutLine(unfit.line, soldOut());
+  await cancelReplacedPayments(context, buyer, { requestId, productIds: [...offers.keys()] });
 }
 
-/** Stores the payment and its pending license. Null when another call by the buyer got there first. */
+async function requireOwedReports(
+  context: Context,
+  { userId }: Buyer,
+  lines: CheckedLine[],
+): Promise<void> {
+  const asked = new Set<string>();
+  for (const { offer, line } of lines) {
+    if (!userId || !offer.requiresReports || asked.has(offer.areaId)) continue;
+    asked.add(offer.areaId);
+    await requireReports(context, userId, offer.areaId).catch((error: unknown) => {
+      throw aboutLine(line, error);
+    });
+  }
+}
+
+function toNewLine({ offer, startDate, startHour, ...wanted }: CheckedLine): NewLine {
+  const { kind, durationHours, durationDays, season, question } = offer.terms;
+  return {
+    areaId: offer.areaId,
+    productId: offer.id,
+    snapshotId: offer.snapshotId,
+    holderName: wanted.holderName,
+    holderPhone: wanted.holderPhone,
+    companions: wanted.companions ?? [],
+    answer: question && wanted.answer,
+    validFrom: wanted.validFrom,
+    validTo: wanted.validTo,
+    pricePaidOre: offer.priceOre,
+    timing: { kind, durationHours, durationDays, season, startDate, startHour },
+  };
+}
+
+/** Stores the order, its payment and its pending licenses. Null when its request has been seen before. */
 export async function openCheckout(
   context: Context,
-  offer: Offer,
   purchase: Purchase,
-  userId: string,
+  buyer: Buyer,
 ): Promise<Checkout | null> {
-  const { requestId, startDate, startHour } = purchase;
-  const { orgId, areaId, snapshotId, priceOre } = offer;
-  const { kind, durationHours, durationDays, season, question } = offer.terms;
-  const hasQuota = offer.dailyQuota !== null;
-  const createdAt = context.now();
-  const period = checkPurchase(offer, purchase, createdAt);
-  if (offer.requiresReports) await requireReports(context, userId, areaId);
-  await makeRoom(context, offer, period, { userId, requestId });
+  const { requestId } = purchase;
+  const now = context.now();
+  const lines = await checkPurchase(context.db, purchase, now);
+  await requireOwedReports(context, buyer, lines);
+  const limited = lines.filter(({ offer }) => offer.dailyQuota !== null);
+  if (limited.length > 0) await makeRoom(context, buyer, requestId, limited);
 
-  return context.db.transaction().execute(async (trx) => {
-    const payment = await trx
-      .insertInto('payments')
-      .values({
-        licenseId: randomUUID(),
-        orgId,
-        userId,
-        requestId,
-        requestDigest: digestOf(purchase),
-        heldProductId: hasQuota ? offer.id : null,
-        timing: json({ kind, durationHours, durationDays, season, startDate, startHour }),
-        amountOre: priceOre,
-        vatRate: offer.vatRate,
-        account: priceOre > 0 ? offer.payoutAccount : null,
-        status: 'open',
-        createdAt,
-      })
-      .onConflict((row) => row.doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!payment) return null;
-
-    const license = await insertLicense(trx, context.keys.signer, {
-      id: payment.licenseId,
-      userId,
+  const { orgId, vatRate, payoutAccount, offersSwish } = lines[0].offer;
+  const amountOre = amountOf(lines);
+  const account = amountOre > 0 ? payoutAccount : null;
+  const payment = { id: randomUUID(), amountOre, vatRate, account, providerRef: null };
+  const [orderId, createdAt] = [randomUUID(), now.toISOString()];
+  const licenses = await context.db.transaction().execute(async (trx) => {
+    const made = await makeOrder(trx, context.keys.signer, {
+      id: orderId,
       orgId,
-      areaId,
-      productId: offer.id,
-      snapshotId,
-      holderName: purchase.holderName,
-      holderPhone: purchase.holderPhone,
-      companions: purchase.companions ?? [],
-      answer: question && purchase.answer,
-      ...period,
-      pricePaidOre: priceOre,
-      paymentRef: payment.id,
-      status: 'pending',
+      channel: 'online',
+      buyer,
+      requestId,
+      requestDigest: digestOf(purchase),
       createdAt,
+      payment,
+      lines: lines.map(toNewLine),
     });
-    if (hasQuota) await requireShare(trx, license);
-    if (hasQuota && priceOre === 0) await requireFairShare(trx, license);
-    return { payment, license };
+    const claims = made.filter(({ line }) => limited.some((each) => each.line === line));
+    if (claims.length > 0) await takeShares(trx, buyer, claims);
+    return made;
   });
+  if (licenses.length === 0) return null;
+
+  const names = lines.map(({ offer }) => ({ area: offer.areaName, product: offer.terms.name }));
+  return {
+    payment: { ...payment, orderId, orgId, createdAt },
+    buyer,
+    licenses,
+    names,
+    offersSwish,
+  };
 }

@@ -11,16 +11,11 @@ import { checkEdit } from '../../http/edits.ts';
 import { notFound } from '../../http/errors.ts';
 import type { Action, Call } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
-import { requireShare } from '../licenses/quota.ts';
+import { requireShares } from '../licenses/quota.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
-import {
-  insertLicense,
-  type LicenseRow,
-  reviseLicense,
-  revokeLicense,
-} from '../licenses/write-license.ts';
+import { type LicenseRow, reviseLicense, revokeLicense } from '../licenses/write-license.ts';
 import { deliverIssued } from './deliver.ts';
-import { lockApprovedSeller, periodFrom } from './issue-licenses.ts';
+import { issueOrder, lockApprovedSeller, periodFrom } from './issue-licenses.ts';
 
 export async function readSoldLicense(
   db: Db,
@@ -92,7 +87,7 @@ async function movedPeriod(
     { startDate, startHour: Math.max(0, hours.lastIndexOf(license.validFrom)) },
     now,
   );
-  await requireShare(trx, { ...license, ...period });
+  await requireShares(trx, license.productId, [{ ...license, ...period }]);
   return period;
 }
 
@@ -133,24 +128,10 @@ export const reissueLicense: Action<typeof api.reissueLicense> = (context, call)
     // The old card may lie in a stranger's account.
     await trx.updateTable('licenses').set({ holderPhone: null }).where('id', '=', old.id).execute();
 
-    const { orgId, areaId, productId, snapshotId, holderName, holderPhone, validFrom, validTo } =
-      old;
-    const same = {
-      orgId,
-      areaId,
-      productId,
-      snapshotId,
-      holderName,
-      holderPhone,
-      validFrom,
-      validTo,
-    };
-    const license = await insertLicense(trx, context.keys.signer, {
-      ...same,
-      pricePaidOre: 0,
-      status: 'paid',
-      createdAt: context.now(),
-    });
+    const { areaId, productId, snapshotId, holderName, holderPhone, validFrom, validTo } = old;
+    const same = { areaId, productId, snapshotId, holderName, holderPhone, validFrom, validTo };
+    const [license] = await issueOrder(context, trx, old.orgId, [{ ...same, pricePaidOre: 0 }]);
+    if (!license) throw new Error('The order has no license');
     await deliverIssued(context, trx, license, {
       ...call.body,
       ...listed,

@@ -5,14 +5,16 @@ import { quotePermit, startDateFault } from '@fishing-permits/domain/purchase';
 import type { ProductTerms } from '@fishing-permits/domain/schemas/product';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import type { Period, StartChoice } from '@fishing-permits/domain/validity';
+import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import { notFound } from '../../http/errors.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
-import { requireShare } from '../licenses/quota.ts';
-import { readOffer } from '../checkout/read-offer.ts';
-import { insertLicense } from '../licenses/write-license.ts';
+import { requireShares } from '../licenses/quota.ts';
+import type { LicenseRow } from '../licenses/write-license.ts';
+import { makeOrder, type NewLine } from '../orders/make-order.ts';
+import { readOffer } from '../orders/read-offer.ts';
 import { deliverIssued, type Delivery } from './deliver.ts';
 import { identityOf } from './identity.ts';
 
@@ -37,6 +39,21 @@ export async function lockApprovedSeller(trx: Trx, orgId: string): Promise<strin
     .executeTakeFirstOrThrow();
   if (!active) throw new Refusal('seller_not_approved');
   return name;
+}
+
+export function issueOrder(
+  { keys, now }: Context,
+  trx: Trx,
+  orgId: string,
+  lines: NewLine[],
+): Promise<LicenseRow[]> {
+  return makeOrder(trx, keys.signer, {
+    orgId,
+    channel: 'board',
+    buyer: null,
+    createdAt: now(),
+    lines,
+  });
 }
 
 /** A renewal may overlap the permit before it a little. A repeat starts the same day or overlaps nearly all. */
@@ -100,22 +117,21 @@ export const issueLicenses: Action<typeof api.issueLicenses> = async (
         .execute();
     }
 
-    const licenses = [];
-    for (const [listedAs, { email, ...holder }] of fresh) {
-      const license = await insertLicense(trx, context.keys.signer, {
-        ...holder,
-        ...period,
-        orgId,
-        areaId,
-        productId,
-        snapshotId,
-        pricePaidOre: 0,
-        status: 'paid',
-        createdAt: now,
+    const sold = { ...period, areaId, productId, snapshotId, pricePaidOre: 0 };
+    const lines = fresh.map(([, { holderName, holderPhone }]) => ({
+      ...sold,
+      holderName,
+      holderPhone,
+    }));
+    const licenses = lines.length > 0 ? await issueOrder(context, trx, orgId, lines) : [];
+    if (licenses.length > 0) await requireShares(trx, productId, licenses);
+    for (const license of licenses) {
+      const [listedAs = null, listing] = fresh[license.line] ?? [];
+      await deliverIssued(context, trx, license, {
+        ...delivery,
+        email: listing?.email ?? null,
+        listedAs,
       });
-      if (offer.dailyQuota !== null) await requireShare(trx, license);
-      await deliverIssued(context, trx, license, { ...delivery, email, listedAs });
-      licenses.push({ ...license, email });
     }
 
     const [first, second] = licenses;
@@ -131,7 +147,7 @@ export const issueLicenses: Action<typeof api.issueLicenses> = async (
     return {
       batchId: delivery.batchId,
       licenseIds: licenses.map(({ id }) => id),
-      mailed: licenses.filter(({ email }) => email).length,
+      mailed: fresh.filter(([, { email }]) => email).length,
       toPrint: [...listed.values()].filter(({ email }) => !email).length,
       skipped: holders.length - licenses.length,
     };

@@ -6,21 +6,15 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import { daysCovered, lastDay, type Period } from '@fishing-permits/domain/validity';
-import { sql } from 'kysely';
+import { type Expression, sql } from 'kysely';
 import type { Db, Trx } from '../../db/database.ts';
 
-/** Whose shares to leave out of the count. */
-interface Except {
-  licenseId?: string;
-  pendingFor?: string;
-}
-
-/** How many shares are taken on each of the period's days. Days with none are left out. */
+/** How many shares are taken on each of the period's days, leaving out the licenses that `except` picks. */
 export async function sharesTaken(
   db: Db,
   productId: string,
   { validFrom, validTo }: Period,
-  { licenseId, pendingFor }: Except = {},
+  except: Expression<boolean>,
 ): Promise<Map<string, number>> {
   const [first, last] = [swedishDay(validFrom), lastDay({ validTo })];
   const groups = await db
@@ -30,8 +24,7 @@ export async function sharesTaken(
     .where('validTo', '>', swedishInstant(first).toISOString())
     .where('validFrom', '<', swedishInstant(addDays(last, 1)).toISOString())
     .where('status', '<>', 'revoked')
-    .where('id', 'is distinct from', licenseId ?? null)
-    .where(sql<boolean>`(status = 'pending' and user_id = ${pendingFor ?? null}) is not true`)
+    .where(sql<boolean>`(${except}) is not true`)
     .groupBy(['validFrom', 'validTo'])
     .execute();
 
@@ -44,44 +37,72 @@ export async function sharesTaken(
   return taken;
 }
 
-export function isFull(taken: Map<string, number>, dailyQuota: number): boolean {
-  return [...taken.values()].some((shares) => shares >= dailyQuota);
-}
-
 type Claim = Period & { id: string; productId: string };
 
+function spanOf(periods: Period[]): Period {
+  return periods.reduce((span, { validFrom, validTo }) => ({
+    validFrom: validFrom < span.validFrom ? validFrom : span.validFrom,
+    validTo: validTo > span.validTo ? validTo : span.validTo,
+  }));
+}
+
+/** The first of `claims` that finds no share left by the other licenses and the claims before it. */
+export async function firstUnfit<Wanted extends Omit<Claim, 'id'>>(
+  db: Db,
+  quotas: { id: string; dailyQuota: number | null }[],
+  claims: Wanted[],
+  except: Expression<boolean>,
+): Promise<Wanted | undefined> {
+  for (const { id, dailyQuota } of quotas) {
+    if (dailyQuota === null) continue;
+    const own = claims.filter(({ productId }) => productId === id);
+    const taken = await sharesTaken(db, id, spanOf(own), except);
+    for (const claim of own) {
+      for (const day of daysCovered(claim)) {
+        const shares = taken.get(day) ?? 0;
+        if (shares >= dailyQuota) return claim;
+        taken.set(day, shares + 1);
+      }
+    }
+  }
+  return undefined;
+}
+
 /**
- * Whether the others leave room for this license, stored or not, over this period. The answer
- * holds until `trx` ends, since the product stays locked.
+ * The first of these licenses, stored or not, that there is no room for. The answer holds until
+ * `trx` ends, since the products stay locked. They are locked by id, so that two orders never
+ * wait for each other.
  */
-export async function fitsQuota(trx: Trx, license: Claim): Promise<boolean> {
-  const product = await trx
+export async function findSoldOut<Wanted extends Claim>(
+  trx: Trx,
+  claims: Wanted[],
+): Promise<Wanted | undefined> {
+  const quotas = await trx
     .selectFrom('permitProducts')
-    .select('dailyQuota')
-    .where('id', '=', license.productId)
+    .select(['id', 'dailyQuota'])
+    .where('id', 'in', [...new Set(claims.map(({ productId }) => productId))])
     .where('dailyQuota', 'is not', null)
+    .orderBy('id')
     .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!product?.dailyQuota) return true;
-  const taken = await sharesTaken(trx, license.productId, license, { licenseId: license.id });
-  return !isFull(taken, product.dailyQuota);
+    .execute();
+  return firstUnfit(trx, quotas, claims, sql`id = any(${claims.map(({ id }) => id)}::uuid[])`);
 }
 
 export function soldOut(): Refusal {
   return new Refusal('sold_out', { field: 'startDate' });
 }
 
-/** For the transaction that stores a license or moves its dates. */
-export async function requireShare(trx: Trx, license: Claim): Promise<void> {
+/** For the transaction in which the board issues licenses of one product, or moves one's dates. */
+export async function requireShares(trx: Trx, productId: string, claims: Claim[]): Promise<void> {
   // After a restore, the count lacks the lost sales until they have been rebuilt.
   const uncounted = await trx
     .selectFrom('permitProducts')
     .innerJoin('areas', 'areas.id', 'areaId')
     .innerJoin('organizations', 'organizations.id', 'orgId')
     .select('orgId')
-    .where((eb) => eb.and({ 'permitProducts.id': license.productId, salesWait: true }))
+    .where((eb) => eb.and({ 'permitProducts.id': productId, salesWait: true }))
     .where('dailyQuota', 'is not', null)
     .executeTakeFirst();
   if (uncounted) throw new Refusal('sales_wait');
-  if (!(await fitsQuota(trx, license))) throw soldOut();
+  if (await findSoldOut(trx, claims)) throw soldOut();
 }

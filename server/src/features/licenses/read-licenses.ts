@@ -40,6 +40,7 @@ function selectIssued(
 export function selectLicenses(db: Db): LicenseQuery<License> {
   return selectIssued(db)
     .select([
+      'licenses.orderId',
       'licenses.userId',
       'holderPhone',
       'pricePaidOre',

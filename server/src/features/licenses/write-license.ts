@@ -4,14 +4,17 @@ import { CARD_NUMBERS } from '@fishing-permits/domain/card-number';
 import { foldText } from '@fishing-permits/domain/fold-text';
 import { codeHash, type LicenseSigner, signCodes } from '@fishing-permits/domain/qr-code';
 import type { Period } from '@fishing-permits/domain/validity';
-import type { Insertable, Selectable } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Context } from '../../context.ts';
+import { json, nullableJson } from '../../db/columns.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 
 /** All that is needed to sell, sign and rebuild a license. */
-export const LICENSE_COLUMNS = [
+const LICENSE_COLUMNS = [
   'id',
+  'orderId',
+  'line',
   'cardNumber',
   'userId',
   'orgId',
@@ -24,6 +27,8 @@ export const LICENSE_COLUMNS = [
   'answer',
   'validFrom',
   'validTo',
+  'timing',
+  'pricePaidOre',
   'revision',
   'qrPayload',
   'qrCode',
@@ -43,8 +48,10 @@ export type NewLicense = Omit<
   | 'revision'
   | 'status'
   | 'recentChecks'
+  | 'timing'
 > &
-  Period & { status: 'pending' | 'paid' };
+  Period &
+  Partial<Pick<LicenseRow, 'cardNumber' | 'timing'>> & { status: 'pending' | 'paid' };
 
 /** The columns that make a license checkable. Codes that were issued before stay recognised. */
 export function signedColumns(signer: LicenseSigner, license: SignedFacts & Partial<Codes>): Codes {
@@ -57,41 +64,66 @@ function randomCardNumber(): string {
   return String(randomInt(CARD_NUMBERS.lowest, CARD_NUMBERS.highest + 1));
 }
 
-/** Stores a license under a card number that no other has, signed unless it is pending. */
-export async function insertLicense(
+/**
+ * Stores licenses of one order, signed unless they are pending, and gives them in the order of their
+ * lines. One whose card number is taken gets another.
+ */
+export async function insertLicenses(
   db: Db,
   signer: LicenseSigner,
-  license: NewLicense,
-  cardNumber = randomCardNumber(),
-): Promise<LicenseRow> {
-  const numbered = {
-    ...license,
-    cardNumber,
-    revision: 0,
-    holderSearch: foldText(license.holderName),
-  };
-  const codes = license.status === 'paid' && signedColumns(signer, numbered);
-  const row = await db
+  licenses: NewLicense[],
+): Promise<LicenseRow[]> {
+  if (licenses.length === 0) return [];
+  const rows = licenses.map(({ cardNumber = randomCardNumber(), timing = null, ...license }) => {
+    const holderSearch = foldText(license.holderName);
+    const numbered = { ...license, cardNumber, holderSearch, revision: 0 };
+    const codes = license.status === 'paid' && signedColumns(signer, numbered);
+    return { ...numbered, ...codes, timing: nullableJson(timing) };
+  });
+  const stored = await db
     .insertInto('licenses')
-    .values({ ...numbered, ...codes })
+    .values(rows)
     .onConflict((conflict) => conflict.column('cardNumber').doNothing())
     .returning(LICENSE_COLUMNS)
-    .executeTakeFirst();
-  return row ?? insertLicense(db, signer, license);
+    .execute();
+
+  const storedLines = new Set(stored.map(({ line }) => line));
+  const refused = licenses
+    .filter(({ line }) => !storedLines.has(line))
+    .map((license) => ({ ...license, cardNumber: undefined }));
+  return [...stored, ...(await insertLicenses(db, signer, refused))].sort(
+    (a, b) => a.line - b.line,
+  );
 }
 
-/** Signs a pending license, for the period that its payment gave it. */
+/** An order's licenses, pending or not, in the order of its lines. */
+export function readLines(db: Db, orderId: string): Promise<LicenseRow[]> {
+  return db
+    .selectFrom('licenses')
+    .select(LICENSE_COLUMNS)
+    .where('orderId', '=', orderId)
+    .orderBy('line')
+    .execute();
+}
+
+/** Signs pending licenses, each for the period that its payment gave it. */
 export async function markPaid(
   trx: Trx,
   signer: LicenseSigner,
-  license: LicenseRow,
+  licenses: LicenseRow[],
 ): Promise<void> {
-  const { id, validFrom, validTo } = license;
-  await trx
-    .updateTable('licenses')
-    .set({ status: 'paid', validFrom, validTo, ...signedColumns(signer, license) })
-    .where('id', '=', id)
-    .execute();
+  const signed = licenses.map((license) => {
+    const { id, validFrom, validTo } = license;
+    return { id, validFrom, validTo, ...signedColumns(signer, license) };
+  });
+  await sql`
+    update licenses set status = 'paid', timing = null, valid_from = "validFrom", valid_to = "validTo",
+      qr_payload = "qrPayload", qr_code = "qrCode", code_hashes = "codeHashes"
+    from jsonb_to_recordset(${json(signed)}) as signed (id uuid, "validFrom" timestamptz,
+      "validTo" timestamptz, "qrPayload" text, "qrCode" text, "codeHashes" text[])
+    where licenses.id = signed.id and licenses.id = any(${signed.map(({ id }) => id)}::uuid[])`.execute(
+    trx,
+  );
 }
 
 /** Keeps how a license stood until now, for checks that were made earlier and arrive later. */

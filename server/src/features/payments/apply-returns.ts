@@ -1,101 +1,156 @@
 import { formatOre } from '@fishing-permits/domain/money';
+import { beyond, oreOf } from '@fishing-permits/domain/shares';
 import type { Context } from '../../context.ts';
+import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Return } from '../../providers/payment/provider.ts';
 import { recordEvent } from '../audit/record-event.ts';
 import { revokeLicense } from '../licenses/write-license.ts';
-import { updateDebt } from './debts.ts';
+import { readOwed, updateDebt } from './debts.ts';
 import { bookReturns } from './money-rows.ts';
-import { type PaymentRow, setStatus } from './payment-row.ts';
+import { type PaymentAndLines, type PaymentRow, setStatus } from './payment-row.ts';
 import {
-  acceptedOre,
   isAccepted,
+  isWaiting,
   lostDisputesOre,
   readReturns,
+  sharesOf,
   type StoredReturn,
-  waitingOre,
 } from './returns.ts';
+import { type NamedReturn, shareReturns } from './share-returns.ts';
 
 /** A status only moves forward, so an older answer from the provider cannot undo a newer one. */
 const PROGRESS: Return['status'][] = ['waiting', 'pending', 'completed', 'undone'];
 
-/** Gives those of `returns` that are not out of date. */
-async function storeReturns(
-  trx: Trx,
+type KnownReturn = NamedReturn & Pick<Return, 'at' | 'requestedBy' | 'regainedOre'>;
+
+/** What is stored, brought up to date with what we have been told. */
+function merge(
   { id: paymentId, orgId }: PaymentRow,
-  returns: Return[],
-  { before, now }: { before: StoredReturn[]; now: Date },
-): Promise<Return[]> {
-  const current: Return[] = [];
-  for (const told of returns) {
-    const { reference, kind, amountOre, status, at } = told;
-    const known = before.find((row) => row.reference === reference);
-    const steps = PROGRESS.indexOf(status) - (known ? PROGRESS.indexOf(known.status) : -1);
-    if (steps < 0) continue;
+  before: StoredReturn[],
+  told: Return[],
+  now: Date,
+): KnownReturn[] {
+  const known = new Map<string, KnownReturn>(
+    before.map((row) => [
+      row.reference,
+      { ...row, at: row.createdAt, requestedBy: null, licenseIds: [] },
+    ]),
+  );
+  for (const made of told) {
+    const old = known.get(made.reference);
+    if (old && PROGRESS.indexOf(made.status) < PROGRESS.indexOf(old.status)) continue;
     // A refund that had to wait is booked on the day that it is sent.
-    current.push(known?.status === 'waiting' ? { ...told, at: now.toISOString() } : told);
-    if (steps === 0) continue;
-    await trx
-      .insertInto('paymentReturns')
-      .values({ reference, paymentId, orgId, kind, amountOre, status, createdAt: at })
-      .onConflict((row) => row.column('reference').doUpdateSet({ status }))
-      .execute();
+    const at = old && isWaiting(old) ? now.toISOString() : made.at;
+    const stored = old ?? { paymentId, orgId, shares: {}, createdAt: made.at };
+    known.set(made.reference, { ...stored, ...made, at });
   }
-  return current;
+  return [...known.values()];
 }
 
-/** A full refund or a lost dispute revokes the license. A refund that fails later does not restore it. */
-async function updateLicense(
+async function storeReturns(trx: Trx, returns: StoredReturn[]): Promise<void> {
+  const rows = returns.map((made) => {
+    const { reference, paymentId, orgId, kind, amountOre, status, shares, createdAt } = made;
+    return {
+      reference,
+      paymentId,
+      orgId,
+      kind,
+      amountOre,
+      status,
+      shares: json(shares),
+      createdAt,
+    };
+  });
+  await trx
+    .insertInto('paymentReturns')
+    .values(rows)
+    .onConflict((row) =>
+      row.column('reference').doUpdateSet((eb) => ({
+        status: eb.ref('excluded.status'),
+        shares: eb.ref('excluded.shares'),
+      })),
+    )
+    .execute();
+}
+
+/** Puts each line's new share of a refund in the audit trail. */
+async function recordRefunds(
   trx: Trx,
-  { orgId, licenseId, amountOre: paidOre }: PaymentRow,
-  { after, added, now }: { after: StoredReturn[]; added: Return[]; now: Date },
+  { orgId, lines }: PaymentAndLines,
+  { before, after }: { before: StoredReturn[]; after: KnownReturn[] },
 ): Promise<void> {
-  const { cardNumber } = await trx
-    .updateTable('licenses')
-    .set({ refundedOre: Math.min(paidOre, acceptedOre(after) - waitingOre(after)) })
-    .where('id', '=', licenseId)
-    .returning('cardNumber')
-    .executeTakeFirstOrThrow();
-
-  const event = { orgId, subject: cardNumber };
-  for (const { amountOre, requestedBy, at } of added.filter(({ kind }) => kind === 'refund')) {
-    const actor = await trx
-      .selectFrom('users')
-      .select('id')
-      .where('id', '=', requestedBy)
-      .executeTakeFirst();
-    const refund = { actorId: actor?.id, note: formatOre(amountOre), happenedAt: at };
-    await recordEvent(trx, { ...event, ...refund, action: 'license_refunded' });
-  }
-
-  if (acceptedOre(after) >= paidOre) await revokeLicense(trx, licenseId, now);
-  if (lostDisputesOre(after) > 0 && (await revokeLicense(trx, licenseId, now))) {
-    await recordEvent(trx, { ...event, action: 'license_revoked', happenedAt: now });
+  for (const made of after.filter((each) => each.kind === 'refund' && isAccepted(each))) {
+    const old = before.find(({ reference }) => reference === made.reference);
+    const added = beyond(made.shares, old?.shares ?? {});
+    for (const { id, cardNumber } of lines.filter((line) => line.id in added)) {
+      const actor = await trx
+        .selectFrom('users')
+        .select('id')
+        .where('id', '=', made.requestedBy)
+        .executeTakeFirst();
+      await recordEvent(trx, {
+        orgId,
+        actorId: actor?.id,
+        action: 'license_refunded',
+        subject: cardNumber,
+        note: formatOre(oreOf(added, id)),
+        happenedAt: made.at,
+      });
+    }
   }
 }
 
-/** Brings a locked payment's books, license and debt in line with its refunds and disputes. */
+/**
+ * A license that is refunded in full is revoked, and a lost dispute revokes the whole order. A
+ * refund that fails later restores nothing.
+ */
+async function updateLicenses(
+  trx: Trx,
+  { orgId, lines }: PaymentAndLines,
+  returns: StoredReturn[],
+  now: Date,
+): Promise<void> {
+  const accepted = sharesOf(returns.filter(isAccepted));
+  const sent = beyond(accepted, sharesOf(returns.filter(isWaiting)));
+  for (const { id, cardNumber: subject, pricePaidOre } of lines) {
+    const refundedOre = Math.min(pricePaidOre, oreOf(sent, id));
+    await trx
+      .updateTable('licenses')
+      .set({ refundedOre })
+      .where('id', '=', id)
+      .where('refundedOre', '<>', refundedOre)
+      .execute();
+    if (pricePaidOre > 0 && oreOf(accepted, id) >= pricePaidOre) await revokeLicense(trx, id, now);
+    if (lostDisputesOre(returns) > 0 && (await revokeLicense(trx, id, now)))
+      await recordEvent(trx, { orgId, subject, action: 'license_revoked', happenedAt: now });
+  }
+}
+
+/** Brings a locked payment's books, licenses and debt in line with its refunds and disputes. */
 export async function applyReturns(
   trx: Trx,
   context: Context,
-  payment: PaymentRow,
+  payment: PaymentAndLines,
   { returns, sealedOrder }: { returns: Return[]; sealedOrder: string | null },
 ): Promise<PaymentRow> {
   const now = context.now();
   const before = await readReturns(trx, payment.id);
-  const current = await storeReturns(trx, payment, returns, { before, now });
-  const after = await readReturns(trx, payment.id);
-  await bookReturns(trx, context, payment, current);
-  const isOwed = await updateDebt(trx, context, payment, { before, after, sealedOrder });
+  const { returns: after, owed } = shareReturns(
+    payment.lines,
+    merge(payment, before, returns, now),
+    { returns: before, owed: await readOwed(trx, payment.id) },
+  );
+  await storeReturns(trx, after);
+  await bookReturns(trx, context, payment, after);
+  const isOwed = await updateDebt(trx, context, payment, { returns: after, owed, sealedOrder });
 
   if (payment.status !== 'paid') {
     const isUnderWay =
       isOwed || after.some((made) => isAccepted(made) && made.status === 'pending');
     return setStatus(trx, payment, isUnderWay ? 'returning' : 'returned');
   }
-  const added = current.filter(
-    (made) => isAccepted(made) && !before.some(({ reference }) => reference === made.reference),
-  );
-  await updateLicense(trx, payment, { after, added, now });
+  await recordRefunds(trx, payment, { before, after });
+  await updateLicenses(trx, payment, after, now);
   return payment;
 }

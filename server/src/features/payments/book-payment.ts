@@ -2,21 +2,22 @@
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
+import { readLines } from '../licenses/write-license.ts';
 import { purchaseMail } from '../receipts/mail-jobs.ts';
 import { applyReturns } from './apply-returns.ts';
 import { oweEverything } from './debts.ts';
 import { fulfilPayment } from './fulfil-payment.ts';
 import { bookSale } from './money-rows.ts';
-import { type PaymentRow, setStatus, withPayment } from './payment-row.ts';
+import { type PaymentAndLines, type PaymentRow, setStatus, withPayment } from './payment-row.ts';
 
-/** A pending license lasts only while its payment is open. */
+/** Pending licenses last only while their payment is open. */
 async function closeUnpaid(
   trx: Trx,
   payment: PaymentRow,
   status: 'cancelled' | 'returning',
-): Promise<PaymentRow> {
-  await trx.deleteFrom('licenses').where('id', '=', payment.licenseId).execute();
-  return setStatus(trx, payment, status);
+): Promise<PaymentAndLines> {
+  await trx.deleteFrom('licenses').where('orderId', '=', payment.orderId).execute();
+  return { ...(await setStatus(trx, payment, status)), lines: [] };
 }
 
 async function deliver(
@@ -24,18 +25,33 @@ async function deliver(
   context: Context,
   payment: PaymentRow,
   money: Pick<CapturedPayment, 'amountOre' | 'currency' | 'paidAt' | 'sealedOrder'>,
-): Promise<PaymentRow> {
+): Promise<PaymentAndLines> {
   const isExact = money.currency === 'SEK' && money.amountOre === payment.amountOre;
-  if (isExact && (await fulfilPayment(trx, context.keys, payment, money))) {
-    await context.jobs.enqueue(trx, purchaseMail, { licenseId: payment.licenseId });
-    return setStatus(trx, payment, 'paid');
+  const lines = isExact ? await fulfilPayment(trx, context.keys, payment, money) : [];
+  const [first] = lines;
+  if (!first) {
+    if (money.amountOre === 0) return closeUnpaid(trx, payment, 'cancelled');
+    await oweEverything(trx, context, payment, money);
+    return closeUnpaid(trx, payment, 'returning');
   }
-  if (money.amountOre === 0) return closeUnpaid(trx, payment, 'cancelled');
-  await oweEverything(trx, context, payment, money);
-  return closeUnpaid(trx, payment, 'returning');
+
+  await context.jobs.enqueue(trx, purchaseMail, { licenseId: first.id });
+  // The receipt takes the first card's number, which a restored database gives again.
+  await trx
+    .with('numbered', (db) =>
+      db
+        .updateTable('orders')
+        .set({ receiptNumber: first.cardNumber })
+        .where('id', '=', payment.orderId),
+    )
+    .updateTable('payments')
+    .set({ status: 'paid' })
+    .where('id', '=', payment.id)
+    .execute();
+  return { ...payment, status: 'paid', lines };
 }
 
-/** Gives the license or opens a debt, and books the sale with all that has happened to it since. */
+/** Gives the licenses or opens a debt, and books the sale with all that has happened to it since. */
 export function bookPayment(
   context: Context,
   paymentId: string,
@@ -44,7 +60,9 @@ export function bookPayment(
   return withPayment(context, paymentId, async (trx, locked) => {
     if (found.state !== 'succeeded') return locked;
     const isNew = locked.status === 'open' || locked.status === 'cancelled';
-    const payment = isNew ? await deliver(trx, context, locked, found) : locked;
+    const payment = isNew
+      ? await deliver(trx, context, locked, found)
+      : { ...locked, lines: await readLines(trx, locked.orderId) };
     await bookSale(trx, payment, found);
     return found.returns.length > 0 ? applyReturns(trx, context, payment, found) : payment;
   });
@@ -61,7 +79,7 @@ export function bookFreePayment(context: Context, paymentId: string): Promise<Pa
 /** Only for a payment that can no longer be paid. `providerRef` is what the caller made sure of. */
 export function dropCheckout(
   context: Context,
-  { id, providerRef }: PaymentRow,
+  { id, providerRef }: Pick<PaymentRow, 'id' | 'providerRef'>,
 ): Promise<PaymentRow> {
   return withPayment(context, id, async (trx, payment) =>
     payment.status === 'open' && payment.providerRef === providerRef

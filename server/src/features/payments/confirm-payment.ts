@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import { batchedLookup } from '../../db/batched-lookup.ts';
 import { notFound } from '../../http/errors.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
-import type { PaymentRow } from './payment-row.ts';
+import { type PaymentRow, selectPayments } from './payment-row.ts';
 import type { Settlement } from './settle-payment.ts';
 
 interface OwnPayment {
@@ -11,8 +11,8 @@ interface OwnPayment {
   userId: string;
 }
 
-const findPayment = batchedLookup('id', (db) => db.selectFrom('payments').selectAll());
-const findLicense = batchedLookup('licenses.id', selectLicenses);
+const findPayment = batchedLookup('payments.id', selectPayments);
+const findLicenses = batchedLookup('licenses.orderId', (db) => selectLicenses(db).orderBy('line'));
 
 /** Takes one step with the caller's own payment, unless it is paid, and says how it then stands. */
 export async function outcomeAfter(
@@ -27,6 +27,6 @@ export async function outcomeAfter(
     const settlement = await step(context, payment);
     if (settlement.status !== 'paid') return settlement;
   }
-  const [license] = await findLicense(db, payment.licenseId);
-  return { status: 'paid', license };
+  const licenses = await findLicenses(db, payment.orderId);
+  return { status: 'paid', license: licenses[0], licenses };
 }

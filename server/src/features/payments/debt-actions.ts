@@ -8,9 +8,10 @@ import { notFound } from '../../http/errors.ts';
 import type { Action } from '../../http/route.ts';
 import { type Return, unlessDisconnected } from '../../providers/payment/provider.ts';
 import { recordEvent } from '../audit/record-event.ts';
+import { readLines } from '../licenses/write-license.ts';
 import { applyReturns } from './apply-returns.ts';
 import { payDebt } from './pay-debt.ts';
-import { type PaymentRow, withPayment } from './payment-row.ts';
+import { type PaymentRow, selectPayments, withPayment } from './payment-row.ts';
 import { refunding } from './refunding.ts';
 import { readReturns } from './returns.ts';
 import { tellOfReturn } from './tell-of-debt.ts';
@@ -19,10 +20,8 @@ function readSellersPayment(
   db: Db,
   { orgId, id }: { orgId: string; id: string },
 ): Promise<PaymentRow> {
-  return db
-    .selectFrom('payments')
-    .selectAll()
-    .where((eb) => eb.and({ id, orgId }))
+  return selectPayments(db)
+    .where((eb) => eb.and({ 'payments.id': id, 'payments.orgId': orgId }))
     .executeTakeFirstOrThrow(notFound);
 }
 
@@ -43,6 +42,7 @@ export const recordRepayment: Action<typeof api.recordRepayment> = async (
     amountOre,
     key: requestId,
     requestedBy: userId,
+    licenseIds: [],
     at: context.now().toISOString(),
   };
 
@@ -61,7 +61,13 @@ export const recordRepayment: Action<typeof api.recordRepayment> = async (
         .executeTakeFirst();
       if (debt?.unsentOre !== amountOre) throw new Refusal('refund_changed');
 
-      await applyReturns(trx, context, payment, { returns: [repayment], sealedOrder: null });
+      const lines = await readLines(trx, payment.orderId);
+      await applyReturns(
+        trx,
+        context,
+        { ...payment, lines },
+        { returns: [repayment], sealedOrder: null },
+      );
       await tellOfReturn(trx, context, payment, { news: 'repaid', amountOre });
       await recordEvent(trx, {
         orgId: payment.orgId,
@@ -81,10 +87,10 @@ export const listOwnDebts: Action<typeof api.listOwnDebts> = async ({ db }, { ca
     .selectFrom('debts')
     .innerJoin('payments', 'payments.id', 'paymentId')
     .innerJoin('organizations', 'organizations.id', 'payments.orgId')
-    .leftJoin('licenses', 'licenses.id', 'payments.licenseId')
-    .select(['paymentId', 'licenses.id as licenseId', 'organizations.name as sellerName'])
+    .innerJoin('orders', 'orders.id', 'orderId')
+    .select(['paymentId', 'licenseId', 'organizations.name as sellerName'])
     .select(sql<number>`unsent_ore + waiting_ore`.as('amountOre'))
-    .where('payments.userId', '=', caller.userId)
+    .where('orders.userId', '=', caller.userId)
     .orderBy('debts.createdAt')
     .execute(),
 });

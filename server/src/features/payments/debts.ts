@@ -2,12 +2,15 @@
  * A debt is money that a buyer should have got back and has not: a payment that bought no permit,
  * or a refund that the provider accepted and has not paid. Its row lasts until it is paid.
  */
+import { NO_LINE, type Shares, sumOfShares } from '@fishing-permits/domain/shares';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import type { Context } from '../../context.ts';
+import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
-import { openOrder } from './order.ts';
-import type { PaymentRow } from './payment-row.ts';
-import { acceptedOre, lostDisputesOre, type StoredReturn, waitingOre } from './returns.ts';
+import { readLines } from '../licenses/write-license.ts';
+import type { PaymentAndLines, PaymentRow } from './payment-row.ts';
+import { acceptedOre, isWaiting, lostDisputesOre, sharesOf, type StoredReturn } from './returns.ts';
+import { openOrder } from './sealed-order.ts';
 import { tellOfDebt, tellOfReturn } from './tell-of-debt.ts';
 
 const FIRST_PAUSE_MS = 10 * 60_000;
@@ -19,44 +22,62 @@ export function nextTryAt(tries: number, now: Date): Date {
   return new Date(now.getTime() + Math.min(FIRST_PAUSE_MS * 2 ** tries, DAY_MS));
 }
 
-/** The name outlives the buyer's account, so that the seller always knows whom it owes. */
-async function holderNameOf(
-  trx: Trx,
-  { keys }: Context,
-  { licenseId }: PaymentRow,
-  sealedOrder: string | null,
-): Promise<string | undefined> {
-  const license = await trx
-    .selectFrom('licenses')
-    .select('holderName')
-    .where('id', '=', licenseId)
-    .executeTakeFirst();
-  return (license ?? openOrder(keys, sealedOrder)?.license)?.holderName;
-}
-
 /** For a locked payment that bought no permit. All of it is owed, and is due at once. */
 export async function oweEverything(
   trx: Trx,
-  context: Context,
+  { keys, now }: Context,
   payment: PaymentRow,
   { amountOre, sealedOrder }: { amountOre: number; sealedOrder: string | null },
 ): Promise<void> {
+  const [line = openOrder(keys, sealedOrder)?.lines[0]] = await readLines(trx, payment.orderId);
   await trx
     .insertInto('debts')
     .values({
       paymentId: payment.id,
-      holderName: await holderNameOf(trx, context, payment, sealedOrder),
-      promisedOre: amountOre,
+      // The name outlives the buyer's account, so that the seller always knows whom it owes.
+      holderName: line?.holderName,
+      owed: json<Shares>({ [NO_LINE]: amountOre }),
       unsentOre: amountOre,
-      retryAt: context.now(),
-      createdAt: context.now(),
+      retryAt: now(),
+      createdAt: now(),
     })
     .execute();
 }
 
-interface Change {
-  before: StoredReturn[];
-  after: StoredReturn[];
+/** What has been promised for each line, and is not on its way. */
+export async function readOwed(trx: Trx, paymentId: string): Promise<Shares> {
+  const debt = await trx
+    .selectFrom('debts')
+    .select('owed')
+    .where('paymentId', '=', paymentId)
+    .executeTakeFirst();
+  return debt?.owed ?? {};
+}
+
+async function endDebt(
+  trx: Trx,
+  context: Context,
+  payment: PaymentRow,
+  returns: StoredReturn[],
+): Promise<void> {
+  const ended = await trx
+    .deleteFrom('debts')
+    .where('paymentId', '=', payment.id)
+    .returning('paymentId')
+    .executeTakeFirst();
+  // A license's refund has its credit note, and a repayment has a mail of its own.
+  const isAllByProvider =
+    lostDisputesOre(returns) === 0 && returns.every(({ kind }) => kind !== 'repayment');
+  if (ended && payment.status !== 'paid' && isAllByProvider)
+    await tellOfReturn(trx, context, payment, {
+      news: 'returned',
+      amountOre: acceptedOre(returns),
+    });
+}
+
+interface Standing {
+  returns: StoredReturn[];
+  owed: Shares;
   sealedOrder: string | null;
 }
 
@@ -64,43 +85,34 @@ interface Change {
 export async function updateDebt(
   trx: Trx,
   context: Context,
-  payment: PaymentRow,
-  { before, after, sealedOrder }: Change,
+  payment: PaymentAndLines,
+  { returns, owed, sealedOrder }: Standing,
 ): Promise<boolean> {
-  const paymentId = payment.id;
-  const debt = await trx
-    .selectFrom('debts')
-    .select('promisedOre')
-    .where('paymentId', '=', paymentId)
-    .executeTakeFirst();
-  // What was once accepted stays promised. A refund that failed before we saw it promised nothing.
-  const promisedOre = Math.max(debt?.promisedOre ?? 0, acceptedOre(before), acceptedOre(after));
-  const unsentOre = Math.max(0, promisedOre - acceptedOre(after) - lostDisputesOre(after));
-  const amounts = { promisedOre, unsentOre, waitingOre: waitingOre(after) };
-
-  if (unsentOre + amounts.waitingOre === 0) {
-    if (!debt) return false;
-    await trx.deleteFrom('debts').where('paymentId', '=', paymentId).execute();
-    // A license's refund has its credit note, and a repayment has a mail of its own.
-    const isAllByProvider =
-      acceptedOre(after.filter(({ kind }) => kind === 'refund')) >= promisedOre;
-    if (payment.status !== 'paid' && isAllByProvider)
-      await tellOfReturn(trx, context, payment, { news: 'returned', amountOre: promisedOre });
+  const keptOre = payment.status === 'paid' ? payment.amountOre - acceptedOre(returns) : Infinity;
+  const unsentOre = Math.max(0, Math.min(sumOfShares(owed), keptOre) - lostDisputesOre(returns));
+  const waiting = sharesOf(returns.filter(isWaiting));
+  const waitingOre = sumOfShares(waiting);
+  if (unsentOre + waitingOre === 0) {
+    await endDebt(trx, context, payment, returns);
     return false;
   }
 
-  const tries = after.filter(({ kind, status }) => kind === 'refund' && status === 'undone').length;
+  const line = payment.lines.find(({ id }) => id in owed || id in waiting) ?? payment.lines[0];
+  const { holderName } = line ?? openOrder(context.keys, sealedOrder)?.lines[0] ?? {};
+  const debt = { owed: json(owed), unsentOre, waitingOre, licenseId: line?.id, holderName };
+  const tries = returns.filter(
+    ({ kind, status }) => kind === 'refund' && status === 'undone',
+  ).length;
   await trx
     .insertInto('debts')
     .values({
-      ...amounts,
-      paymentId,
-      holderName: await holderNameOf(trx, context, payment, sealedOrder),
+      ...debt,
+      paymentId: payment.id,
       tries,
       retryAt: tries < MAX_FAILED_REFUNDS ? nextTryAt(tries, context.now()) : null,
       createdAt: context.now(),
     })
-    .onConflict((row) => row.column('paymentId').doUpdateSet(amounts))
+    .onConflict((row) => row.column('paymentId').doUpdateSet(debt))
     .execute();
   await tellOfDebt(trx, context, payment);
   return true;

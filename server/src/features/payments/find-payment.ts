@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
-import { openOrder, type Order } from './order.ts';
-import type { PaymentRow } from './payment-row.ts';
+import { type PaymentRow, selectPayments } from './payment-row.ts';
 import { rebuildCheckout } from './rebuild-checkout.ts';
+import { openOrder, type SealedOrder } from './sealed-order.ts';
 
 export interface AtProvider {
   account: string;
@@ -12,22 +12,28 @@ export interface AtProvider {
 }
 
 export function findPayment(db: Db, at: AtProvider): Promise<PaymentRow | undefined> {
-  return db
-    .selectFrom('payments')
-    .selectAll()
+  return selectPayments(db)
     .where((eb) => eb.and(at))
     .executeTakeFirst();
 }
 
-/** A second charge for one order gets a record of its own, so that refunding it spares the license. */
-async function recordDuplicate(trx: Trx, { payment }: Order, at: AtProvider): Promise<void> {
+/** A second charge for one order gets an order of its own, so that refunding it spares the licenses. */
+async function recordDuplicate(trx: Trx, { payment }: SealedOrder, at: AtProvider): Promise<void> {
   const { orgId, amountOre, vatRate, createdAt } = payment;
-  const userId = trx.selectFrom('payments').select('userId').where('id', '=', payment.id);
-  const copied = { orgId, userId, amountOre, vatRate, createdAt };
-  // With no timing it can give no license, so settling it opens a debt.
+  const first = await trx
+    .selectFrom('orders')
+    .select(['channel', 'userId', 'email', 'language', 'buyerName'])
+    .where('id', '=', payment.orderId)
+    .executeTakeFirstOrThrow();
+  const orderId = randomUUID();
+  await trx
+    .insertInto('orders')
+    .values({ ...first, id: orderId, orgId, createdAt })
+    .execute();
+  // It has no lines, so settling it opens a debt.
   await trx
     .insertInto('payments')
-    .values({ ...copied, ...at, licenseId: randomUUID(), status: 'cancelled' })
+    .values({ ...at, orderId, orgId, amountOre, vatRate, createdAt, status: 'cancelled' })
     .execute();
 }
 

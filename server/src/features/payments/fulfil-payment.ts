@@ -2,76 +2,77 @@ import { lastDay, type Period, permitPeriod } from '@fishing-permits/domain/vali
 import type { Trx } from '../../db/database.ts';
 import type { Keys } from '../../keys.ts';
 import type { CapturedPayment } from '../../providers/payment/provider.ts';
-import { fitsQuota } from '../licenses/quota.ts';
-import {
-  insertLicense,
-  LICENSE_COLUMNS,
-  type LicenseRow,
-  markPaid,
-} from '../licenses/write-license.ts';
-import { openOrder, type Order } from './order.ts';
+import { findSoldOut } from '../licenses/quota.ts';
+import { type LicenseRow, markPaid, readLines } from '../licenses/write-license.ts';
+import { addLines, type NewLine } from '../orders/make-order.ts';
 import type { PaymentRow } from './payment-row.ts';
+import { openOrder, type SealedLine } from './sealed-order.ts';
 
-export function paidPeriod({ timing }: Pick<PaymentRow, 'timing'>, paidAt: string): Period | null {
-  return timing && permitPeriod(timing, timing, new Date(paidAt));
+/** The lines with the periods that this moment of payment gives them. None if one has nothing left to cover. */
+export function paidLines<Line extends Pick<LicenseRow, 'timing'>>(
+  lines: Line[],
+  paidAt: string,
+): (Line & Period)[] {
+  const paid = lines.flatMap((line) => {
+    const period = line.timing && permitPeriod(line.timing, line.timing, new Date(paidAt));
+    return period ? [{ ...line, ...period }] : [];
+  });
+  return paid.length === lines.length ? paid : [];
 }
 
-/** Makes the pending license again, under its old card number. Null when the product is gone. */
-export async function rebuildPending(
+/** Sealed lines, ready to be stored again under their old card numbers. None if a product is gone. */
+export async function unsealLines(trx: Trx, lines: (SealedLine & Period)[]): Promise<NewLine[]> {
+  const unsealed: NewLine[] = [];
+  for (const { names: _, ...line } of lines) {
+    const terms = await trx
+      .selectFrom('currentSnapshots')
+      .leftJoin('snapshots as sold', (join) => join.on('sold.id', '=', line.snapshotId))
+      .select((eb) => eb.fn.coalesce('sold.id', 'snapshotId').as('snapshotId'))
+      .where('productId', '=', line.productId)
+      .executeTakeFirst();
+    if (!terms) return [];
+    unsealed.push({ ...line, ...terms });
+  }
+  return unsealed;
+}
+
+type Money = Pick<CapturedPayment, 'paidAt' | 'sealedOrder'>;
+
+/** Makes a cancelled order's pending licenses again, if it still has a buyer and can be made whole. */
+async function reopen(
   trx: Trx,
   keys: Keys,
-  order: Order,
-  { userId, period }: { userId: string | null; period: Period },
-): Promise<LicenseRow | null> {
-  const { payment, license } = order;
-  const terms = await trx
-    .selectFrom('currentSnapshots')
-    .leftJoin('snapshots as sold', (join) => join.on('sold.id', '=', license.snapshotId))
-    .select((eb) => eb.fn.coalesce('sold.id', 'snapshotId').as('snapshotId'))
-    .where('productId', '=', license.productId)
-    .executeTakeFirst();
-  if (!terms) return null;
-
-  const { id: paymentRef, licenseId: id, orgId, amountOre: pricePaidOre, createdAt } = payment;
-  const sale = { id, orgId, userId, pricePaidOre, paymentRef, createdAt };
-  return insertLicense(
-    trx,
-    keys.signer,
-    { ...license, ...terms, ...sale, ...period, status: 'pending' },
-    license.cardNumber,
-  );
+  { id: paymentRef, orderId, orgId, userId, email, createdAt }: PaymentRow,
+  { paidAt, sealedOrder }: Money,
+): Promise<LicenseRow[]> {
+  const order = openOrder(keys, sealedOrder);
+  if (order?.payment.id !== paymentRef || order.isAbridged || !(userId ?? email)) return [];
+  const lines = await unsealLines(trx, paidLines(order.lines, paidAt));
+  return addLines(trx, keys.signer, { orderId, orgId, userId, paymentRef, createdAt }, lines);
 }
 
 /**
- * Makes the locked payment's license paid, from the moment of payment. False when that is no
- * longer possible: the season is over, the quota is full or the buyer's account is gone.
+ * Makes all of the locked payment's licenses paid, from the moment of payment, and gives them. Gives
+ * none when that is no longer possible: a season is over, a quota is full or the buyer is gone.
  */
 export async function fulfilPayment(
   trx: Trx,
   keys: Keys,
   payment: PaymentRow,
-  { paidAt, sealedOrder }: Pick<CapturedPayment, 'paidAt' | 'sealedOrder'>,
-): Promise<boolean> {
-  const period = paidPeriod(payment, paidAt);
-  if (!period) return false;
-
-  const { userId, licenseId } = payment;
+  money: Money,
+): Promise<LicenseRow[]> {
   const isLate = payment.status === 'cancelled';
-  const order = isLate && userId ? openOrder(keys, sealedOrder) : null;
-  const pending = order
-    ? await rebuildPending(trx, keys, order, { userId, period })
-    : await trx
-        .selectFrom('licenses')
-        .select(LICENSE_COLUMNS)
-        .where('id', '=', licenseId)
-        .executeTakeFirst();
-  if (!pending) return false;
+  const pending = await (isLate
+    ? reopen(trx, keys, payment, money)
+    : readLines(trx, payment.orderId));
+  const licenses = paidLines(pending, money.paidAt);
+  if (licenses.length === 0) return [];
 
   // A payment that ends after midnight can reach a day for which no share was held.
-  const license = { ...pending, ...period };
-  const needsShare = isLate || lastDay(period) > lastDay(pending);
-  if (needsShare && !(await fitsQuota(trx, license))) return false;
+  const heldUntil = pending.map(lastDay);
+  const unheld = licenses.filter((each) => isLate || lastDay(each) !== heldUntil[each.line]);
+  if (unheld.length > 0 && (await findSoldOut(trx, unheld))) return [];
 
-  await markPaid(trx, keys.signer, license);
-  return true;
+  await markPaid(trx, keys.signer, licenses);
+  return licenses;
 }

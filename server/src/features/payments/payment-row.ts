@@ -1,10 +1,28 @@
-import type { Selectable } from 'kysely';
+import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context.ts';
-import type { Trx } from '../../db/database.ts';
+import type { Db, Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { notFound } from '../../http/errors.ts';
+import type { LicenseRow } from '../licenses/write-license.ts';
 
-export type PaymentRow = Selectable<Tables['payments']>;
+/** A payment, and whose its order is. */
+export type PaymentRow = Selectable<Tables['payments']> &
+  Pick<Selectable<Tables['orders']>, 'userId' | 'email'>;
+
+export type Line = Pick<LicenseRow, 'id' | 'cardNumber' | 'holderName' | 'pricePaidOre'>;
+
+/** A payment that bought no permit has no lines. */
+export type PaymentAndLines = PaymentRow & { lines: Line[] };
+
+export function selectPayments(
+  db: Db,
+): SelectQueryBuilder<Tables, 'payments' | 'orders', PaymentRow> {
+  return db
+    .selectFrom('payments')
+    .innerJoin('orders', 'orders.id', 'payments.orderId')
+    .selectAll('payments')
+    .select(['orders.userId', 'orders.email']);
+}
 
 const CHECKOUT_MS = 30 * 60_000;
 
@@ -12,17 +30,15 @@ export function hasLapsed({ createdAt }: PaymentRow, now: Date): boolean {
   return now.getTime() - Date.parse(createdAt) >= CHECKOUT_MS;
 }
 
-/** One transaction in which nobody else can change the payment. */
+/** One transaction in which nobody else can change the payment or its order. */
 export function withPayment<Result>(
   { db }: Context,
   paymentId: string,
   change: (trx: Trx, payment: PaymentRow) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (trx) => {
-    const payment = await trx
-      .selectFrom('payments')
-      .selectAll()
-      .where('id', '=', paymentId)
+    const payment = await selectPayments(trx)
+      .where('payments.id', '=', paymentId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(notFound);
     return change(trx, payment);

@@ -2,20 +2,20 @@ import type { Context } from '../../context.ts';
 import { nullableJson } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import { publishAreas } from '../catalogue/publish-areas.ts';
-import { fitsQuota } from '../licenses/quota.ts';
-import { paidPeriod, rebuildPending } from './fulfil-payment.ts';
-import { awaitBuyer } from './lost-buyers.ts';
-import type { Order } from './order.ts';
+import { findSoldOut } from '../licenses/quota.ts';
+import { joinAccount } from '../orders/join-account.ts';
+import { makeOrder, type NewOrder } from '../orders/make-order.ts';
+import { paidLines, unsealLines } from './fulfil-payment.ts';
+import type { SealedLine, SealedOrder } from './sealed-order.ts';
 
 /** How far the provider's clock may be behind ours. */
 const CLOCK_DOUBT_MS = 60_000;
 
 const UNKNOWN = { municipality: '', county: '', description: '', rules: '' };
 
-/** Brings back an order's product, and its area, if a restore lost them. Neither goes on sale. */
-async function rebuildProduct(trx: Trx, { payment, license, names }: Order): Promise<void> {
-  const { orgId, timing, amountOre: priceOre } = payment;
-  const { areaId, productId: id } = license;
+/** Brings back a line's product, and its area, if a restore lost them. Neither goes on sale. */
+async function rebuildProduct(trx: Trx, orgId: string, line: SealedLine): Promise<void> {
+  const { areaId, productId: id, timing, pricePaidOre: priceOre, names } = line;
   if (!timing) return;
 
   await trx
@@ -35,10 +35,10 @@ async function rebuildProduct(trx: Trx, { payment, license, names }: Order): Pro
 }
 
 /**
- * A lost checkout held its share of the quota in the lost database. Once sales have reopened, that
- * share may be sold again, so money that was paid after the restore must find a free one.
+ * A lost checkout held its shares of the quotas in the lost database. Once sales have reopened, they
+ * may be sold again, so money that was paid after the restore must find free ones.
  */
-async function hasLostItsShare(trx: Trx, orgId: string, paidAt: string): Promise<boolean> {
+async function hasLostItsShares(trx: Trx, orgId: string, paidAt: string): Promise<boolean> {
   const { restoredAt, salesWait } = await trx
     .selectFrom('organizations')
     .select(['restoredAt', 'salesWait'])
@@ -48,36 +48,54 @@ async function hasLostItsShare(trx: Trx, orgId: string, paidAt: string): Promise
   return Date.parse(paidAt) > Date.parse(restoredAt) - CLOCK_DOUBT_MS;
 }
 
+/** An account that the restore lost leaves its address on the order. One that was deleted leaves nothing. */
+async function findBuyer(
+  trx: Trx,
+  { userId, email, name = '', language = 'sv' }: SealedOrder['buyer'],
+): Promise<NewOrder['buyer']> {
+  const account = await trx
+    .selectFrom('users')
+    .select(['id as userId', 'email', 'displayName as name', 'language'])
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (account) return { ...account, isConfirmed: true };
+  const deleted = await trx
+    .selectFrom('deletedUsers')
+    .select('id')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  return email && !deleted ? { userId: null, email, name, language, isConfirmed: false } : null;
+}
+
 /** Makes a lost checkout again from its order, ready to be settled. The seller's row is locked. */
 export async function rebuildCheckout(
   trx: Trx,
   { keys }: Context,
-  order: Order,
+  order: SealedOrder,
   { paidAt, ...at }: { account: string; providerRef: string; paidAt: string },
 ): Promise<void> {
-  const { payment, license, buyerEmail } = order;
-  const buyer = await trx
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', payment.userId)
-    .executeTakeFirst();
-  const userId = buyer?.id ?? null;
-  const period = paidPeriod(payment, paidAt);
-  await rebuildProduct(trx, order);
+  const { orderId, orgId, createdAt, ...payment } = order.payment;
+  for (const line of order.lines) await rebuildProduct(trx, orgId, line);
 
+  const paid = paidLines(order.lines, paidAt);
+  const lines = await unsealLines(trx, paid);
+  // Its holders may be fishing on it, so a sale that cannot be rebuilt is reported, not refunded.
+  if (lines.length < paid.length) return;
   const isSoldOut =
-    period &&
-    (await hasLostItsShare(trx, payment.orgId, paidAt)) &&
-    !(await fitsQuota(trx, { ...period, id: payment.licenseId, productId: license.productId }));
-  // A payment without a pending license is refunded when it is settled.
-  if (period && !isSoldOut) {
-    const pending = await rebuildPending(trx, keys, order, { userId, period });
-    // Its buyer may be fishing on it, so a sale that cannot be rebuilt is reported, not refunded.
-    if (!pending) return;
-  }
-  await trx
-    .insertInto('payments')
-    .values({ ...payment, ...at, userId, timing: nullableJson(payment.timing), status: 'open' })
-    .execute();
-  if (!buyer && buyerEmail) await awaitBuyer(trx, payment.id, buyerEmail);
+    paid.length > 0 &&
+    (await hasLostItsShares(trx, orgId, paidAt)) &&
+    (await findSoldOut(trx, paid));
+
+  const buyer = await findBuyer(trx, order.buyer);
+  await makeOrder(trx, keys.signer, {
+    id: orderId,
+    orgId,
+    channel: 'online',
+    buyer,
+    createdAt,
+    payment: { ...payment, ...at },
+    // A payment without pending licenses is refunded when it is settled.
+    lines: isSoldOut ? [] : lines,
+  });
+  if (buyer && !buyer.userId) await joinAccount(trx, buyer.email);
 }

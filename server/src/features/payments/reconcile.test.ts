@@ -69,11 +69,10 @@ test('a lost sale is rebuilt under a rotated key, and named when its key is gone
   const [old, next] = [newSecrets(), newSecrets()];
   const { keys } = server.context;
   server.context.keys = deriveKeys(old);
-  const { intentId, licenseId, license } = await checkOut(seller.productId);
+  const { intentId, license, lose } = await checkOut(seller.productId);
   server.context.keys = keys;
   const { cardNumber } = (await license())!;
-  await server.db.deleteFrom('licenses').where('id', '=', licenseId).execute();
-  await server.db.deleteFrom('payments').where('licenseId', '=', licenseId).execute();
+  await lose();
   stripe.pay(intentId);
   const repairWith = (hmac) =>
     reconcile(

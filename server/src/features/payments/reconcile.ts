@@ -1,12 +1,12 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import { formatOre } from '@fishing-permits/domain/money';
+import { formatOre, totalOre } from '@fishing-permits/domain/money';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import pLimit from 'p-limit';
 import type { Context } from '../../context.ts';
 import type { ProviderPayment } from '../../providers/payment/provider.ts';
 import { type AtProvider, findPayment, recordOf } from './find-payment.ts';
 import { type Movement, movementsOf, readMoneyRows } from './money-rows.ts';
-import { openOrder } from './order.ts';
+import { openOrder } from './sealed-order.ts';
 import { settlePayment } from './settle-payment.ts';
 import { unpaidDebts } from './unpaid-debts.ts';
 
@@ -32,8 +32,11 @@ const atProvider = pLimit(8);
 /** The longest that Stripe takes to report that a refund has failed. */
 const REFUND_DOUBT_MS = 30 * DAY_MS;
 
-function describeRow({ kind, reference, amountOre }: Movement): string {
-  return `${kind} ${reference} of ${formatOre(amountOre)}`;
+/** Each movement as a whole, since the provider knows nothing of lines. */
+function describe(movements: Movement[]): string[] {
+  return [...Map.groupBy(movements, ({ kind, reference }) => `${kind} ${reference}`)]
+    .filter(([, rows]) => totalOre(rows) !== 0)
+    .map(([name, rows]) => `${name} of ${formatOre(totalOre(rows))}`);
 }
 
 async function compare(
@@ -48,12 +51,14 @@ async function compare(
     if (!captured?.sealedOrder) return [];
     const order = openOrder(keys, captured.sealedOrder);
     return order
-      ? [`the sale of card ${order.license.cardNumber} is missing here`]
+      ? [
+          `the sale of card ${order.lines.map(({ cardNumber }) => cardNumber).join(', ')} is missing here`,
+        ]
       : ['a sale is missing here, and none of the HMAC_SECRETS opens its order'];
   }
   const booked = (await readMoneyRows(db, payment.id)).filter(({ isByHand }) => !isByHand);
-  const ours = booked.map(describeRow);
-  const theirs = (captured ? movementsOf(captured, now(), booked) : []).map(describeRow);
+  const ours = describe(booked);
+  const theirs = describe(captured ? movementsOf(captured, [], now(), booked) : []);
   return [
     ...theirs.filter((row) => !ours.includes(row)).map((row) => `${row} is missing here`),
     ...ours
@@ -75,7 +80,7 @@ async function reconcileOne(context: Context, at: AtProvider, repair: boolean): 
   const problems = await compare(context, at, found);
   let left = problems;
   if (repair && found?.state === 'succeeded') {
-    // Also when the rows agree, since a dispute that is lost adds no row but revokes the license.
+    // Also when the rows agree, since a dispute that is lost adds no row but revokes the licenses.
     const payment = await recordOf(context, account, found);
     if (payment) await settlePayment(context, payment, found);
     if (problems.length > 0) left = await compare(context, at, found);

@@ -1,12 +1,14 @@
 import type * as api from '@fishing-permits/domain/api/payments';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { NO_LINE, oreOf } from '@fishing-permits/domain/shares';
 import { notFound } from '../../http/errors.ts';
 import { requireAccess } from '../../http/membership.ts';
 import type { Action, Call } from '../../http/route.ts';
 import type { Return } from '../../providers/payment/provider.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
+import { selectPayments } from './payment-row.ts';
 import { refunding } from './refunding.ts';
-import { acceptedOre, readReturns, waitingOre } from './returns.ts';
+import { isAccepted, isWaiting, readReturns, sharesOf } from './returns.ts';
 
 type Request = Call<typeof api.refundLicense>['body'];
 
@@ -39,33 +41,32 @@ export const refundLicense: Action<typeof api.refundLicense> = async (
   const license = await ownLicense.executeTakeFirstOrThrow(notFound);
   requireAccess(caller, 'admin', license.orgId);
 
-  const payment = await db
-    .selectFrom('payments')
-    .selectAll()
-    .where('licenseId', '=', license.id)
-    .executeTakeFirstOrThrow(() => new Refusal('nothing_to_refund'));
+  const payment = await selectPayments(db)
+    .where('orderId', '=', license.orderId)
+    .executeTakeFirst();
+  if (!payment || license.pricePaidOre === 0) throw new Refusal('nothing_to_refund');
+  const licenseId = license.id;
 
-  return refunding(
-    context,
-    payment,
-    body.requestId ?? `amount-${body.amountOre}`,
-    async ({ read, send }) => {
-      const repayments = (await readReturns(db, payment.id)).filter(
-        ({ kind }) => kind === 'repayment',
-      );
-      // Read first: a refund made in the provider's dashboard may not have reached us yet.
-      const before = await read();
-      const leftOre = Math.max(0, payment.amountOre - acceptedOre([...before, ...repayments]));
-      // Without a requestId, calls that saw the same earlier refunds count as one.
-      const key = body.requestId ?? `${before.length}-${body.amountOre ?? leftOre}`;
-      const amountOre = amountToSend(
-        body,
-        leftOre,
-        before.find((made) => made.key === key),
-      );
-      const after =
-        amountOre > 0 ? await send({ amountOre, key, requestedBy: caller.userId }) : before;
-      return { ...(await ownLicense.executeTakeFirstOrThrow()), isWaiting: waitingOre(after) > 0 };
-    },
-  );
+  const lockKey = `${licenseId}-${body.requestId ?? body.amountOre}`;
+  return refunding(context, payment, lockKey, async ({ read, send }) => {
+    // Read first: a refund made in the provider's dashboard may not have reached us yet.
+    const before = await read();
+    const seen = (await readReturns(db, payment.id)).filter(
+      ({ kind, reference }) =>
+        kind === 'repayment' || before.some((made) => made.reference === reference),
+    );
+    const refunded = sharesOf(seen.filter(isAccepted));
+    const leftOre = Math.max(0, license.pricePaidOre - oreOf(refunded, licenseId));
+    // Without a requestId, calls that saw the same earlier refunds count as one.
+    const key = body.requestId ?? `${licenseId}-${before.length}-${body.amountOre ?? leftOre}`;
+    const earlier = before.find((made) => made.key === key);
+    if (earlier?.licenseIds.some((id) => id !== licenseId)) throw new Refusal('request_changed');
+
+    const amountOre = amountToSend(body, leftOre, earlier);
+    // That money may be this very license's.
+    if (amountOre > 0 && NO_LINE in refunded) throw new Refusal('refund_unassigned');
+    if (amountOre > 0) await send({ amountOre, key, licenseId, requestedBy: caller.userId });
+    const waiting = sharesOf((await readReturns(db, payment.id)).filter(isWaiting));
+    return { ...(await ownLicense.executeTakeFirstOrThrow()), isWaiting: licenseId in waiting };
+  });
 };

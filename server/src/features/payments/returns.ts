@@ -1,5 +1,6 @@
 /** A payment's refunds, repayments and disputes, as they are stored. */
 import { totalOre } from '@fishing-permits/domain/money';
+import { addShares, type Shares } from '@fishing-permits/domain/shares';
 import type { Selectable } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -8,7 +9,13 @@ export type StoredReturn = Selectable<Tables['paymentReturns']>;
 type Amount = Pick<StoredReturn, 'kind' | 'status' | 'amountOre'>;
 
 export function readReturns(db: Db, paymentId: string): Promise<StoredReturn[]> {
-  return db.selectFrom('paymentReturns').selectAll().where('paymentId', '=', paymentId).execute();
+  return db
+    .selectFrom('paymentReturns')
+    .selectAll()
+    .where('paymentId', '=', paymentId)
+    .orderBy('createdAt')
+    .orderBy('reference')
+    .execute();
 }
 
 /** Whether the seller has given this money back, or the provider has agreed to. */
@@ -20,8 +27,13 @@ export function acceptedOre(returns: Amount[]): number {
   return totalOre(returns.filter(isAccepted));
 }
 
-export function waitingOre(returns: Amount[]): number {
-  return totalOre(returns.filter(({ status }) => status === 'waiting'));
+export function isWaiting({ status }: Amount): boolean {
+  return status === 'waiting';
+}
+
+/** What these returns come to for each line. */
+export function sharesOf(returns: Pick<StoredReturn, 'shares'>[]): Shares {
+  return addShares(returns.map(({ shares }) => shares));
 }
 
 export function lostDisputesOre(returns: Amount[]): number {

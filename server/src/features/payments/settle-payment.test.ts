@@ -30,7 +30,7 @@ afterEach(async () => {
 });
 
 test('webhooks that come twice and out of order issue one license, with its fees and one mail', async () => {
-  const { intentId, license, buyer, licenseId } = await checkOut(seller.productId);
+  const { intentId, license, buyer, paymentId } = await checkOut(seller.productId);
   expect(() => stripe.pay(intentId, 'pm_card_chargeDeclined')).toThrow('card_declined');
   stripe.pay(intentId);
   await deliverEvents();
@@ -39,9 +39,8 @@ test('webhooks that come twice and out of order issue one license, with its fees
   const { status, cardNumber } = (await license())!;
   const rows = await server.db
     .selectFrom('moneyRows')
-    .innerJoin('payments', 'payments.id', 'paymentId')
     .select(['kind', 'moneyRows.amountOre', 'vatOre', 'feeTo'])
-    .where('licenseId', '=', licenseId)
+    .where('paymentId', '=', paymentId)
     .orderBy('moneyRows.id')
     .execute();
   expect(status).toBe('paid');

@@ -1,5 +1,5 @@
 /**
- * The only way that a license becomes paid. The app's confirmation, the webhook, the sweep and
+ * The only way that an order becomes paid. The app's confirmation, the webhook, the sweep and
  * repairs all end here, any number of times and in any order.
  */
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';

@@ -3,7 +3,7 @@ import type { Context } from '../../context.ts';
 import type { Job } from '../../jobs/jobs.ts';
 import { cancelPayment } from './cancel-payment.ts';
 import { payDebtIfDue } from './pay-debt.ts';
-import { hasLapsed, type PaymentRow } from './payment-row.ts';
+import { hasLapsed, type PaymentRow, selectPayments } from './payment-row.ts';
 import { settlePayment } from './settle-payment.ts';
 
 /** The app's own confirmation gets this long to settle a payment first. */
@@ -32,15 +32,11 @@ export const sweepPayments: Job = {
   async run(context) {
     const { db } = context;
     const now = context.now();
-    const open = db
-      .selectFrom('payments')
-      .selectAll()
+    const open = selectPayments(db)
       .where('status', '=', 'open')
-      .where('createdAt', '<', new Date(now.getTime() - HEAD_START_MS).toISOString());
-    const owed = db
-      .selectFrom('debts')
-      .innerJoin('payments', 'payments.id', 'paymentId')
-      .selectAll('payments')
+      .where('payments.createdAt', '<', new Date(now.getTime() - HEAD_START_MS).toISOString());
+    const owed = selectPayments(db)
+      .innerJoin('debts', 'paymentId', 'payments.id')
       .where('retryAt', '<=', now.toISOString());
     const unfinished = await open.unionAll(owed).orderBy('createdAt').execute();
     await pLimit(AT_ONCE).map(unfinished, (payment) => sweepOne(context, payment));

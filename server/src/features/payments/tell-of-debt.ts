@@ -3,6 +3,7 @@ import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import { queueMail } from '../mail/queue-mail.ts';
 import { mailAdmins } from '../members/mail-admins.ts';
+import { readRecipient } from '../orders/buyer.ts';
 import { type DebtFacts, type DebtNews, letterToAdmins, letterToBuyer } from './debt-letters.ts';
 import type { PaymentRow } from './payment-row.ts';
 
@@ -25,18 +26,14 @@ async function factsOf(
   };
 }
 
-/** Mails the buyer, unless their account is gone. */
+/** Mails the buyer, unless they have been erased. */
 export async function tellOfReturn(
   trx: Trx,
   context: Context,
   payment: PaymentRow,
   { news, amountOre }: { news: DebtNews; amountOre: number },
 ): Promise<void> {
-  const buyer = await trx
-    .selectFrom('users')
-    .select(['email as to', 'language'])
-    .where('id', '=', payment.userId)
-    .executeTakeFirst();
+  const buyer = await readRecipient(trx, payment.orderId);
   if (!buyer) return;
   const letter = letterToBuyer(news, await factsOf(trx, context, payment, amountOre));
   await queueMail(context, trx, { ...buyer, letter });

@@ -10,13 +10,15 @@ async function readDebts(db: Db, orgId: string): Promise<PayoutProblem[]> {
   const debts = await db
     .selectFrom('debts')
     .innerJoin('payments', 'payments.id', 'paymentId')
-    .leftJoin('licenses', 'licenses.id', 'payments.licenseId')
-    .leftJoin('users', 'users.id', 'payments.userId')
+    .innerJoin('orders', 'orders.id', 'payments.orderId')
+    .leftJoin('licenses', 'licenses.id', 'debts.licenseId')
+    .leftJoin('users', 'users.id', 'orders.userId')
     .select(['paymentId', 'unsentOre', 'waitingOre', 'retryAt', 'debts.createdAt as happenedAt'])
-    .select(['licenses.id as licenseId', 'cardNumber', 'users.email as buyerEmail'])
+    .select(['licenseId', 'cardNumber'])
     .select((eb) => [
       eb.ref('providerRef').$notNull().as('reference'),
-      eb.fn.coalesce('debts.holderName', 'users.displayName').as('holderName'),
+      eb.fn.coalesce('users.email', 'orders.email').as('buyerEmail'),
+      eb.fn.coalesce('debts.holderName', 'buyerName').as('holderName'),
     ])
     .where('payments.orgId', '=', orgId)
     .orderBy('debts.createdAt')
@@ -36,7 +38,9 @@ async function readDisputes(db: Db, orgId: string): Promise<PayoutProblem[]> {
   const disputes = await db
     .selectFrom('paymentReturns as r')
     .innerJoin('payments', 'payments.id', 'r.paymentId')
-    .leftJoin('licenses', 'licenses.id', 'payments.licenseId')
+    .leftJoin('licenses', (join) =>
+      join.onRef('licenses.orderId', '=', 'payments.orderId').on('line', '=', 0),
+    )
     .select([
       'r.reference',
       'paymentId',

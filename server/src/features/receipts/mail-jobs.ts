@@ -1,40 +1,53 @@
 /** A receipt is written by a job that holds only an id, so a deleted account gets no mail. */
-import type { Context } from '../../context.ts';
+import type { License } from '@fishing-permits/domain/schemas/license';
+import type { Db } from '../../db/database.ts';
 import type { Job } from '../../jobs/jobs.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
 import { mailDelivery } from '../mail/deliver-mail.ts';
 import { queueMessage } from '../mail/queue-mail.ts';
-import { creditNoteMessage, type Purchase, purchaseMessage } from './letters.ts';
+import { readRecipient } from '../orders/buyer.ts';
+import { creditNoteMessage, purchaseMessage } from './letters.ts';
 import { permitFile } from './permit-file.ts';
 import { readReceipts } from './read-receipts.ts';
 
-async function readPurchase(
-  { db, settings }: Context,
-  licenseId: string,
-): Promise<(Purchase & { to: string }) | null> {
-  const row = await selectLicenses(db)
-    .innerJoin('users', 'users.id', 'licenses.userId')
-    .select(['users.email', 'users.language'])
-    .where('licenses.id', '=', licenseId)
-    .executeTakeFirst();
-  if (!row) return null;
-  const { email, language, ...license } = row;
-  return { to: email, language, license, settings };
+/** The licenses that were bought together with this one, itself included. The board's stand alone. */
+function readBoughtWith(db: Db, licenseId: string): Promise<License[]> {
+  const order = db
+    .selectFrom('licenses')
+    .innerJoin('orders', 'orders.id', 'orderId')
+    .select('orderId')
+    .where((eb) => eb.and({ 'licenses.id': licenseId, channel: 'online' }));
+  return selectLicenses(db)
+    .where((eb) => eb('licenses.id', '=', licenseId).or('orderId', '=', order))
+    .orderBy('line')
+    .execute();
 }
 
+/** One mail for a whole order, which is named by its first license. */
 export const purchaseMail: Job<{ licenseId: string }> = {
   name: 'purchase-mail',
   async run(context, { licenseId }) {
-    const purchase = await readPurchase(context, licenseId);
-    if (!purchase) return;
-    const { to, license, language } = purchase;
-    const [receipt] = await readReceipts(context.db, license, language);
-    const message = purchaseMessage(purchase, receipt);
-    const event = { name: `purchase-${licenseId}`, at: license.createdAt };
-    await context.db
+    const { db, settings } = context;
+    const licenses = await readBoughtWith(db, licenseId);
+    const [first] = licenses;
+    const recipient = first && (await readRecipient(db, first.orderId));
+    if (!recipient) return;
+    const { language } = recipient;
+    const messages = await Promise.all(
+      licenses.map(async (license) => {
+        const [receipt] = await readReceipts(db, license, language);
+        return purchaseMessage({ license, language, settings }, receipt);
+      }),
+    );
+    const message = messages.reduce((all, { paragraphs }) => ({
+      ...all,
+      paragraphs: [...all.paragraphs, ...paragraphs],
+    }));
+    const event = { name: `purchase-${licenseId}`, at: first.createdAt };
+    await db
       .transaction()
       .execute((trx) =>
-        queueMessage(context, trx, { to, language, event, permitId: licenseId }, message),
+        queueMessage(context, trx, { ...recipient, event, permitId: licenseId }, message),
       );
   },
 };
@@ -42,19 +55,19 @@ export const purchaseMail: Job<{ licenseId: string }> = {
 export const creditNoteMail: Job<{ moneyRowId: number }> = {
   name: 'credit-note-mail',
   async run(context, { moneyRowId }) {
-    const { licenseId, bookedAt } = await context.db
-      .selectFrom('moneyRows')
-      .innerJoin('payments', 'payments.id', 'moneyRows.paymentId')
-      .select(['payments.licenseId', 'moneyRows.bookedAt'])
+    const { db, settings } = context;
+    const { bookedAt, ...license } = await selectLicenses(db)
+      .innerJoin('moneyRows', 'licenseId', 'licenses.id')
+      .select('bookedAt')
       .where('moneyRows.id', '=', moneyRowId)
       .executeTakeFirstOrThrow();
-    const purchase = await readPurchase(context, licenseId);
-    if (!purchase) return;
-    const receipts = await readReceipts(context.db, purchase.license, purchase.language);
+    const recipient = await readRecipient(db, license.orderId);
+    if (!recipient) return;
+    const { to, language } = recipient;
+    const receipts = await readReceipts(db, license, language);
     const creditNote = receipts.find(({ movementId }) => movementId === moneyRowId);
     if (!creditNote) return;
-    const message = creditNoteMessage(purchase, creditNote);
-    const { to, language } = purchase;
+    const message = creditNoteMessage({ license, language, settings }, creditNote);
     const event = { name: `credit-note-${creditNote.number}`, at: bookedAt };
     await context.db
       .transaction()
@@ -66,6 +79,6 @@ export const receiptJobs: Job[] = [purchaseMail, creditNoteMail];
 
 /** Sends all mail. It is put together here, where the printable permit is made. */
 export const deliverMail = mailDelivery(async (context, licenseId, language) => {
-  const licenses = await selectLicenses(context.db).where('licenses.id', '=', licenseId).execute();
+  const licenses = await readBoughtWith(context.db, licenseId);
   return licenses.map((license) => permitFile(context, license, language));
 });

@@ -4,10 +4,9 @@ import type { License } from '@fishing-permits/domain/schemas/license';
 import { batchedLookup } from '../../db/batched-lookup.ts';
 import type { Db } from '../../db/database.ts';
 
-const readMovements = batchedLookup('payments.licenseId', (db) =>
+const readMovements = batchedLookup('moneyRows.licenseId', (db) =>
   db
     .selectFrom('moneyRows')
-    .innerJoin('payments', 'payments.id', 'moneyRows.paymentId')
     .select([
       'moneyRows.id',
       'moneyRows.kind',

@@ -29,8 +29,7 @@ const refusal = (code: string) => ({ code });
 /** A checkout that Stripe knows of and the database does not. */
 async function lostCheckout(productId: string) {
   const checkout = await checkOut(productId);
-  await db.deleteFrom('licenses').where('id', '=', checkout.licenseId).execute();
-  await db.deleteFrom('payments').where('licenseId', '=', checkout.licenseId).execute();
+  await checkout.lose();
   return checkout;
 }
 
@@ -173,7 +172,9 @@ test('a rebuilt license finds a buyer who makes their account again, before the 
   expect((await quickBuyer.api(listLicenses)).licenses).toMatchObject([{ id: quick.licenseId }]);
   expect((await slowBuyer.api(listLicenses)).licenses).toMatchObject([{ id: slow.licenseId }]);
   expect((await stranger.api(listLicenses)).licenses).toEqual([]);
-  expect(await db.selectFrom('lostBuyers').selectAll().execute()).toEqual([]);
+  expect(
+    await db.selectFrom('orders').selectAll().where('email', 'is not', null).execute(),
+  ).toEqual([]);
 });
 
 test('admins are told once by mail, and on their home page until they have checked', async () => {

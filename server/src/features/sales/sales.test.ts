@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createLicense, createSeller, createWater } from '../../../test/factories.ts';
 import { startServer } from '../../../test/server.ts';
-import { insertLicense, revokeLicense } from '../licenses/write-license.ts';
+import { revokeLicense } from '../licenses/write-license.ts';
 
 const server = await startServer();
 server.clock.set('2027-06-10T12:00:00Z');
@@ -87,13 +87,7 @@ test('pages hold every license once, also those sold in the same instant', async
 
 test('a card number that is taken is drawn again', async () => {
   const first = await createLicense(server, other);
-  const { id: _id, ...same } = first;
-  const second = await insertLicense(
-    server.db,
-    server.context.keys.signer,
-    { ...same, pricePaidOre: 0, status: 'paid', createdAt: server.clock.now() },
-    first.cardNumber,
-  );
+  const second = await createLicense(server, other, { cardNumber: first.cardNumber });
   expect(second.cardNumber).toMatch(/^[1-9]\d{8}$/);
   expect(second.cardNumber).not.toBe(first.cardNumber);
   expect(second.qrPayload.split('.')[0]).toBe(second.cardNumber);

@@ -23,7 +23,7 @@ const findPayment = batchedLookup('id', (db) => db.selectFrom('localPayments').s
 
 function withRefund(
   payment: LocalPayment,
-  { key = 'full', requestedBy, ...details }: RefundDetails,
+  { key = 'full', requestedBy, licenseId, ...details }: RefundDetails,
   now: Date,
 ): LocalPayment['refunds'] {
   if (payment.refunds.some((refund) => refund.key === key)) return payment.refunds;
@@ -33,7 +33,13 @@ function withRefund(
   const amountOre = details.amountOre ?? leftOre;
   if (payment.state !== 'succeeded' || amountOre < 1 || amountOre > leftOre)
     throw new Refusal('refund_refused');
-  const refund = { key, amountOre, requestedBy: requestedBy ?? null, at: now.toISOString() };
+  const refund = {
+    key,
+    amountOre,
+    requestedBy: requestedBy ?? null,
+    licenseId,
+    at: now.toISOString(),
+  };
   return [...payment.refunds, refund];
 }
 
@@ -46,8 +52,8 @@ function localProvider({ db, now }: LocalParts, account: string): PaymentProvide
 
   return {
     confirm,
-    async createPayment(licenseId, amountOre, { sealedOrder } = {}) {
-      const id = `local_${licenseId}`;
+    async createPayment(orderId, amountOre, { sealedOrder } = {}) {
+      const id = `local_${orderId}`;
       const created = await db
         .insertInto('localPayments')
         .values({ id, account, amountOre, sealedOrder, changedAt: now() })

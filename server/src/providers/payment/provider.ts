@@ -27,6 +27,8 @@ export interface Return {
   /** As given to `refund`. Null on disputes and on refunds made in the provider's dashboard. */
   key: string | null;
   requestedBy: string | null;
+  /** The lines of the order that it is for. None unless `refund` was given a license. */
+  licenseIds: string[];
   at: string;
 }
 
@@ -52,6 +54,9 @@ export type ProviderPayment =
   // It can still be paid, with another card for instance.
   | (PaymentFacts & { state: 'declined'; reason: DeclineReason });
 
+/** Stripe keeps 50 metadata values of 500 characters, and one holds the order's id. */
+export const MAX_SEALED_ORDER_LENGTH = 49 * 500;
+
 interface PaymentDetails {
   description?: string;
   offersSwish?: boolean;
@@ -64,6 +69,7 @@ export interface RefundDetails {
   /** The same key never refunds twice. */
   key?: string;
   requestedBy?: string;
+  licenseId?: string;
 }
 
 /**
@@ -71,9 +77,9 @@ export interface RefundDetails {
  * refusal `payment_unavailable` when the provider is down or slow, or with `seller_disconnected`.
  */
 export interface PaymentProvider {
-  /** The same license always gets the same payment. */
+  /** The same order always gets the same payment. */
   createPayment(
-    licenseId: string,
+    orderId: string,
     amountOre: number,
     details?: PaymentDetails,
   ): Promise<ProviderPayment>;

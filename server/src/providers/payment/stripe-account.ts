@@ -80,7 +80,7 @@ export function stripeProvider(
 
   return {
     confirm,
-    async createPayment(licenseId, amountOre, { description, offersSwish, sealedOrder } = {}) {
+    async createPayment(orderId, amountOre, { description, offersSwish, sealedOrder } = {}) {
       const payment: Stripe.PaymentIntentCreateParams = {
         amount: amountOre,
         currency: 'sek',
@@ -89,15 +89,15 @@ export function stripeProvider(
         capture_method: 'automatic',
         application_fee_amount: platformFeeOre(amountOre) || undefined,
         description,
-        metadata: { licenseId, ...toMetadata(sealedOrder) },
+        metadata: { orderId, ...toMetadata(sealedOrder) },
       };
       // A payment that a failed request left behind does no harm, since nobody was given its secret.
-      const intent = await withUnspoiltKey(`payment-${licenseId}`, (idempotencyKey) =>
+      const intent = await withUnspoiltKey(`order-${orderId}`, (idempotencyKey) =>
         stripe.paymentIntents.create(payment, { ...onAccount, idempotencyKey }),
       );
       return describe(intent);
     },
-    refund: (id, { amountOre, key = 'full', requestedBy } = {}) =>
+    refund: (id, { amountOre, key = 'full', requestedBy, licenseId } = {}) =>
       withUnspoiltKey(`refund-${id}-${key}`, async (idempotencyKey) => {
         // Stripe forgets an idempotency key after a day, so the refund carries ours as well.
         const intent = await retrieve(id);
@@ -108,7 +108,7 @@ export function stripeProvider(
           payment_intent: id,
           amount: amountOre,
           refund_application_fee: intent.application_fee_amount ? true : undefined,
-          metadata: { key, ...(requestedBy && { requestedBy }) },
+          metadata: { key, ...(requestedBy && { requestedBy }), ...(licenseId && { licenseId }) },
         };
         await stripe.refunds
           .create(refund, { ...onAccount, idempotencyKey })

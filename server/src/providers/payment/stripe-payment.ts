@@ -98,6 +98,7 @@ function returnsOf({ refunds, disputes }: Aftermath): Return[] {
         (refund.pending_reason === 'insufficient_funds' ? 'waiting' : 'pending'),
       key: refund.metadata?.key ?? null,
       requestedBy: refund.metadata?.requestedBy ?? null,
+      licenseIds: refund.metadata?.licenseId ? [refund.metadata.licenseId] : [],
     })),
     // An inquiry, or a dispute that was prevented, takes no money.
     ...disputes
@@ -111,6 +112,7 @@ function returnsOf({ refunds, disputes }: Aftermath): Return[] {
         regainedOre: regainedOre(dispute),
         key: null,
         requestedBy: null,
+        licenseIds: [],
       })),
   ].toSorted((a, b) => a.at.localeCompare(b.at));
 }
