@@ -51,6 +51,50 @@ test('a buyer who signs up in the middle of a purchase comes back to it', async 
   await review(page, 'receipt');
 });
 
+test('a sign-up outlives a reload, and its address with å then signs in by code', async ({
+  page,
+  api,
+}) => {
+  const [email, password] = [`${randomUUID().slice(0, 8)}@fiskevård.example`, 'en lång gädda'];
+  async function enterCode(submit: string) {
+    await expect(page.getByText(`We have written to ${email}.`)).toBeVisible();
+    await field(page, 'Code').fill(await api.findInMail(email, /\b\d{6}\b/));
+    await button(page, submit).click();
+    await expect(page).toHaveURL('/account');
+    await button(page, 'Sign out').click();
+    await link(page, 'Sign in').click();
+    await expect(field(page, 'Email')).toHaveValue('');
+  }
+
+  await page.goto('/sign-up');
+  await field(page, 'Name').fill('Kassören');
+  await field(page, 'Password').fill(password);
+  await field(page, 'Email').fill('kassor@gmial.com');
+  await button(page, 'Continue').click();
+  await expect(button(page, 'Use kassor@gmail.com')).toBeVisible();
+  await review(page, 'sign-up-doubt');
+  await button(page, 'Close').click();
+  await field(page, 'Email').clear();
+  await field(page, 'Email').pressSequentially(email);
+  await capture(page, 'sign-up-typed');
+  await button(page, 'Continue').click();
+  await expect(field(page, 'Code')).toBeVisible();
+  const stored = JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  expect([stored.includes('Kassören'), stored.includes(password)]).toEqual([true, false]);
+  await page.reload();
+  await button(page, 'Send the code again').click();
+  await expect(page.getByText('Sent again')).toBeVisible();
+  await enterCode('Confirm');
+  await api.as({ email, password });
+
+  await field(page, 'Email').fill(email);
+  await button(page, 'Mail me a code instead').click();
+  await expect(page.getByText(/^\d{6} is your sign-in code$/)).toBeVisible();
+  await page.reload();
+  await review(page, 'sign-in-code');
+  await enterCode('Sign in');
+});
+
 test('acceptance check 6: offline license', async ({ page, api }) => {
   const angler = await api.createUser();
   const { cardNumber } = await buyThroughApi(await api.as(angler));

@@ -13,6 +13,15 @@ export const signUp = endpoint({
   response: nothing,
 });
 
+export const resendSignUpCode = endpoint({
+  method: 'POST',
+  path: '/sign-up-codes',
+  summary: 'Mail the code of a sign-up again, without giving the password again',
+  access: 'public',
+  body: object({ email }),
+  response: nothing,
+});
+
 export const confirmEmail = endpoint({
   method: 'POST',
   path: '/confirm-email',
@@ -21,6 +30,24 @@ export const confirmEmail = endpoint({
   access: 'public',
   body: object({ email, code, password: newPassword.optional(), displayName: name.optional() }),
   response: object({ token: plain, hasPassword: flag }),
+});
+
+export const requestSignInCode = endpoint({
+  method: 'POST',
+  path: '/sign-in-codes',
+  summary: 'Mail a code that signs in. Repeat it to resend the code',
+  access: 'public',
+  body: object({ email }),
+  response: nothing,
+});
+
+export const signInByCode = endpoint({
+  method: 'POST',
+  path: '/sign-in-by-code',
+  summary: 'Exchange an address and its mailed code for a session token',
+  access: 'public',
+  body: object({ email, code }),
+  response: object({ token: plain }),
 });
 
 export const forgotPassword = endpoint({

@@ -13,35 +13,33 @@ import { Section } from '@/ui/group';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useToast } from '@/ui/toast';
+import { type AwaitedCode, forgetCode, requestCode } from './awaited-code';
 import { DemoMail } from './demo-mail';
 import { useStepLink } from './next';
 
 interface CodeStepProps<Values extends FieldValues> {
   form: SchemaForm<Values>;
   name: FieldPath<Values>;
-  email: string;
+  awaited: AwaitedCode;
   submitLabel: string;
-  resend: () => Promise<unknown>;
-  onOtherAddress: () => void;
   /** Fields that follow the code. */
   children?: ReactNode;
 }
 
-/** The second half of signing up and of resetting a password. */
+/** The second half of signing up, of signing in by code and of resetting a password. */
 export function CodeStep<Values extends FieldValues>({
   form,
   name,
-  email,
+  awaited,
   submitLabel,
-  resend,
-  onOtherAddress,
   children,
 }: CodeStepProps<Values>): ReactNode {
   const t = useWords('signIn');
   const toast = useToast();
   const linkTo = useStepLink();
+  const { email, purpose } = awaited;
   const { mode } = useSyncStatus();
-  const resending = useServerChange(() => resend().then(() => toast(t('resent'))));
+  const resending = useServerChange(() => requestCode(awaited).then(() => toast(t('resent'))));
 
   return (
     <Screen title={t('checkMail')} subtitle={t('mailedTo', { email })}>
@@ -72,8 +70,12 @@ export function CodeStep<Values extends FieldValues>({
           busy={resending.isPending}
           onPress={() => resending.mutate(undefined)}
         />
-        <Button variant="plain" label={t('otherAddress')} onPress={onOtherAddress} />
-        <Button variant="plain" label={t('backToSignIn')} {...linkTo('/sign-in')} />
+        <Button variant="plain" label={t('otherAddress')} onPress={forgetCode} />
+        {purpose === 'signIn' ? (
+          <Button variant="plain" label={t('usePassword')} onPress={forgetCode} />
+        ) : (
+          <Button variant="plain" label={t('backToSignIn')} {...linkTo('/sign-in')} />
+        )}
       </VStack>
     </Screen>
   );

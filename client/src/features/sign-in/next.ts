@@ -2,6 +2,8 @@
 import { type Href, router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { useProfile } from '@/data/session';
+import { forgetCode } from './awaited-code';
+import { carryAddress } from './typed-address';
 
 type Step = '/sign-in' | '/sign-up' | '/reset-password';
 
@@ -19,11 +21,19 @@ export function useStepLink(): (step: Step) => { href: Href; replace: true } {
   return (pathname) => ({ href: { pathname, params: { next } }, replace: true });
 }
 
+/** Whoever signs in here next must not meet this user's address. */
+export function forgetSteps(): void {
+  forgetCode();
+  carryAddress('');
+}
+
 export function useLeaveOnceSignedIn(): void {
   const next = useNext();
   const isSignedIn = useProfile() !== null;
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isSignedIn && isFocused) router.dismissTo(next);
+    if (!isSignedIn || !isFocused) return;
+    router.dismissTo(next);
+    forgetSteps();
   }, [isSignedIn, isFocused, next]);
 }

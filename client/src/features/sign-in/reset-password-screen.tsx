@@ -1,6 +1,7 @@
 import { forgotPassword, resetPassword } from '@fishing-permits/domain/api/accounts';
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { api } from '@/data/api';
 import { useProfile } from '@/data/session';
 import { useWords } from '@/i18n/use-words';
@@ -11,8 +12,10 @@ import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { useToast } from '@/ui/toast';
+import { type AwaitedCode, requestCode, useAwaitedCode } from './awaited-code';
 import { CodeStep } from './code-step';
-import { useNext, useStepLink } from './next';
+import { forgetSteps, useNext, useStepLink } from './next';
+import { typedAddress, useCarriedAddress } from './typed-address';
 import { useCodeSignIn } from './use-code-sign-in';
 
 /** Also for someone who is signed in, but has forgotten the password that a change would ask for. */
@@ -20,13 +23,14 @@ export function ResetPasswordScreen(): ReactNode {
   const t = useWords('signIn');
   const linkTo = useStepLink();
   const profile = useProfile();
-  const [sentTo, setSentTo] = useState<string>();
+  const awaited = useAwaitedCode('reset');
   const form = useSchemaForm(forgotPassword.body, {
-    defaultValues: { email: profile?.email ?? '' },
-    onSubmit: (body) => api(forgotPassword, { body }).then(() => setSentTo(body.email)),
+    defaultValues: { email: awaited?.email ?? profile?.email ?? typedAddress() },
+    onSubmit: ({ email }) => requestCode({ purpose: 'reset', email }),
   });
+  useCarriedAddress(useWatch({ control: form.control, name: 'email' }));
 
-  if (sentTo) return <ChoosePassword email={sentTo} onOtherAddress={() => setSentTo(undefined)} />;
+  if (awaited) return <ChoosePassword key={awaited.email} awaited={awaited} />;
   return (
     <Screen title={t('reset')} subtitle={t('resetIntro')}>
       <FormText form={form} name="email" kind="email" label={t('email')} submits />
@@ -38,34 +42,22 @@ export function ResetPasswordScreen(): ReactNode {
   );
 }
 
-function ChoosePassword({
-  email,
-  onOtherAddress,
-}: {
-  email: string;
-  onOtherAddress: () => void;
-}): ReactNode {
+function ChoosePassword({ awaited }: { awaited: AwaitedCode }): ReactNode {
   const t = useWords('signIn');
   const toast = useToast();
   const next = useNext();
   const signInWith = useCodeSignIn();
   const form = useSchemaForm(resetPassword.body, {
-    defaultValues: { email, code: '', password: '' },
+    defaultValues: { email: awaited.email, code: '', password: '' },
     async onSubmit(body) {
       await signInWith(body, () => api(resetPassword, { body }));
       toast(t('passwordSaved'));
       router.dismissTo(next);
+      forgetSteps();
     },
   });
   return (
-    <CodeStep
-      form={form}
-      name="code"
-      email={email}
-      submitLabel={t('savePassword')}
-      resend={() => api(forgotPassword, { body: { email } })}
-      onOtherAddress={onOtherAddress}
-    >
+    <CodeStep {...{ form, awaited }} name="code" submitLabel={t('savePassword')}>
       <FormText
         form={form}
         name="password"

@@ -1,6 +1,7 @@
 import { signIn as signInEndpoint } from '@fishing-permits/domain/api/session';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { signIn } from '@/data/session';
 import { useSyncStatus } from '@/data/sync-status';
 import { useWords } from '@/i18n/use-words';
@@ -10,20 +11,26 @@ import { SubmitButton } from '@/ui/form/submit-button';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { useAwaitedCode } from './awaited-code';
 import { DemoAccounts } from './demo-accounts';
 import { useLeaveOnceSignedIn, useNext, useStepLink } from './next';
+import { MailCodeButton, SignInByCode } from './sign-in-by-code';
+import { typedAddress, useCarriedAddress } from './typed-address';
 
 export function SignInScreen(): ReactNode {
   const t = useWords('signIn');
   const linkTo = useStepLink();
   const isBuying = useNext().startsWith('/checkout/');
   const { mode } = useSyncStatus();
+  const awaited = useAwaitedCode('signIn');
   const form = useSchemaForm(signInEndpoint.body, {
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: awaited?.email ?? typedAddress(), password: '' },
     onSubmit: ({ email, password }) => signIn(email, password),
   });
+  useCarriedAddress(useWatch({ control: form.control, name: 'email' }));
   useLeaveOnceSignedIn();
 
+  if (awaited) return <SignInByCode key={awaited.email} awaited={awaited} />;
   return (
     <Screen title={t('signIn')} subtitle={isBuying ? t('toBuy') : undefined}>
       <VStack gap="lg">
@@ -35,7 +42,8 @@ export function SignInScreen(): ReactNode {
           form={form}
           label={t(form.failure instanceof Unreachable ? 'tryAgain' : 'signIn')}
         />
-        <Button variant="tinted" label={t('createAccount')} {...linkTo('/sign-up')} />
+        <MailCodeButton form={form} />
+        <Button variant="plain" label={t('createAccount')} {...linkTo('/sign-up')} />
         <Button variant="plain" label={t('forgotPassword')} {...linkTo('/reset-password')} />
       </VStack>
       {mode === 'demo' && <DemoAccounts />}

@@ -62,7 +62,8 @@ test.each(['https://example.com', '//example.com', '/\\example.com', '/sign-in']
 );
 
 test('sign-up sends the password with the code, and survives a wrong code and a lost reply', async () => {
-  const signUp = fakeApi.on(accounts.signUp, () => ({}));
+  fakeApi.on(accounts.signUp, () => ({}));
+  const resend = fakeApi.on(accounts.resendSignUpCode, () => ({}));
   const confirm = fakeApi.on(accounts.confirmEmail, spendCode);
   await open(CHECKOUT);
   await follow('Create an account');
@@ -70,7 +71,7 @@ test('sign-up sends the password with the code, and survives a wrong code and a 
   await submit('Confirm', { Code: '654321' });
   expect(await screen.findByText(/The code is wrong/)).toBeVisible();
   await submit('Send the code again');
-  await waitFor(() => expect(signUp).toHaveBeenCalledTimes(2));
+  await waitFor(() => expect(resend).toHaveBeenCalledTimes(1));
 
   fakeApi.network = 'losing_replies';
   await submit('Confirm', { Code: '123 456' });
@@ -81,14 +82,40 @@ test('sign-up sends the password with the code, and survives a wrong code and a 
   expect(confirm.mock.lastCall?.[0].body).toMatchObject({ email, password: PASSWORD });
 });
 
-test('a forgotten password is replaced with a code, which signs in', async () => {
+test('a forgotten password is replaced with a code to the typed address, which signs in', async () => {
   fakeApi.on(accounts.forgotPassword, () => ({}));
   fakeApi.on(accounts.resetPassword, spendCode);
   await open(CHECKOUT);
+  await fireEvent.changeText(await screen.findByLabelText('Email'), email);
   await follow('Forgot your password?');
-  await submit('Send code', { Email: email });
+  await submit('Send code');
   await submit('Save and sign in', { Code: '123456', 'New password': 'kort' });
   expect(await screen.findByText('Use at least 8 characters.')).toBeVisible();
   await submit('Save and sign in', { 'New password': PASSWORD });
   await waitFor(() => expect(currentHref()).toBe(CHECKOUT));
+});
+
+test('a mailed code signs in, and needs an address but no password', async () => {
+  const request = fakeApi.on(accounts.requestSignInCode, () => ({}));
+  fakeApi.on(accounts.signInByCode, spendCode);
+  await open(CHECKOUT);
+  await submit('Mail me a code instead', { Email: 'anna' });
+  expect(await screen.findByText(/^Enter an email address/)).toBeVisible();
+  await submit('Mail me a code instead', { Email: email });
+  await submit('Sign in', { Code: '123456' });
+  await waitFor(() => expect(currentHref()).toBe(CHECKOUT));
+  expect(request).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Use anna@gmail.com', 'anna@gmail.com'],
+  ['It is right as typed', 'anna@gmial.com'],
+])('sign-up questions a likely slip, and "%s" mails %s', async (answer, mailed) => {
+  const signUp = fakeApi.on(accounts.signUp, () => ({}));
+  await open(CHECKOUT);
+  await follow('Create an account');
+  await submit('Continue', { Name: 'Anna', Email: 'anna@gmial.com', Password: PASSWORD });
+  await submit(answer);
+  await screen.findByLabelText('Code');
+  expect(signUp.mock.calls.map(([{ body }]) => body.email)).toEqual([mailed]);
 });

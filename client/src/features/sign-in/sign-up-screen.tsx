@@ -1,31 +1,51 @@
 import { confirmEmail, signUp } from '@fishing-permits/domain/api/accounts';
 import { type ReactNode, useState } from 'react';
-import type { InferType } from 'yup';
+import { useWatch } from 'react-hook-form';
 import { api } from '@/data/api';
 import { useWords } from '@/i18n/use-words';
 import { Button } from '@/ui/button';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
+import { useEmailCheck } from '@/ui/form/use-email-check';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { useToast } from '@/ui/toast';
+import { awaitCode, type AwaitedCode, useAwaitedCode } from './awaited-code';
 import { CodeStep } from './code-step';
 import { useLeaveOnceSignedIn, useStepLink } from './next';
+import { typedAddress, useCarriedAddress } from './typed-address';
 import { useCodeSignIn } from './use-code-sign-in';
-
-type Details = InferType<typeof signUp.body>;
 
 export function SignUpScreen(): ReactNode {
   const t = useWords('signIn');
   const linkTo = useStepLink();
-  const [sent, setSent] = useState<Details>();
+  const awaited = useAwaitedCode('signUp');
+  const { check, question } = useEmailCheck();
+  const [sent, setSent] = useState<{ email: string; password: string }>();
   const form = useSchemaForm(signUp.body, {
-    defaultValues: { displayName: '', email: '', password: '' },
-    onSubmit: (body) => api(signUp, { body }).then(() => setSent(body)),
+    defaultValues: {
+      displayName: awaited?.displayName ?? '',
+      email: awaited?.email ?? typedAddress(),
+      password: '',
+    },
+    async onSubmit(typed) {
+      const email = await check(typed.email);
+      if (!email) return false;
+      form.setValue('email', email);
+      const body = { ...typed, email };
+      await api(signUp, { body });
+      setSent(body);
+      return awaitCode({ ...body, purpose: 'signUp' });
+    },
   });
+  useCarriedAddress(useWatch({ control: form.control, name: 'email' }));
   useLeaveOnceSignedIn();
 
-  if (sent) return <ConfirmEmail details={sent} onOtherAddress={() => setSent(undefined)} />;
+  if (awaited) {
+    const password = sent?.email === awaited.email ? sent.password : undefined;
+    return <ConfirmEmail key={awaited.email} {...{ awaited, password }} />;
+  }
   return (
     <Screen title={t('createAccount')}>
       <VStack gap="lg">
@@ -51,32 +71,34 @@ export function SignUpScreen(): ReactNode {
         <SubmitButton form={form} label={t('continue')} />
         <Button variant="plain" label={t('haveAccount')} {...linkTo('/sign-in')} />
       </VStack>
+      {question}
     </Screen>
   );
 }
 
-/** The password goes with the code, so that nobody else's sign-up for the address can matter. */
+/**
+ * The password goes with the code, so that nobody else's sign-up for the address can matter. After a
+ * reload only the server has it, and keeps it unless another sign-up gave a different one.
+ */
 function ConfirmEmail({
-  details,
-  onOtherAddress,
+  awaited,
+  password,
 }: {
-  details: Details;
-  onOtherAddress: () => void;
+  awaited: AwaitedCode;
+  password: string | undefined;
 }): ReactNode {
   const t = useWords('signIn');
+  const toast = useToast();
   const signInWith = useCodeSignIn();
+  const { email, displayName } = awaited;
   const form = useSchemaForm(confirmEmail.body, {
-    defaultValues: { ...details, code: '' },
-    onSubmit: (body) => signInWith(body, () => api(confirmEmail, { body })),
+    defaultValues: { email, displayName, password, code: '' },
+    onSubmit: (body) =>
+      signInWith(body, async () => {
+        const account = await api(confirmEmail, { body });
+        if (!account.hasPassword) toast(t('noPassword'));
+        return account;
+      }),
   });
-  return (
-    <CodeStep
-      form={form}
-      name="code"
-      email={details.email}
-      submitLabel={t('confirm')}
-      resend={() => api(signUp, { body: details })}
-      onOtherAddress={onOtherAddress}
-    />
-  );
+  return <CodeStep {...{ form, awaited }} name="code" submitLabel={t('confirm')} />;
 }

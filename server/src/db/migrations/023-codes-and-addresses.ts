@@ -32,7 +32,7 @@ async function respellPunycode(db: Kysely<Record<string, Record<string, string>>
 
 export const codesAndAddresses = [
   // An address with an account could only have been mailed a code for a new password.
-  `alter table email_codes add purpose text not null default 'sign-up'`,
+  `alter table email_codes add purpose text not null default 'signUp'`,
   `update email_codes set purpose = 'reset' where email in (select email from users)`,
   `alter table email_codes alter purpose drop default,
     drop constraint email_codes_pkey, add primary key (email, purpose)`,

@@ -23,6 +23,6 @@ test('an address that 0.1.0 kept in punycode is respelled, and mailed codes keep
   );
   expect(rows).toEqual([
     { email: 'kassor@fiskevård.example', purpose: 'reset', display_name: 'Kassör' },
-    { email: 'ny@example.com', purpose: 'sign-up', display_name: null },
+    { email: 'ny@example.com', purpose: 'signUp', display_name: null },
   ]);
 }, 60_000);

@@ -2,7 +2,9 @@ import type * as api from '@fishing-permits/domain/api/accounts';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Action } from '../../http/route.ts';
+import { queueMail } from '../mail/queue-mail.ts';
 import { hashPassword, isPassword } from '../sessions/passwords.ts';
+import { passwordChangedLetter } from './letters.ts';
 
 const PASSWORD_CHANGES = { name: 'change-password', tries: 10, perMinutes: 15 };
 
@@ -44,6 +46,8 @@ export const changePassword: Action<typeof api.changePassword> = async (context,
       .where('userId', '=', caller.userId)
       .where('id', '<>', caller.sessionId)
       .execute();
+    const letter = passwordChangedLetter(context);
+    await queueMail(context, trx, { to: caller.email, language: caller.language, letter });
   });
   return {};
 };

@@ -28,7 +28,7 @@ const LETTERS = { name: 'codes', tries: 24, perMinutes: 24 * 60 };
 const COPIES = { name: 'code-copies', tries: 1, perMinutes: CODE_MINUTES };
 
 /** A code does only what its letter says. */
-export type Purpose = 'sign-up' | 'sign-in' | 'reset' | 'guest' | 'erase';
+export type Purpose = 'signUp' | 'signIn' | 'reset' | 'guest' | 'erase';
 
 interface Slot {
   email: string;

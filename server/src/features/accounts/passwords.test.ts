@@ -36,6 +36,39 @@ test('a mailed code sets a new password, once, and ends every session', async ()
   await expect(api(accounts.resetPassword, { body })).rejects.toMatchObject({ code: 'wrong_code' });
 });
 
+test('a mailed code signs in, once, and leaves the password and other sessions alone', async () => {
+  const user = await createAccount();
+  const { email } = user;
+  await api(accounts.requestSignInCode, { body: { email } });
+  const body = { email, code: await latestCode(server, email) };
+  await expect(
+    api(accounts.resetPassword, { body: { ...body, password: NEW } }),
+  ).rejects.toMatchObject({ code: 'wrong_code' });
+  const { token } = await api(accounts.signInByCode, { body });
+
+  for (const session of [server.as(token), user])
+    expect(await session.api(getMe)).toMatchObject({ email });
+  await expect(api(signIn, { body: { email, password: OLD } })).resolves.toHaveProperty('token');
+  await expect(api(accounts.signInByCode, { body })).rejects.toMatchObject({ code: 'wrong_code' });
+});
+
+test('a mail tells of a password that was changed or reset, and none of a refused change', async () => {
+  const { email, api: own } = await createAccount();
+  const notices = async () =>
+    (await mailTo(server, email)).filter(({ subject }) => subject === 'Your password was changed');
+  const change = () =>
+    own(accounts.changePassword, { body: { currentPassword: OLD, password: NEW } });
+
+  await change();
+  await expect(change()).rejects.toMatchObject({ code: 'wrong_password' });
+  expect(await notices()).toMatchObject([{ text: expect.stringContaining('/reset-password') }]);
+
+  await api(accounts.forgotPassword, { body: { email } });
+  const code = await latestCode(server, email);
+  await api(accounts.resetPassword, { body: { email, code, password: OLD } });
+  expect(await notices()).toHaveLength(2);
+});
+
 test('a code that was mailed for one thing does no other', async () => {
   const email = 'purpose@example.com';
   await api(accounts.signUp, { body: { email, password: OLD, displayName: 'Åsa' } });
@@ -54,6 +87,9 @@ test('no reply tells an address with an account from one without', async () => {
       'sign-up',
       'sign-in',
       'confirm-email',
+      'sign-up-codes',
+      'sign-in-codes',
+      'sign-in-by-code',
       'forgot-password',
       'reset-password',
     ]) {
@@ -142,6 +178,19 @@ describe('throttles', () => {
     expect(await postFrom('192.0.2.4', '/reset-password', { email, code, password: NEW })).toBe(
       200,
     );
+  });
+
+  test('hold for sign-in codes: five guesses spend one, and a network gets 8 and may try 15 times', async () => {
+    const { email } = await createAccount();
+    const tryCode = (code: string) => postFrom('192.0.2.10', '/sign-in-by-code', { email, code });
+    for (let time = 0; time < 10; time++) await postFrom('192.0.2.10', '/sign-in-codes', { email });
+    expect(await mailTo(server, email)).toHaveLength(8);
+
+    const code = await latestCode(server, email);
+    const statuses = [];
+    for (let guess = 0; guess < 16; guess++)
+      statuses.push(await tryCode(guess < 5 ? '000000000000' : code));
+    expect(statuses).toEqual([...Array(15).fill(400), 429]);
   });
 
   test('slow down guesses from a few networks, and let the owner in from a new one', async () => {

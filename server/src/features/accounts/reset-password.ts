@@ -1,27 +1,11 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import type { Action } from '../../http/route.ts';
+import { queueMail } from '../mail/queue-mail.ts';
 import { admit } from '../sessions/known-networks.ts';
 import { hashPassword } from '../sessions/passwords.ts';
-import { CODE_REQUESTS, PASSWORD_TRIES, throttle, unthrottle } from '../sessions/throttles.ts';
-import { checkCode, mailCode, wrongCode } from './email-codes.ts';
-import { noAccountLetter, resetLetter } from './letters.ts';
-
-export const forgotPassword: Action<typeof api.forgotPassword> = async (context, call) => {
-  const { email } = call.body;
-  await throttle(context, CODE_REQUESTS, { request: call.request, email });
-  await context.db
-    .transaction()
-    .execute((trx) =>
-      mailCode(
-        context,
-        trx,
-        { email, language: call.language, purpose: 'reset' },
-        (code, hasAccount) =>
-          hasAccount ? resetLetter(code) : noAccountLetter(context.settings.publicUrl),
-      ),
-    );
-  return {};
-};
+import { PASSWORD_TRIES, unthrottle } from '../sessions/throttles.ts';
+import { checkCode, wrongCode } from './email-codes.ts';
+import { passwordChangedLetter } from './letters.ts';
 
 export const resetPassword: Action<typeof api.resetPassword> = async (context, call) => {
   const { body, request } = call;
@@ -35,9 +19,11 @@ export const resetPassword: Action<typeof api.resetPassword> = async (context, c
       .updateTable('users')
       .set({ passwordHash })
       .where('email', '=', body.email)
-      .returning('id')
+      .returning(['id', 'language'])
       .executeTakeFirstOrThrow(wrongCode);
     await trx.deleteFrom('sessions').where('userId', '=', user.id).execute();
+    const letter = passwordChangedLetter(context);
+    await queueMail(context, trx, { to: body.email, language: user.language, letter });
     return { token: await admit(context, trx, { request, email: body.email }, user.id) };
   });
 };

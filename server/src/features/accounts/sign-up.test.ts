@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { confirmEmail, signUp } from '@fishing-permits/domain/api/accounts';
+import { confirmEmail, resendSignUpCode, signUp } from '@fishing-permits/domain/api/accounts';
 import { getMe, signIn } from '@fishing-permits/domain/api/session';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { sql } from 'kysely';
@@ -82,8 +82,10 @@ test('signing up again resends the code, and the first mail still works', async 
   await register(email);
   const code = await latestCode(server, email);
   await register(email);
+  await api(resendSignUpCode, { body: { email } });
 
-  expect(await mailTo(server, email)).toHaveLength(2);
+  expect(await mailTo(server, email)).toHaveLength(3);
+  expect(await latestCode(server, email)).toBe(code);
   expect(await api(confirmEmail, { body: { email, code } })).toMatchObject({ hasPassword: true });
   expect(await signsIn(email, OWN)).toBe(true);
 });

@@ -6,14 +6,14 @@ import { admit } from '../sessions/known-networks.ts';
 import { hashPassword, isPassword } from '../sessions/passwords.ts';
 import { CODE_REQUESTS, throttle } from '../sessions/throttles.ts';
 import { checkCode, mailCode, wrongCode } from './email-codes.ts';
-import { hasAccountLetter, signUpLetter } from './letters.ts';
+import { accountLetter } from './letters.ts';
 
 /**
  * When two sign-ups for an address give different passwords, nothing says which came from its owner:
  * a stranger may have been first or last. So neither is kept, and the password must come with the code.
  */
 export const signUp: Action<typeof api.signUp> = async (context, { body, language, request }) => {
-  const { db, now, settings } = context;
+  const { db, now } = context;
   const { email, password, displayName } = body;
   await throttle(context, CODE_REQUESTS, { request, email });
 
@@ -41,15 +41,18 @@ export const signUp: Action<typeof api.signUp> = async (context, { body, languag
         }),
       )
       .execute();
-    await mailCode(context, trx, { email, language, purpose: 'sign-up' }, (code, hasAccount) =>
-      hasAccount ? hasAccountLetter(settings.publicUrl) : signUpLetter(code),
+    await mailCode(
+      context,
+      trx,
+      { email, language, purpose: 'signUp' },
+      accountLetter(context, 'signUp'),
     );
   });
   return {};
 };
 
 export const confirmEmail: Action<typeof api.confirmEmail> = async (context, { body, request }) => {
-  const spendCode = await checkCode(context, request, { ...body, purpose: 'sign-up' });
+  const spendCode = await checkCode(context, request, { ...body, purpose: 'signUp' });
   const chosenHash = body.password && (await hashPassword(body.password));
 
   return context.db.transaction().execute(async (trx) => {
