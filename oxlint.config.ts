@@ -5,10 +5,20 @@ import { defineConfig, type OxlintOverride } from 'oxlint';
  * In each list a folder may import only the folders before it, so folders can form no circle.
  * Every feature folder must be in its list.
  */
-const SERVER_LAYERS = ['db', 'providers', 'jobs', 'http', 'pdf', 'features', 'demo', 'cli'];
+const SERVER_LAYERS = [
+  'db',
+  'providers',
+  'jobs',
+  'http',
+  'pdf',
+  'pages',
+  'features',
+  'demo',
+  'cli',
+];
 const SERVER_FEATURES =
   `audit mail members uploads catalogue licenses orders sales boundaries guides
-  area-editor catch-reports inspection sync sessions receipts payouts payments checkout issuing books
+  area-editor catch-reports inspection sync sessions passes wallets sms receipts payouts payments checkout issuing books
   sellers restore accounts health`.split(/\s+/);
 const CLIENT_LAYERS = ['platform', 'i18n', 'ui', 'data', 'features', 'app'];
 const CLIENT_FEATURES = `shell species explore map area guides sign-in account seller books

@@ -19,6 +19,9 @@ const SELF_HOSTED = [
   'zxing-wasm/reader/zxing_reader.wasm',
 ];
 
+/** A pass link and its wallet passes come from the server. */
+const PASS_PAGES = /^\/pass\/\w+(\/apple|\/google)?(\?|$)/;
+
 const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
 
 /**
@@ -63,7 +66,7 @@ async function writeServiceWorker(name: string, languages: string[]): Promise<vo
     maximumFileSizeToCacheInBytes: 5_000_000,
     dontCacheBustURLsMatching: /-[\da-f]{12,}\./,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/(api|media)\//],
+    navigateFallbackDenylist: [/^\/(api|media|demo)\//, PASS_PAGES],
     // A new release waits for open pages to close, since they still need the old one's chunks.
     skipWaiting: false,
     clientsClaim: true,
@@ -73,6 +76,12 @@ async function writeServiceWorker(name: string, languages: string[]): Promise<vo
     mode: quick ? 'development' : 'production',
     disableDevLogs: true,
     runtimeCaching: [
+      // Never stored. Without a connection the app opens instead, and shows the pass if it has it.
+      {
+        urlPattern: /\/pass\/\w+(\?|$)/,
+        handler: 'NetworkOnly',
+        options: { precacheFallback: { fallbackURL: '/index.html' } },
+      },
       // After a change of language this worker serves until its pages close, offline too.
       {
         urlPattern: CATALOGUE,

@@ -4,6 +4,7 @@ import type { CatchReport } from './schemas/catch-report.ts';
 import type { Article, Species } from './schemas/guides.ts';
 import type { LicenseRecord } from './schemas/inspection.ts';
 import type { License, LicenseSnapshot } from './schemas/license.ts';
+import type { Pass } from './schemas/pass.ts';
 import type { ProductTerms } from './schemas/product.ts';
 import type { Profile } from './schemas/profile.ts';
 
@@ -15,6 +16,7 @@ export interface Documents {
   article: Article;
   profile: Profile;
   license: License;
+  pass: Pass;
   snapshot: LicenseSnapshot;
   licenseRecord: LicenseRecord;
   catchReport: CatchReport;
@@ -41,6 +43,7 @@ export function documentVersion(): number {
 const PARTS: Partial<Record<DocumentKind, Record<string, DocumentKind>>> = {
   area: { products: 'product' },
   license: { snapshot: 'snapshot' },
+  pass: { snapshot: 'snapshot' },
   snapshot: { product: 'product' },
   licenseRecord: { product: 'product' },
 };

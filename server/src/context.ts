@@ -5,6 +5,8 @@ import type { Keys } from './keys.ts';
 import type { MailProvider } from './providers/mail/mail-provider.ts';
 import type { FileStore } from './providers/files/file-store.ts';
 import type { PaymentGateway } from './providers/payment/provider.ts';
+import type { SmsService } from './providers/sms/sms-provider.ts';
+import type { Wallets } from './providers/wallets/wallets.ts';
 
 export interface Settings {
   mode: 'demo' | 'serve';
@@ -26,6 +28,8 @@ export interface Context {
   payments: PaymentGateway;
   keys: Keys;
   mail: MailProvider;
+  sms?: SmsService;
+  wallets: Wallets;
   settings: Settings;
   log: Logger;
   now: () => Date;

@@ -19,6 +19,8 @@ export interface Keys {
   publicKeys: string[];
   /** Encrypts the order that travels with each payment. */
   order: Ring<Uint8Array>;
+  /** Signs pass links. */
+  pass: Ring<Uint8Array>;
 }
 
 /** How PKCS #8 wraps a raw Ed25519 seed (RFC 8410). */
@@ -32,14 +34,11 @@ export function newSecrets(): Secrets {
   return { session: [newSecret()], hmac: [newSecret()], proof: [newSecret(), newSecret()] };
 }
 
-function derive(secret: string, purpose: keyof Secrets | 'order'): Buffer {
+function derive(secret: string, purpose: string): Buffer {
   return Buffer.from(hkdfSync('sha256', secret, '', purpose, 32));
 }
 
-function deriveRing(
-  [first, ...rest]: Ring<string>,
-  purpose: 'session' | 'order',
-): Ring<Uint8Array> {
+function deriveRing([first, ...rest]: Ring<string>, purpose: string): Ring<Uint8Array> {
   return [derive(first, purpose), ...rest.map((secret) => derive(secret, purpose))];
 }
 
@@ -63,6 +62,7 @@ export function deriveKeys({ session, hmac, proof }: Secrets): Keys {
       hmac: (text) => createHmac('sha256', hmacKey).update(text).digest(),
     },
     order: deriveRing(hmac, 'order'),
+    pass: deriveRing(hmac, 'pass'),
     publicKeys: proof.map((secret) => publicKeyOf(proofKey(secret))),
   };
 }

@@ -61,6 +61,8 @@ export const license = licenseFacts.shape({
   paymentRef: plain.nullable(),
   qrPayload: plain,
   qrCode: plain,
+  /** Shows this license to whoever has it. A seller never gets it. */
+  passUrl: plain.optional(),
   snapshot: licenseSnapshot,
   createdAt: timestamp,
 });

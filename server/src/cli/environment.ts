@@ -17,6 +17,16 @@ export const webAddress = string().test({
   test: (value = '') => /^https?:$/.test(URL.parse(value)?.protocol ?? ''),
 });
 
+export const isLoopback = (url = ''): boolean =>
+  ['127.0.0.1', 'localhost', '[::1]'].includes(URL.parse(url)?.hostname ?? '');
+
+/** Replaces a provider's own address. */
+export const standInAddress = webAddress.test({
+  message: '${path} is for tests, and must be on loopback',
+  skipAbsent: true,
+  test: isLoopback,
+});
+
 /** Values with commas between them. */
 export const list = array(string().required())
   .transform((_value: unknown, text: unknown) =>

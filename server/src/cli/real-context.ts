@@ -6,7 +6,15 @@ import { createLog } from '../log.ts';
 import { openContext } from '../open-context.ts';
 import { createSmtp } from '../providers/mail/smtp.ts';
 import { createStripeGateway } from '../providers/payment/stripe.ts';
-import { commonSettings, list, port, webAddress } from './environment.ts';
+import {
+  commonSettings,
+  isLoopback,
+  list,
+  port,
+  standInAddress,
+  webAddress,
+} from './environment.ts';
+import { optionalEnvironment, openOptionalProviders } from './optional-providers.ts';
 import { reachPostgres } from './postgres.ts';
 import { openFileStore, storageEnvironment } from './storage.ts';
 
@@ -18,10 +26,8 @@ const secrets = list.min(1, `\${path} is missing; ${HOW_TO_GET_SECRETS}`).test({
   test: (values) => values.every((value) => value.length >= MIN_SECRET_LENGTH),
 });
 const required = string().required();
-const isLoopback = (url = ''): boolean =>
-  ['127.0.0.1', 'localhost', '[::1]'].includes(URL.parse(url)?.hostname ?? '');
 
-export const realEnvironment = storageEnvironment.shape({
+export const realEnvironment = storageEnvironment.concat(optionalEnvironment).shape({
   PUBLIC_URL: webAddress.required().test({
     message:
       '${path} must be https, since browsers keep an app offline and open the camera only there',
@@ -40,11 +46,7 @@ export const realEnvironment = storageEnvironment.shape({
   // It is sent to every buyer, so a secret key here would be a disaster.
   STRIPE_PUBLISHABLE_KEY: required.matches(/^pk_/, '${path} must start with pk_'),
   STRIPE_WEBHOOK_SECRET: required.matches(/^whsec_/, '${path} must start with whsec_'),
-  STRIPE_API_URL: webAddress.test({
-    message: '${path} is for tests, and must be on loopback',
-    skipAbsent: true,
-    test: isLoopback,
-  }),
+  STRIPE_API_URL: standInAddress,
   SWISH_NOTICE: string(),
   PLATFORM_FEE_PERCENT: number()
     .typeError('${path} must be a number, such as 2.5')
@@ -76,7 +78,9 @@ export async function openRealContext(env: InferType<typeof realEnvironment>): P
     swishNotice: env.SWISH_NOTICE,
     fee: { percent: env.PLATFORM_FEE_PERCENT, fixedOre: env.PLATFORM_FEE_ORE },
   };
+  const optional = openOptionalProviders(env);
   return openContext(await reachPostgres(env.DATABASE_URL, log), {
+    ...optional,
     log,
     now: () => new Date(),
     settings: { ...commonSettings(env), mode: 'serve', rateLimits: true },

@@ -1,4 +1,4 @@
-import { allRoutes } from '../features/all.ts';
+import { allPages, allRoutes } from '../features/all.ts';
 import { measureBacklog } from '../features/health/measure-backlog.ts';
 import { createApp } from '../http/create-app.ts';
 import { createMetricsApp } from '../http/metrics.ts';
@@ -12,7 +12,7 @@ export async function serve(): Promise<void> {
   const env = readEnvironment(realEnvironment);
   await using running = new AsyncDisposableStack();
   const context = running.adopt(await openRealContext(env), closeContext);
-  const app = running.use(await createApp(context, allRoutes));
+  const app = running.use(await createApp(context, [...allRoutes, ...allPages]));
   if (env.METRICS_PORT !== undefined) {
     const metrics = createMetricsApp(app, () => measureBacklog(context));
     await listen(running.use(metrics), env.METRICS_HOST, env.METRICS_PORT);

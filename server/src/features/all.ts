@@ -1,5 +1,6 @@
 import type { Route } from '../http/route.ts';
 import type { Job } from '../jobs/jobs.ts';
+import type { Page } from '../pages/page.ts';
 import { accountRoutes } from './accounts/routes.ts';
 import { areaEditorRoutes } from './area-editor/routes.ts';
 import { bookRoutes } from './books/routes.ts';
@@ -15,6 +16,8 @@ import { inspectionRoutes } from './inspection/routes.ts';
 import { issuingRoutes } from './issuing/routes.ts';
 import { licenseRoutes } from './licenses/routes.ts';
 import { memberRoutes } from './members/routes.ts';
+import { passPage } from './passes/pass-page.ts';
+import { passRoutes } from './passes/routes.ts';
 import { catchUp, catchUpSeller } from './payments/catch-up.ts';
 import { paymentRoutes } from './payments/routes.ts';
 import { sweepPayments } from './payments/sweep.ts';
@@ -27,8 +30,10 @@ import { salesRoutes } from './sales/routes.ts';
 import { sellerRoutes } from './sellers/routes.ts';
 import { pruneExpired } from './sessions/prune-expired.ts';
 import { sessionRoutes } from './sessions/routes.ts';
+import { sendSms } from './sms/send-sms.ts';
 import { syncRoutes } from './sync/routes.ts';
 import { deleteMedia } from './uploads/media.ts';
+import { walletPages } from './wallets/wallet-pages.ts';
 
 export const allRoutes: Route[] = [
   // The service itself
@@ -41,6 +46,7 @@ export const allRoutes: Route[] = [
   ...catalogueRoutes,
   ...guideRoutes,
   ...licenseRoutes,
+  ...passRoutes,
   ...catchReportRoutes,
 
   // Inspectors
@@ -63,12 +69,15 @@ export const allRoutes: Route[] = [
   ...receiptRoutes,
 ];
 
+export const allPages: Page[] = [passPage, ...walletPages];
+
 export const allJobs: Job[] = [
   pruneExpired,
   remindOfReports,
   publishCatchTotals,
   ...receiptJobs,
   deliverMail,
+  sendSms,
   sweepPayments,
   catchUp,
   catchUpSeller,

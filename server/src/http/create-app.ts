@@ -11,7 +11,10 @@ import { serveUploads } from './serve-uploads.ts';
 import { serveWebApp } from './static-files.ts';
 import { proxyTrust } from './visitor.ts';
 
-export async function createApp(context: Context, routes: Route[]): Promise<FastifyInstance> {
+export async function createApp(
+  context: Context,
+  routes: Pick<Route, 'mount'>[],
+): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.log;
   const app = Fastify({
     loggerInstance,

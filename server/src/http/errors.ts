@@ -19,10 +19,16 @@ function toRefusal(error: FastifyError): Refusal {
   return new Refusal(PASSING_FAULT.test(error.code ?? error.message) ? 'unavailable' : 'internal');
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, field, reason, saved } = toRefusal(error);
-  if (status >= 500)
+/** What the caller is told of an error. A fault of ours is logged. */
+export function refusalFor(error: FastifyError, request: FastifyRequest): Refusal {
+  const refusal = toRefusal(error);
+  if (refusal.status >= 500)
     request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  return refusal;
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, code, message, field, reason, saved } = refusalFor(error, request);
   void reply
     .status(status)
     .type('application/json')

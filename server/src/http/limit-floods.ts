@@ -19,7 +19,7 @@ const HIDDEN_VISITOR =
 
 /** The app's own files are not counted, since they are many, small and cached. */
 function isCounted({ routeOptions: { url = '' } }: FastifyRequest): boolean {
-  return url.startsWith('/api/') && !NEVER_REFUSED.includes(url);
+  return /^\/(api|pass)\//.test(url) && !NEVER_REFUSED.includes(url);
 }
 
 /** Counted in each instance's memory, so that refusing a flood costs the database nothing. */

@@ -4,6 +4,7 @@ import { sendRevocations } from '../account/revocations';
 import { readToken } from '../account/session-state';
 import { ordersInTurn, syncOrders } from '../guest/sync-orders';
 import { apiAs } from '../http/send';
+import { syncPasses } from '../kept-passes';
 import { coalesce } from './coalesce';
 import { pullAreaDetails, pullCatalogue } from './pull-catalogue';
 import { ignoreEndedAccess, syncAccount } from './sync-account';
@@ -48,6 +49,7 @@ async function syncOnce(): Promise<void> {
     pullCatalogue(contact),
     lastContact.set(contact),
     sendRevocations(),
+    syncPasses(),
     syncOrders(orderIds, heads),
     token ? syncAccount(token, heads).catch(ignoreEndedAccess) : Promise.resolve(),
   ];

@@ -1,6 +1,7 @@
 import { localize } from '@fishing-permits/domain/languages';
 import { formatOre } from '@fishing-permits/domain/money';
 import type { License } from '@fishing-permits/domain/schemas/license';
+import type { Pass } from '@fishing-permits/domain/schemas/pass';
 import type { ReactNode } from 'react';
 import { useProductWords } from '@/features/area/product-words';
 import { useLanguage } from '@/i18n/language';
@@ -12,7 +13,8 @@ export function LicenseDetails({
   license,
   isListed,
 }: {
-  license: License;
+  /** A pass that came by a link has no answer and no price. */
+  license: Pass & Partial<License>;
   isListed: boolean;
 }): ReactNode {
   const t = useWords('licenses');
@@ -20,19 +22,16 @@ export function LicenseDetails({
   const { seller, area } = license.snapshot;
   const { condition, question, closedPeriods } = localize(license.snapshot.product, useLanguage());
   const closed = words.closed(closedPeriods);
+  const { answer, pricePaidOre, refundedOre = 0 } = license;
   return (
     <Group title={t('details')}>
       {isListed && <Row title={t('area')} value={area.name} href={`/areas/${license.areaId}`} />}
       {closed !== null && <Row title={closed} />}
       {condition !== null && <Row title={t('condition')} value={condition} />}
-      {question !== null && license.answer !== null && (
-        <Row title={question} value={license.answer} />
-      )}
+      {question !== null && typeof answer === 'string' && <Row title={question} value={answer} />}
       <Row title={t('seller')} value={seller.name} />
-      <Row title={t('price')} value={words.price(license.pricePaidOre)} />
-      {license.refundedOre > 0 && (
-        <Row title={t('refunded')} value={formatOre(license.refundedOre)} />
-      )}
+      {pricePaidOre !== undefined && <Row title={t('price')} value={words.price(pricePaidOre)} />}
+      {refundedOre > 0 && <Row title={t('refunded')} value={formatOre(refundedOre)} />}
     </Group>
   );
 }

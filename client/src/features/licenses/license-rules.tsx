@@ -1,6 +1,6 @@
 import { localize } from '@fishing-permits/domain/languages';
 import type { Area } from '@fishing-permits/domain/schemas/area';
-import type { License } from '@fishing-permits/domain/schemas/license';
+import type { Pass } from '@fishing-permits/domain/schemas/pass';
 import { type ReactNode, useState } from 'react';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/use-words';
@@ -15,7 +15,7 @@ export function LicenseRules({
   license,
   area,
 }: {
-  license: License;
+  license: Pass;
   area: Area | undefined;
 }): ReactNode {
   const t = useWords('licenses');

@@ -1,20 +1,21 @@
 import type { License } from '@fishing-permits/domain/schemas/license';
 import { useLocalSearchParams } from 'expo-router';
-import TicketX from 'lucide-react-native/icons/ticket-x';
 import { lazy, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { type KeptPass, useKeptPasses } from '@/data/kept-passes';
 import { useLicense } from '@/data/licenses';
 import { syncNow } from '@/data/sync-status';
 import { DemoNotice } from '@/features/shell/demo-notice';
-import { RequireSignIn } from '@/features/shell/guards';
 import { useWords } from '@/i18n/use-words';
 import { restartPage } from '@/platform/page';
 import { Afterwards } from '@/ui/afterwards';
 import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { Empty, Failure, Loading } from '@/ui/states';
+import { Failure, Loading } from '@/ui/states';
 import { useIsWide } from '@/ui/use-is-wide';
-import { Pass } from './pass';
+import { EndedPassBanner } from './kept-pass';
+import { MissingLicense } from './missing-license';
+import { PassCard } from './pass-card';
 
 // The pass waits for none of this, and stays if its script fails to load.
 const BelowPass = lazy(() =>
@@ -27,29 +28,23 @@ const BelowPass = lazy(() =>
 export function LicenseScreen(): ReactNode {
   const t = useWords('licenses');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const license = useLicense(id);
+  const own = useLicense(id);
+  const passes = useKeptPasses();
+  const license = own === null ? (passes.kept.find((pass) => pass.id === id) ?? null) : own;
+  const ended = passes.ended.find((pass) => pass.id === id);
   return (
     <Screen title={t('license')} compact width="page" backTo="/licenses" onRefresh={syncNow}>
       {license === undefined && <Loading />}
       {license && <LicenseView license={license} />}
-      {license === null && (
-        <RequireSignIn>
-          <Empty
-            icon={TicketX}
-            title={t('missing')}
-            message={t('missingMessage')}
-            action={{ label: t('tryAgain'), onPress: () => void syncNow() }}
-          />
-        </RequireSignIn>
-      )}
+      {license === null && (ended ? <EndedPassBanner pass={ended} /> : <MissingLicense />)}
     </Screen>
   );
 }
 
-function LicenseView({ license }: { license: License }): ReactNode {
+function LicenseView({ license }: { license: License | KeptPass }): ReactNode {
   const t = useWords('licenses');
   return (
-    <PassAndMore pass={<Pass license={license} />}>
+    <PassAndMore pass={<PassCard license={license} />}>
       <DemoNotice message={t('demo')} />
       <Afterwards>
         <BelowPass license={license} />

@@ -1,4 +1,5 @@
 import type { License } from '@fishing-permits/domain/schemas/license';
+import type { Pass } from '@fishing-permits/domain/schemas/pass';
 import { licenseState } from '@fishing-permits/domain/validity';
 import Ticket from 'lucide-react-native/icons/ticket';
 import { type ReactNode, useState } from 'react';
@@ -16,7 +17,7 @@ const TABS = ['active', 'upcoming', 'expired'] as const;
 type Tab = (typeof TABS)[number];
 
 /** By start date, and past ones from the latest. A revoked license lies with the expired ones. */
-function licensesIn(tab: Tab, licenses: License[], now: Date): License[] {
+function licensesIn<Held extends Pass>(tab: Tab, licenses: Held[], now: Date): Held[] {
   const direction = tab === 'expired' ? -1 : 1;
   return licenses
     .filter((license) => {
@@ -27,13 +28,14 @@ function licensesIn(tab: Tab, licenses: License[], now: Date): License[] {
 }
 
 /** Until the reader picks a tab, the first one that holds something is shown. */
-export function LicenseTabs({ licenses }: { licenses: License[] }): ReactNode {
+export function LicenseTabs({ licenses }: { licenses: (License | Pass)[] }): ReactNode {
   const t = useWords('licenses');
   const now = useNow(5000);
   const [picked, setPicked] = useState<Tab>();
   const tab = picked ?? TABS.find((each) => licensesIn(each, licenses, now).length > 0) ?? 'active';
   const shown = licensesIn(tab, licenses, now);
-  const buyAgain = shown[0] && <BuyAgain license={shown[0]} />;
+  const bought = shown.find((license) => 'productId' in license);
+  const buyAgain = bought && <BuyAgain license={bought} />;
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { localize } from '@fishing-permits/domain/languages';
-import type { License } from '@fishing-permits/domain/schemas/license';
+import { isOver, WATER_LINE } from '@fishing-permits/domain/pass-look';
+import type { Pass } from '@fishing-permits/domain/schemas/pass';
 import type { LicenseState } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,22 +12,13 @@ import { useColors } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { StateBadge } from './state-badge';
 
-const WATER_LINE = 'M0 5q15-6 30 0t30 0 30 0 30 0 30 0 30 0 30 0 30 0 30 0 30 0 30 0 30 0v6H0z';
-
 /** The top of a pass, in the list and on its own. It loses its colour when the license is over. */
-export function PassHeader({
-  license,
-  state,
-}: {
-  license: License;
-  state: LicenseState;
-}): ReactNode {
+export function PassHeader({ license, state }: { license: Pass; state: LicenseState }): ReactNode {
   const colors = useColors();
   const { area, product } = license.snapshot;
-  const isOver = state === 'expired' || state === 'revoked';
-  const ink = isOver ? 'text' : 'onAccent';
+  const ink = isOver(state) ? 'text' : 'onAccent';
   return (
-    <View style={{ backgroundColor: colors[isOver ? 'separator' : 'accent'] }}>
+    <View style={{ backgroundColor: colors[isOver(state) ? 'separator' : 'accent'] }}>
       <HStack align="flex-start" justify="space-between" wrap style={styles.words}>
         <View style={styles.titles}>
           <Text variant="title" color={ink}>
@@ -39,8 +31,8 @@ export function PassHeader({
         <StateBadge state={state} />
       </HStack>
       <View aria-hidden style={styles.waterLine}>
-        <Svg width="100%" height="100%" viewBox="0 0 360 10" preserveAspectRatio="none">
-          <Path d={WATER_LINE} fill={colors.surface} />
+        <Svg width="100%" height="100%" viewBox={WATER_LINE.viewBox} preserveAspectRatio="none">
+          <Path d={WATER_LINE.path} fill={colors.surface} />
         </Svg>
       </View>
     </View>

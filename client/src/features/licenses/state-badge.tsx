@@ -1,3 +1,4 @@
+import { STATE_TONES } from '@fishing-permits/domain/pass-look';
 import type { LicenseState } from '@fishing-permits/domain/validity';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -7,14 +8,9 @@ import type { ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
 import { Badge } from '@/ui/badge';
 
-const LOOKS = {
-  active: { tone: 'valid', icon: CircleCheck },
-  upcoming: { tone: 'warning', icon: Clock },
-  expired: { tone: 'neutral', icon: Hourglass },
-  revoked: { tone: 'danger', icon: Ban },
-} as const;
+const ICONS = { active: CircleCheck, upcoming: Clock, expired: Hourglass, revoked: Ban };
 
 export function StateBadge({ state }: { state: LicenseState }): ReactNode {
   const t = useWords('licenses');
-  return <Badge label={t(`states.${state}`)} {...LOOKS[state]} />;
+  return <Badge label={t(`states.${state}`)} tone={STATE_TONES[state]} icon={ICONS[state]} />;
 }

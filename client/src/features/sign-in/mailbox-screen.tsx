@@ -1,4 +1,4 @@
-import { email } from '@fishing-permits/domain/schemas/fields';
+import { email, phone } from '@fishing-permits/domain/schemas/fields';
 import { type ReactNode, useState } from 'react';
 import { useProfile } from '@/data/session';
 import { useSyncStatus } from '@/data/sync-status';
@@ -7,6 +7,7 @@ import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { DemoMail } from './demo-mail';
+import { DemoSms } from './demo-sms';
 
 export function MailboxScreen(): ReactNode {
   const t = useWords('signIn');
@@ -15,8 +16,9 @@ export function MailboxScreen(): ReactNode {
   if (mode === 'serve') return <NotFoundScreen />;
   return (
     <Screen title={t('mailbox')} subtitle={t('mailboxIntro')} backTo="/account">
-      <TextField kind="email" label={t('email')} value={address} onChange={setAddress} />
+      <TextField kind="email" label={t('emailOrPhone')} value={address} onChange={setAddress} />
       {email.isValidSync(address) && <DemoMail to={address} />}
+      {phone.required().isValidSync(address) && <DemoSms to={address} />}
     </Screen>
   );
 }

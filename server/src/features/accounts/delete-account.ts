@@ -64,11 +64,12 @@ async function anonymizeLicenses(trx: Trx, ids: string[]): Promise<void> {
   for (const { orgId } of await own.select('orgId').distinct().orderBy('orgId').execute()) {
     await trx
       .updateTable('licenses')
-      .set({ userId: null, holderPhone: null, companions: [], answer: null })
+      .set({ userId: null, holderPhone: null, companions: [], answer: null, passEdition: null })
       .where('id', 'in', ids)
       .where('orgId', '=', orgId)
       .execute();
   }
+  await trx.deleteFrom('smsMessages').where('licenseId', 'in', ids).execute();
   await trx
     .updateTable('issuedLicenses')
     .set({ email: null, listedAs: null, tokenDigest: null })

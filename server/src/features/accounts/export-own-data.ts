@@ -5,9 +5,10 @@ import { isOfHolder } from '../inspection/is-of-holder.ts';
 import { readReceipts } from '../receipts/read-receipts.ts';
 import { readOwn } from '../sync/read-own.ts';
 
-export const exportOwnData: Action<typeof api.exportOwnData> = async ({ db, now }, call) => {
+export const exportOwnData: Action<typeof api.exportOwnData> = async (context, call) => {
+  const { db, now } = context;
   const { userId } = call.caller;
-  const { profile, licenses, catchReports } = await readOwn(db, call.caller);
+  const { profile, licenses, catchReports } = await readOwn(context, call.caller);
   const receipts = [];
   for (const license of licenses)
     receipts.push(...(await readReceipts(db, license, call.language)));

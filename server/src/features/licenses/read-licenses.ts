@@ -1,10 +1,12 @@
 import type { LicenseRecord } from '@fishing-permits/domain/schemas/inspection';
 import type { License, LicenseSnapshot } from '@fishing-permits/domain/schemas/license';
 import { type NotNull, type SelectQueryBuilder, sql } from 'kysely';
+import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { upgrading } from '../../db/upgrading.ts';
 import { isOwnedBy, type Owner } from './ownership.ts';
+import { type OwnLicenseRow, withPassUrl } from './pass-link.ts';
 
 type LicenseQuery<Row> = SelectQueryBuilder<Tables, 'licenses' | 'snapshots', Row>;
 
@@ -36,7 +38,7 @@ function selectIssued(
     .$narrowType<{ status: License['status'] }>();
 }
 
-/** Licenses as their owner sees them. */
+/** Licenses as their seller's admins see them. */
 export function selectLicenses(db: Db): LicenseQuery<License> {
   return selectIssued(db)
     .select([
@@ -59,6 +61,11 @@ export function selectLicenses(db: Db): LicenseQuery<License> {
     .$narrowType<{ qrPayload: NotNull; qrCode: NotNull }>();
 }
 
+/** Licenses as their owner sees them, once each row has gone through `withPassUrl`. */
+export function selectOwnLicenses(db: Db): LicenseQuery<OwnLicenseRow> {
+  return selectLicenses(db).select('passEdition');
+}
+
 /** Licenses as an inspector sees them. */
 export function selectLicenseRecords(db: Db): LicenseQuery<LicenseRecord> {
   return selectIssued(db)
@@ -66,10 +73,11 @@ export function selectLicenseRecords(db: Db): LicenseQuery<LicenseRecord> {
     .withPlugin(upgrading('product', () => 'product'));
 }
 
-export function readOwnLicenses(db: Db, owner: Owner): Promise<License[]> {
-  return selectLicenses(db)
+export async function readOwnLicenses(context: Context, owner: Owner): Promise<License[]> {
+  const rows = await selectOwnLicenses(context.db)
     .where(isOwnedBy(owner))
     .orderBy('validFrom')
     .orderBy('licenses.id')
     .execute();
+  return rows.map((row) => withPassUrl(context, row));
 }

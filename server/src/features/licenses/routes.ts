@@ -3,7 +3,7 @@ import { route } from '../../http/route.ts';
 import { readOwnLicenses } from './read-licenses.ts';
 
 export const licenseRoutes = [
-  route(api.listLicenses, async ({ db }, { caller }) => ({
-    licenses: await readOwnLicenses(db, caller),
+  route(api.listLicenses, async (context, { caller }) => ({
+    licenses: await readOwnLicenses(context, caller),
   })),
 ];

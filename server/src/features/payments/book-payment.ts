@@ -4,6 +4,7 @@ import type { Trx } from '../../db/database.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
 import { readLines } from '../licenses/write-license.ts';
 import { purchaseMail } from '../receipts/mail-jobs.ts';
+import { queueSms } from '../sms/queue-sms.ts';
 import { applyReturns } from './apply-returns.ts';
 import { oweEverything } from './debts.ts';
 import { fulfilPayment } from './fulfil-payment.ts';
@@ -36,6 +37,7 @@ async function deliver(
   }
 
   await context.jobs.enqueue(trx, purchaseMail, { licenseId: first.id });
+  await queueSms(context, trx, lines, payment.amountOre);
   // The receipt takes the first card's number, which a restored database gives again.
   await trx
     .with('numbered', (db) =>

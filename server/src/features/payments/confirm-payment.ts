@@ -2,7 +2,8 @@ import type { PaymentOutcome } from '@fishing-permits/domain/api/payments';
 import type { Context } from '../../context.ts';
 import { batchedLookup } from '../../db/batched-lookup.ts';
 import { notFound } from '../../http/errors.ts';
-import { selectLicenses } from '../licenses/read-licenses.ts';
+import { withPassUrl } from '../licenses/pass-link.ts';
+import { selectOwnLicenses } from '../licenses/read-licenses.ts';
 import { type PaymentRow, selectPayments } from './payment-row.ts';
 import type { Settlement } from './settle-payment.ts';
 
@@ -12,7 +13,9 @@ interface OwnPayment {
 }
 
 const findPayment = batchedLookup('payments.id', selectPayments);
-const findLicenses = batchedLookup('licenses.orderId', (db) => selectLicenses(db).orderBy('line'));
+const findLicenses = batchedLookup('licenses.orderId', (db) =>
+  selectOwnLicenses(db).orderBy('line'),
+);
 
 /** Takes one step with the caller's own payment, unless it is paid, and says how it then stands. */
 export async function outcomeAfter(
@@ -27,6 +30,7 @@ export async function outcomeAfter(
     const settlement = await step(context, payment);
     if (settlement.status !== 'paid') return settlement;
   }
-  const licenses = await findLicenses(db, payment.orderId);
+  const rows = await findLicenses(db, payment.orderId);
+  const licenses = rows.map((row) => withPassUrl(context, row));
   return { status: 'paid', license: licenses[0], licenses };
 }

@@ -17,7 +17,7 @@ export const readHeads: Action<typeof api.syncHeads> = async (context, { request
       .selectAll()
       .where('scope', 'in', ['catalogue', 'area_details', ...orgIds])
       .execute(),
-    caller && readOwn(db, caller),
+    caller && readOwn(context, caller),
   ]);
   const headOf = (scope: string): number =>
     counters.find((counter) => counter.scope === scope)?.value ?? 0;

@@ -9,8 +9,8 @@ export const syncRoutes = [
   route(api.syncCatalogue, readCataloguePage),
   route(api.syncAreaDetails, readAreaDetailsPage),
   route(api.syncOrg, readOrgPage),
-  route(api.syncOwn, async ({ db }, { caller }) => ({
-    ...(await db.selectFrom('installation').select('epoch').executeTakeFirstOrThrow()),
-    ...(await readOwn(db, caller)),
+  route(api.syncOwn, async (context, { caller }) => ({
+    ...(await context.db.selectFrom('installation').select('epoch').executeTakeFirstOrThrow()),
+    ...(await readOwn(context, caller)),
   })),
 ];

@@ -1,5 +1,6 @@
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
-import type { License } from '@fishing-permits/domain/schemas/license';
+import { isOver } from '@fishing-permits/domain/pass-look';
+import type { Pass } from '@fishing-permits/domain/schemas/pass';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { isClosed, licenseState } from '@fishing-permits/domain/validity';
 import type { ReactNode } from 'react';
@@ -20,14 +21,14 @@ import { useLitScreen } from './use-lit-screen';
 const NOTCH = 20;
 
 /** What an inspector is shown. All of it comes from the license itself, so it needs nothing else. */
-export function Pass({ license }: { license: License }): ReactNode {
+export function PassCard({ license }: { license: Pass }): ReactNode {
   const t = useWords('licenses');
   const styles = useStyles();
   const now = useNow(1000);
   const state = licenseState(license, now);
   const cardNumber = formatCardNumber(license.cardNumber);
   const isClosedToday = isClosed(license.snapshot.product.closedPeriods, swedishDay(now));
-  useLitScreen(state === 'active' || state === 'upcoming');
+  useLitScreen(!isOver(state));
 
   return (
     <VStack>

@@ -1,0 +1,1 @@
+export { KeepPassScreen as default } from '@/features/licenses/keep-pass-screen';
