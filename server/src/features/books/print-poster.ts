@@ -3,7 +3,7 @@ import { wordsIn } from '@fishing-permits/domain/words';
 import { notFound } from '../../http/errors.ts';
 import type { Action } from '../../http/route.ts';
 import { drawQrCode } from '../../pdf/draw-qr-code.ts';
-import { COLORS, contentWidth, MARGIN, renderPdf } from '../../pdf/render-pdf.ts';
+import { contentWidth, renderPdf } from '../../pdf/render-pdf.ts';
 
 const QR_SIZE = 380;
 const TITLE_POINTS = 60;
@@ -26,26 +26,18 @@ export const printPoster: Action<typeof api.printPoster> = async ({ db, settings
   const german = wordsIn('de', 'poster');
 
   const content = await renderPdf({ title: name, language: 'sv' }, (pdf) => {
-    pdf.addPage().fillColor(COLORS.text).font('bold', TITLE_POINTS);
-    const centered = { width: contentWidth(pdf), align: 'center' } as const;
-    const fitted = Math.max(
-      20,
-      TITLE_POINTS * Math.min(1, (centered.width - 4) / pdf.widthOfString(name)),
-    );
-    pdf.fontSize(fitted).text(name, MARGIN, 70, centered);
-    pdf.font('bold', 30).text(swedish('buyHere'), MARGIN, 170, centered).moveDown(0.2);
-    pdf
-      .font('regular', 20)
-      .fillColor(COLORS.secondary)
-      .text(`${english('buyHere')}\n${german('buyHere')}`, centered);
+    const bold = { centered: true, bold: true };
+    const quiet = { centered: true, color: 'secondary' } as const;
+    pdf.addPage();
+    const fit = (contentWidth(pdf) - 4) / pdf.printedWidth(name, { ...bold, size: TITLE_POINTS });
+    pdf.print(name, { ...bold, size: Math.max(20, TITLE_POINTS * Math.min(1, fit)), y: 70 });
+    pdf.print(swedish('buyHere'), { ...bold, size: 30, y: 170 }).moveDown(0.2);
+    pdf.print(`${english('buyHere')}\n${german('buyHere')}`, { ...quiet, size: 20 });
     drawQrCode(pdf, link, { x: (pdf.page.width - QR_SIZE) / 2, y: 280, size: QR_SIZE });
-    pdf
-      .font('regular', 13)
-      .fillColor(COLORS.text)
-      .text([swedish('scan'), english('scan'), german('scan')].join(' · '), MARGIN, 670, centered)
-      .moveDown();
-    pdf.font('bold', 16).text(sellerName, centered).moveDown(0.4);
-    pdf.font('regular', 9).fillColor(COLORS.secondary).text(link, centered);
+    const scan = [swedish('scan'), english('scan'), german('scan')].join(' · ');
+    pdf.print(scan, { centered: true, size: 13, y: 670 }).moveDown();
+    pdf.print(sellerName, { ...bold, size: 16 }).moveDown(0.4);
+    pdf.print(link, { ...quiet, size: 9 });
   });
   return { fileName: `${name}.pdf`, content };
 };

@@ -166,6 +166,14 @@ test('the PDF and receipts are for the owner and the seller’s admin only', asy
   }
 });
 
+test.runIf(hasPoppler)('the PDF prints a name in several scripts', async () => {
+  const buyer = await createUser(server);
+  const { id } = await buy(server, buyer, { productId, holderName: 'محمد حسن 王小明' });
+  const { rawPayload } = await buyer.send({ url: `/api/licenses/${id}/pdf` });
+  const text = String(spawnSync('pdftotext', ['-', '-'], { input: rawPayload }).stdout);
+  for (const part of ['محمد حسن', '王小明']) expect(text).toContain(part);
+});
+
 test.runIf(hasPoppler)(
   'the PDF prints the permit and its receipt, and names in other alphabets',
   async () => {
