@@ -18,10 +18,10 @@ const SERVER_LAYERS = [
 ];
 const SERVER_FEATURES =
   `audit mail members uploads catalogue licenses orders sales boundaries guides
-  area-editor catch-reports inspection sync sessions passes wallets sms receipts payouts payments checkout issuing books
-  sellers restore accounts health`.split(/\s+/);
+  area-editor catch-reports inspection sync sessions passes wallets sms receipts payouts payments
+  accounts checkout issuing books sellers restore guests health`.split(/\s+/);
 const CLIENT_LAYERS = ['platform', 'i18n', 'ui', 'data', 'features', 'app'];
-const CLIENT_FEATURES = `shell species explore map area guides sign-in account seller books
+const CLIENT_FEATURES = `shell species explore map area guides sign-in guests account seller books
   catches payments licenses checkout inspection sales payouts issuing area-editor operator
   root`.split(/\s+/);
 

@@ -1,7 +1,10 @@
-export type Who = 'guest' | 'angler' | 'inspector' | 'admin' | 'otherAdmin' | 'operator';
+/** A `guest` has no token, and a `guestBuyer` has the token of an order. */
+export type Who =
+  'guest' | 'guestBuyer' | 'angler' | 'inspector' | 'admin' | 'otherAdmin' | 'operator';
 
 const SIGNED_IN: Who[] = ['angler', 'inspector', 'admin', 'otherAdmin', 'operator'];
-const ANYONE: Who[] = ['guest', ...SIGNED_IN];
+const BUYERS: Who[] = ['guestBuyer', ...SIGNED_IN];
+const ANYONE: Who[] = ['guest', ...BUYERS];
 const MEMBERS: Who[] = ['inspector', 'admin'];
 const ADMIN: Who[] = ['admin'];
 const OPERATOR: Who[] = ['operator'];
@@ -14,25 +17,30 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'POST /accept-invitation': SIGNED_IN,
   'GET /areas': ANYONE,
   'GET /areas/:id': ANYONE,
-  'POST /cancel-payment': SIGNED_IN,
-  'GET /catch-reports': SIGNED_IN,
-  'DELETE /catch-reports/:id': SIGNED_IN,
-  'PUT /catch-reports/:id': SIGNED_IN,
+  'POST /cancel-payment': BUYERS,
+  'GET /catch-reports': BUYERS,
+  'DELETE /catch-reports/:id': BUYERS,
+  'PUT /catch-reports/:id': BUYERS,
   'POST /claim-license': SIGNED_IN,
   'POST /confirm-email': ANYONE,
-  'POST /confirm-payment': SIGNED_IN,
-  'POST /create-checkout': SIGNED_IN,
+  'POST /confirm-payment': BUYERS,
+  // It refuses an order's token too, but only once the body has been checked.
+  'POST /create-checkout': ANYONE,
   'GET /demo/accounts': ANYONE,
   'GET /demo/mail': ANYONE,
   'GET /demo/sms': ANYONE,
   'POST /forgot-password': ANYONE,
+  'POST /guest-codes': ANYONE,
+  'POST /guest-erasure': ANYONE,
+  'POST /guest-erasure/code': ANYONE,
+  'POST /guest-permits/mail': ANYONE,
   'GET /health': ANYONE,
   'PUT /inspection-logs/:id': ANY_MEMBER,
-  'GET /licenses': SIGNED_IN,
-  'GET /licenses/:id/pdf': SIGNED_IN,
-  'GET /licenses/:id/receipts': SIGNED_IN,
+  'GET /licenses': BUYERS,
+  'GET /licenses/:id/pdf': BUYERS,
+  'GET /licenses/:id/receipts': BUYERS,
   'POST /licenses/:id/refund': ANY_ADMIN,
-  'POST /licenses/:id/replace-link': SIGNED_IN,
+  'POST /licenses/:id/replace-link': BUYERS,
   'GET /live': ANYONE,
   'DELETE /me': SIGNED_IN,
   'GET /me': SIGNED_IN,
@@ -109,7 +117,7 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'GET /orgs/:orgId/sync': MEMBERS,
   'GET /pass-options': ANYONE,
   'POST /payment-webhook': ANYONE,
-  'GET /products/:id/availability': SIGNED_IN,
+  'GET /products/:id/availability': ANYONE,
   'POST /read-pass': ANYONE,
   'POST /reset-password': ANYONE,
   'POST /sign-in': ANYONE,
@@ -118,7 +126,7 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'POST /sign-out': SIGNED_IN,
   'POST /sign-up': ANYONE,
   'POST /sign-up-codes': ANYONE,
-  'GET /sync': ANYONE,
+  'GET /sync': ['guest', ...SIGNED_IN],
   'GET /sync/area-details': ANYONE,
   'GET /sync/catalogue': ANYONE,
   'GET /sync/own': SIGNED_IN,

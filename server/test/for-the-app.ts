@@ -3,10 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { InjectOptions } from 'fastify';
 import { sql } from 'kysely';
 import { openPglite } from '../src/db/database.ts';
+import { erasePurchases } from '../src/features/accounts/erase-purchases.ts';
 import { publishAreas, publishSeller } from '../src/features/catalogue/publish-areas.ts';
 import { revokeLicense } from '../src/features/licenses/write-license.ts';
 import { hashPassword } from '../src/features/sessions/passwords.ts';
 import { createLicense, createSeller, createUser } from './factories.ts';
+import { buyAsGuest } from './guests.ts';
 import { openServer } from './open-server.ts';
 
 export async function openServerForTheApp(password: string) {
@@ -25,6 +27,9 @@ export async function openServerForTheApp(password: string) {
     inject: (request: InjectOptions) => server.app.inject(request),
     createSeller: () => createSeller(server),
     createLicense: createLicense.bind(null, server),
+    buyAsGuest: buyAsGuest.bind(null, server),
+    eraseGuest: (email: string) =>
+      db.transaction().execute((trx) => erasePurchases(trx, { userId: null, email })),
     revokeLicense: (id: string) =>
       db.transaction().execute((trx) => revokeLicense(trx, id, server.clock.now())),
     publishSeller: (orgId: string) => db.transaction().execute((trx) => publishSeller(trx, orgId)),
@@ -65,6 +70,13 @@ export async function openServerForTheApp(password: string) {
       }
       await run`delete from licenses where id = ${id}`;
     },
+
+    /** As a restore would. Its other rows stay, since money rows cannot be removed. */
+    loseOrder: (id: string) =>
+      db.transaction().execute(async (trx) => {
+        await sql`set local session_replication_role = replica`.execute(trx);
+        await trx.deleteFrom('orders').where('id', '=', id).execute();
+      }),
 
     /** Takes every area out of the feeds, and turns their counters back. */
     async unpublishAll() {

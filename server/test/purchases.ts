@@ -38,3 +38,10 @@ export async function buy(
   if (!license) throw new Error(`The purchase was declined: ${reason}`);
   return { ...license, paymentId, licenses };
 }
+
+/** Leaves the database as a backup from before the checkout would. */
+export async function loseOrder({ db }: TestServer, orderId: string) {
+  await db.deleteFrom('licenses').where('orderId', '=', orderId).execute();
+  await db.deleteFrom('payments').where('orderId', '=', orderId).execute();
+  await db.deleteFrom('orders').where('id', '=', orderId).execute();
+}

@@ -3,13 +3,15 @@ import { type ApiClient, createApiClient } from '@fishing-permits/domain/api/cli
 import { listLicenses } from '@fishing-permits/domain/api/licenses';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { documentVersion } from '@fishing-permits/domain/documents';
+import type { License } from '@fishing-permits/domain/schemas/license';
 import { serverNow } from '@/platform/clock';
 import { askToKeepStorage } from '@/platform/storage';
 import { readToken, withSessionLock } from './account/session-state';
-import { lastGuestEmail, readOrderToken, writeOrderToken } from './guest/order-state';
+import { forgetOrder, lastGuestEmail, readOrderToken, writeOrderToken } from './guest/order-state';
 import { apiAs, send } from './http/send';
 import { storeLicense } from './licenses';
 import { guestOrders, UNSYNCED } from './store/tables';
+import { requestSync } from './sync/sync-requests';
 
 export { lastGuestEmail };
 
@@ -33,13 +35,24 @@ export async function rememberOrder({ orderId: id, orderToken, email }: NewOrder
 }
 
 /** Brings the order of a mailed link onto this device. */
-export async function openMailedOrder(orderToken: string): Promise<void> {
+export async function openMailedOrder(orderToken: string): Promise<License[]> {
   const { licenses } = await apiAs(orderToken)(listLicenses);
-  const orderId = Object(licenses[0]).orderId;
+  const orderId = licenses[0]?.orderId;
   // Only a session gives licenses with a user.
   if (!orderId || licenses[0]?.userId) throw new Refusal('not_found');
   await rememberOrder({ orderId, orderToken, email: null });
   for (const license of licenses) await storeLicense(license);
+  return licenses;
+}
+
+/** Call it once the server has erased the address. Orders that came by a link go at the next sync. */
+export async function forgetOrdersOf(email: string): Promise<void> {
+  await withSessionLock(async () => {
+    for (const order of await guestOrders.find())
+      if (order.value.email === email) await forgetOrder(order);
+  });
+  await lastGuestEmail.update((last) => (last === email ? null : last));
+  requestSync();
 }
 
 /** A client with that order's token if the device has one, and otherwise with the session's. */

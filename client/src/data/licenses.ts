@@ -27,7 +27,7 @@ export function useLicense(id: string): License | null | undefined {
 /** Keeps a permit that was just bought, unless its buyer has left the device meanwhile. */
 export async function storeLicense(license: License): Promise<void> {
   await withSessionLock(async () => {
-    const order = await guestOrders.get(Object(license).orderId ?? '');
+    const order = await guestOrders.get(license.orderId);
     if (order) {
       const value = { ...order.value, licenses: latestLicenses(order.value.licenses, [license]) };
       await guestOrders.put([{ ...order, value }]);

@@ -1,6 +1,7 @@
 import { array, type InferType, object, string } from 'yup';
 import { purchaseDetails } from '../schemas/checkout.ts';
-import { count, day, flag, id, listOf, oneOf, plain } from '../schemas/fields.ts';
+import { code } from '../schemas/credentials.ts';
+import { count, day, email, flag, id, listOf, oneOf, plain } from '../schemas/fields.ts';
 import { endpoint, idParams } from './endpoint.ts';
 
 /** What the app's payment sheet needs. */
@@ -28,11 +29,16 @@ export type PurchaseLine = InferType<typeof purchaseLine>;
 export const createCheckout = endpoint({
   method: 'POST',
   path: '/create-checkout',
-  summary: 'Start a purchase. The same requestId gives the same checkout again',
-  access: 'user',
+  summary:
+    'Start a purchase, with a session or an email. The same requestId gives the same checkout again',
+  access: 'public',
   body: purchaseDetails.shape({
     requestId: id,
     ...whichProduct,
+    /** In place of a session. */
+    email: email.optional(),
+    /** From `requestGuestCode`, after the refusal `email_unconfirmed`. */
+    code: code.optional(),
     /** More permits from the same seller, for the same payment. All are sold, or none. */
     others: array(purchaseLine)
       .max(MAX_ORDER_LINES - 1)
@@ -45,6 +51,8 @@ export const createCheckout = endpoint({
     licenseId: id,
     paymentId: id,
     amountOre: count,
+    /** For a guest: a bearer token for this order's payment and licenses alone. */
+    orderToken: plain.optional(),
     /** Null when there is nothing to pay, or nothing more: go on to `confirm-payment`. */
     sheet: paymentSheet.nullable(),
   }),
@@ -53,8 +61,8 @@ export const createCheckout = endpoint({
 export const getAvailability = endpoint({
   method: 'GET',
   path: '/products/:id/availability',
-  summary: 'Permits left for the caller, on the days when some are taken',
-  access: 'user',
+  summary: 'Permits left on the days when some are taken. A token’s own unpaid ones count as left',
+  access: 'public',
   params: idParams,
   response: object({
     dailyQuota: count.nullable(),

@@ -20,7 +20,7 @@ export const confirmPayment = endpoint({
   method: 'POST',
   path: '/confirm-payment',
   summary: 'Ask how a payment went, and get its licenses if it was paid',
-  access: 'user',
+  access: 'buyer',
   body: whichPayment,
   response: paymentOutcome,
 });
@@ -29,7 +29,7 @@ export const cancelPayment = endpoint({
   method: 'POST',
   path: '/cancel-payment',
   summary: 'Give up a checkout. If it was paid after all, this gives the licenses',
-  access: 'user',
+  access: 'buyer',
   body: whichPayment,
   response: paymentOutcome,
 });

@@ -20,6 +20,7 @@ import { restores } from './migrations/016-restores.ts';
 import { documentVersions } from './migrations/017-document-versions.ts';
 import { anyLanguage } from './migrations/018-any-language.ts';
 import { orders } from './migrations/019-orders.ts';
+import { guests } from './migrations/021-guests.ts';
 import { passes } from './migrations/022-passes.ts';
 import { codesAndAddresses } from './migrations/023-codes-and-addresses.ts';
 
@@ -64,6 +65,7 @@ const MIGRATIONS = {
   '017-document-versions': migration(documentVersions),
   '018-any-language': migration(anyLanguage),
   '019-orders': migration(orders),
+  '021-guests': migration(guests),
   '022-passes': migration(passes),
   '023-codes-and-addresses': migration(codesAndAddresses),
 };

@@ -3,17 +3,19 @@ import { type Endpoint, pathOf } from '@fishing-permits/domain/api/endpoint';
 import { expect, test } from 'vitest';
 import { ACCESS_TABLE, type Who } from '../../test/access-table.ts';
 import { createMember, createSeller, createUser } from '../../test/factories.ts';
+import { checkOutAsGuest } from '../../test/guests.ts';
 import { startServer } from '../../test/server.ts';
 import { demoRoutes } from '../demo/demo-app.ts';
 
 const server = await startServer();
 await server.app.ready();
-const { orgId } = await createSeller(server);
+const { orgId, productId } = await createSeller(server);
 const other = await createSeller(server);
 
 /** Made anew for each call, since a call may end its session or its account. */
 const CALLERS = {
   guest: async () => server.guest,
+  guestBuyer: () => checkOutAsGuest(server, { productId }),
   angler: () => createUser(server),
   inspector: () => createMember(server, orgId, 'inspector'),
   admin: () => createMember(server, orgId, 'admin'),
@@ -53,7 +55,7 @@ test.for(routes)('$name lets in only whom the table says', async ({ name, endpoi
   for (const who of Object.keys(CALLERS) as Who[]) {
     const status = await statusFor(who, endpoint);
     expect(status, who).toBeLessThan(500);
-    if (status !== (who === 'guest' ? 401 : 403)) letIn.push(who);
+    if (status !== (who.startsWith('guest') ? 401 : 403)) letIn.push(who);
   }
   expect(letIn).toEqual(ACCESS_TABLE[name]);
 });

@@ -10,6 +10,8 @@ import { publishCatchTotals } from './catch-reports/publish-totals.ts';
 import { remindOfReports } from './catch-reports/remind.ts';
 import { catchReportRoutes } from './catch-reports/routes.ts';
 import { checkoutRoutes } from './checkout/routes.ts';
+import { permitsAgainMail } from './guests/mail-permits.ts';
+import { guestRoutes } from './guests/routes.ts';
 import { guideRoutes } from './guides/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { inspectionRoutes } from './inspection/routes.ts';
@@ -43,6 +45,7 @@ export const allRoutes: Route[] = [
   // Anglers
   ...sessionRoutes,
   ...accountRoutes,
+  ...guestRoutes,
   ...catalogueRoutes,
   ...guideRoutes,
   ...licenseRoutes,
@@ -76,6 +79,7 @@ export const allJobs: Job[] = [
   remindOfReports,
   publishCatchTotals,
   ...receiptJobs,
+  permitsAgainMail,
   deliverMail,
   sendSms,
   sweepPayments,

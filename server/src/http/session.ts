@@ -5,7 +5,8 @@ import { sql } from 'kysely';
 import type { Context } from '../context.ts';
 import { batchedLookup } from '../db/batched-lookup.ts';
 import type { Db } from '../db/database.ts';
-import { readToken, type Session, signSessionToken } from './session-token.ts';
+import { digestOf } from '../digest.ts';
+import { type OrderClaim, readToken, type Session, signSessionToken } from './session-token.ts';
 
 const SESSION_MS = 180 * DAY_MS;
 
@@ -81,13 +82,26 @@ async function openSession({ db, now }: Context, claimed: Session): Promise<Call
   return { ...profile, sessionId };
 }
 
+const findOrder = batchedLookup('id', (db) => db.selectFrom('orders').select('email'));
+
+/** The reason decides what a device keeps: nothing of an erased order, and all of one that a restore lost. */
+async function openOrder({ db }: Context, { orderId, emailDigest }: OrderClaim): Promise<Guest> {
+  const [order] = await findOrder(db, orderId);
+  if (order && digestOf(order.email) === emailDigest) return { orderId };
+  throw new Refusal('unauthenticated', { reason: order ? 'order_ended' : 'order_missing' });
+}
+
 export async function authenticate(context: Context, authorization?: string): Promise<Caller> {
   const claimed = readToken(context.keys, authorization);
   if (!claimed || 'orderId' in claimed) throw new Refusal('unauthenticated');
   return openSession(context, claimed);
 }
 
-export const authenticateBuyer: (
+export async function authenticateBuyer(
   context: Context,
   authorization?: string,
-) => Promise<Caller | Guest> = authenticate;
+): Promise<Caller | Guest> {
+  const claimed = readToken(context.keys, authorization);
+  if (!claimed) throw new Refusal('unauthenticated');
+  return 'orderId' in claimed ? openOrder(context, claimed) : openSession(context, claimed);
+}

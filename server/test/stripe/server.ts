@@ -6,7 +6,7 @@ import { createLog } from '../../src/log.ts';
 import { sweepPayments } from '../../src/features/payments/sweep.ts';
 import { createStripeGateway, type StripeSettings } from '../../src/providers/payment/stripe.ts';
 import { createSeller, createUser } from '../factories.ts';
-import { orderOf } from '../purchases.ts';
+import { loseOrder, orderOf } from '../purchases.ts';
 import { startServer } from '../server.ts';
 import { startStripe } from './stand-in.ts';
 
@@ -41,12 +41,7 @@ export async function startServerOnStripe(settings: Partial<StripeSettings> = {}
           .where('orderId', '=', orderId)
           .orderBy('line')
           .execute(),
-      /** Leaves the database as a backup from before the checkout would. */
-      lose: async () => {
-        await server.db.deleteFrom('licenses').where('orderId', '=', orderId).execute();
-        await server.db.deleteFrom('payments').where('orderId', '=', orderId).execute();
-        await server.db.deleteFrom('orders').where('id', '=', orderId).execute();
-      },
+      lose: () => loseOrder(server, orderId),
     };
   }
 

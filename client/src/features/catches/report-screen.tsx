@@ -23,7 +23,10 @@ import { useNow } from '@/ui/use-now';
 import { ReportFields, SaveReportButton } from './report-fields';
 import { useReportForm } from './use-report-form';
 
+/** A license that is on the device needs no session, since it may be a guest's. */
 export function ReportScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  if (useLicense(id) !== null) return <LoadedReport />;
   return (
     <RequireSignIn>
       <LoadedReport />

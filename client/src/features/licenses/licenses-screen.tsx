@@ -4,6 +4,7 @@ import { useLicenses } from '@/data/licenses';
 import { useProfile } from '@/data/session';
 import { syncNow } from '@/data/sync-status';
 import { DueReportBanner } from '@/features/catches/license-reports';
+import { GuestRows } from '@/features/guests/guest-rows';
 import { OwedMoney } from '@/features/payments/owed-money';
 import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
@@ -39,18 +40,20 @@ function Licenses(): ReactNode {
           action={{ label: t('tabs.explore'), href: '/' }}
         />
         {isGuest && <Button variant="plain" label={t('haveLicenses')} href={SIGN_IN} />}
+        {isGuest && <GuestRows />}
       </>
     );
   }
   return (
     <>
-      {isGuest && (
+      {isGuest && licenses.some(({ userId }) => userId) && (
         <Banner message={t('signedOut')} action={{ label: t('signIn'), href: SIGN_IN }} />
       )}
       {licenses.map((license) => (
         <DueReportBanner key={license.id} license={license} />
       ))}
       <LicenseTabs licenses={licenses} />
+      {isGuest && <GuestRows />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 /** Fetching a code means leaving for the mail app, and a phone may reload the page meanwhile. */
 import * as accounts from '@fishing-permits/domain/api/accounts';
+import { requestErasureCode } from '@fishing-permits/domain/api/guests';
 import { CODE_MINUTES } from '@fishing-permits/domain/schemas/credentials';
 import { useEffect } from 'react';
 import { api } from '@/data/api';
@@ -11,6 +12,7 @@ const REQUESTS = {
   signUp: accounts.resendSignUpCode,
   signIn: accounts.requestSignInCode,
   reset: accounts.forgotPassword,
+  erase: requestErasureCode,
 };
 
 export interface AwaitedCode {

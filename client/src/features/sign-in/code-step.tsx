@@ -26,7 +26,7 @@ interface CodeStepProps<Values extends FieldValues> {
   children?: ReactNode;
 }
 
-/** The second half of signing up, of signing in by code and of resetting a password. */
+/** The second half of whatever needs a mailed code. */
 export function CodeStep<Values extends FieldValues>({
   form,
   name,
@@ -71,9 +71,10 @@ export function CodeStep<Values extends FieldValues>({
           onPress={() => resending.mutate(undefined)}
         />
         <Button variant="plain" label={t('otherAddress')} onPress={forgetCode} />
-        {purpose === 'signIn' ? (
+        {purpose === 'signIn' && (
           <Button variant="plain" label={t('usePassword')} onPress={forgetCode} />
-        ) : (
+        )}
+        {(purpose === 'signUp' || purpose === 'reset') && (
           <Button variant="plain" label={t('backToSignIn')} {...linkTo('/sign-in')} />
         )}
       </VStack>

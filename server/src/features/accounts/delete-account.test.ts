@@ -10,6 +10,7 @@ import { createLicense, createMember, createSeller, createUser } from '../../../
 import { mailTo } from '../../../test/mailbox.ts';
 import { buy, purchaseOf } from '../../../test/purchases.ts';
 import { onPostgres, startServer } from '../../../test/server.ts';
+import { everythingStored } from '../../../test/stored-text.ts';
 import { json } from '../../db/columns.ts';
 import { invitationsAndFiles } from '../../db/migrations/014-invitations-and-files.ts';
 
@@ -22,16 +23,6 @@ const details = {
   companions: ['Lillebror Testsson'],
   answer: 'REG 12X',
 };
-
-async function everythingStored() {
-  const { rows } = await sql<{ name: string }>`
-    select format('%I.%I', schemaname, tablename) as name from pg_tables
-    where schemaname in ('public', 'pgboss') and tablename <> 'deleted_users'`.execute(db);
-  const tables = [];
-  for (const { name } of rows)
-    tables.push((await sql`select * from ${sql.raw(name)}`.execute(db)).rows);
-  return JSON.stringify(tables);
-}
 
 const CHECK = {
   orgId: seller.orgId,
@@ -46,7 +37,7 @@ const CHECK = {
 /** An inspector who has bought a permit, been checked, made a check and reported a catch. */
 async function createBusyUser() {
   const user = await createMember(server, seller.orgId, 'inspector');
-  const license = await buy(server, user, details);
+  const license = await buy(server, user, { ...details, holderName: 'Test inspector' });
   await db
     .insertInto('inspectionLogs')
     .values([
@@ -107,11 +98,11 @@ test('the export holds what is kept about the user, and deletion leaves only wha
 
   await expect(user.api(getMe)).rejects.toMatchObject({ status: 401, reason: 'account_deleted' });
   expect(await mailTo(server, user.email)).toEqual([]);
-  const stored = await everythingStored();
+  const stored = await everythingStored(db);
   for (const trace of [user.email, user.userId, '0701234567', 'Lillebror', 'REG 12X', '59.0123'])
     expect(stored.includes(trace), trace).toBe(false);
   expect(await db.selectFrom('licenses').selectAll().execute()).toMatchObject([
-    { id: license.id, holderName: 'Åsa Testsson', status: 'paid', pricePaidOre: 12_500 },
+    { id: license.id, holderName: 'Test inspector', status: 'paid', pricePaidOre: 12_500 },
   ]);
   expect(
     await db.selectFrom('payments').select('status').where('id', '=', unpaid.paymentId).execute(),
@@ -146,7 +137,7 @@ test('deletion also reaches a board permit that was never claimed, and the card 
 
   await user.api(deleteAccount);
 
-  const stored = await everythingStored();
+  const stored = await everythingStored(db);
   for (const trace of [user.email, '0731112233', '59.0123'])
     expect(stored.includes(trace), trace).toBe(false);
   expect(stored).toContain('0739998877');
@@ -166,7 +157,7 @@ test('the upgrade clears the numbers that earlier deletions left on unclaimed pe
       .execute();
   }
   await sql.raw(invitationsAndFiles.at(-1)!).execute(db);
-  expect((await everythingStored()).match(/076555000\d/g)?.toSorted()).toEqual([
+  expect((await everythingStored(db)).match(/076555000\d/g)?.toSorted()).toEqual([
     '0765550001',
     '0765550002',
   ]);

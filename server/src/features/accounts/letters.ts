@@ -2,11 +2,10 @@
 import { CODE_MINUTES } from '@fishing-permits/domain/schemas/credentials';
 import type { Context } from '../../context.ts';
 import type { Letter } from '../mail/letter.ts';
-
-export type AccountPurpose = 'signUp' | 'signIn' | 'reset';
+import type { Purpose } from './email-codes.ts';
 
 /** An address that has no use for the code is told why, and what to do instead. */
-export function accountLetter({ settings: { publicUrl } }: Context, purpose: AccountPurpose) {
+export function accountLetter({ settings: { publicUrl } }: Context, purpose: Purpose) {
   return (code: string, hasAccount: boolean): Letter =>
     (t) => {
       if (purpose === 'signUp' && hasAccount) {
@@ -15,7 +14,7 @@ export function accountLetter({ settings: { publicUrl } }: Context, purpose: Acc
           paragraphs: [t('hasAccount.body'), `${publicUrl}/reset-password`, t('notYou')],
         };
       }
-      if (purpose !== 'signUp' && !hasAccount) {
+      if ((purpose === 'signIn' || purpose === 'reset') && !hasAccount) {
         return {
           subject: t('noAccount.subject'),
           paragraphs: [t('noAccount.body'), `${publicUrl}/sign-up`, t('notYou')],

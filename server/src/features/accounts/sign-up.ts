@@ -1,7 +1,6 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import { sql } from 'kysely';
 import type { Action } from '../../http/route.ts';
-import { joinAccount } from '../orders/join-account.ts';
 import { admit } from '../sessions/known-networks.ts';
 import { hashPassword, isPassword } from '../sessions/passwords.ts';
 import { CODE_REQUESTS, throttle } from '../sessions/throttles.ts';
@@ -75,7 +74,6 @@ export const confirmEmail: Action<typeof api.confirmEmail> = async (context, { b
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirstOrThrow(wrongCode);
-    await joinAccount(trx, body.email);
     const token = await admit(context, trx, { request, email: body.email }, user.id);
     return { token, hasPassword: passwordHash !== null };
   });

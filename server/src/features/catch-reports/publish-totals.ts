@@ -18,9 +18,12 @@ export async function refreshCatchTotals(trx: Trx, now: Date): Promise<void> {
       select r.area_id, to_char(r.date, 'YYYY-MM') as month, c."speciesId" as species_id,
         round(sum(c.count)::numeric / ${sql.lit(ROUND_TO)}) * ${sql.lit(ROUND_TO)} as count
       from ${REPORTED_CATCHES}
+      left join users u on u.id = r.user_id
+      left join licenses l on l.id = r.license_id and r.user_id is null
+      left join orders o on o.id = l.order_id
       where r.date < ${thisMonth} and r.date >= ${thisMonth} - make_interval(months => ${MONTHS_SHOWN})
       group by 1, 2, 3
-      having count(distinct r.user_id) >= ${MIN_ANGLERS}
+      having count(distinct coalesce(u.email, o.email)) >= ${MIN_ANGLERS}
     ), public as (
       select a.id, coalesce(
         jsonb_agg(jsonb_build_object('month', month, 'speciesId', species_id, 'count', count) order by month, species_id)

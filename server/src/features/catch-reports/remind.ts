@@ -3,12 +3,14 @@ import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import type { Job } from '../../jobs/jobs.ts';
+import { orderLink } from '../licenses/ownership.ts';
 import type { Letter } from '../mail/letter.ts';
 import { queueMail } from '../mail/queue-mail.ts';
 
 /** Long enough to catch up after an outage, and short enough not to mail about last season. */
 const LOOK_BACK_MS = 7 * DAY_MS;
 const BATCH_SIZE = 200;
+const EMAIL = sql<string>`coalesce(users.email, orders.email)`;
 
 function reminder(areaName: string, isRequired: boolean, link: string): Letter {
   return (t) => ({
@@ -25,9 +27,13 @@ async function remindBatch(context: Context, trx: Trx): Promise<number> {
     .innerJoin('areas', 'areas.id', 'licenses.areaId')
     // The name as it was sold, since a suspended seller can still rename its area.
     .innerJoin('snapshots', 'snapshots.id', 'licenses.snapshotId')
-    .innerJoin('users', 'users.id', 'licenses.userId')
+    .innerJoin('orders', 'orders.id', 'licenses.orderId')
+    .leftJoin('users', 'users.id', 'licenses.userId')
     .leftJoin('reportReminders', 'reportReminders.licenseId', 'licenses.id')
-    .select(['licenses.id', 'areaName as name', 'catchReporting', 'email', 'language'])
+    .select(['licenses.id', 'areaName as name', 'catchReporting', 'orderId', 'licenses.userId'])
+    .select(EMAIL.as('email'))
+    .select((eb) => eb.fn.coalesce('users.language', 'orders.language').as('language'))
+    .where(EMAIL, 'is not', null)
     .where(sql<boolean>`status = 'paid' and not has_reported`)
     .where('validTo', '<=', now.toISOString())
     .where('validTo', '>', new Date(now.getTime() - LOOK_BACK_MS).toISOString())
@@ -36,9 +42,11 @@ async function remindBatch(context: Context, trx: Trx): Promise<number> {
     .limit(BATCH_SIZE)
     .execute();
 
-  for (const { id, name, catchReporting, email, language } of due) {
+  for (const { id, name, catchReporting, orderId, userId, email, language } of due) {
     await trx.insertInto('reportReminders').values({ licenseId: id }).execute();
-    const link = `${context.settings.publicUrl}/licenses/${id}/report`;
+    const link = userId
+      ? `${context.settings.publicUrl}/licenses/${id}/report`
+      : `${orderLink(context, orderId, email)}&report=${id}`;
     await queueMail(context, trx, {
       to: email,
       language,

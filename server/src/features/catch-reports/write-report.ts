@@ -43,6 +43,9 @@ export const putCatchReport: Action<typeof api.putCatchReport> = (
   db.transaction().execute(async (trx) => {
     const { licenseId, date, catches } = body;
     const userId = 'userId' in caller ? caller.userId : null;
+    // Before the license, as deleting the account locks them.
+    if (userId)
+      await trx.selectFrom('users').select('id').where('id', '=', userId).forKeyShare().execute();
     const license = await trx
       .selectFrom('licenses')
       .select(['areaId', 'validFrom', 'validTo'])

@@ -4,21 +4,20 @@ import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import { digestOf } from '../../digest.ts';
-import { countTry } from '../../http/rate-limit.ts';
 import type { Action, Answer } from '../../http/route.ts';
+import { signOrderToken } from '../../http/session-token.ts';
 import { unlessDisconnected } from '../../providers/payment/provider.ts';
-import { accountBuyer, type Buyer, isOrderOf } from '../orders/buyer.ts';
+import { type Buyer, isOrderOf } from '../orders/buyer.ts';
 import { readOffer } from '../orders/read-offer.ts';
 import { dropCheckout } from '../payments/book-payment.ts';
 import { hasLapsed, selectPayments } from '../payments/payment-row.ts';
 import { sealOrder } from '../payments/sealed-order.ts';
 import { refreshAccount } from '../payouts/refresh-account.ts';
 import type { Purchase } from './check-purchase.ts';
+import { confirmBuyer, findBuyer } from './find-buyer.ts';
 import { type Checkout, openCheckout } from './open-checkout.ts';
 
 type Started = Answer<typeof api.createCheckout>;
-
-const CHECKOUTS = { name: 'checkout', tries: 200, perMinutes: 60 };
 
 function lapsed(): Refusal {
   return new Refusal('checkout_lapsed');
@@ -80,7 +79,7 @@ async function resume(
 ): Promise<Started> {
   const { db, now } = context;
   const payment = await selectPayments(db)
-    .select(['requestDigest', 'buyerName', 'language'])
+    .select(['requestDigest', 'buyerName', 'language', 'isConfirmed'])
     .where(isOrderOf(buyer))
     .where('requestId', '=', purchase.requestId)
     .executeTakeFirstOrThrow(() => otherwise);
@@ -97,7 +96,12 @@ async function resume(
     .execute();
   const checkout: Checkout = {
     payment,
-    buyer: { ...buyer, name: payment.buyerName ?? buyer.name, language: payment.language },
+    buyer: {
+      ...buyer,
+      name: payment.buyerName ?? buyer.name,
+      language: payment.language,
+      isConfirmed: payment.isConfirmed,
+    },
     licenses,
     names: licenses,
     offersSwish: (await readOffer(db, purchase.productId)).offersSwish,
@@ -107,18 +111,22 @@ async function resume(
   return startPayment(context, checkout);
 }
 
-export const createCheckout: Action<typeof api.createCheckout> = async (
-  context,
-  { body, caller },
-) => {
-  const buyer = accountBuyer(caller);
-  await countTry(context, CHECKOUTS, caller.userId);
+export const createCheckout: Action<typeof api.createCheckout> = async (context, call) => {
+  // A repeat may come with another code, or with none.
+  const { code: _code, ...purchase } = call.body;
+  const buyer = await findBuyer(context, call);
 
   // Repeats are rare, so an earlier order is looked for only when no new one could be made.
-  const opened = await openCheckout(context, body, buyer).catch((error: unknown) => {
-    if (error instanceof Refusal) return error;
-    throw error;
-  });
-  if (opened && !(opened instanceof Refusal)) return startPayment(context, opened);
-  return resume(context, body, buyer, opened ?? new Refusal('payment_in_progress'));
+  const opened = await confirmBuyer(context, call, buyer)
+    .then((confirmed) => openCheckout(context, purchase, confirmed))
+    .catch((error: unknown) => {
+      if (error instanceof Refusal) return error;
+      throw error;
+    });
+  const started =
+    opened && !(opened instanceof Refusal)
+      ? await startPayment(context, opened)
+      : await resume(context, purchase, buyer, opened ?? new Refusal('payment_in_progress'));
+  if (buyer.userId) return started;
+  return { ...started, orderToken: signOrderToken(context.keys, started.orderId, buyer.email) };
 };

@@ -21,6 +21,8 @@ import {
 
 /** Enough for a family. Free permits cost nothing to take, so nothing else stops a hoarder. */
 const MAX_FREE_SHARES = 5;
+/** Of one product, for all guests on one network. A share that is paid for no longer counts. */
+const MAX_UNPAID_SHARES = 40;
 
 export interface Checkout extends Sale {
   offersSwish: boolean;
@@ -40,19 +42,38 @@ async function requireFairShare(trx: Trx, buyer: Buyer, license: LicenseRow): Pr
   if (held.length > MAX_FREE_SHARES) throw aboutLine(license.line, new Refusal('too_many_permits'));
 }
 
+async function requireFewUnpaid(
+  trx: Trx,
+  networkDigest: string,
+  productIds: string[],
+): Promise<void> {
+  const hoarded = await trx
+    .selectFrom('licenses')
+    .innerJoin('orders', 'orders.id', 'orderId')
+    .select('productId')
+    .where((eb) => eb.and({ networkDigest, status: 'pending' }))
+    .where('productId', 'in', productIds)
+    .groupBy('productId')
+    .having((eb) => eb.fn.countAll(), '>', MAX_UNPAID_SHARES)
+    .executeTakeFirst();
+  if (hoarded) throw new Refusal('rate_limited');
+}
+
 /** Takes the quotas' locks. A buyer holds shares of a product for one unpaid order at a time. */
 async function takeShares(trx: Trx, buyer: Buyer, licenses: LicenseRow[]): Promise<void> {
   const unfit = await findSoldOut(trx, licenses);
+  const productIds = [...new Set(licenses.map(({ productId }) => productId))];
   const otherHold = await trx
     .selectFrom('licenses')
     .select('id')
     .where(isLicenseOf(buyer))
     .where('status', '=', 'pending')
-    .where('productId', 'in', [...new Set(licenses.map(({ productId }) => productId))])
+    .where('productId', 'in', productIds)
     .where('orderId', 'not in', [...new Set(licenses.map(({ orderId }) => orderId))])
     .executeTakeFirst();
   if (otherHold) throw new Refusal('payment_in_progress');
   if (unfit) throw aboutLine(unfit.line, soldOut());
+  if (buyer.networkDigest) await requireFewUnpaid(trx, buyer.networkDigest, productIds);
   for (const license of licenses) {
     if (license.pricePaidOre === 0) await requireFairShare(trx, buyer, license);
   }
@@ -74,14 +95,14 @@ async function makeRoom(
 
 async function requireOwedReports(
   context: Context,
-  { userId }: Buyer,
+  buyer: Buyer,
   lines: CheckedLine[],
 ): Promise<void> {
   const asked = new Set<string>();
   for (const { offer, line } of lines) {
-    if (!userId || !offer.requiresReports || asked.has(offer.areaId)) continue;
+    if (!offer.requiresReports || asked.has(offer.areaId)) continue;
     asked.add(offer.areaId);
-    await requireReports(context, userId, offer.areaId).catch((error: unknown) => {
+    await requireReports(context, buyer, offer.areaId).catch((error: unknown) => {
       throw aboutLine(line, error);
     });
   }
@@ -113,12 +134,14 @@ export async function openCheckout(
   const { requestId } = purchase;
   const now = context.now();
   const lines = await checkPurchase(context.db, purchase, now);
+  const amountOre = amountOf(lines);
+  const dependsOnBuyer = amountOre === 0 || lines.some(({ offer }) => offer.requiresReports);
+  if (dependsOnBuyer && !buyer.isConfirmed) throw new Refusal('email_unconfirmed');
   await requireOwedReports(context, buyer, lines);
   const limited = lines.filter(({ offer }) => offer.dailyQuota !== null);
   if (limited.length > 0) await makeRoom(context, buyer, requestId, limited);
 
   const { orgId, vatRate, payoutAccount, offersSwish } = lines[0].offer;
-  const amountOre = amountOf(lines);
   const account = amountOre > 0 ? payoutAccount : null;
   const payment = { id: randomUUID(), amountOre, vatRate, account, providerRef: null };
   const [orderId, createdAt] = [randomUUID(), now.toISOString()];

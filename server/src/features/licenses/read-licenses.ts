@@ -73,11 +73,13 @@ export function selectLicenseRecords(db: Db): LicenseQuery<LicenseRecord> {
     .withPlugin(upgrading('product', () => 'product'));
 }
 
+/** Only an account's own list says that a guest's license has joined it. */
 export async function readOwnLicenses(context: Context, owner: Owner): Promise<License[]> {
+  const userId = 'userId' in owner ? owner.userId : null;
   const rows = await selectOwnLicenses(context.db)
     .where(isOwnedBy(owner))
     .orderBy('validFrom')
     .orderBy('licenses.id')
     .execute();
-  return rows.map((row) => withPassUrl(context, row));
+  return rows.map((row) => withPassUrl(context, { ...row, userId }));
 }

@@ -10,6 +10,8 @@ export interface Buyer {
   language: Language;
   /** Whether the buyer has shown that the address is theirs. Only then does it tell who they are. */
   isConfirmed: boolean;
+  /** Stands in for a guest, whose address anyone can make up, when unpaid shares are counted. */
+  networkDigest?: string;
 }
 
 export function accountBuyer({ userId, email, displayName, language }: Caller): Buyer {
@@ -21,10 +23,12 @@ export function isOrderOf({ userId, email }: Pick<Buyer, 'userId' | 'email'>): R
   return userId ? sql`orders.user_id = ${userId}` : sql`orders.email = ${email}`;
 }
 
-/** Picks the rows of `licenses` that are known to be this buyer's. */
+/** Picks the rows of `licenses` that are known to be this buyer's, bought signed in or not. */
 export function isLicenseOf({ userId, email, isConfirmed }: Buyer): RawBuilder<boolean> {
-  if (userId) return sql`licenses.user_id = ${userId}`;
-  return isConfirmed ? sql`order_id in (select id from orders where email = ${email})` : sql`false`;
+  if (!isConfirmed) return sql`false`;
+  const account = userId ?? sql`(select id from users where email = ${email})`;
+  const orders = sql`array(select id from orders where email = ${email} and is_confirmed)`;
+  return sql`(licenses.user_id = ${account} or licenses.order_id = any(${orders}))`;
 }
 
 /** Where mail about an order goes. Nowhere once its buyer has been erased. */

@@ -56,6 +56,8 @@ export async function makeOrder(
       email: userId ? null : buyer?.email,
       language: buyer?.language,
       buyerName: buyer?.name,
+      isConfirmed: buyer?.isConfirmed,
+      networkDigest: buyer?.networkDigest,
     })
     .onConflict((row) => row.doNothing())
     .returning('id')

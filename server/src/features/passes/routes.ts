@@ -19,7 +19,8 @@ export const passRoutes = [
     context.db.transaction().execute(async (trx) => {
       const own = selectOwnLicenses(trx)
         .where('licenses.id', '=', params.id)
-        .where(isOwnedBy(caller));
+        .where(isOwnedBy(caller))
+        .where('passEdition', 'is not', null);
       // Locked, so that a link which an erasure is ending does not come back.
       await own.forNoKeyUpdate('licenses').executeTakeFirstOrThrow(notFound);
       await replacePassLinks(trx, [params.id], context.now());

@@ -1,4 +1,5 @@
 import type { Context } from '../../context.ts';
+import { type Owner, ownsOrder } from '../licenses/ownership.ts';
 import { type Buyer, isLicenseOf, isOrderOf } from '../orders/buyer.ts';
 import { dropCheckout } from './book-payment.ts';
 import { type PaymentRow, selectPayments } from './payment-row.ts';
@@ -12,9 +13,9 @@ export async function cancelPayment(context: Context, payment: PaymentRow): Prom
   return settlePayment(context, payment, context.payments.forAccount(account).cancel(providerRef));
 }
 
-/** All of a user's unpaid checkouts. Call it outside transactions. */
-export async function cancelOpenPayments(context: Context, userId: string): Promise<void> {
-  const open = selectPayments(context.db).where((eb) => eb.and({ userId, status: 'open' }));
+/** All of an owner's unpaid checkouts. Call it outside transactions. */
+export async function cancelOpenPayments(context: Context, owner: Owner): Promise<void> {
+  const open = selectPayments(context.db).where(ownsOrder(owner)).where('status', '=', 'open');
   for (const payment of await open.execute()) await cancelPayment(context, payment);
 }
 

@@ -2,6 +2,7 @@ import type { PaymentOutcome } from '@fishing-permits/domain/api/payments';
 import type { Context } from '../../context.ts';
 import { batchedLookup } from '../../db/batched-lookup.ts';
 import { notFound } from '../../http/errors.ts';
+import { isOwnOrder, type Owner } from '../licenses/ownership.ts';
 import { withPassUrl } from '../licenses/pass-link.ts';
 import { selectOwnLicenses } from '../licenses/read-licenses.ts';
 import { type PaymentRow, selectPayments } from './payment-row.ts';
@@ -9,7 +10,7 @@ import type { Settlement } from './settle-payment.ts';
 
 interface OwnPayment {
   paymentId: string;
-  userId: string;
+  owner: Owner;
 }
 
 const findPayment = batchedLookup('payments.id', selectPayments);
@@ -21,11 +22,11 @@ const findLicenses = batchedLookup('licenses.orderId', (db) =>
 export async function outcomeAfter(
   step: (context: Context, payment: PaymentRow) => Promise<Settlement>,
   context: Context,
-  own: OwnPayment,
+  { paymentId, owner }: OwnPayment,
 ): Promise<PaymentOutcome> {
   const { db } = context;
-  const [payment] = await findPayment(db, own.paymentId);
-  if (payment?.userId !== own.userId) throw notFound();
+  const [payment] = await findPayment(db, paymentId);
+  if (!payment || !isOwnOrder(owner, payment)) throw notFound();
   if (payment.status !== 'paid') {
     const settlement = await step(context, payment);
     if (settlement.status !== 'paid') return settlement;

@@ -8,6 +8,7 @@ import { notFound } from '../../http/errors.ts';
 import type { Action } from '../../http/route.ts';
 import { type Return, unlessDisconnected } from '../../providers/payment/provider.ts';
 import { recordEvent } from '../audit/record-event.ts';
+import { ownsOrder } from '../licenses/ownership.ts';
 import { readLines } from '../licenses/write-license.ts';
 import { applyReturns } from './apply-returns.ts';
 import { payDebt } from './pay-debt.ts';
@@ -90,7 +91,7 @@ export const listOwnDebts: Action<typeof api.listOwnDebts> = async ({ db }, { ca
     .innerJoin('orders', 'orders.id', 'orderId')
     .select(['paymentId', 'licenseId', 'organizations.name as sellerName'])
     .select(sql<number>`unsent_ore + waiting_ore`.as('amountOre'))
-    .where('orders.userId', '=', caller.userId)
+    .where(ownsOrder(caller))
     .orderBy('debts.createdAt')
     .execute(),
 });

@@ -3,7 +3,6 @@ import { nullableJson } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import { publishAreas } from '../catalogue/publish-areas.ts';
 import { findSoldOut } from '../licenses/quota.ts';
-import { joinAccount } from '../orders/join-account.ts';
 import { makeOrder, type NewOrder } from '../orders/make-order.ts';
 import { paidLines, unsealLines } from './fulfil-payment.ts';
 import type { SealedLine, SealedOrder } from './sealed-order.ts';
@@ -51,7 +50,7 @@ async function hasLostItsShares(trx: Trx, orgId: string, paidAt: string): Promis
 /** An account that the restore lost leaves its address on the order. One that was deleted leaves nothing. */
 async function findBuyer(
   trx: Trx,
-  { userId, email, name = '', language = 'sv' }: SealedOrder['buyer'],
+  { userId, email, name = '', language = 'sv', isConfirmed = false }: SealedOrder['buyer'],
 ): Promise<NewOrder['buyer']> {
   const account = await trx
     .selectFrom('users')
@@ -64,7 +63,7 @@ async function findBuyer(
     .select('id')
     .where('id', '=', userId)
     .executeTakeFirst();
-  return email && !deleted ? { userId: null, email, name, language, isConfirmed: false } : null;
+  return email && !deleted ? { userId: null, email, name, language, isConfirmed } : null;
 }
 
 /** Makes a lost checkout again from its order, ready to be settled. The seller's row is locked. */
@@ -97,5 +96,4 @@ export async function rebuildCheckout(
     // A payment without pending licenses is refunded when it is settled.
     lines: isSoldOut ? [] : lines,
   });
-  if (buyer && !buyer.userId) await joinAccount(trx, buyer.email);
 }

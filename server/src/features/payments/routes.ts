@@ -9,10 +9,10 @@ import { takeWebhook } from './take-webhook.ts';
 
 export const paymentRoutes = [
   route(api.confirmPayment, (context, { body, caller }) =>
-    outcomeAfter(settlePayment, context, { ...body, userId: caller.userId }),
+    outcomeAfter(settlePayment, context, { ...body, owner: caller }),
   ),
   route(api.cancelPayment, (context, { body, caller }) =>
-    outcomeAfter(cancelPayment, context, { ...body, userId: caller.userId }),
+    outcomeAfter(cancelPayment, context, { ...body, owner: caller }),
   ),
   route(api.paymentWebhook, takeWebhook),
   route(api.refundLicense, refundLicense),

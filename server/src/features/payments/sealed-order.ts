@@ -37,7 +37,8 @@ export interface SealedLine extends Pick<
 
 export interface SealedOrder {
   payment: Pick<PaymentRow, 'id' | 'orderId' | 'orgId' | 'amountOre' | 'vatRate' | 'createdAt'>;
-  buyer: Pick<Buyer, 'userId'> & Partial<Pick<Buyer, 'email' | 'name' | 'language'>>;
+  buyer: Pick<Buyer, 'userId'> &
+    Partial<Pick<Buyer, 'email' | 'name' | 'language' | 'isConfirmed'>>;
   lines: SealedLine[];
   /** Companions, answers and the names of waters and products were cut short. Holders' names never are. */
   isAbridged?: boolean;
@@ -61,10 +62,10 @@ export interface Sale {
 
 function toSealed({ payment, buyer, licenses, names }: Sale): SealedOrder {
   const { orderId, orgId, amountOre, vatRate, createdAt } = payment;
-  const { userId, email, name, language } = buyer;
+  const { userId, email, name, language, isConfirmed } = buyer;
   return {
     payment: { id: payment.id, orderId, orgId, amountOre, vatRate, createdAt },
-    buyer: { userId, email, name, language },
+    buyer: { userId, email, name, language, isConfirmed },
     lines: licenses.map((license, line) => {
       const { id, cardNumber, areaId, productId, snapshotId, pricePaidOre, timing } = license;
       const { holderName, companions, answer } = license;

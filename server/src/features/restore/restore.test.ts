@@ -11,6 +11,8 @@ import { getMe, signOut } from '@fishing-permits/domain/api/session';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { afterEach, expect, test } from 'vitest';
 import { createMember, createSeller, createUser, createWater } from '../../../test/factories.ts';
+import { checkOutAsGuest } from '../../../test/guests.ts';
+import { loseOrder } from '../../../test/purchases.ts';
 import { latestCode, mailTo } from '../../../test/mailbox.ts';
 import { StripeFault } from '../../../test/stripe/ledger.ts';
 import { startServerOnStripe } from '../../../test/stripe/server.ts';
@@ -172,9 +174,18 @@ test('a rebuilt license finds a buyer who makes their account again, before the 
   expect((await quickBuyer.api(listLicenses)).licenses).toMatchObject([{ id: quick.licenseId }]);
   expect((await slowBuyer.api(listLicenses)).licenses).toMatchObject([{ id: slow.licenseId }]);
   expect((await stranger.api(listLicenses)).licenses).toEqual([]);
-  expect(
-    await db.selectFrom('orders').selectAll().where('email', 'is not', null).execute(),
-  ).toEqual([]);
+});
+
+test('a guest’s token waits for the repair, and then works again', async () => {
+  const { productId } = await createSeller(server);
+  const { orderId, licenseId, sheet, api } = await checkOutAsGuest(server, { productId });
+  await loseOrder(server, orderId);
+  stripe.pay(sheet!.clientSecret.split('_secret')[0]!);
+  stripe.events.length = 0;
+  await restore();
+  await expect(api(listLicenses)).rejects.toMatchObject({ status: 401, reason: 'order_missing' });
+  await server.runJobs();
+  expect((await api(listLicenses)).licenses).toMatchObject([{ id: licenseId, status: 'paid' }]);
 });
 
 test('admins are told once by mail, and on their home page until they have checked', async () => {

@@ -13,6 +13,12 @@ export const pruneExpired: Job = {
     await db.deleteFrom('rateCounters').where('resetsAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('emailCodes').where('expiresAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('signUps').where('requestedAt', '<', daysAgo(1)).execute();
+    await db
+      .updateTable('orders')
+      .set({ networkDigest: null })
+      .where('networkDigest', 'is not', null)
+      .where('createdAt', '<', daysAgo(1))
+      .execute();
     const unsent = await db
       .deleteFrom('queuedMail')
       .where('expiresAt', '<', daysAgo(0))

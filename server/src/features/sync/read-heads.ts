@@ -2,9 +2,10 @@ import type * as api from '@fishing-permits/domain/api/sync';
 import { documentVersion } from '@fishing-permits/domain/documents';
 import type { Action } from '../../http/route.ts';
 import { authenticate } from '../../http/session.ts';
+import { digestGuestOrders } from './read-guest-orders.ts';
 import { readOwn } from './read-own.ts';
 
-export const readHeads: Action<typeof api.syncHeads> = async (context, { request }) => {
+export const readHeads: Action<typeof api.syncHeads> = async (context, { query, request }) => {
   const { db, keys, settings, now } = context;
   const { authorization } = request.headers;
   const caller = authorization ? await authenticate(context, authorization) : null;
@@ -32,7 +33,7 @@ export const readHeads: Action<typeof api.syncHeads> = async (context, { request
     catalogue: headOf('catalogue'),
     areaDetails: headOf('area_details'),
     own: own?.digest ?? null,
-    guestOrders: [],
+    guestOrders: await digestGuestOrders(db, epoch, query.orders?.split(',') ?? []),
     orgs: orgIds.map((orgId) => ({ orgId, counter: headOf(orgId) })),
   };
 };

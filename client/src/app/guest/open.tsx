@@ -1,0 +1,1 @@
+export { OpenOrderScreen as default } from '@/features/guests/open-order-screen';

@@ -1,0 +1,1 @@
+export { MailAgainScreen as default } from '@/features/guests/mail-again-screen';
