@@ -30,7 +30,9 @@ export function CatchCard({ form, index, speciesId, onRemove }: CatchCardProps):
     name: [`${at}.count`, `${at}.released`],
   });
   const species = speciesOf(speciesId);
-  const countTo = (next: number): void => form.setValue(`${at}.count`, next, { shouldDirty: true });
+  // The field may be empty, or hold what is no number.
+  const step = (by: number): void =>
+    form.setValue(`${at}.count`, (count || 0) + by, { shouldDirty: true, shouldValidate: true });
 
   return (
     <Card>
@@ -40,15 +42,19 @@ export function CatchCard({ form, index, speciesId, onRemove }: CatchCardProps):
           <VStack grow>
             <Text variant="headline">{nameOf(speciesId)}</Text>
           </VStack>
-          {count > 1 ? (
-            <IconButton icon={Minus} label={t('fewer')} onPress={() => countTo(count - 1)} />
-          ) : (
-            <IconButton icon={Trash} label={t('remove')} onPress={onRemove} />
-          )}
-          <Text variant="title" tabular aria-live="polite">
-            {count}
-          </Text>
-          <IconButton icon={Plus} label={t('more')} onPress={() => countTo(count + 1)} />
+          <IconButton icon={Trash} label={t('remove')} onPress={onRemove} />
+        </HStack>
+        <HStack gap="sm" align="flex-end">
+          <VStack grow>
+            <FormNumber form={form} name={`${at}.count`} label={t('count')} selectTextOnFocus />
+          </VStack>
+          <IconButton
+            icon={Minus}
+            label={t('fewer')}
+            disabled={!(count > 1)}
+            onPress={() => step(-1)}
+          />
+          <IconButton icon={Plus} label={t('more')} onPress={() => step(1)} />
         </HStack>
         <SegmentedControl
           label={t('fate')}

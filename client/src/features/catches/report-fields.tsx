@@ -1,4 +1,5 @@
 import { FISHING_METHODS } from '@fishing-permits/domain/schemas/catch-report';
+import type { License } from '@fishing-permits/domain/schemas/license';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -12,6 +13,7 @@ import { Section } from '@/ui/group';
 import { VStack } from '@/ui/layout';
 import { Select } from '@/ui/select';
 import { CatchCard } from './catch-card';
+import { ReportedPermit } from './reported-permit';
 import { useCatchWords } from './use-catch-words';
 import type { ReportForm } from './use-report-form';
 
@@ -24,19 +26,20 @@ export function SaveReportButton({ form }: { form: ReportForm }): ReactNode {
 
 export function ReportFields({
   form,
-  areaId,
+  license,
   days,
 }: {
   form: ReportForm;
-  areaId: string;
+  license: License;
   days: string[];
 }): ReactNode {
   const t = useWords('catches');
   const method = useWatch({ control: form.control, name: 'method' });
   return (
     <>
+      <ReportedPermit license={license} />
       <FormDate form={form} name="date" label={t('date')} min={days[0]} max={days.at(-1)} />
-      <Catches form={form} areaId={areaId} />
+      <Catches form={form} areaId={license.areaId} />
       <Section title={t('method')}>
         <Chips label={t('method')}>
           {FISHING_METHODS.map((each) => (

@@ -119,7 +119,7 @@ function ReportEditor({ license, report, days, lastDay }: ReportEditorProps): Re
           action={{ label: t('discard'), onPress: () => leaveAfter(discardWrite(unsent.key)) }}
         />
       )}
-      <ReportFields form={form} areaId={license.areaId} days={days} />
+      <ReportFields form={form} license={license} days={days} />
       <ErrorBanner error={failure} />
       {report && (
         <Button variant="danger" label={t('delete')} onPress={() => void remove(report.id)} />
