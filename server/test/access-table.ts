@@ -107,6 +107,7 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'DELETE /orgs/:orgId/membership': MEMBERS,
   'POST /orgs/:orgId/debts/:id/repayment': ADMIN,
   'POST /orgs/:orgId/debts/:id/retry': ADMIN,
+  'POST /orgs/:orgId/orders/:id/assign-refund': ADMIN,
   'GET /orgs/:orgId/payouts': ADMIN,
   'PATCH /orgs/:orgId/payouts': ADMIN,
   'POST /orgs/:orgId/payouts/onboarding': ADMIN,

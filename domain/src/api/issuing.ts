@@ -13,6 +13,7 @@ import {
   oneOf,
   phone,
   plain,
+  timestamp,
 } from '../schemas/fields.ts';
 import { license } from '../schemas/license.ts';
 import { UPLOAD_LIMITS } from '../upload-limits.ts';
@@ -43,7 +44,19 @@ export type MemberList = InferType<typeof memberList>;
 
 const ofSeller = { access: 'admin', params: orgParams } as const;
 const LICENSE = '/orgs/:orgId/licenses/:id';
-const soldLicense = license.shape({ isIssuedByBoard: flag, issuedTo: plain.nullable() });
+const soldLicense = license.shape({
+  isIssuedByBoard: flag,
+  issuedTo: plain.nullable(),
+  /** All that was bought with the same payment. `leftOre` is what can still be refunded of each. */
+  orderLines: listOf(
+    license
+      .pick(['id', 'cardNumber', 'holderName', 'status', 'pricePaidOre', 'snapshot'])
+      .shape({ leftOre: count }),
+  ),
+  unassignedRefunds: listOf(
+    object({ reference: plain, amountOre: count, happenedAt: timestamp }).required(),
+  ),
+});
 export type SoldLicense = InferType<typeof soldLicense>;
 const ofLicense = { access: 'admin', params: orgAndIdParams, response: soldLicense } as const;
 

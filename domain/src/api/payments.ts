@@ -1,9 +1,10 @@
 import { type InferType, object, string } from 'yup';
 import { MAX_PRICE_ORE } from '../money.ts';
 import { declineReason } from '../schemas/checkout.ts';
-import { count, flag, id, listOf, oneOf, plain } from '../schemas/fields.ts';
+import { count, flag, id, line, listOf, oneOf, plain } from '../schemas/fields.ts';
 import { license } from '../schemas/license.ts';
-import { endpoint, idParams, nothing, orgParams } from './endpoint.ts';
+import { MAX_ORDER_LINES } from './checkout.ts';
+import { endpoint, idParams, nothing, orgAndIdParams } from './endpoint.ts';
 
 const whichPayment = object({ paymentId: id }).required();
 
@@ -64,8 +65,22 @@ export const refundLicense = endpoint({
   }),
 });
 
+export const assignRefund = endpoint({
+  method: 'POST',
+  path: '/orgs/:orgId/orders/:id/assign-refund',
+  summary: 'Say which licenses a partial refund from the provider’s dashboard was for',
+  access: 'admin',
+  params: orgAndIdParams,
+  body: object({
+    reference: line,
+    /** Each takes what is left of its price, in this order, until the refund is used up. */
+    licenseIds: listOf(id).min(1).max(MAX_ORDER_LINES),
+  }).required(),
+  response: nothing,
+});
+
 /** A debt goes by the id of its payment. */
-const debtParams = orgParams.shape({ id });
+const debtParams = orgAndIdParams;
 
 export const retryDebt = endpoint({
   method: 'POST',

@@ -6,7 +6,13 @@ const payoutProblem = object({
   reference: plain,
   paymentId: id,
   /** The first two are debts: money that the buyer is still owed. */
-  kind: oneOf(['failed_refund', 'waiting_refund', 'open_dispute', 'lost_dispute']),
+  kind: oneOf([
+    'failed_refund',
+    'waiting_refund',
+    'unassigned_refund',
+    'open_dispute',
+    'lost_dispute',
+  ]),
   amountOre: count,
   happenedAt: timestamp,
   /** Null for money that never became a license. */
@@ -34,7 +40,7 @@ export type Payouts = InferType<typeof payouts>;
 export const getPayouts = endpoint({
   method: 'GET',
   path: '/orgs/:orgId/payouts',
-  summary: 'The seller’s payout account, debts to buyers and disputes',
+  summary: 'The seller’s payout account, debts to buyers, refunds to assign and disputes',
   access: 'admin',
   params: orgParams,
   response: payouts,

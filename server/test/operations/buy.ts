@@ -1,7 +1,7 @@
 import { createCheckout } from '@fishing-permits/domain/api/checkout';
 import type { ApiClient } from '@fishing-permits/domain/api/client';
 import { confirmPayment } from '@fishing-permits/domain/api/payments';
-import { purchaseOf } from '../purchases.ts';
+import { orderOf } from '../purchases.ts';
 import type { TestServer } from '../server.ts';
 import type { StripeStandIn } from '../stripe/stand-in.ts';
 
@@ -11,9 +11,10 @@ export async function payAtStripe(
   stripe: StripeStandIn,
   { api }: { api: ApiClient },
   productId: string,
+  others: string[] = [],
 ) {
   const { paymentId, sheet } = await api(createCheckout, {
-    body: purchaseOf(server, { productId }),
+    body: orderOf(server, productId, others),
   });
   stripe.pay(sheet!.clientSecret.split('_secret')[0]!);
   return async () => (await api(confirmPayment, { body: { paymentId } })).license!;

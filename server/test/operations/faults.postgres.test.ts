@@ -32,12 +32,15 @@ test.runIf(postgresBinDir)(
       refunds: [] as string[],
       logs: [] as string[],
     };
-    const run = { started: 0, rounds: 0 };
+    const run = { started: 0, lines: 0, rounds: 0 };
     const isOver = () => run.started >= PURCHASES && run.rounds >= ROUNDS_OF_FAULTS;
 
     async function purchase(number: number) {
       const { productId, orgId, admin, inspector } = sellers[number % 2]!;
-      const confirm = await payAtStripe(server, stripe, buyers[number % buyers.length]!, productId);
+      const buyer = buyers[number % buyers.length]!;
+      const others = Array<string>(number % 5).fill(productId);
+      run.lines += 1 + others.length;
+      const confirm = await payAtStripe(server, stripe, buyer, productId, others);
       // This buyer's app is killed at the bank, which leaves it to the webhook.
       if (number % 11 === 0) return;
       const { id, qrCode: code, validFrom: checkedAt } = await confirm();
@@ -120,7 +123,10 @@ test.runIf(postgresBinDir)(
     const licenses = await server.db.selectFrom('licenses').selectAll().execute();
     const statuses = new Map(licenses.map(({ id, status }) => [id, status]));
     const logs = await server.db.selectFrom('inspectionLogs').select('id').execute();
-    expect(new Set(licenses.map(({ cardNumber }) => cardNumber)).size).toBe(run.started);
+    expect(new Set(licenses.map(({ cardNumber }) => cardNumber)).size).toBe(run.lines);
+    expect(licenses.filter(({ status }) => status === 'revoked')).toHaveLength(
+      acknowledged.refunds.length,
+    );
     expect(acknowledged.licenses.map((id) => statuses.get(id))).toEqual(
       acknowledged.licenses.map((id) => (acknowledged.refunds.includes(id) ? 'revoked' : 'paid')),
     );
@@ -135,7 +141,7 @@ test.runIf(postgresBinDir)(
       );
     }
     process.stdout.write(
-      `${run.started} purchases, ${acknowledged.refunds.length} refunds and ${logs.length} logs through ${run.rounds * faults.length} faults\n`,
+      `${run.started} orders of ${run.lines} permits, ${acknowledged.refunds.length} refunds and ${logs.length} logs through ${run.rounds * faults.length} faults\n`,
     );
   },
 );

@@ -155,6 +155,18 @@ export function createLedger(now: () => Date) {
     }
   }
 
+  /** Never more than is left of the platform's fee. */
+  function refundFee(id: string, amount: number) {
+    const intent = get(id);
+    const { feeRefunds } = get(intent.latest_charge);
+    const left = feeRefunds.reduce(
+      (ore: number, made: Item) => ore - made.amount,
+      intent.application_fee_amount,
+    );
+    feeRefunds.unshift(add('fr', 'fee_refund', 'platform', { amount: Math.min(amount, left) }));
+    return feeRefunds[0];
+  }
+
   /** Through the API, or with no metadata as in the seller's dashboard. */
   function refund(id: string, { amount = 0, metadata = {}, returnsFee = false } = {}) {
     const intent = get(id);
@@ -172,11 +184,7 @@ export function createLedger(now: () => Date) {
     });
     charge.refunds.data.unshift(made);
     if (returnsFee && made.status !== 'failed')
-      charge.feeRefunds.unshift(
-        add('fr', 'fee_refund', 'platform', {
-          amount: Math.round((intent.application_fee_amount * made.amount) / intent.amount),
-        }),
-      );
+      refundFee(id, Math.round((intent.application_fee_amount * made.amount) / intent.amount));
     tell('charge.refunded', charge);
     return made;
   }
@@ -229,6 +237,7 @@ export function createLedger(now: () => Date) {
     pay,
     cancel,
     refund,
+    refundFee,
     refundedOre,
     waitingOre: (intent: Item) => refundsOre(intent, ['pending']),
     inquire,

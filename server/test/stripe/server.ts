@@ -1,4 +1,5 @@
 import { createCheckout } from '@fishing-permits/domain/api/checkout';
+import type { Reply } from '@fishing-permits/domain/api/endpoint';
 import { confirmPayment } from '@fishing-permits/domain/api/payments';
 import { getPayouts, startOnboarding } from '@fishing-permits/domain/api/payouts';
 import { afterAll } from 'vitest';
@@ -19,12 +20,11 @@ export async function startServerOnStripe(settings: Partial<StripeSettings> = {}
   });
   afterAll(stripe.stop);
 
-  /** A new buyer's checkout, not yet paid. `others` are the products of more lines. */
-  async function checkOut(productId: string, others: string[] = []) {
-    const buyer = await createUser(server);
-    const { orderId, paymentId, licenseId, sheet } = await buyer.api(createCheckout, {
-      body: orderOf(server, productId, others),
-    });
+  /** What a test needs to pay a checkout and to see what came of it. */
+  function followCheckout(
+    buyer: Awaited<ReturnType<typeof createUser>>,
+    { orderId, paymentId, licenseId, sheet }: Reply<typeof createCheckout>,
+  ) {
     return {
       buyer,
       orderId,
@@ -43,6 +43,13 @@ export async function startServerOnStripe(settings: Partial<StripeSettings> = {}
           .execute(),
       lose: () => loseOrder(server, orderId),
     };
+  }
+
+  /** A new buyer's checkout, not yet paid. `others` are the products of more lines. */
+  async function checkOut(productId: string, others: string[] = []) {
+    const buyer = await createUser(server);
+    const body = orderOf(server, productId, others);
+    return followCheckout(buyer, await buyer.api(createCheckout, { body }));
   }
 
   /** A purchase that has been paid and confirmed. */
@@ -84,6 +91,7 @@ export async function startServerOnStripe(settings: Partial<StripeSettings> = {}
     server,
     stripe,
     checkOut,
+    followCheckout,
     buy,
     connectedSeller,
     post,

@@ -22,6 +22,15 @@ const nested = (form: URLSearchParams, name: string) =>
     ),
   );
 
+/** Stripe takes 50 keys of 40 characters, each with a value of 500. */
+function metadataOf(form: URLSearchParams) {
+  const metadata = nested(form, 'metadata');
+  const pairs = Object.entries(metadata);
+  if (pairs.length > 50 || pairs.some(([key, value]) => key.length > 40 || value.length > 500))
+    throw new StripeFault(400, 'parameter_invalid');
+  return metadata;
+}
+
 function pageOf(items: Item[], query: URLSearchParams) {
   const rest = items.slice(items.findIndex(({ id }) => id === query.get('starting_after')) + 1);
   return { object: 'list', data: rest.slice(0, PAGE_SIZE), has_more: rest.length > PAGE_SIZE };
@@ -58,13 +67,12 @@ export async function startStripe(now = () => new Date()) {
   }
 
   function createIntent(account: string, form: URLSearchParams) {
-    const metadata = nested(form, 'metadata');
+    const metadata = metadataOf(form);
     const amount = Number(form.get('amount'));
     if (amount < 300) throw new StripeFault(400, 'amount_too_small');
     if (Object.keys(nested(form, 'payment_method_types')).length > 0)
       throw new StripeFault(400, 'parameter_unknown');
-    if (Object.values(metadata).some((value) => value.length > 500))
-      throw new StripeFault(400, 'parameter_invalid');
+    if (amount > 99_999_999) throw new StripeFault(400, 'amount_too_large');
     const methods = Object.values(nested(form, 'allowed_payment_method_types'));
     const fee = Number(form.get('application_fee_amount')) || null;
     if (fee && fee >= amount) throw new StripeFault(400, 'parameter_invalid_integer');
@@ -115,7 +123,7 @@ export async function startStripe(now = () => new Date()) {
       case 'POST refunds':
         return ledger.refund(ledger.get(form.get('payment_intent')!, account).id, {
           amount: Number(form.get('amount')),
-          metadata: nested(form, 'metadata'),
+          metadata: metadataOf(form),
           returnsFee: form.get('refund_application_fee') === 'true',
         });
       case 'POST payment_method_domains':
@@ -137,6 +145,8 @@ export async function startStripe(now = () => new Date()) {
           ledger.get(ledger.get(id.replace('fee_', '')).latest_charge).feeRefunds,
           query,
         );
+      case 'POST application_fees/:id/refunds':
+        return ledger.refundFee(id.replace('fee_', ''), Number(form.get('amount')));
       case 'POST accounts':
         return ledger.add('acct', 'v2.core.account', 'platform', {
           ...JSON.parse(body),

@@ -27,7 +27,9 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
 import { useNow } from '@/ui/use-now';
+import { UnassignedRefunds } from './assign-refund';
 import { CorrectSheet, ReissueSheet, RevokeSheet } from './license-sheets';
+import { RestOfOrder } from './rest-of-order';
 
 const SHEETS = {
   refund: RefundSheet,
@@ -61,11 +63,17 @@ function Details({ license }: { license: SoldLicense }): ReactNode {
   const { id, orgId, pricePaidOre, refundedOre } = license;
   const payouts = useApiQuery(getPayouts, { params: { orgId } }, { enabled: pricePaidOre > 0 });
   const debts =
-    payouts.data?.problems.filter((problem) => problem.licenseId === id && isDebt(problem)) ?? [];
+    payouts.data?.problems.filter(isDebt).filter((debt) => debt.paymentId === license.paymentRef) ??
+    [];
+  const canRefund =
+    license.orderLines.some((line) => line.id === id && line.leftOre > 0) &&
+    license.unassignedRefunds.length === 0 &&
+    !debts.some(({ licenseId }) => licenseId === id);
   const isInForce = license.status === 'paid';
   return (
     <>
       <StateBadge state={licenseState(license, useNow())} />
+      <UnassignedRefunds license={license} />
       <Debts orgId={orgId} debts={debts} />
       <Facts
         facts={[
@@ -103,13 +111,14 @@ function Details({ license }: { license: SoldLicense }): ReactNode {
             onPress={() => setOpen('reissue')}
           />
         )}
-        {refundedOre < pricePaidOre && debts.length === 0 && (
+        {canRefund && (
           <Row icon={Undo} color="accent" title={t('refund')} onPress={() => setOpen('refund')} />
         )}
         {isInForce && (
           <Row icon={Ban} color="danger" title={t('revoke')} onPress={() => setOpen('revoke')} />
         )}
       </Group>
+      <RestOfOrder license={license} />
       {OpenSheet && <OpenSheet license={license} onClose={() => setOpen(undefined)} />}
     </>
   );

@@ -22,7 +22,7 @@ import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { QueryState } from '@/ui/states';
 import { Debts, isDebt } from './debts';
-import { Disputes } from './disputes';
+import { Disputes, RefundsToAssign } from './problem-lists';
 
 const TONES = {
   not_connected: 'info',
@@ -108,11 +108,9 @@ function PayoutsPage(): ReactNode {
           <>
             <Account {...payouts} orgId={orgId} />
             <Debts orgId={orgId} debts={payouts.problems.filter(isDebt)} />
+            <RefundsToAssign orgId={orgId} problems={payouts.problems} />
             <Methods {...payouts} orgId={orgId} />
-            <Disputes
-              orgId={orgId}
-              disputes={payouts.problems.filter((problem) => !isDebt(problem))}
-            />
+            <Disputes orgId={orgId} problems={payouts.problems} />
             <DemoNotice message={t('demo')} />
           </>
         )}

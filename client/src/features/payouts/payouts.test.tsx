@@ -1,5 +1,6 @@
 import { getSoldLicense } from '@fishing-permits/domain/api/issuing';
 import {
+  assignRefund,
   listOwnDebts,
   recordRepayment,
   refundLicense,
@@ -30,7 +31,7 @@ const DEBT = {
 const press = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const shows = async (text) => expect(await screen.findByText(text)).toBeVisible();
 
-async function open(path, changes = {}) {
+async function open(path, changes = {}, order = {}) {
   const payouts = {
     provider: 'stripe',
     status: 'active',
@@ -40,7 +41,9 @@ async function open(path, changes = {}) {
     problems: [],
     ...changes,
   };
-  const license = sampleLicense();
+  const sold = sampleLicense({ paymentRef: DEBT.paymentId });
+  const orderLines = [{ ...sold, leftOre: 12_500 }, ...(order.others ?? [])];
+  const license = { ...sold, orderLines, unassignedRefunds: order.unassignedRefunds ?? [] };
   await seedDevice({ signedInAs: sampleMember('admin') });
   fakeApi.on(getPayouts, () => payouts);
   fakeApi.on(getSoldLicense, () => license);
@@ -116,4 +119,41 @@ test('a buyer with no license sees what they are owed', async () => {
   fakeApi.on(listOwnDebts, () => ({ debts: [{ ...DEBT, licenseId: null, sellerName: 'FVOF' }] }));
   await renderScreens({ index: LicensesScreen });
   await shows('FVOF owes you 125,00 kr');
+});
+
+const childLine = (number, holderName) => ({
+  ...sampleLicense({ id: sampleId(number), holderName, pricePaidOre: 4000 }),
+  leftOre: 4000,
+});
+
+test('a refund from Stripe’s dashboard leads from Payouts to the licenses that it may be for', async () => {
+  const refund = { reference: 're_1', amountOre: 6000, happenedAt: DEBT.happenedAt };
+  const others = [childLine(61, 'Bo Lind'), childLine(62, 'Mia Lind')];
+  const { license } = await open(
+    'payouts',
+    { problems: [{ ...DEBT, ...refund, kind: 'unassigned_refund' }] },
+    { others, unassignedRefunds: [refund] },
+  );
+  const assign = fakeApi.on(assignRefund, () => ((license.unassignedRefunds = []), {}));
+  await shows('No disputes');
+  await userEvent.press(screen.getByText('Refunded in Stripe’s dashboard'));
+  await shows(/3 permits in one payment of 205,00/);
+  expect(screen.queryByRole('button', { name: 'Refund' })).toBeNull();
+
+  await press('Choose licenses');
+  const pick = (name) => userEvent.press(screen.getByRole('checkbox', { name }));
+  await pick(/Mia Lind/);
+  await shows(/20,00\skr is left/);
+  expect(screen.getByRole('button', { name: 'Assign' })).toBeDisabled();
+  await pick(/Bo Lind/);
+  await shows(/40,00\skr back, and is revoked/);
+  await shows(/20,00\skr back, and stays valid/);
+  await press('Assign');
+
+  await shows('The refund is assigned');
+  expect(assign.mock.calls[0][0].body).toEqual({
+    reference: 're_1',
+    licenseIds: [sampleId(62), sampleId(61)],
+  });
+  expect(await screen.findByRole('button', { name: 'Refund' })).toBeVisible();
 });

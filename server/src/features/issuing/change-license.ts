@@ -12,26 +12,10 @@ import { notFound } from '../../http/errors.ts';
 import type { Action, Call } from '../../http/route.ts';
 import { recordEvent } from '../audit/record-event.ts';
 import { requireShares } from '../licenses/quota.ts';
-import { selectLicenses } from '../licenses/read-licenses.ts';
 import { type LicenseRow, reviseLicense, revokeLicense } from '../licenses/write-license.ts';
 import { deliverIssued } from './deliver.ts';
 import { issueOrder, lockApprovedSeller, periodFrom } from './issue-licenses.ts';
-
-export async function readSoldLicense(
-  db: Db,
-  { orgId, id }: { orgId: string; id: string },
-): Promise<api.SoldLicense> {
-  const license = await selectLicenses(db)
-    .where('licenses.id', '=', id)
-    .where('orgId', '=', orgId)
-    .executeTakeFirstOrThrow(notFound);
-  const issue = await db
-    .selectFrom('issuedLicenses')
-    .select('email')
-    .where('licenseId', '=', id)
-    .executeTakeFirst();
-  return { ...license, isIssuedByBoard: issue !== undefined, issuedTo: issue?.email ?? null };
-}
+import { readSoldLicense } from './read-sold-license.ts';
 
 /** Runs `change` on a locked license that is in force, and puts what it did in the audit trail. */
 function changeLicense(

@@ -4,16 +4,12 @@ import { route } from '../../http/route.ts';
 import { workerPath } from '../../paths.ts';
 import { runWorker } from '../uploads/run-worker.ts';
 import { type Upload, withUpload } from '../uploads/with-upload.ts';
-import {
-  correctLicense,
-  readSoldLicense,
-  reissueLicense,
-  revokeSoldLicense,
-} from './change-license.ts';
+import { correctLicense, reissueLicense, revokeSoldLicense } from './change-license.ts';
 import { claimLicense } from './claim-license.ts';
 import { issueLicenses } from './issue-licenses.ts';
 import { printBatch } from './print-batch.ts';
 import type { readMembers } from './read-members.ts';
+import { readSoldLicense } from './read-sold-license.ts';
 
 function readInWorker({ content }: Upload): Promise<api.MemberList> {
   return runWorker<typeof readMembers>(workerPath('issuing', 'read-members'), content);

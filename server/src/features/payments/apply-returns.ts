@@ -1,5 +1,5 @@
 import { formatOre } from '@fishing-permits/domain/money';
-import { beyond, oreOf } from '@fishing-permits/domain/shares';
+import { beyond, NO_LINE, oreOf } from '@fishing-permits/domain/shares';
 import type { Context } from '../../context.ts';
 import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
@@ -11,6 +11,7 @@ import { bookReturns } from './money-rows.ts';
 import { type PaymentAndLines, type PaymentRow, setStatus } from './payment-row.ts';
 import {
   isAccepted,
+  isUnassigned,
   isWaiting,
   lostDisputesOre,
   readReturns,
@@ -18,6 +19,7 @@ import {
   type StoredReturn,
 } from './returns.ts';
 import { type NamedReturn, shareReturns } from './share-returns.ts';
+import { askToAssign } from './tell-of-debt.ts';
 
 /** A status only moves forward, so an older answer from the provider cannot undo a newer one. */
 const PROGRESS: Return['status'][] = ['waiting', 'pending', 'completed', 'undone'];
@@ -152,5 +154,9 @@ export async function applyReturns(
   }
   await recordRefunds(trx, payment, { before, after });
   await updateLicenses(trx, payment, after, now);
+  for (const made of after.filter(isUnassigned)) {
+    const isNew = !before.some(({ reference }) => reference === made.reference);
+    if (isNew) await askToAssign(trx, context, payment, oreOf(made.shares, NO_LINE));
+  }
   return payment;
 }

@@ -21,9 +21,12 @@ export function letterToBuyer(news: DebtNews, { seller, amount, hasLicense }: De
   });
 }
 
-export function letterToAdmins({ seller, amount, payoutsUrl }: DebtFacts): Letter {
+export function letterToAdmins(
+  news: 'owed' | 'unassigned',
+  { seller, amount, payoutsUrl }: DebtFacts,
+): Letter {
   return (t) => ({
-    subject: t('debt.toAdmins.subject', { seller, amount }),
-    paragraphs: [t('debt.toAdmins.body'), payoutsUrl],
+    subject: t(`debt.toAdmins.${news}.subject`, { seller, amount }),
+    paragraphs: [t(`debt.toAdmins.${news}.body`), payoutsUrl],
   });
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { createCheckout } from '@fishing-permits/domain/api/checkout';
+import { getSoldLicense } from '@fishing-permits/domain/api/issuing';
 import {
+  assignRefund,
   cancelPayment,
   confirmPayment,
   recordRepayment,
@@ -11,8 +13,8 @@ import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createSeller, createUser } from '../../../test/factories.ts';
-import { purchaseOf } from '../../../test/purchases.ts';
+import { createSeller, createUser, createWater } from '../../../test/factories.ts';
+import { orderOf } from '../../../test/purchases.ts';
 import { StripeFault } from '../../../test/stripe/ledger.ts';
 import { expectMoneyAccountedFor } from '../../../test/stripe/money-check.ts';
 import { startServerOnStripe } from '../../../test/stripe/server.ts';
@@ -20,18 +22,25 @@ import { startServerOnStripe } from '../../../test/stripe/server.ts';
 const { server, stripe, post, deliverEvents, sweep } = await startServerOnStripe({
   timeoutMs: 250,
 });
-const QUOTA = 2;
+const QUOTA = 3;
 server.clock.set('2027-06-01T06:00:00Z');
 const debts = server.db.selectFrom('debts').selectAll().where('retryAt', 'is not', null);
 
 /** One order, and all that buyer, bank, admin and server can do to it in any order. */
-async function createOrder({ productId, admin, orgId }: Awaited<ReturnType<typeof createSeller>>) {
+async function createOrder(
+  { productId, admin, orgId }: Awaited<ReturnType<typeof createSeller>>,
+  others: string[],
+) {
   const buyer = await createUser(server);
-  const body = purchaseOf(server, { productId });
-  const known = { paymentId: '', licenseId: '', intentId: 'none' };
+  const body = orderOf(server, productId, others);
+  const known = { orderId: '', paymentId: '', licenseId: '', intentId: 'none' };
   const ask = (endpoint: typeof confirmPayment) => buyer.api(endpoint, { body: known });
-  const refund = (amountOre?: number) =>
-    admin.api(refundLicense, { params: { id: known.licenseId }, body: { amountOre } });
+  const sold = () => admin.api(getSoldLicense, { params: { orgId, id: known.licenseId } });
+  async function refund(pick: number, amountOre?: number) {
+    const { orderLines } = await sold();
+    const { id } = orderLines[pick % orderLines.length]!;
+    await admin.api(refundLicense, { params: { id }, body: { amountOre } });
+  }
   const ownItem = (object: string) =>
     stripe.all(object).findLast(({ payment_intent: id }) => id === known.intentId);
   const isPaid = () => stripe.get(known.intentId).status === 'succeeded';
@@ -51,9 +60,17 @@ async function createOrder({ productId, admin, orgId }: Awaited<ReturnType<typeo
       stripe.capture(stripe.get(known.intentId), 'swish'),
     confirm: () => ask(confirmPayment),
     cancel: () => ask(cancelPayment),
-    refundAll: () => refund(),
-    refundPart: () => refund(3333),
+    refundAll: (pick: number) => refund(pick),
+    refundPart: (pick: number) => refund(pick, 3333),
     refundInDashboard: () => stripe.refund(known.intentId),
+    refundPartInDashboard: () => stripe.refund(known.intentId, { amount: 4001 }),
+    async assignRefund(pick: number) {
+      const { orderLines, unassignedRefunds } = await sold();
+      const licenseIds = [orderLines[pick % orderLines.length]!.id];
+      const params = { orgId, id: known.orderId };
+      for (const { reference } of unassignedRefunds)
+        await admin.api(assignRefund, { params, body: { reference, licenseIds } });
+    },
     failRefund: () => ownItem('refund') && stripe.conclude(ownItem('refund')!, 'failed'),
     emptyBalance: () => stripe.shortOfFunds.add(account),
     topUp: () => stripe.topUp(account),
@@ -83,6 +100,9 @@ const RARE = [
   'refundAll',
   'refundPart',
   'refundInDashboard',
+  'refundPartInDashboard',
+  'assignRefund',
+  'assignRefund',
   'failRefund',
   'failRefund',
   'emptyBalance',
@@ -116,7 +136,7 @@ async function attempt(act: () => unknown) {
   }
 }
 
-test('whatever repeats, fails or comes late, no money lacks its license and no license its money', async () => {
+test('whatever repeats, fails or comes late, no money lacks its order and no license its money', async () => {
   let [sold, runsWithDebts] = [0, 0];
   await fc.assert(
     fc.asyncProperty(
@@ -128,7 +148,11 @@ test('whatever repeats, fails or comes late, no money lacks its license and no l
           product: { dailyQuota: hasQuota ? QUOTA : null },
         });
         if (isShortOfFunds) stripe.shortOfFunds.add(`acct_${seller.orgId}`);
-        const orders = await Promise.all([1, 2, 3].map(() => createOrder(seller)));
+        const { productId: youth } = await createWater(server, seller.orgId, {
+          product: { priceOre: 4001 },
+        });
+        const others = [[], [youth], [youth, seller.productId]];
+        const orders = await Promise.all(others.map((lines) => createOrder(seller, lines)));
         await Promise.all([...orders, ...orders].map((order) => attempt(() => order.checkOut())));
         for (const { network: state, steps } of moments) {
           stripe.network.state = state;
@@ -160,7 +184,7 @@ test('whatever repeats, fails or comes late, no money lacks its license and no l
           .execute();
         expect(licenses.filter(({ status }) => status === 'pending')).toEqual([]);
         expect(licenses.filter(({ status }) => status === 'paid').length).toBeLessThanOrEqual(
-          hasQuota ? QUOTA : 3,
+          hasQuota ? QUOTA : 4,
         );
         server.clock.set('2027-06-01T06:00:00Z');
       },

@@ -1,5 +1,5 @@
 import { includedVatOre, totalOre } from '@fishing-permits/domain/money';
-import { NO_LINE, oreOf, type Shares, spread } from '@fishing-permits/domain/shares';
+import { beyond, NO_LINE, oreOf, type Shares, spread } from '@fishing-permits/domain/shares';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
@@ -7,6 +7,7 @@ import type { Tables } from '../../db/tables.ts';
 import type { CapturedPayment, Return } from '../../providers/payment/provider.ts';
 import { creditNoteMail } from '../receipts/mail-jobs.ts';
 import type { Line, PaymentAndLines } from './payment-row.ts';
+import { isAccepted, sharesOf, type StoredReturn } from './returns.ts';
 
 export type MoneyRow = Omit<Selectable<Tables['moneyRows']>, 'id'>;
 
@@ -53,7 +54,12 @@ function saleMovements(captured: CapturedPayment, lines: Price[]): Movement[] {
 }
 
 /** A refund is booked once the provider sends it, so one that fails before that leaves no rows. */
-function returnMovements(made: SharedReturn, now: Date, booked: Movement[]): Movement[] {
+function returnMovements(
+  made: SharedReturn,
+  now: Date,
+  booked: Movement[],
+  refunded: Shares = {},
+): Movement[] {
   const { kind, reference, amountOre, at, status, shares = { [NO_LINE]: amountOre } } = made;
   const own = booked.filter((row) => row.reference === reference);
   if (kind === 'refund' && own.length === 0 && (status === 'waiting' || status === 'undone'))
@@ -76,10 +82,13 @@ function returnMovements(made: SharedReturn, now: Date, booked: Movement[]): Mov
     moved[key] = oreOf(moved, key) + row.amountOre;
   }
   const undoneOre = status === 'undone' ? amountOre : (made.regainedOre ?? 0);
+  // What a lost dispute gives back belongs to the lines that had been refunded already.
+  const unrefunded = beyond(shares, refunded);
+  const rooms = [beyond(shares, unrefunded), unrefunded].flatMap((part) => Object.entries(part));
   return [
     ...(own.length === 0 ? byLine({ ...common, reference, bookedAt: at }, -1, shares) : own),
     ...(own.length > 0 && made.shares ? byLine(later('assigned'), -1, moved) : []),
-    ...byLine(later('undone'), 1, spread(undoneOre, Object.entries(shares).toReversed())),
+    ...byLine(later('undone'), 1, spread(undoneOre, rooms)),
   ];
 }
 
@@ -149,12 +158,13 @@ export async function bookReturns(
   trx: Trx,
   { jobs, now }: Context,
   payment: Payment,
-  returns: SharedReturn[],
+  returns: (SharedReturn & StoredReturn)[],
 ): Promise<void> {
   const booked = await readMoneyRows(trx, payment.id);
   // Money in another currency is not in the books, and neither is its return.
   if (booked.length === 0) return;
-  const movements = returns.flatMap((made) => returnMovements(made, now(), booked));
+  const refunded = sharesOf(returns.filter(isAccepted));
+  const movements = returns.flatMap((made) => returnMovements(made, now(), booked, refunded));
   const rows = moneyRowsFor(payment, movements, booked);
   if (rows.length === 0) return;
   for (const row of await trx.insertInto('moneyRows').values(rows).returningAll().execute()) {

@@ -1,6 +1,6 @@
 import type * as api from '@fishing-permits/domain/api/payments';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import { NO_LINE, oreOf } from '@fishing-permits/domain/shares';
+import { oreOf } from '@fishing-permits/domain/shares';
 import { notFound } from '../../http/errors.ts';
 import { requireAccess } from '../../http/membership.ts';
 import type { Action, Call } from '../../http/route.ts';
@@ -8,7 +8,7 @@ import type { Return } from '../../providers/payment/provider.ts';
 import { selectLicenses } from '../licenses/read-licenses.ts';
 import { selectPayments } from './payment-row.ts';
 import { refunding } from './refunding.ts';
-import { isAccepted, isWaiting, readReturns, sharesOf } from './returns.ts';
+import { isAccepted, isUnassigned, isWaiting, readReturns, sharesOf } from './returns.ts';
 
 type Request = Call<typeof api.refundLicense>['body'];
 
@@ -64,7 +64,7 @@ export const refundLicense: Action<typeof api.refundLicense> = async (
 
     const amountOre = amountToSend(body, leftOre, earlier);
     // That money may be this very license's.
-    if (amountOre > 0 && NO_LINE in refunded) throw new Refusal('refund_unassigned');
+    if (amountOre > 0 && seen.some(isUnassigned)) throw new Refusal('refund_unassigned');
     if (amountOre > 0) await send({ amountOre, key, licenseId, requestedBy: caller.userId });
     const waiting = sharesOf((await readReturns(db, payment.id)).filter(isWaiting));
     return { ...(await ownLicense.executeTakeFirstOrThrow()), isWaiting: licenseId in waiting };

@@ -1,6 +1,6 @@
 /** A payment's refunds, repayments and disputes, as they are stored. */
 import { totalOre } from '@fishing-permits/domain/money';
-import { addShares, type Shares } from '@fishing-permits/domain/shares';
+import { addShares, NO_LINE, type Shares } from '@fishing-permits/domain/shares';
 import type { Selectable } from 'kysely';
 import type { Db } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
@@ -25,6 +25,11 @@ export function isAccepted({ kind, status }: Amount): boolean {
 
 export function acceptedOre(returns: Amount[]): number {
   return totalOre(returns.filter(isAccepted));
+}
+
+/** For a paid order: money was given back, and nobody has said for which licenses. */
+export function isUnassigned(made: StoredReturn): boolean {
+  return isAccepted(made) && NO_LINE in made.shares;
 }
 
 export function isWaiting({ status }: Amount): boolean {

@@ -1,5 +1,6 @@
 import * as api from '@fishing-permits/domain/api/payments';
 import { route } from '../../http/route.ts';
+import { assignRefund } from './assign-refund.ts';
 import { cancelPayment } from './cancel-payment.ts';
 import { outcomeAfter } from './confirm-payment.ts';
 import { listOwnDebts, recordRepayment, retryDebt } from './debt-actions.ts';
@@ -16,6 +17,7 @@ export const paymentRoutes = [
   ),
   route(api.paymentWebhook, takeWebhook),
   route(api.refundLicense, refundLicense),
+  route(api.assignRefund, assignRefund),
   route(api.retryDebt, retryDebt),
   route(api.recordRepayment, recordRepayment),
   route(api.listOwnDebts, listOwnDebts),

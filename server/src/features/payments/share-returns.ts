@@ -27,7 +27,7 @@ function roomsFor(made: NamedReturn, lines: Line[], all: NamedReturn[]): Room[] 
     standing.filter(({ kind }) => (kind === 'dispute') === (made.kind === 'dispute')),
   );
   const left = lines.map(({ id, pricePaidOre }): Room => [id, pricePaidOre - oreOf(alike, id)]);
-  const named = left.filter(([id]) => made.licenseIds.includes(id));
+  const named = [...new Set(made.licenseIds)].flatMap((id) => left.filter(([key]) => key === id));
 
   const priced = lines.filter(({ pricePaidOre }) => pricePaidOre > 0);
   const paidOre = priced.reduce((sum, { pricePaidOre }) => sum + pricePaidOre, 0);

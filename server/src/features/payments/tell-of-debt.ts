@@ -51,6 +51,17 @@ export async function tellOfDebt(trx: Trx, context: Context, payment: PaymentRow
   const owedOre = debt.unsentOre + debt.waitingOre;
   await tellOfReturn(trx, context, payment, { news: 'delayed', amountOre: owedOre });
 
-  const letter = letterToAdmins(await factsOf(trx, context, payment, owedOre));
+  const letter = letterToAdmins('owed', await factsOf(trx, context, payment, owedOre));
+  await mailAdmins(context, trx, payment.orgId, letter);
+}
+
+/** Mails the seller's admins that a refund names no license. */
+export async function askToAssign(
+  trx: Trx,
+  context: Context,
+  payment: PaymentRow,
+  amountOre: number,
+): Promise<void> {
+  const letter = letterToAdmins('unassigned', await factsOf(trx, context, payment, amountOre));
   await mailAdmins(context, trx, payment.orgId, letter);
 }

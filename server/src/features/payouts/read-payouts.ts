@@ -1,9 +1,10 @@
 import type { PayoutProblem, Payouts } from '@fishing-permits/domain/api/payouts';
+import { NO_LINE } from '@fishing-permits/domain/shares';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Db } from '../../db/database.ts';
 
-const MAX_DISPUTES = 200;
+const MAX_LISTED = 200;
 
 /** Every debt, the oldest first. Money that waits for the seller's balance has a line of its own. */
 async function readDebts(db: Db, orgId: string): Promise<PayoutProblem[]> {
@@ -31,35 +32,39 @@ async function readDebts(db: Db, orgId: string): Promise<PayoutProblem[]> {
     .filter(({ amountOre }) => amountOre > 0);
 }
 
-/** Those that the seller has not won, the newest first. */
-async function readDisputes(db: Db, orgId: string): Promise<PayoutProblem[]> {
-  const kind = sql<PayoutProblem['kind']>`case r.status
-    when 'pending' then 'open_dispute' else 'lost_dispute' end`;
-  const disputes = await db
+/** Refunds that wait to be assigned, or disputes that the seller has not won. The newest come first. */
+async function readReturns(
+  db: Db,
+  orgId: string,
+  wanted: 'refunds' | 'disputes',
+): Promise<PayoutProblem[]> {
+  const kind = sql<PayoutProblem['kind']>`case when r.kind <> 'dispute' then 'unassigned_refund'
+    when r.status = 'pending' then 'open_dispute' else 'lost_dispute' end`;
+  const isUnassigned = sql<boolean>`r.kind <> 'dispute' and payments.status = 'paid' and shares ? ${NO_LINE}`;
+  const returns = await db
     .selectFrom('paymentReturns as r')
     .innerJoin('payments', 'payments.id', 'r.paymentId')
     .leftJoin('licenses', (join) =>
       join.onRef('licenses.orderId', '=', 'payments.orderId').on('line', '=', 0),
     )
-    .select([
-      'r.reference',
-      'paymentId',
-      'r.amountOre',
-      'r.createdAt as happenedAt',
-      kind.as('kind'),
-    ])
+    .select(['r.reference', 'paymentId', 'r.createdAt as happenedAt', kind.as('kind')])
+    .select(sql<number>`coalesce((shares ->> ${NO_LINE})::integer, r.amount_ore)`.as('amountOre'))
     .select(['licenses.id as licenseId', 'cardNumber', 'holderName'])
     .where('r.orgId', '=', orgId)
-    .where('r.kind', '=', 'dispute')
+    .where(wanted === 'refunds' ? isUnassigned : sql<boolean>`r.kind = 'dispute'`)
     .where('r.status', '<>', 'undone')
     .orderBy('r.createdAt', 'desc')
-    .limit(MAX_DISPUTES)
+    .limit(MAX_LISTED)
     .execute();
-  return disputes.map((dispute) => ({ ...dispute, buyerEmail: null, retryAt: null }));
+  return returns.map((made) => ({ ...made, buyerEmail: null, retryAt: null }));
 }
 
 export async function readProblems(db: Db, orgId: string): Promise<PayoutProblem[]> {
-  return [...(await readDebts(db, orgId)), ...(await readDisputes(db, orgId))];
+  return [
+    ...(await readDebts(db, orgId)),
+    ...(await readReturns(db, orgId, 'refunds')),
+    ...(await readReturns(db, orgId, 'disputes')),
+  ];
 }
 
 export async function readPayouts({ db, payments }: Context, orgId: string): Promise<Payouts> {

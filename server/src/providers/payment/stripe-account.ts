@@ -1,5 +1,6 @@
 /** Direct charges: each is made on the seller's own connected account. */
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { totalOre } from '@fishing-permits/domain/money';
 import { Stripe } from 'stripe';
 import type { PaymentProvider, ProviderPayment } from './provider.ts';
 import { withUnspoiltKey } from './stripe-limits.ts';
@@ -62,6 +63,27 @@ export function stripeProvider(
 
   const confirm = async (id: string): Promise<ProviderPayment> => describe(await retrieve(id));
 
+  /** Stripe rounds each refund's share of the platform's fee by itself, which can leave some öre. */
+  async function returnRestOfFee({
+    id,
+    latest_charge,
+  }: Stripe.PaymentIntent): Promise<ProviderPayment> {
+    const found = await confirm(id);
+    const fee = expanded(latest_charge)?.application_fee;
+    if (found.state !== 'succeeded' || typeof fee !== 'string') return found;
+    const refunds = found.returns.filter(
+      ({ kind, status }) => kind === 'refund' && status !== 'undone',
+    );
+    const amount = totalOre(found.fees.filter(({ to }) => to === 'platform'));
+    if (totalOre(refunds) < found.amountOre || amount <= 0) return found;
+    await stripe.applicationFees.createRefund(
+      fee,
+      { amount },
+      { idempotencyKey: `rest-of-${fee}` },
+    );
+    return confirm(id);
+  }
+
   async function changedSince(epochSeconds: number): Promise<string[]> {
     const created = (secondsBefore = 0): Pick<Stripe.RefundListParams, 'created' | 'limit'> => ({
       created: { gte: Math.max(0, epochSeconds - secondsBefore) },
@@ -115,7 +137,7 @@ export function stripeProvider(
           .catch((error: unknown) => {
             throw isRefusedRequest(error) ? new Refusal('refund_refused') : error;
           });
-        return confirm(id);
+        return returnRestOfFee(intent);
       }),
     async cancel(id) {
       try {
