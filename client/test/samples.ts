@@ -180,6 +180,7 @@ export function sampleLicense(fields: Partial<License> = {}): License {
   const { name, rules, translations } = sampleArea();
   const qrPayload = `${facts.cardNumber}.${Date.parse(facts.validTo) / 1000}.${'A'.repeat(22)}`;
   return {
+    orderId: facts.id,
     userId: IDS.user,
     holderPhone: null,
     pricePaidOre: 12_500,

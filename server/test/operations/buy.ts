@@ -10,8 +10,7 @@ export async function payAtStripe(
   server: TestServer,
   stripe: StripeStandIn,
   { api }: { api: ApiClient },
-  productId: string,
-  others: string[] = [],
+  ...[productId, ...others]: [string, ...string[]]
 ) {
   const { paymentId, sheet } = await api(createCheckout, {
     body: orderOf(server, productId, others),

@@ -40,7 +40,7 @@ test.runIf(postgresBinDir)(
       const buyer = buyers[number % buyers.length]!;
       const others = Array<string>(number % 5).fill(productId);
       run.lines += 1 + others.length;
-      const confirm = await payAtStripe(server, stripe, buyer, productId, others);
+      const confirm = await payAtStripe(server, stripe, buyer, productId, ...others);
       // This buyer's app is killed at the bank, which leaves it to the webhook.
       if (number % 11 === 0) return;
       const { id, qrCode: code, validFrom: checkedAt } = await confirm();

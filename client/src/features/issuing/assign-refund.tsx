@@ -68,7 +68,8 @@ function AssignSheet({ license, refund, onClose }: AssignSheetProps): ReactNode 
       <Group footer={restOre > 0 ? t('rest', { amount: formatOre(restOre) }) : t('final')}>
         {lines.map(({ id, holderName, cardNumber, leftOre }) => {
           const ore = oreOf(shares, id);
-          const outcome = ore === 0 ? 'unpicked' : ore < leftOre ? 'partial' : 'full';
+          const ifPicked = ore < leftOre ? 'partial' : 'full';
+          const outcome = ore === 0 ? 'unpicked' : ifPicked;
           const amount = formatOre(ore || leftOre);
           return (
             <Checkbox

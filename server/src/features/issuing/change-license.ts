@@ -5,7 +5,7 @@ import type { AuditAction } from '@fishing-permits/domain/schemas/audit';
 import { swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import { licenseState, type Period } from '@fishing-permits/domain/validity';
 import type { Context } from '../../context.ts';
-import type { Db, Trx } from '../../db/database.ts';
+import type { Trx } from '../../db/database.ts';
 import { upgrading } from '../../db/upgrading.ts';
 import { checkEdit } from '../../http/edits.ts';
 import { notFound } from '../../http/errors.ts';
