@@ -46,8 +46,10 @@ test('a buyer who signs up in the middle of a purchase comes back to it', async 
   await buyThroughScreens(page);
   expect(await downloadBy(page, /Printable PDF/)).toMatch(/^%PDF/);
   await capture(page, 'license-end');
+  await goOffline(page);
   await link(page, 'Receipt').click();
   await expect(page.getByText('Organization number')).toBeVisible();
+  await expect(page.getByText('Paid with')).toBeVisible();
   await review(page, 'receipt');
 });
 

@@ -89,7 +89,7 @@ describe('the source', () => {
 test('a user’s text stays as they wrote it', () => {
   addCatalogue('en', read('en'));
   const area = 'Åsa & <Bo> $& {{number}} $t(notYou)';
-  expect(wordsIn('en', 'mail')('purchase.subject', { area, number: '123' })).toBe(
+  expect(wordsIn('en', 'mail')('purchase.subject', { area, number: '123', count: 1 })).toBe(
     `Your fishing permit for ${area}: 123`,
   );
 });

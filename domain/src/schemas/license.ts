@@ -1,5 +1,5 @@
-import { type InferType, number, object } from 'yup';
-import { VAT_RATES } from '../money.ts';
+import { type InferType, object } from 'yup';
+
 import {
   count,
   flag,
@@ -12,8 +12,7 @@ import {
   translationsOf,
 } from './fields.ts';
 import { productTerms } from './product.ts';
-
-const vatRate = number().oneOf(VAT_RATES).required();
+import { sale, vatRate } from './sale.ts';
 
 /** The seller, area and product as they were at purchase. Later edits never reach it. */
 const licenseSnapshot = object({
@@ -63,6 +62,8 @@ export const license = licenseFacts.shape({
   qrCode: plain,
   /** Shows this license to whoever has it. A seller never gets it. */
   passUrl: plain.optional(),
+  /** Only for the owner. Null for a license that the board issued. */
+  sale: sale.default(undefined).nullable().optional(),
   snapshot: licenseSnapshot,
   createdAt: timestamp,
 });

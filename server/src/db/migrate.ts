@@ -23,6 +23,7 @@ import { orders } from './migrations/019-orders.ts';
 import { guests } from './migrations/021-guests.ts';
 import { passes } from './migrations/022-passes.ts';
 import { codesAndAddresses } from './migrations/023-codes-and-addresses.ts';
+import { receiptsAndHolds } from './migrations/024-receipts-and-holds.ts';
 
 /** A function is for what SQL cannot do. */
 type Step = string | Migration['up'];
@@ -68,6 +69,7 @@ const MIGRATIONS = {
   '021-guests': migration(guests),
   '022-passes': migration(passes),
   '023-codes-and-addresses': migration(codesAndAddresses),
+  '024-receipts-and-holds': migration(receiptsAndHolds),
 };
 
 /**

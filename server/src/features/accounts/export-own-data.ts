@@ -1,19 +1,20 @@
 import type * as api from '@fishing-permits/domain/api/accounts';
 import { foldText } from '@fishing-permits/domain/fold-text';
+import { receiptsOf } from '@fishing-permits/domain/receipt';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import type { Action } from '../../http/route.ts';
 import { isOfHolder } from '../inspection/is-of-holder.ts';
 import { ownsOrder } from '../licenses/ownership.ts';
-import { readReceipts } from '../receipts/read-receipts.ts';
+
 import { readOwn } from '../sync/read-own.ts';
 
 export const exportOwnData: Action<typeof api.exportOwnData> = async (context, call) => {
   const { db, now } = context;
   const { userId } = call.caller;
   const { profile, licenses, catchReports } = await readOwn(context, call.caller);
-  const receipts = [];
-  for (const license of licenses)
-    receipts.push(...(await readReceipts(db, license, call.language)));
+  const receipts = [...Map.groupBy(licenses, ({ orderId }) => orderId).values()]
+    .flatMap((order) => receiptsOf(order, call.language))
+    .map(({ sections, ...receipt }) => ({ ...receipt, lines: sections.flat() }));
 
   const checks = db
     .selectFrom('inspectionLogs')

@@ -7,6 +7,7 @@ import type { Tables } from '../../db/tables.ts';
 import { upgrading } from '../../db/upgrading.ts';
 import { isOwnedBy, type Owner } from './ownership.ts';
 import { type OwnLicenseRow, withPassUrl } from './pass-link.ts';
+import { SALE } from './sale.ts';
 
 type LicenseQuery<Row> = SelectQueryBuilder<Tables, 'licenses' | 'snapshots', Row>;
 
@@ -63,7 +64,7 @@ export function selectLicenses(db: Db): LicenseQuery<License> {
 
 /** Licenses as their owner sees them, once each row has gone through `withPassUrl`. */
 export function selectOwnLicenses(db: Db): LicenseQuery<OwnLicenseRow> {
-  return selectLicenses(db).select('passEdition');
+  return selectLicenses(db).select(['passEdition', SALE.as('sale')]);
 }
 
 /** Licenses as an inspector sees them. */

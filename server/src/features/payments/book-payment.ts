@@ -25,7 +25,7 @@ async function deliver(
   trx: Trx,
   context: Context,
   payment: PaymentRow,
-  money: Pick<CapturedPayment, 'amountOre' | 'currency' | 'paidAt' | 'sealedOrder'>,
+  money: Pick<CapturedPayment, 'amountOre' | 'currency' | 'paidAt' | 'paidWith' | 'sealedOrder'>,
 ): Promise<PaymentAndLines> {
   const isExact = money.currency === 'SEK' && money.amountOre === payment.amountOre;
   const lines = isExact ? await fulfilPayment(trx, context.keys, payment, money) : [];
@@ -47,7 +47,7 @@ async function deliver(
         .where('id', '=', payment.orderId),
     )
     .updateTable('payments')
-    .set({ status: 'paid' })
+    .set({ status: 'paid', paidWith: money.paidWith })
     .where('id', '=', payment.id)
     .execute();
   return { ...payment, status: 'paid', lines };
@@ -72,7 +72,7 @@ export function bookPayment(
 
 export function bookFreePayment(context: Context, paymentId: string): Promise<PaymentRow> {
   const paidAt = context.now().toISOString();
-  const nothing = { amountOre: 0, currency: 'SEK', paidAt, sealedOrder: null };
+  const nothing = { amountOre: 0, currency: 'SEK', paidAt, paidWith: null, sealedOrder: null };
   return withPayment(context, paymentId, async (trx, payment) =>
     payment.status === 'open' ? deliver(trx, context, payment, nothing) : payment,
   );

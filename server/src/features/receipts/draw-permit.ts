@@ -72,18 +72,31 @@ export function drawPermit(
   drawRule(pdf);
 }
 
-/** Follows what was drawn before, but is never split between pages. */
-export function drawReceipt(pdf: Pdf, { title, lines, note }: Receipt): void {
+function heightOf(pdf: Pdf, lines: Line[]): number {
   const width = contentWidth(pdf) - LABEL_WIDTH;
-  const heights = lines.map(({ value }) => pdf.printedHeight(value, { size: 10, width }) + 2);
-  if (pdf.y + heights.reduce((sum, height) => sum + height, 3 * GAP) > pdf.page.maxY())
-    pdf.addPage();
+  return lines.reduce(
+    (sum, { value }) => sum + pdf.printedHeight(value, { size: 10, width }) + 2,
+    0,
+  );
+}
 
-  pdf.print(title, { ...HEADING, x: MARGIN }).moveDown(0.4);
-  for (const line of lines) {
-    const row = { size: 10, bold: line === lines.at(-1), y: pdf.y };
-    pdf.print(line.label, { ...row, color: 'secondary', x: MARGIN });
-    pdf.print(line.value, { ...row, x: MARGIN + LABEL_WIDTH }).moveDown(0.15);
+function makeRoom(pdf: Pdf, height: number): void {
+  if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
+}
+
+/** Follows what was drawn before. A receipt that is longer than a page is split between sections. */
+export function drawReceipt(pdf: Pdf, { title, sections, note }: Receipt): void {
+  makeRoom(pdf, heightOf(pdf, sections.flat()) + (sections.length + 3) * GAP);
+  pdf.print(title, { ...HEADING, x: MARGIN });
+  const total = sections.at(-1)?.at(-1);
+  for (const lines of sections) {
+    pdf.moveDown(0.4);
+    makeRoom(pdf, heightOf(pdf, lines));
+    for (const line of lines) {
+      const row = { size: 10, bold: line === total, y: pdf.y };
+      pdf.print(line.label, { ...row, color: 'secondary', x: MARGIN });
+      pdf.print(line.value, { ...row, x: MARGIN + LABEL_WIDTH }).moveDown(0.15);
+    }
   }
   if (note) pdf.print(note, { ...SMALL, x: MARGIN });
   pdf.moveDown();

@@ -7,7 +7,7 @@ import type { Message } from '../mail/letter.ts';
 import { permitLines } from './permit-lines.ts';
 
 export interface Purchase {
-  license: License;
+  licenses: License[];
   language: Language;
   settings: Settings;
 }
@@ -16,44 +16,50 @@ function linesAsText(lines: Line[]): string {
   return lines.map(({ label, value }) => `${label}: ${value}`).join('\n');
 }
 
-function receiptAsText({ title, lines, note }: Receipt): string {
-  return [title, linesAsText(lines), note].filter(Boolean).join('\n');
+function receiptAsText({ title, sections, note }: Receipt): Message['paragraphs'] {
+  return [title, ...sections.map(linesAsText), note];
 }
 
-function aboutThePermit({ license, language, settings }: Purchase): Message['paragraphs'] {
+function areasOf(licenses: License[]): string {
+  return [...new Set(licenses.map(({ snapshot }) => snapshot.area.name))].join(', ');
+}
+
+function aboutThePermits({ licenses, language, settings }: Purchase): Message['paragraphs'] {
   const t = wordsIn(language, 'permit');
-  const { area, product } = license.snapshot;
-  return [
-    settings.mode === 'demo' ? t('demo') : null,
-    license.status === 'revoked' ? t('revoked') : null,
-    linesAsText([
+  const permits = licenses.flatMap((license) => {
+    const { area, product } = license.snapshot;
+    const isRevoked = license.status === 'revoked';
+    const facts = linesAsText([
       { label: t('permit'), value: `${localize(product, language).name}, ${area.name}` },
       { label: t('cardNumber'), value: license.cardNumber },
       ...permitLines(license, language),
-    ]),
-  ];
+    ]);
+    return [[facts, isRevoked ? t('revoked') : license.passUrl].filter(Boolean).join('\n')];
+  });
+  return [settings.mode === 'demo' ? t('demo') : null, ...permits];
 }
 
 export function purchaseMessage(purchase: Purchase, receipt: Receipt | undefined): Message {
-  const { license, language, settings } = purchase;
+  const { licenses, language } = purchase;
   const t = wordsIn(language, 'mail');
-  const area = license.snapshot.area.name;
+  const count = licenses.length;
+  const number = licenses[0]?.cardNumber ?? '';
   return {
-    subject: t('purchase.subject', { area, number: license.cardNumber }),
+    subject: t('purchase.subject', { count, area: areasOf(licenses), number }),
     paragraphs: [
-      ...aboutThePermit(purchase),
-      `${t('purchase.show')}\n${settings.publicUrl}/licenses/${license.id}`,
+      t('purchase.show', { count }),
+      ...aboutThePermits(purchase),
       wordsIn(language, 'permit')('carry'),
-      receipt ? receiptAsText(receipt) : null,
+      ...(receipt ? receiptAsText(receipt) : []),
     ],
   };
 }
 
+/** `purchase` holds only the licenses that were refunded. */
 export function creditNoteMessage(purchase: Purchase, creditNote: Receipt): Message {
-  const { license, language } = purchase;
-  const t = wordsIn(language, 'mail');
+  const t = wordsIn(purchase.language, 'mail');
   return {
-    subject: t('refund.subject', { area: license.snapshot.area.name }),
-    paragraphs: [t('refund.onItsWay'), receiptAsText(creditNote), ...aboutThePermit(purchase)],
+    subject: t('refund.subject', { area: areasOf(purchase.licenses) }),
+    paragraphs: [t('refund.onItsWay'), ...receiptAsText(creditNote), ...aboutThePermits(purchase)],
   };
 }

@@ -1,32 +1,32 @@
 import type { Language } from '@fishing-permits/domain/languages';
-import { type Movement, type Receipt, receiptsOf } from '@fishing-permits/domain/receipt';
+import { type Receipt, receiptsOf } from '@fishing-permits/domain/receipt';
 import type { License } from '@fishing-permits/domain/schemas/license';
-import { batchedLookup } from '../../db/batched-lookup.ts';
-import type { Db } from '../../db/database.ts';
+import type { Context } from '../../context.ts';
+import { withPassUrl } from '../licenses/pass-link.ts';
+import { selectOwnLicenses } from '../licenses/read-licenses.ts';
 
-const readMovements = batchedLookup('moneyRows.licenseId', (db) =>
-  db
-    .selectFrom('moneyRows')
-    .select([
-      'moneyRows.id',
-      'moneyRows.kind',
-      'moneyRows.amountOre',
-      'moneyRows.vatOre',
-      'moneyRows.vatRate',
-      'moneyRows.bookedAt',
-    ])
-    .where('moneyRows.kind', 'in', ['sale', 'refund'])
-    .where('moneyRows.amountOre', '<>', 0)
-    .orderBy('moneyRows.id')
-    .$narrowType<{ kind: Movement['kind'] }>(),
-);
+/** The licenses that were bought together with this one, itself included. The board's stand alone. */
+export async function readBoughtWith(context: Context, licenseId: string): Promise<License[]> {
+  const { db } = context;
+  const bought = db
+    .selectFrom('licenses as given')
+    .innerJoin('orders', 'orders.id', 'given.orderId')
+    .innerJoin('licenses as other', 'other.orderId', 'orders.id')
+    .select('other.id')
+    .where('given.id', '=', licenseId)
+    .where((eb) => eb('channel', '=', 'online').or('other.id', '=', licenseId));
+  const rows = await selectOwnLicenses(db)
+    .where('licenses.id', 'in', bought)
+    .orderBy('line')
+    .execute();
+  return rows.map((row) => withPassUrl(context, row));
+}
 
-/** Oldest first. A permit that cost nothing has none. */
+/** The receipt and credit notes of the order that a license is part of, the oldest first. */
 export async function readReceipts(
-  db: Db,
-  license: License,
+  context: Context,
+  licenseId: string,
   language: Language,
 ): Promise<Receipt[]> {
-  const movements = await readMovements(db, license.id);
-  return receiptsOf(license, movements, language);
+  return receiptsOf(await readBoughtWith(context, licenseId), language);
 }

@@ -48,12 +48,16 @@ test('a receipt keeps the seller and VAT of its sale, and a refund gets a credit
     'Organization number': '802000-0017',
     'VAT number': 'SE802000001701',
     'Fishing permit': 'Dygnskort, Testsjön',
+    Buyer: 'Test Angler',
+    Holder: 'Åsa Testsson',
+    Period: 'Thu 1 Jul, 00:30 – Fri 2 Jul 2027, 00:30',
     note: null,
   };
   expect(await receiptsOf(buyer, id)).toEqual([
     {
       ...shared,
       title: `Receipt ${cardNumber}`,
+      'Paid with': 'Card',
       'Excluding VAT': '100,00 kr',
       'VAT 25 %': '25,00 kr',
       Total: '125,00 kr',

@@ -23,13 +23,18 @@ async function readLicenseFor(db: Db, caller: Caller | Guest, id: string): Promi
 }
 
 export const receiptRoutes = [
-  route(api.listReceipts, async ({ db }, { caller, params, query, language }) => {
-    const license = await readLicenseFor(db, caller, params.id);
-    return { receipts: await readReceipts(db, license, query.language ?? language) };
+  route(api.listReceipts, async (context, { caller, params, query, language }) => {
+    const { id } = await readLicenseFor(context.db, caller, params.id);
+    const receipts = await readReceipts(context, id, query.language ?? language);
+    return {
+      receipts: receipts.map((receipt) => ({ ...receipt, lines: receipt.sections.flat() })),
+    };
   }),
   route(api.getPermitPdf, async (context, { caller, params, query, language }) => {
     const license = await readLicenseFor(context.db, caller, params.id);
-    const { fileName, render } = permitFile(context, license, query.language ?? language);
+    const wanted = query.language ?? language;
+    const receipts = await readReceipts(context, license.id, wanted);
+    const { fileName, render } = permitFile(context, { licenses: [license], receipts }, wanted);
     return { fileName, content: await render() };
   }),
 ];

@@ -2,6 +2,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
+import type { PaymentMethod } from '@fishing-permits/domain/schemas/sale';
 
 export interface Fee {
   reference: string;
@@ -44,6 +45,7 @@ export interface PaymentFacts {
 export interface CapturedPayment extends PaymentFacts {
   state: 'succeeded';
   paidAt: string;
+  paidWith: PaymentMethod | null;
   fees: Fee[];
   returns: Return[];
 }

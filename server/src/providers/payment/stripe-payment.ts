@@ -1,5 +1,6 @@
 /** How Stripe's objects tell of a payment. */
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
+import { PAYMENT_METHODS, type PaymentMethod } from '@fishing-permits/domain/schemas/sale';
 import type Stripe from 'stripe';
 import type { CapturedPayment, Fee, PaymentFacts, ProviderPayment, Return } from './provider.ts';
 
@@ -117,6 +118,11 @@ function returnsOf({ refunds, disputes }: Aftermath): Return[] {
   ].toSorted((a, b) => a.at.localeCompare(b.at));
 }
 
+function methodOf({ payment_method_details: details }: Stripe.Charge): PaymentMethod | null {
+  const named = [details?.card?.wallet?.type, details?.type];
+  return named.flatMap((name) => PAYMENT_METHODS.filter((method) => method === name))[0] ?? null;
+}
+
 function factsOf(intent: Stripe.PaymentIntent): PaymentFacts {
   return {
     id: intent.id,
@@ -133,7 +139,14 @@ export function describePaidEvent({
   data,
 }: Stripe.PaymentIntentSucceededEvent): CapturedPayment {
   const paid = { amountOre: data.object.amount_received, paidAt: instant(created) };
-  return { ...factsOf(data.object), ...paid, state: 'succeeded', fees: [], returns: [] };
+  return {
+    ...factsOf(data.object),
+    ...paid,
+    state: 'succeeded',
+    paidWith: null,
+    fees: [],
+    returns: [],
+  };
 }
 
 export function describeIntent(
@@ -165,6 +178,7 @@ export function describeIntent(
     amountOre: intent.amount_received,
     // A Swish charge is created before the buyer approves it, and its funds only afterwards.
     paidAt: instant((funds ?? charge).created),
+    paidWith: methodOf(charge),
     fees: [...movements.flatMap(feesOf), ...feeRefunds],
     returns: returnsOf(aftermath),
   };
