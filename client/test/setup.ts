@@ -3,6 +3,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The app does not use it, but Expo Router's testing library would load its 270 modules.
+jest.mock('react-native-reanimated', () => ({}));
+
 jest.mock('expo-sqlite', () => jest.requireActual('./phone').sqlite);
 jest.mock('expo-secure-store', () => jest.requireActual('./phone').secureStore);
 jest.mock('expo-network', () => jest.requireActual('./phone').network);
