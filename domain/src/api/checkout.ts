@@ -4,6 +4,10 @@ import { code } from '../schemas/credentials.ts';
 import { count, day, email, flag, id, listOf, oneOf, plain } from '../schemas/fields.ts';
 import { endpoint, idParams } from './endpoint.ts';
 
+/** How long a buyer has to pay, and how long if the order holds a share of a quota meanwhile. */
+export const CHECKOUT_MINUTES = 30;
+export const HOLD_MINUTES = 10;
+
 /** What the app's payment sheet needs. */
 const paymentSheet = object({
   provider: oneOf(['local', 'stripe']),
@@ -66,6 +70,7 @@ export const getAvailability = endpoint({
   params: idParams,
   response: object({
     dailyQuota: count.nullable(),
-    days: listOf(object({ day, placesLeft: count }).required()),
+    /** `held` counts the shares in others' unpaid checkouts, which come back unless they are paid. */
+    days: listOf(object({ day, placesLeft: count, held: count }).required()),
   }),
 });

@@ -7,6 +7,7 @@ export const paymentErrors = {
   terms_changed: [409, 'The rules or the permit’s terms have changed.'],
   closed_period: [409, 'The water is closed for the whole of that time.'],
   sold_out: [409, 'No permit is left for that time.'],
+  too_many_holds: [429, 'Too many checkouts of limited permits were left unpaid today.'],
   too_many_permits: [409, 'You hold as many of these free permits as one account may.'],
   request_changed: [409, 'This requestId was used for another purchase or amount.'],
   checkout_lapsed: [409, 'This checkout has lapsed. Start another.'],

@@ -225,7 +225,7 @@ describe('a daily quota', () => {
 
     const { paymentId } = await s.start({ startDate });
     await refused(s.start({ startDate }, other), 'sold_out', 'startDate');
-    expect(await daysFor(other)).toEqual([{ day: startDate, placesLeft: 0 }]);
+    expect(await daysFor(other)).toEqual([{ day: startDate, placesLeft: 0, held: 1 }]);
     expect(await daysFor(s.buyer)).toEqual([]);
     await s.buyer.api(cancelPayment, { body: { paymentId } });
     await refused(s.pay(paymentId), 'checkout_lapsed');

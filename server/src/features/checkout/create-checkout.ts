@@ -71,18 +71,14 @@ async function startPayment(context: Context, checkout: Checkout): Promise<Start
 }
 
 /** Answers a `requestId` that has been seen before, whatever has happened to the products since. */
-async function resume(
-  context: Context,
-  purchase: Purchase,
-  buyer: Buyer,
-  otherwise: Refusal,
-): Promise<Started> {
+async function resume(context: Context, purchase: Purchase, buyer: Buyer): Promise<Started | null> {
   const { db, now } = context;
   const payment = await selectPayments(db)
     .select(['requestDigest', 'buyerName', 'language', 'isConfirmed'])
     .where(isOrderOf(buyer))
     .where('requestId', '=', purchase.requestId)
-    .executeTakeFirstOrThrow(() => otherwise);
+    .executeTakeFirst();
+  if (!payment) return null;
   if (payment.requestDigest !== digestOf(purchase)) throw new Refusal('request_changed');
 
   // All as it was, since the provider refuses a repeat that differs.
@@ -116,17 +112,13 @@ export const createCheckout: Action<typeof api.createCheckout> = async (context,
   const { code: _code, ...purchase } = call.body;
   const buyer = await findBuyer(context, call);
 
-  // Repeats are rare, so an earlier order is looked for only when no new one could be made.
-  const opened = await confirmBuyer(context, call, buyer)
-    .then((confirmed) => openCheckout(context, purchase, confirmed))
-    .catch((error: unknown) => {
-      if (error instanceof Refusal) return error;
-      throw error;
-    });
-  const started =
-    opened && !(opened instanceof Refusal)
-      ? await startPayment(context, opened)
-      : await resume(context, purchase, buyer, opened ?? new Refusal('payment_in_progress'));
+  async function open(): Promise<Started | null> {
+    const opened = await openCheckout(context, purchase, await confirmBuyer(context, call, buyer));
+    // Without a new order, the same request was sent twice and the other call got there first.
+    return opened ? startPayment(context, opened) : resume(context, purchase, buyer);
+  }
+  const started = (await resume(context, purchase, buyer)) ?? (await open());
+  if (!started) throw new Refusal('payment_in_progress');
   if (buyer.userId) return started;
   return { ...started, orderToken: signOrderToken(context.keys, started.orderId, buyer.email) };
 };

@@ -25,15 +25,15 @@ export const getAvailability: Action<typeof api.getAvailability> = async (
   // The caller's own unpaid share counts as free: it is given up before their next checkout.
   let isOwn = sql<boolean>`false`;
   if (caller) isOwn = 'orderId' in caller ? isOwnedBy(caller) : isLicenseOf(accountBuyer(caller));
-  const taken = await sharesTaken(
-    db,
-    params.id,
-    { validFrom: now().toISOString(), validTo },
-    sql`status = 'pending' and ${isOwn}`,
-  );
+  const period = { validFrom: now().toISOString(), validTo };
+  const [taken, sold] = await Promise.all([
+    sharesTaken(db, params.id, period, sql`status = 'pending' and ${isOwn}`),
+    sharesTaken(db, params.id, period, sql`status = 'pending'`),
+  ]);
   const days = [...taken.keys()].sort().map((day) => ({
     day,
     placesLeft: Math.max(0, dailyQuota - (taken.get(day) ?? 0)),
+    held: Math.max(0, (taken.get(day) ?? 0) - (sold.get(day) ?? 0)),
   }));
   return { dailyQuota, days };
 };

@@ -88,8 +88,9 @@ export async function findSoldOut<Wanted extends Claim>(
   return firstUnfit(trx, quotas, claims, sql`id = any(${claims.map(({ id }) => id)}::uuid[])`);
 }
 
-export function soldOut(): Refusal {
-  return new Refusal('sold_out', { field: 'startDate' });
+/** The reason `held` says that unpaid checkouts have the shares, which may therefore come back. */
+export function soldOut(reason?: 'held'): Refusal {
+  return new Refusal('sold_out', { field: 'startDate', reason });
 }
 
 /** For the transaction in which the board issues licenses of one product, or moves one's dates. */

@@ -1,3 +1,4 @@
+import { CHECKOUT_MINUTES, HOLD_MINUTES } from '@fishing-permits/domain/api/checkout';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
@@ -24,10 +25,10 @@ export function selectPayments(
     .select(['orders.userId', 'orders.email']);
 }
 
-const CHECKOUT_MS = 30 * 60_000;
-
-export function hasLapsed({ createdAt }: PaymentRow, now: Date): boolean {
-  return now.getTime() - Date.parse(createdAt) >= CHECKOUT_MS;
+/** An order that keeps others from buying gets less time to pay. */
+export function hasLapsed({ createdAt, holdsShares }: PaymentRow, now: Date): boolean {
+  const minutes = holdsShares ? HOLD_MINUTES : CHECKOUT_MINUTES;
+  return now.getTime() - Date.parse(createdAt) >= minutes * 60_000;
 }
 
 /** One transaction in which nobody else can change the payment or its order. */

@@ -25,7 +25,7 @@ async function sweepOne(context: Context, payment: PaymentRow): Promise<void> {
   }
 }
 
-/** Finishes what neither the app nor a webhook did: issues, cancels after 30 minutes, pays debts. */
+/** Finishes what neither the app nor a webhook did: it issues licenses, cancels lapsed checkouts and pays debts. */
 export const sweepPayments: Job = {
   name: 'sweep-payments',
   schedule: '* * * * *',
