@@ -84,7 +84,13 @@ export default {
     ],
     // Stripe's SDK comes through Swift Package Manager, and `pod install` fails without this.
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
-    ['@stripe/stripe-react-native', { merchantIdentifier: [] }],
+    [
+      '@stripe/stripe-react-native',
+      {
+        merchantIdentifier: process.env.EXPO_PUBLIC_APPLE_MERCHANT_ID ?? [],
+        enableGooglePay: process.env.EXPO_PUBLIC_GOOGLE_PAY === 'true',
+      },
+    ],
     '@maplibre/maplibre-react-native',
     'expo-image',
     'expo-sqlite',

@@ -114,3 +114,24 @@ atCheckout(
     expect(await angler.licenses()).toHaveLength(1);
   },
 );
+
+atCheckout(
+  'a buyer who loses the network after paying can buy for someone else, and keeps both',
+  async ({ page, angler }) => {
+    await page.route('**/api/{confirm,cancel}-payment', (route) => route.abort());
+    await payWith(page, TEST_CARDS.approved);
+    await button(page, 'Cancel payment').click();
+    await expect(page.getByText('has not finished')).toBeVisible();
+    await page.unrouteAll();
+    await page.evaluate(() => dispatchEvent(new Event('online')));
+
+    await page.getByLabel('Holder name').fill('Bo Ek');
+    await button(page, /^Buy for /).click();
+    await expect(page.getByRole('dialog').getByText(/went through.*Åsa Öberg/)).toBeVisible();
+    await capture(page, 'earlier-payment');
+    await button(page, 'Google Pay').click();
+    await expect(page).toHaveURL(/\/licenses\/[\w-]+$/);
+    await expect(page.getByText('Bo Ek', { exact: true })).toBeVisible();
+    expect(await angler.licenses()).toHaveLength(2);
+  },
+);

@@ -42,7 +42,11 @@ function checkProjects(workDir: string): void {
   }
   symlinkSync(path.join(rootDir, 'node_modules'), path.join(workDir, 'node_modules'), 'junction');
   const cwd = path.join(workDir, 'client');
-  expo(['prebuild', cwd, '--no-install'], { EXPO_NO_GIT_STATUS: '1' });
+  expo(['prebuild', cwd, '--no-install'], {
+    EXPO_NO_GIT_STATUS: '1',
+    EXPO_PUBLIC_APPLE_MERCHANT_ID: 'merchant.example',
+    EXPO_PUBLIC_GOOGLE_PAY: 'true',
+  });
 
   const read = (pattern: string): string =>
     globSync(pattern, { cwd })
@@ -58,6 +62,8 @@ function checkProjects(workDir: string): void {
     ANDROID_PERMISSIONS,
   );
   assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /com\.google\.android\.gms\.wallet\.api\.enabled/);
+  assert.match(read('ios/*/*.entitlements'), /in-app-payments[^]*merchant\.example/);
   assert.match(read('ios/Podfile.properties.json'), /"ios.useFrameworks": "dynamic"/);
 }
 

@@ -29,6 +29,12 @@ export function quotePermit(product: ProductTerms, choice: StartChoice, now: Dat
   return closedDays.length === days.length ? null : { period, days, closedDays };
 }
 
+export function overlaps(one: Period, other: Period): boolean {
+  const isBefore = (a: Period, b: Period): boolean =>
+    Date.parse(a.validTo) <= Date.parse(b.validFrom);
+  return !isBefore(one, other) && !isBefore(other, one);
+}
+
 export interface PurchaseFault {
   field: keyof PurchaseDetails;
   reason: 'range' | 'max' | 'required';

@@ -1,10 +1,12 @@
-import { render } from '@testing-library/react-native';
+import { render, waitFor } from '@testing-library/react-native';
 import StripePayment from './payment.web';
 
 const mockConfirmPayment = jest.fn();
+const mockWallets = jest.fn(() => null);
 jest.mock('@stripe/stripe-js/pure', () => ({ loadStripe: async () => ({}) }));
 jest.mock('@stripe/react-stripe-js', () => ({
   Elements: ({ children }) => children,
+  ExpressCheckoutElement: (props) => mockWallets(props),
   PaymentElement: () => null,
   useElements: () => ({}),
   useStripe: () => ({ confirmPayment: mockConfirmPayment }),
@@ -30,4 +32,18 @@ test.each([
   );
   expect(await frame.mock.lastCall[0].submit()).toBe(problem);
   expect(onSubmitted).toHaveBeenCalledTimes(problem ? 0 : 1);
+});
+
+test('a wallet confirms the same payment as a card does', async () => {
+  const onSubmitted = jest.fn();
+  mockConfirmPayment.mockResolvedValueOnce({ paymentIntent: { status: 'succeeded' } });
+  await render(
+    <StripePayment setup={{}} sellerName="Vänerns FVO" onSubmitted={onSubmitted}>
+      {({ fields }) => fields((attempt) => void attempt())}
+    </StripePayment>,
+  );
+  const [{ options, onConfirm }] = mockWallets.mock.lastCall;
+  expect(options.business).toEqual({ name: 'Vänerns FVO' });
+  onConfirm();
+  await waitFor(() => expect(onSubmitted).toHaveBeenCalledTimes(1));
 });

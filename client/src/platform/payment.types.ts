@@ -2,16 +2,20 @@ import type { PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
 import type { Language } from '@fishing-permits/domain/languages';
 import type { ReactNode } from 'react';
 
+/** Gives Stripe's words for what the buyer must mend, or nothing once it has gone to the bank. */
+export type Attempt = () => Promise<string | undefined>;
+
 export interface StripeFields {
-  fields: ReactNode;
+  /** A wallet's button hands its own attempt to `pay`. */
+  fields: (pay: (attempt: Attempt) => void) => ReactNode;
   isReady: boolean;
-  /** Gives Stripe's words for what the buyer must mend, or nothing once it has gone to the bank. */
-  submit: () => Promise<string | undefined>;
+  submit: Attempt;
 }
 
 export interface StripePaymentProps {
   setup: PaymentSheetSetup;
   sellerName: string;
+  amountOre: number;
   payLabel: string;
   /** Said when the buyer leaves the bank's or Swish's dialog without approving. */
   notApproved: string;
@@ -25,6 +29,6 @@ export interface StripePaymentProps {
   onClose: () => void;
   /** Stripe could not be loaded or reached. */
   onFailure: () => void;
-  /** Puts Stripe's fields in the app's sheet. On phones it holds only the Swish notice. */
+  /** Puts Stripe's fields in the app's sheet. On phones it holds a wallet and the Swish notice. */
   children: (stripe: StripeFields) => ReactNode;
 }

@@ -1,9 +1,17 @@
-import { Elements, PaymentElement, useElements, useStripe } from '@stripe/react-stripe-js';
+import { size } from '@fishing-permits/domain/tokens';
+import {
+  Elements,
+  ExpressCheckoutElement,
+  PaymentElement,
+  useElements,
+  useStripe,
+} from '@stripe/react-stripe-js';
 import { loadStripe } from '@stripe/stripe-js/pure';
 import { type ReactNode, useState } from 'react';
-import type { StripePaymentProps } from './payment.types';
+import type { StripeFields, StripePaymentProps } from './payment.types';
 
-function Fields({ onSubmitted, onFailure, notApproved, children }: StripePaymentProps): ReactNode {
+function Fields(props: StripePaymentProps): ReactNode {
+  const { sellerName, scheme, onSubmitted, onFailure, notApproved, children } = props;
   const stripe = useStripe();
   const elements = useElements();
   const [isReady, setIsReady] = useState(false);
@@ -22,7 +30,27 @@ function Fields({ onSubmitted, onFailure, notApproved, children }: StripePayment
     return undefined;
   }
 
-  const fields = <PaymentElement onReady={() => setIsReady(true)} onLoadError={onFailure} />;
+  const ground = scheme === 'dark' ? 'white' : 'black';
+  // Stripe draws a wallet's button only where the browser has that wallet.
+  const fields: StripeFields['fields'] = (pay) => (
+    <>
+      <ExpressCheckoutElement
+        options={{
+          business: { name: sellerName },
+          buttonHeight: size.control,
+          buttonTheme: { applePay: ground, googlePay: ground },
+          // The content security policy does not let Link load.
+          paymentMethods: { link: 'never' },
+        }}
+        onConfirm={() => pay(submit)}
+      />
+      <PaymentElement
+        options={{ wallets: { applePay: 'never', googlePay: 'never', link: 'never' } }}
+        onReady={() => setIsReady(true)}
+        onLoadError={onFailure}
+      />
+    </>
+  );
   return children({ fields, isReady, submit });
 }
 

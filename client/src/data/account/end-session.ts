@@ -3,7 +3,7 @@ import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { deviceValue } from '../device-value';
 import { noteUnsentCount } from '../outbox/lost-writes';
 import { catchReports, licenses, orgCheckpoints, orgLicenses, outbox } from '../store/tables';
-import { unfinishedPayment } from '../unfinished-payment';
+import { checkoutDraft, unfinishedPayment } from '../unfinished-payment';
 import { rememberAccount } from './remade-account';
 import {
   ifStillSignedIn,
@@ -42,6 +42,7 @@ export async function clearSession(ending: Ending): Promise<void> {
 async function removeOwnRecords(ending: Ending): Promise<void> {
   await ownCheckpoint.reset();
   await unfinishedPayment.reset();
+  await checkoutDraft.reset();
   await licenses.removeWhere({});
   await catchReports.removeWhere({});
   const userId = await ownerId.read();

@@ -1,98 +1,101 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import { formatOre } from '@fishing-permits/domain/money';
-import { purchaseFault } from '@fishing-permits/domain/purchase';
+import { formatOre, totalOre } from '@fishing-permits/domain/money';
 import type { Area } from '@fishing-permits/domain/schemas/area';
-import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
-import { swedishDay } from '@fishing-permits/domain/swedish-time';
-import type { ReactNode } from 'react';
+import type { License } from '@fishing-permits/domain/schemas/license';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useDeviceValue } from '@/data/device-value';
+import { lastGuestEmail } from '@/data/guest-orders';
 import { useIsOnline } from '@/data/sync-status';
-import { useProductWords } from '@/features/area/product-words';
+import { checkoutDraft } from '@/data/unfinished-payment';
 import { PaymentSheet } from '@/features/payments/payment-sheet';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { useDescribeError } from '@/i18n/describe-error';
 import { useWords } from '@/i18n/use-words';
 import { serverNow } from '@/platform/clock';
-import { Banner } from '@/ui/banner';
-import { RadioList } from '@/ui/choices';
+import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
-import { useLeaveGuard } from '@/ui/form/use-leave-guard';
+import { useEmailCheck } from '@/ui/form/use-email-check';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
-import { Section } from '@/ui/group';
-import { VStack } from '@/ui/layout';
+import { Columns } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { useNow } from '@/ui/use-now';
-import { checkoutSchema, type CheckoutValues, purchaseOf, startOf } from './checkout-values';
-import { HolderFields } from './holder-fields';
-import { ClosedNotice, SetbackNotice } from './notices';
-import { StartFields } from './start-fields';
+import { checkoutSchema, type CheckoutValues, type Products, purchaseOf } from './checkout-values';
+import { CodeSheet } from './code-sheet';
+import { freshValues, isDrafted, noteInDraft, openingValues, saveDraft, type Visit } from './draft';
+import { EarlierNotice, SetbackNotice } from './notices';
+import { peopleIn } from './people';
+import { PeopleFields } from './people-fields';
 import { Summary } from './summary';
-import { useOffers } from './use-offers';
 import { usePurchase } from './use-purchase';
 
 interface CheckoutFormProps {
   area: Area;
-  /** Those on sale, in the reader's language. */
-  products: [PermitProduct, ...PermitProduct[]];
-  userId: string;
-  defaultValues: CheckoutValues;
+  products: Products;
+  /** Those on this device. */
+  licenses: License[];
+  visit: Visit;
 }
 
-export function CheckoutForm({
-  area,
-  products,
-  userId,
-  defaultValues,
-}: CheckoutFormProps): ReactNode {
+export function CheckoutForm({ area, products, licenses, visit }: CheckoutFormProps): ReactNode {
   const t = useWords('checkout');
-  const words = useProductWords();
   const describeError = useDescribeError();
   const isOnline = useIsOnline();
   const now = useNow();
-  const { start: startPurchase, sheet, setback } = usePurchase(area, userId);
-  const productWith = (id: string): PermitProduct =>
-    products.find((product) => product.id === id) ?? products[0];
+  const emailCheck = useEmailCheck();
+  const [defaultValues] = useState(() => openingValues(visit, products));
 
   const form = useSchemaForm(checkoutSchema, {
     defaultValues,
-    onSubmit(values) {
-      const chosen = productWith(values.productId);
-      const purchase = purchaseOf(chosen, values, serverNow());
-      const fault = purchaseFault(chosen, purchase, serverNow());
-      if (fault) throw new Refusal('invalid_input', fault);
-      return startPurchase(purchase);
+    async onSubmit(cleaned): Promise<void> {
+      let { email } = cleaned;
+      if (email && email !== lastGuestEmail.current()) {
+        email = (await emailCheck.check(email)) ?? undefined;
+        if (!email) return form.setFocus('email');
+        form.setValue('email', email);
+      }
+      return buy({ ...cleaned, email });
     },
   });
-  const { holderName, holderPhone, answer, companions } = form.formState.dirtyFields;
-  useLeaveGuard(
-    form.hasUnsavedChanges &&
-      Boolean(holderName ?? holderPhone ?? answer ?? companions?.some(Boolean)),
-  );
+  useWatch({ control: form.control });
+  const values = form.getValues();
+  const people = peopleIn(values, products, now);
 
-  const [productId, startDate, startHour] = useWatch({
-    control: form.control,
-    name: ['productId', 'startDate', 'startHour'],
+  const typed = JSON.stringify(values);
+  const saved = useRef(typed);
+  useEffect(() => {
+    if (saved.current !== typed) void saveDraft(visit, form.getValues());
+    saved.current = typed;
   });
-  const product = productWith(productId);
-  const start = startOf(product, { startDate, startHour }, now);
-  const offerFor = useOffers(product, now);
-  const { quote } = offerFor(start);
+  const draft = useDeviceValue(checkoutDraft);
 
-  function choose(id: string): void {
-    // A season's start date only stands for the season, and means nothing to another product.
-    if ([product, productWith(id)].some(({ kind }) => kind === 'season')) {
-      form.setValue('startDate', swedishDay(now));
-    }
-    form.setValue('productId', id);
-    form.clearErrors();
+  const { start, open, finish, close, setback, earlier } = usePurchase({
+    area,
+    userId: visit.profile?.userId ?? null,
+    typed: people.map(({ line }) => line),
+    onAlreadyPaid: () => form.reset(freshValues(visit, products)),
+  });
+
+  async function buy(cleaned: CheckoutValues, code?: string): Promise<void> {
+    const purchase = purchaseOf(products, cleaned, serverNow());
+    await saveDraft(visit, form.getValues());
+    await start(purchase, code);
   }
 
-  const isPaused = product.priceOre > 0 && !area.takesPayments;
+  const permits = people.map(({ line, product, quote }) => ({
+    productName: product.name,
+    holderName: line.holderName,
+    period: quote?.period,
+    amountOre: product.priceOre,
+  }));
+  const amountOre = totalOre(permits);
+  const isPaused = amountOre > 0 && !area.takesPayments;
   const pausedNote = isPaused && describeError(new Refusal('payments_paused'));
   const blocker = isOnline ? pausedNote : t('purchaseNeedsConnection');
   const actions = (
     <>
+      {earlier && !open && <EarlierNotice licenses={earlier} hasLink />}
       {setback && <SetbackNotice setback={setback} />}
       {blocker && (
         <Text variant="secondary" centered>
@@ -101,37 +104,67 @@ export function CheckoutForm({
       )}
       <SubmitButton
         form={form}
-        label={product.priceOre > 0 ? t('buy', { amount: formatOre(product.priceOre) }) : t('get')}
+        label={
+          amountOre > 0
+            ? t('buy', { amount: formatOre(amountOre) })
+            : t('get', { count: people.length })
+        }
         disabled={Boolean(blocker)}
-        busy={sheet !== undefined}
+        busy={open !== undefined}
       />
+    </>
+  );
+  const fields = (
+    <>
+      <PeopleFields {...{ form, people, products, licenses, now }} />
+      {!visit.profile && (
+        <FormText
+          form={form}
+          name="email"
+          kind="email"
+          label={t('email')}
+          hint={t('emailHint')}
+          submits
+        />
+      )}
     </>
   );
 
   return (
-    <Screen title={t('title')} subtitle={area.name} backTo={`/areas/${area.id}`} actions={actions}>
+    <Screen
+      title={t('title')}
+      subtitle={area.name}
+      backTo={`/areas/${area.id}`}
+      width="page"
+      actions={actions}
+    >
       <DemoNotice />
-      <VStack gap="lg">
-        <RadioList
-          label={t('permit')}
-          value={product.id}
-          onChange={choose}
-          options={products.map((each) => ({
-            value: each.id,
-            label: each.name,
-            description: words.lengthUnlessNamed(each),
-            detail: words.price(each.priceOre),
-          }))}
+      <Columns main={fields} side={<Summary {...{ area, permits, now }} />} />
+      {emailCheck.question}
+      {draft?.awaitsCode && values.email && isDrafted(draft, values) && (
+        <CodeSheet
+          email={values.email}
+          onCode={(code) => buy(checkoutSchema.cast(values), code)}
+          onClose={() => void noteInDraft({ awaitsCode: false })}
         />
-        {product.condition && <Banner title={t('condition')} message={product.condition} />}
-        <StartFields {...{ form, product, start, offerFor, now }} />
-        {quote && <ClosedNotice product={product} quote={quote} />}
-      </VStack>
-      <Section title={t('holder')}>
-        <HolderFields form={form} product={product} />
-      </Section>
-      <Summary {...{ area, product, quote, now }} />
-      {sheet && <PaymentSheet {...sheet} />}
+      )}
+      {open && (
+        <PaymentSheet
+          payment={open.payment}
+          setup={open.setup}
+          bill={{
+            paymentId: open.payment.paymentId,
+            amountOre: open.amountOre,
+            sellerName: area.orgName,
+            areaName: area.name,
+            permits,
+            notice: earlier && <EarlierNotice licenses={earlier} />,
+          }}
+          onOutcome={finish}
+          onClose={() => close(open.payment, null)}
+          onFailure={() => close(open.payment, 'provider_failed')}
+        />
+      )}
     </Screen>
   );
 }

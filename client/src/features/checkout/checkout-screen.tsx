@@ -1,23 +1,20 @@
 import { localize } from '@fishing-permits/domain/languages';
-import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { useLocalSearchParams } from 'expo-router';
 import TicketX from 'lucide-react-native/icons/ticket-x';
 import type { ReactNode } from 'react';
 import { useArea } from '@/data/catalogue';
-import { useLicense } from '@/data/licenses';
+import { useLicenses } from '@/data/licenses';
 import { useProfile } from '@/data/session';
 import { ReportFirst } from '@/features/catches/report-first';
-import { useUnfinishedPayment } from '@/features/payments/follow-payment';
 import { RequireSignIn } from '@/features/shell/guards';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/use-words';
 import { Screen } from '@/ui/screen';
 import { Empty, Failure, Loading } from '@/ui/states';
-import { useNow } from '@/ui/use-now';
 import { CheckoutForm } from './checkout-form';
 
 function Checkout(): ReactNode {
-  const params = useLocalSearchParams<{
+  const { areaId, productId, fromLicenseId } = useLocalSearchParams<{
     areaId: string;
     productId?: string;
     fromLicenseId?: string;
@@ -25,12 +22,10 @@ function Checkout(): ReactNode {
   const t = useWords('checkout');
   const language = useLanguage();
   const profile = useProfile();
-  const today = swedishDay(useNow());
-  const { area, error, retry } = useArea(params.areaId);
-  const earlier = useLicense(params.fromLicenseId ?? '');
-  const unfinished = useUnfinishedPayment();
+  const { area, error, retry } = useArea(areaId);
+  const licenses = useLicenses();
 
-  if (!area || !profile || earlier === undefined) {
+  if (!area || !licenses) {
     return (
       <Screen title={t('title')}>
         {error ? <Failure error={error} onRetry={retry} /> : <Loading />}
@@ -50,31 +45,24 @@ function Checkout(): ReactNode {
     );
   }
 
-  // A buyer who comes back from the bank finds the form as they left it.
-  const draft = unfinished?.areaId === area.id ? unfinished.purchase : undefined;
-  const productId = params.productId ?? earlier?.productId ?? first.id;
+  const earlier = licenses.find(({ id }) => id === fromLicenseId) ?? null;
   return (
     <ReportFirst area={area}>
       <CheckoutForm
+        key={profile?.userId}
         area={localize(area, language)}
         products={[first, ...others]}
-        userId={profile.userId}
-        defaultValues={{
-          productId,
-          startDate: today,
-          startHour: null,
-          holderName: earlier?.holderName ?? profile.displayName,
-          holderPhone: earlier?.holderPhone ?? null,
-          answer: earlier?.answer ?? null,
-          ...draft,
-          companions: (draft ?? earlier)?.companions ?? [],
-        }}
+        licenses={licenses}
+        visit={{ profile, areaId: area.id, productId, earlier }}
       />
     </ReportFirst>
   );
 }
 
+/** Sign-in adds `guest` to the address, so that the choice outlasts a reload and a bank's redirect. */
 export function CheckoutScreen(): ReactNode {
+  const { guest } = useLocalSearchParams();
+  if (guest) return <Checkout />;
   return (
     <RequireSignIn>
       <Checkout />

@@ -15,13 +15,15 @@ import { DateField } from '@/ui/date-field';
 import { useField } from '@/ui/form/use-field';
 import { VStack } from '@/ui/layout';
 import { Select } from '@/ui/select';
-import type { CheckoutForm } from './checkout-values';
+import { type CheckoutForm, prefixOf } from './checkout-values';
 import type { Offer } from './use-offers';
 
 const HOURS_AFTER_MIDNIGHT = Array.from({ length: 23 }, (_, index) => index + 1);
 
 interface StartFieldsProps {
   form: CheckoutForm;
+  index: number;
+  onStart: (start: Partial<StartChoice>) => void;
   product: PermitProduct;
   start: StartChoice;
   offerFor: (start: StartChoice) => Offer;
@@ -41,9 +43,10 @@ function seasonsOnSale(product: PermitProduct, now: Date): (Period & { startDate
   return seasons;
 }
 
-function HourField({ form, start, now }: StartFieldsProps): ReactNode {
+function HourField({ form, index, start, onStart, now }: StartFieldsProps): ReactNode {
   const t = useWords('checkout');
-  const { onChange, error } = useField({ form, name: 'startHour' });
+  const { error } = useField({ form, name: `${prefixOf(index)}startHour` });
+  const onChange = (startHour: number | null): void => onStart({ startHour });
   const hours = HOURS_AFTER_MIDNIGHT.filter((hour) => swedishInstant(start.startDate, hour) > now);
   const options = [
     { value: null, label: start.startDate === swedishDay(now) ? t('atOnce') : '00:00' },
@@ -55,10 +58,11 @@ function HourField({ form, start, now }: StartFieldsProps): ReactNode {
 }
 
 export function StartFields(props: StartFieldsProps): ReactNode {
-  const { form, product, start, offerFor, now } = props;
+  const { form, index, product, start, onStart, offerFor, now } = props;
   const t = useWords('checkout');
   const periodWords = usePeriodWords();
-  const { onChange, error } = useField({ form, name: 'startDate' });
+  const { error } = useField({ form, name: `${prefixOf(index)}startDate` });
+  const onChange = (startDate: string): void => onStart({ startDate });
 
   const { quote, permitsLeft } = offerFor(start);
   const soldOut = permitsLeft === 0 ? t('soldOutHere') : undefined;

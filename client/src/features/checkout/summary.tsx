@@ -1,9 +1,8 @@
-import type { Quote } from '@fishing-permits/domain/purchase';
+import { totalOre } from '@fishing-permits/domain/money';
 import type { Area } from '@fishing-permits/domain/schemas/area';
-import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import { type ReactNode, useState } from 'react';
 import { useProductWords } from '@/features/area/product-words';
-import { usePeriodWords } from '@/i18n/period-words';
+import { type BilledPermit, PermitRows } from '@/features/payments/permit-rows';
 import { useWords } from '@/i18n/use-words';
 import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
@@ -12,36 +11,30 @@ import { Text } from '@/ui/text';
 
 interface SummaryProps {
   area: Area;
-  product: PermitProduct;
-  quote: Quote | null;
+  permits: BilledPermit[];
   now: Date;
 }
 
 /** What the buyer gets and agrees to, before paying. */
-export function Summary({ area, product, quote, now }: SummaryProps): ReactNode {
+export function Summary({ area, permits, now }: SummaryProps): ReactNode {
   const t = useWords('checkout');
-  const periodWords = usePeriodWords();
   const words = useProductWords();
   const [showsRules, setShowsRules] = useState(false);
+  const startsAtOnce = permits.some(({ period }) => period && new Date(period.validFrom) <= now);
+  const terms = t('terms', { seller: area.orgName });
 
   return (
     <>
-      <Group title={t('summary')} footer={t('terms', { seller: area.orgName })}>
-        {quote && (
-          <>
-            <Row
-              title={t('starts')}
-              subtitle={new Date(quote.period.validFrom) <= now ? t('atPayment') : undefined}
-              value={periodWords(quote.period).from}
-            />
-            <Row title={t('ends')} value={periodWords(quote.period).to} />
-          </>
-        )}
+      <Group
+        title={t('summary', { count: permits.length })}
+        footer={startsAtOnce ? `${t('atPayment')} ${terms}` : terms}
+      >
+        <PermitRows permits={permits} />
         <Row
           title={t('total')}
           trailing={
             <Text variant="headline" tabular>
-              {words.price(product.priceOre)}
+              {words.price(totalOre(permits))}
             </Text>
           }
         />

@@ -1,106 +1,155 @@
-import { createCheckout, type PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
+import type { PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
 import {
   cancelPayment,
   confirmPayment,
   type PaymentOutcome,
 } from '@fishing-permits/domain/api/payments';
-import { type ErrorCode, Refusal } from '@fishing-permits/domain/api/refusal';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { foldText } from '@fishing-permits/domain/fold-text';
 import type { Area } from '@fishing-permits/domain/schemas/area';
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
+import type { License } from '@fishing-permits/domain/schemas/license';
+import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { randomUUID } from 'expo-crypto';
 import { router, useNavigation } from 'expo-router';
-import { type ComponentProps, useRef, useState } from 'react';
-import { api } from '@/data/api';
-import { refreshArea } from '@/data/catalogue';
-import type { UnfinishedPayment } from '@/data/unfinished-payment';
-import type { Bill } from '@/features/payments/payment-frame';
-import type { PaymentSheet } from '@/features/payments/payment-sheet';
-import { askAbout, beginPayment, useUnfinishedPayment } from '@/features/payments/follow-payment';
-
-type Purchase = UnfinishedPayment['purchase'];
+import { useEffect, useEffectEvent, useState } from 'react';
+import { rememberOrder } from '@/data/guest-orders';
+import type { Line, Purchase, UnfinishedPayment } from '@/data/unfinished-payment';
+import {
+  askAbout,
+  beginPayment,
+  isLeftOver,
+  pageOf,
+  useUnfinishedPayment,
+  watchPayment,
+} from '@/features/payments/follow-payment';
+import { useWords } from '@/i18n/use-words';
+import { serverNow } from '@/platform/clock';
+import { useToast } from '@/ui/toast';
+import { linesIn } from './checkout-values';
+import { noteInDraft } from './draft';
+import { useCreateCheckout } from './use-create-checkout';
 
 /** What stands between the buyer and a permit, after the form itself was accepted. */
 export type Setback = DeclineReason | 'provider_failed' | 'unfinished';
 
-interface PurchaseFlow {
-  start: (purchase: Purchase) => Promise<void>;
-  /** Set while the payment sheet is open. */
-  sheet: ComponentProps<typeof PaymentSheet> | undefined;
-  setback: Setback | undefined;
+interface OpenPayment {
+  payment: UnfinishedPayment;
+  amountOre: number;
+  setup: PaymentSheetSetup;
 }
 
-/** These mean that the area on screen is out of date. */
-const STALE: ErrorCode[] = ['price_changed', 'terms_changed', 'not_on_sale', 'payments_paused'];
+interface PurchaseOptions {
+  area: Area;
+  userId: string | null;
+  /** What the form would buy now. */
+  typed: Wish[];
+  /** The form holds a purchase that turns out to be paid for. */
+  onAlreadyPaid: () => void;
+}
 
-export function usePurchase(area: Area, userId: string): PurchaseFlow {
+interface PurchaseFlow {
+  /** Save the draft first. A guest's `code` confirms their address. */
+  start: (purchase: Purchase, code?: string) => Promise<void>;
+  /** Set while the payment sheet is open. */
+  open: OpenPayment | undefined;
+  finish: (outcome: PaymentOutcome) => void;
+  close: (payment: UnfinishedPayment, why: Setback | null) => void;
+  setback: Setback | undefined;
+  /** What an earlier payment bought, when the buyer never saw it confirmed. */
+  earlier: License[] | undefined;
+}
+
+type Wish = Pick<Line, 'productId' | 'startDate' | 'holderName'>;
+
+/** How much of what is wanted the payment was for. A start that has passed has moved to today. */
+function shareOf(wanted: Wish[], { purchase }: UnfinishedPayment): 'all' | 'some' | 'none' {
+  const today = swedishDay(serverNow());
+  const keyOf = ({ productId, startDate, holderName }: Wish): string =>
+    [productId, startDate < today ? today : startDate, foldText(holderName)].join();
+  const paidFor = new Set(linesIn<Line>(purchase).map(keyOf));
+  const { length } = wanted.filter((line) => paidFor.has(keyOf(line)));
+  if (length === 0) return 'none';
+  return length === wanted.length ? 'all' : 'some';
+}
+
+export function boughtFor(licenses: License[]): { names: string; area: string } {
+  const names = licenses.map(({ holderName }) => holderName).join(', ');
+  return { names, area: licenses[0]?.snapshot.area.name ?? '' };
+}
+
+export function usePurchase({ area, userId, typed, onAlreadyPaid }: PurchaseOptions): PurchaseFlow {
+  const t = useWords('checkout');
+  const toast = useToast();
   const navigation = useNavigation();
   const unfinished = useUnfinishedPayment();
-  const [open, setOpen] = useState<{ bill: Bill; setup: PaymentSheetSetup }>();
-  const [setback, setSetback] = useState<Setback | null>();
-  // A sync may change the price under the buyer's thumb. They are held to what they first saw.
-  const seen = useRef(area);
+  // The payment that was under way when this screen opened, until the buyer starts another.
+  const [inherited, setInherited] = useState(unfinished);
+  const [open, setOpen] = useState<OpenPayment>();
+  const [earlier, setEarlier] = useState<License[]>();
+  const [setback, setSetback] = useState<Setback | null>(
+    unfinished?.areaId === area.id ? (unfinished.reason ?? 'unfinished') : null,
+  );
+  const create = useCreateCheckout(area);
 
-  function finish({ license, reason }: PaymentOutcome): void {
+  function finish({ licenses, reason }: PaymentOutcome): void {
     setOpen(undefined);
     if (reason) setSetback(reason);
-    if (license && navigation.isFocused()) router.replace(`/licenses/${license.id}`);
+    if (licenses && navigation.isFocused()) router.replace(pageOf(licenses));
   }
 
-  async function create(purchase: Purchase): ReturnType<typeof api<typeof createCheckout>> {
-    const product = [...seen.current.products, ...area.products].find(
-      ({ id }) => id === purchase.productId,
-    );
-    const expected = {
-      expectedPriceOre: product?.priceOre,
-      expectedSnapshotId: product?.snapshotId,
-    };
-    try {
-      return await api(createCheckout, {
-        body: { ...purchase, ...expected, requestId: randomUUID() },
-      });
-    } catch (error) {
-      if (error instanceof Refusal && STALE.includes(error.code)) {
-        seen.current = await refreshArea(area.id).catch(() => seen.current);
-      }
-      throw error;
-    }
-  }
+  const onInherited = useEffectEvent((payment: UnfinishedPayment, outcome: PaymentOutcome) => {
+    const isInForm = shareOf(typed, payment) === 'all';
+    // Only a reload or a bank's redirect lands here with nothing behind. Anyone else came to buy.
+    const isReturning = isInForm && isLeftOver(payment) && !navigation.canGoBack();
+    if (outcome.licenses && isReturning) return finish(outcome);
+    setSetback(isInForm ? (outcome.reason ?? null) : null);
+    setEarlier(outcome.licenses);
+    if (outcome.licenses && isInForm) onAlreadyPaid();
+    return undefined;
+  });
+  useEffect(() => {
+    if (!inherited) return undefined;
+    return watchPayment(inherited, { onOutcome: (outcome) => onInherited(inherited, outcome) });
+  }, [inherited]);
 
-  async function start(purchase: Purchase): Promise<void> {
+  async function start(purchase: Purchase, code?: string): Promise<void> {
     setSetback(null);
-    // The last payment is closed before another opens, so that two can never both be charged.
-    if (unfinished) {
-      const last = await askAbout(cancelPayment, unfinished.paymentId);
-      if (last.status === 'pending') throw new Refusal('payment_in_progress');
-      if (last.license) return finish(last);
+    setInherited(null);
+    // The last payment is closed before another opens, so that nothing is paid for twice.
+    const last = unfinished && (await askAbout(cancelPayment, unfinished));
+    const repeated = unfinished ? shareOf(linesIn<Line>(purchase), unfinished) : 'none';
+    if (last?.status === 'pending' && repeated !== 'none') throw new Refusal('payment_in_progress');
+    if (last?.licenses) {
+      if (repeated === 'all') return finish(last);
+      setEarlier(last.licenses);
+      // The form now warns of those who are covered, and the buyer decides.
+      if (repeated === 'some') return undefined;
     }
-    const { paymentId, amountOre, sheet } = await create(purchase);
-    await beginPayment({ paymentId, userId, areaId: area.id, purchase });
-    if (!sheet) return finish(await askAbout(confirmPayment, paymentId));
-    setOpen({ bill: { paymentId, amountOre, sellerName: area.orgName }, setup: sheet });
+
+    const checkout = await create(purchase, code);
+    if (!checkout) return undefined;
+    const { orderId, orderToken, paymentId, amountOre, sheet } = checkout;
+    if (orderToken) await rememberOrder({ orderId, orderToken, email: purchase.email ?? null });
+    const payment = { paymentId, orderId, userId, areaId: area.id, purchase };
+    await beginPayment(payment);
+    await noteInDraft({ paymentId, requestId: randomUUID(), awaitsCode: false });
+    if (sheet) return setOpen({ payment, amountOre, setup: sheet });
+    if (last?.licenses) toast(t('earlierPaid', boughtFor(last.licenses)));
+    return finish(await askAbout(confirmPayment, payment));
   }
 
-  function close(paymentId: string, why: Setback | null): void {
+  function close(payment: UnfinishedPayment, why: Setback | null): void {
     setOpen(undefined);
     setSetback(why);
-    askAbout(cancelPayment, paymentId).then(
+    askAbout(cancelPayment, payment).then(
       (outcome) =>
-        outcome.license
+        outcome.licenses
           ? finish(outcome)
           : outcome.status === 'pending' && setSetback('unfinished'),
       () => setSetback(why ?? 'unfinished'),
     );
   }
 
-  const leftOver = unfinished?.areaId === area.id ? (unfinished.reason ?? 'unfinished') : undefined;
-  return {
-    start,
-    setback: setback === undefined ? leftOver : (setback ?? undefined),
-    sheet: open && {
-      ...open,
-      onOutcome: finish,
-      onClose: () => close(open.bill.paymentId, null),
-      onFailure: () => close(open.bill.paymentId, 'provider_failed'),
-    },
-  };
+  return { start, open, finish, close, setback: setback ?? undefined, earlier };
 }

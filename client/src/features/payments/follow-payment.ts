@@ -4,11 +4,16 @@ import {
   type PaymentOutcome,
 } from '@fishing-permits/domain/api/payments';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
-import { api } from '@/data/api';
+import type { License } from '@fishing-permits/domain/schemas/license';
 import { useDeviceValue } from '@/data/device-value';
+import { apiForOrder } from '@/data/guest-orders';
 import { storeLicense } from '@/data/licenses';
 import { useProfile } from '@/data/session';
-import { type UnfinishedPayment, unfinishedPayment } from '@/data/unfinished-payment';
+import {
+  checkoutDraft,
+  type UnfinishedPayment,
+  unfinishedPayment,
+} from '@/data/unfinished-payment';
 
 let lastBegunId: string | undefined;
 
@@ -20,9 +25,15 @@ export async function beginPayment(payment: UnfinishedPayment): Promise<void> {
 /** Begun before the app last started, so that no Checkout is following it. */
 export const isLeftOver = ({ paymentId }: UnfinishedPayment): boolean => paymentId !== lastBegunId;
 
+/** A guest's belongs to the device, whoever is signed in. */
 export function useUnfinishedPayment(): UnfinishedPayment | null {
   const payment = useDeviceValue(unfinishedPayment);
-  return useProfile()?.userId === payment?.userId ? payment : null;
+  return [null, useProfile()?.userId].includes(payment?.userId) ? payment : null;
+}
+
+/** Where a buyer sees what they bought. */
+export function pageOf([first, ...others]: License[]): string {
+  return others.length > 0 ? `/orders/${first?.orderId}` : `/licenses/${first?.id}`;
 }
 
 /** After any other decline the payment can still be paid. */
@@ -34,18 +45,23 @@ const FINAL_REASONS: PaymentOutcome['reason'][] = [
 ];
 const LAPSED: PaymentOutcome = { status: 'declined', reason: 'lapsed' };
 
-/** Confirms or cancels, keeps the license if there is one, and forgets a payment that is over. */
+/** Confirms or cancels, keeps the licenses if there are any, and forgets a payment that is over. */
 export async function askAbout(
   endpoint: typeof confirmPayment | typeof cancelPayment,
-  paymentId: string,
+  { paymentId, orderId = '', userId }: UnfinishedPayment,
 ): Promise<PaymentOutcome> {
-  const outcome = await api(endpoint, { body: { paymentId } }).catch((error: unknown) => {
-    if (error instanceof Refusal && error.code === 'not_found') return LAPSED;
+  const call = apiForOrder(orderId);
+  const outcome = await call(endpoint, { body: { paymentId } }).catch((error: unknown) => {
+    const code = error instanceof Refusal && error.code;
+    // A guest's token ends with its order.
+    if (code === 'not_found' || (code === 'unauthenticated' && !userId)) return LAPSED;
     throw error;
   });
-  const { license, reason } = outcome;
-  if (license) await storeLicense(license);
-  const isOver = license !== undefined || FINAL_REASONS.includes(reason);
+  const { licenses, reason } = outcome;
+  for (const license of licenses ?? []) await storeLicense(license);
+  if (licenses)
+    await checkoutDraft.update((draft) => (draft?.paymentId === paymentId ? null : draft));
+  const isOver = licenses !== undefined || FINAL_REASONS.includes(reason);
   await unfinishedPayment.update((payment) => {
     if (payment?.paymentId !== paymentId) return payment;
     return isOver ? null : { ...payment, reason };
@@ -63,12 +79,15 @@ interface Watcher {
 }
 
 /** Asks until the payment is paid or declined. Gives a function that stops asking. */
-export function watchPayment(paymentId: string, { onOutcome, onWaiting }: Watcher): () => void {
+export function watchPayment(
+  payment: UnfinishedPayment,
+  { onOutcome, onWaiting }: Watcher,
+): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   async function ask(pauseMs: number): Promise<void> {
-    const { outcome, error } = await askAbout(confirmPayment, paymentId).then(
+    const { outcome, error } = await askAbout(confirmPayment, payment).then(
       (answer) => ({ outcome: answer, error: undefined }),
       (cause: unknown) => ({ outcome: undefined, error: cause }),
     );

@@ -2,14 +2,20 @@ import type { PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
 import { formatOre } from '@fishing-permits/domain/money';
 import type { ReactNode } from 'react';
 import { useWords } from '@/i18n/use-words';
+import { Group } from '@/ui/group';
 import { VStack } from '@/ui/layout';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
+import { type BilledPermit, PermitRows } from './permit-rows';
 
 export interface Bill {
   paymentId: string;
   amountOre: number;
   sellerName: string;
+  areaName: string;
+  permits: BilledPermit[];
+  /** What the buyer should know before paying. */
+  notice?: ReactNode;
 }
 
 export interface MethodProps {
@@ -25,7 +31,7 @@ interface PaymentFrameProps extends Pick<MethodProps, 'bill' | 'onClose'> {
   children: ReactNode;
 }
 
-/** The sheet with the total and who gets it, whichever provider's fields it holds. */
+/** The sheet with the total, who gets it and for what, whichever provider's fields it holds. */
 export function PaymentFrame({ bill, children, ...sheet }: PaymentFrameProps): ReactNode {
   const t = useWords('payments');
   return (
@@ -35,9 +41,13 @@ export function PaymentFrame({ bill, children, ...sheet }: PaymentFrameProps): R
           {formatOre(bill.amountOre)}
         </Text>
         <Text variant="secondary" centered>
-          {t('paidTo', { seller: bill.sellerName })}
+          {bill.areaName} · {t('paidTo', { seller: bill.sellerName })}
         </Text>
       </VStack>
+      {bill.notice}
+      <Group>
+        <PermitRows permits={bill.permits} />
+      </Group>
       {children}
     </Sheet>
   );

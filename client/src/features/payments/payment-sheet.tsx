@@ -1,6 +1,7 @@
 import type { PaymentSheetSetup } from '@fishing-permits/domain/api/checkout';
 import type { PaymentOutcome } from '@fishing-permits/domain/api/payments';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import type { UnfinishedPayment } from '@/data/unfinished-payment';
 import { useWords } from '@/i18n/use-words';
 import { ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -12,6 +13,7 @@ import { TestPaymentSheet } from './test-payment-sheet';
 import { watchPayment } from './follow-payment';
 
 interface PaymentSheetProps {
+  payment: UnfinishedPayment;
   bill: Bill;
   setup: PaymentSheetSetup;
   /** The server has called the payment paid or declined. */
@@ -20,13 +22,13 @@ interface PaymentSheetProps {
   onFailure: () => void;
 }
 
-function Confirming({ bill, onClose, ...props }: PaymentSheetProps): ReactNode {
+function Confirming({ payment, bill, onClose, ...props }: PaymentSheetProps): ReactNode {
   const t = useWords('payments');
   const [wait, setWait] = useState<{ error: unknown }>();
   const onOutcome = useEffectEvent(props.onOutcome);
   useEffect(
-    () => watchPayment(bill.paymentId, { onOutcome, onWaiting: (error) => setWait({ error }) }),
-    [bill.paymentId],
+    () => watchPayment(payment, { onOutcome, onWaiting: (error) => setWait({ error }) }),
+    [payment],
   );
   const actions = wait && <Button label={t('cancel')} variant="plain" onPress={onClose} />;
   return (

@@ -2,7 +2,7 @@ import { formatOre } from '@fishing-permits/domain/money';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/use-words';
-import type { StripeFields } from '@/platform/payment.types';
+import type { Attempt, StripeFields } from '@/platform/payment.types';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Loading } from '@/ui/states';
@@ -24,22 +24,22 @@ function FramedFields({
 }: StripeFields & Props & { payLabel: string }): ReactNode {
   const [isPaying, setIsPaying] = useState(false);
   const [problem, setProblem] = useState<string>();
-  const pay = (): void => {
+  const pay = (attempt: Attempt): void => {
     setIsPaying(true);
-    void submit()
+    void attempt()
       .then(setProblem, onFailure)
       .finally(() => setIsPaying(false));
   };
   const actions = (
     <>
       {problem !== undefined && !isPaying && <Banner tone="danger" message={problem} />}
-      <Button label={payLabel} disabled={!isReady} busy={isPaying} onPress={pay} />
+      <Button label={payLabel} disabled={!isReady} busy={isPaying} onPress={() => pay(submit)} />
     </>
   );
   return (
     <PaymentFrame bill={frame.bill} onClose={frame.onClose} actions={actions}>
       {!isReady && <Loading />}
-      {fields}
+      {fields(pay)}
     </PaymentFrame>
   );
 }
@@ -52,6 +52,7 @@ export function StripePaymentSheet(props: Props): ReactNode {
   const look = { language: useLanguage(), scheme: useScheme(), accentColor: useColors().accent };
   const words = {
     sellerName: bill.sellerName,
+    amountOre: bill.amountOre,
     payLabel,
     notApproved: t('notApproved'),
     swishNotice: (

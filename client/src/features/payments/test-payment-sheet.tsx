@@ -3,8 +3,10 @@ import { formatOre } from '@fishing-permits/domain/money';
 import { TEST_CARDS } from '@fishing-permits/domain/test-cards';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
+import { useServerChange } from '@/data/api-query';
 import { useWords } from '@/i18n/use-words';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -13,6 +15,7 @@ import { Field } from '@/ui/field';
 import { FormText } from '@/ui/form/form-text';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { useSchemaForm } from '@/ui/form/use-schema-form';
+import { HStack, VStack } from '@/ui/layout';
 import { SegmentedControl } from '@/ui/segmented-control';
 import { Text } from '@/ui/text';
 import { type MethodProps, PaymentFrame } from './payment-frame';
@@ -63,6 +66,31 @@ function Approval({
   );
 }
 
+/** Stands in for the wallets' buttons. A wallet hands over a card, so these give the approved one. */
+function Wallets({ bill: { paymentId }, onSubmitted }: MethodProps): ReactNode {
+  const paying = useServerChange(() =>
+    api(testPayment, { body: { paymentId, cardNumber: TEST_CARDS.approved } }).then(onSubmitted),
+  );
+  return (
+    <>
+      <HStack>
+        {['Apple Pay', 'Google Pay'].map((wallet) => (
+          <VStack key={wallet} grow>
+            <Button
+              variant="tinted"
+              icon={Wallet}
+              label={wallet}
+              disabled={paying.isPending}
+              onPress={() => paying.mutate(undefined)}
+            />
+          </VStack>
+        ))}
+      </HStack>
+      <ErrorBanner error={paying.error} />
+    </>
+  );
+}
+
 /** The local provider's sheet, which takes test cards only. */
 export function TestPaymentSheet(props: MethodProps): ReactNode {
   const { bill, setup, onSubmitted, onClose } = props;
@@ -93,6 +121,7 @@ export function TestPaymentSheet(props: MethodProps): ReactNode {
 
   return (
     <PaymentFrame {...{ bill, onClose, actions }}>
+      <Wallets {...props} />
       {setup.offersSwish && (
         <SegmentedControl
           label={t('method')}
@@ -114,6 +143,7 @@ export function TestPaymentSheet(props: MethodProps): ReactNode {
             label={t('cardNumber')}
             hint={t('demo')}
             messages={{ cardNumber: t('cardNumberRule'), required: t('cardNumberRule') }}
+            autoFocus
             submits
           />
           <Field label={t('testCards')}>

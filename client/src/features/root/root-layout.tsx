@@ -3,8 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { lazy, type ReactNode, useEffect, useState } from 'react';
 import { DataProvider } from '@/data/data-provider';
+import { useDeviceValue } from '@/data/device-value';
 import { useProfile } from '@/data/session';
 import { useIsOnline } from '@/data/sync-status';
+import { unfinishedPayment } from '@/data/unfinished-payment';
 import { useLoadedLanguage } from '@/i18n/language';
 import { keepPageOffline } from '@/platform/page';
 import { Afterwards } from '@/ui/afterwards';
@@ -28,12 +30,13 @@ const NOTICE = (
 // The app works without them, so a script that fails to load must not take it down.
 const Chores = lazy(() => import('./chores').catch(() => ({ default: () => null })));
 
-/** A guest's first page need not load the chores. They keep running after a sign-out, to tidy up. */
-function ChoresOnceSignedIn(): ReactNode {
-  const isSignedIn = useProfile() !== null;
-  const [hasSignedIn, setHasSignedIn] = useState(isSignedIn);
-  if (isSignedIn && !hasSignedIn) setHasSignedIn(true);
-  return <Afterwards>{hasSignedIn && <Chores />}</Afterwards>;
+/** A visitor's first page need not load the chores. They keep running after a sign-out, to tidy up. */
+function ChoresOnceNeeded(): ReactNode {
+  const isPaying = useDeviceValue(unfinishedPayment) !== null;
+  const isNeeded = useProfile() !== null || isPaying;
+  const [wasNeeded, setWasNeeded] = useState(isNeeded);
+  if (isNeeded && !wasNeeded) setWasNeeded(true);
+  return <Afterwards>{wasNeeded && <Chores />}</Afterwards>;
 }
 
 const STACK = <Stack screenOptions={{ headerShown: false }} />;
@@ -56,7 +59,7 @@ export function RootLayout(): ReactNode {
       <DataProvider>
         {language && (
           <ToastProvider>
-            <ChoresOnceSignedIn />
+            <ChoresOnceNeeded />
             <ConfirmProvider>
               <ScreenNotice value={NOTICE}>
                 <Screens />
