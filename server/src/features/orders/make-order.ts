@@ -1,7 +1,7 @@
 /** The only way that an order and its licenses come to be, whatever the channel. */
 import { randomUUID } from 'node:crypto';
 import type { LicenseSigner } from '@fishing-permits/domain/qr-code';
-import type { Insertable } from 'kysely';
+import { type Insertable, type Selectable, sql } from 'kysely';
 import type { Trx } from '../../db/database.ts';
 import type { Tables } from '../../db/tables.ts';
 import { insertLicenses, type LicenseRow, type NewLicense } from '../licenses/write-license.ts';
@@ -12,10 +12,10 @@ export type NewLine = Omit<
   'orderId' | 'line' | 'orgId' | 'userId' | 'paymentRef' | 'status' | 'createdAt'
 >;
 
-type NewPayment = Omit<
-  Insertable<Tables['payments']>,
-  'orderId' | 'orgId' | 'status' | 'createdAt'
-> & { id: string };
+type NewPayment = Pick<
+  Selectable<Tables['payments']>,
+  'id' | 'amountOre' | 'vatRate' | 'account' | 'providerRef'
+>;
 
 export interface NewOrder extends Pick<
   Insertable<Tables['orders']>,
@@ -47,7 +47,7 @@ export async function makeOrder(
 ): Promise<LicenseRow[]> {
   const { orgId, createdAt } = order;
   const userId = buyer?.userId ?? null;
-  const made = await trx
+  const insertOrder = trx
     .insertInto('orders')
     .values({
       ...order,
@@ -60,17 +60,22 @@ export async function makeOrder(
       networkDigest: buyer?.networkDigest,
     })
     .onConflict((row) => row.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (!made) return [];
-
-  const shared = { orderId, orgId, createdAt };
-  if (payment) {
-    await trx
-      .insertInto('payments')
-      .values({ ...payment, ...shared, status: 'open' })
-      .execute();
-  }
-  if (lines.length === 0) return [];
-  return addLines(trx, signer, { ...shared, userId, paymentRef: payment?.id }, lines);
+    .returning('id');
+  // A payment goes in with its order, which saves a purchase a round trip.
+  const made = await (payment
+    ? sql`with made as (${insertOrder})
+        insert into payments (id, order_id, org_id, amount_ore, vat_rate, account, provider_ref, status, created_at)
+        select ${payment.id}, id, ${orgId}, ${payment.amountOre}, ${payment.vatRate}, ${payment.account},
+          ${payment.providerRef}, 'open', ${createdAt}
+        from made returning id`
+        .execute(trx)
+        .then(({ rows }) => rows)
+    : insertOrder.execute());
+  if (made.length === 0) return [];
+  return addLines(
+    trx,
+    signer,
+    { orderId, orgId, createdAt, userId, paymentRef: payment?.id },
+    lines,
+  );
 }
