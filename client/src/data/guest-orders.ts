@@ -7,7 +7,13 @@ import type { License } from '@fishing-permits/domain/schemas/license';
 import { serverNow } from '@/platform/clock';
 import { askToKeepStorage } from '@/platform/storage';
 import { readToken, withSessionLock } from './account/session-state';
-import { forgetOrder, lastGuestEmail, readOrderToken, writeOrderToken } from './guest/order-state';
+import {
+  forgetOrder,
+  forgetTyped,
+  lastGuestEmail,
+  readOrderToken,
+  writeOrderToken,
+} from './guest/order-state';
 import { apiAs, send } from './http/send';
 import { storeLicense } from './licenses';
 import { guestOrders, UNSYNCED } from './store/tables';
@@ -45,13 +51,14 @@ export async function openMailedOrder(orderToken: string): Promise<License[]> {
   return licenses;
 }
 
-/** Call it once the server has erased the address. Orders that came by a link go at the next sync. */
-export async function forgetOrdersOf(email: string): Promise<void> {
+/** Takes an address's orders off the device, or every order if no address is given. */
+export async function forgetGuest(email?: string): Promise<void> {
   await withSessionLock(async () => {
     for (const order of await guestOrders.find())
-      if (order.value.email === email) await forgetOrder(order);
+      if (!email || order.value.email === email) await forgetOrder(order);
   });
-  await lastGuestEmail.update((last) => (last === email ? null : last));
+  await forgetTyped(email);
+  // An order that came by a link has no address here, and goes once the server says that it is erased.
   requestSync();
 }
 

@@ -17,6 +17,7 @@ export function watchLicenses(): Observable<License[]> {
 }
 
 export const useLicenses = liveHook(watchLicenses);
+export const useAccountLicenses = liveHook(() => licenses.watch().pipe(map(valuesOf)));
 
 /** Undefined while the store is read, and null if the device lacks it. */
 export function useLicense(id: string): License | null | undefined {

@@ -33,6 +33,13 @@ export async function forgetOrder({ id }: GuestOrder): Promise<void> {
   await writeOrderToken(id, null);
 }
 
+/** Removes what a guest has typed at Checkout with this address, or with any if none is given. */
+export async function forgetTyped(email?: string | null): Promise<void> {
+  const isTheirs = (typed?: string | null): boolean =>
+    Boolean(typed) && (email === undefined || typed === email);
+  await lastGuestEmail.update((last) => (isTheirs(last) ? null : last));
+}
+
 /**
  * Obeys the server's refusal of a token. The permits go only if the order was erased. One that a
  * restore lost keeps its token too, which works again once the order has been repaired.
@@ -42,7 +49,7 @@ export function endOrderAccess(token: string, reason: string | undefined): Promi
     for (const order of await guestOrders.find()) {
       if ((await readOrderToken(order.id)) !== token || reason === 'order_missing') continue;
       if (reason !== 'order_ended') return writeOrderToken(order.id, null);
-      await lastGuestEmail.update((email) => (email === order.value.email ? null : email));
+      await forgetTyped(order.value.email);
       await forgetOrder(order);
     }
   });

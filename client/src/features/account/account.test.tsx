@@ -7,6 +7,8 @@ import { fakeApi, goOffline, seedDevice, server } from '@test/device';
 import { renderScreens } from '@test/render';
 import { IDS, sampleLicense, sampleMember, sampleProfile, sampleReport } from '@test/samples';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { lastGuestEmail, rememberOrder } from '@/data/guest-orders';
+import { storeLicense } from '@/data/licenses';
 import { queueWrite } from '@/data/outbox';
 import { AccountScreen } from './account-screen';
 import { DeleteAccountScreen } from './delete-account-screen';
@@ -107,4 +109,20 @@ test('acceptance check 12: deletion needs the typed word, and a failure keeps th
   await press('Delete account');
   expect(await screen.findByText('Create an account')).toBeVisible();
   expect(screen.queryByText('Remove licenses from this device')).toBeNull();
+});
+
+test('signing out leaves a guest’s permit, which can then be removed after a question', async () => {
+  await seedDevice({ signedInAs: sampleProfile() });
+  const license = sampleLicense({ userId: null });
+  await act(async () => {
+    await rememberOrder({ orderId: license.orderId, orderToken: 'token', email: 'a@example.com' });
+    await storeLicense(license);
+  });
+  await open();
+  await press('Sign out');
+  await press('Remove licenses from this device');
+  expect(await screen.findByText(/bought without an account leave this device/)).toBeVisible();
+  await fireEvent.press(screen.getAllByText('Remove licenses from this device').at(-1)!);
+  await waitFor(() => expect(screen.queryByText('Remove licenses from this device')).toBeNull());
+  await waitFor(() => expect(lastGuestEmail.current()).toBeNull());
 });

@@ -6,8 +6,11 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { api } from '@/data/api';
 import { useServerChange } from '@/data/api-query';
+import { forgetGuest } from '@/data/guest-orders';
+import { useAccountLicenses } from '@/data/licenses';
 import { useUnsentCount } from '@/data/outbox';
 import { forgetAccount, useProfile } from '@/data/session';
+import { GuestRows } from '@/features/guests/guest-rows';
 import { useWords } from '@/i18n/use-words';
 import { Banner, ErrorBanner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -32,7 +35,10 @@ export function DeleteAccountScreen(): ReactNode {
       {profile ? (
         <Confirmation profile={profile} />
       ) : (
-        <Button label={t('signInToDelete')} href="/sign-in?next=/delete-account" />
+        <>
+          <Button label={t('signInToDelete')} href="/sign-in?next=/delete-account" />
+          <GuestRows />
+        </>
       )}
     </Screen>
   );
@@ -41,13 +47,14 @@ export function DeleteAccountScreen(): ReactNode {
 function Confirmation({ profile }: { profile: Profile }): ReactNode {
   const t = useWords('account');
   const toast = useToast();
-  const unexpiredCount = useUnexpiredCount();
+  const unexpiredCount = useUnexpiredCount(useAccountLicenses());
   const unsentCount = useUnsentCount() ?? 0;
   const [typed, setTyped] = useState('');
   const word = t('word');
   const deletion = useServerChange(async () => {
     await api(deleteAccount);
     await forgetAccount();
+    await forgetGuest(profile.email);
     toast(t('deleted'));
     router.dismissTo('/account');
   });

@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useServerChange } from '@/data/api-query';
+import { forgetGuest } from '@/data/guest-orders';
 import { useLicenses } from '@/data/licenses';
 import { useUnsentCount } from '@/data/outbox';
 import { signOut } from '@/data/session';
@@ -12,12 +13,13 @@ import { Group } from '@/ui/group';
 import { Row } from '@/ui/row';
 import { useUnexpiredCount } from './use-unexpired-count';
 
-/** Someone whose session the server has ended can still take their licenses off the device. */
+/** Signing out leaves a guest's licenses. With nobody signed in, all can be taken off the device. */
 export function Leaving({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
   const t = useWords('account');
   const confirm = useConfirm();
-  const hasLicenses = Boolean(useLicenses()?.length);
-  const unexpiredCount = useUnexpiredCount();
+  const licenses = useLicenses() ?? [];
+  const unexpiredCount = useUnexpiredCount(licenses.filter(({ userId }) => userId));
+  const removesGuests = !isSignedIn && licenses.some(({ userId }) => !userId);
   const unsentCount = useUnsentCount() ?? 0;
   const label = t(isSignedIn ? 'signOut' : 'removeLicenses');
 
@@ -25,14 +27,16 @@ export function Leaving({ isSignedIn }: { isSignedIn: boolean }): ReactNode {
     const message = [
       unsentCount > 0 && t('unsent', { count: unsentCount }),
       unexpiredCount > 0 && t('licensesLeave'),
+      removesGuests && t('guestLicensesLeave'),
     ]
       .filter(Boolean)
       .join('\n\n');
-    if (!message || (await confirm({ title: label, message, confirmLabel: label })))
-      await signOut();
+    if (message && !(await confirm({ title: label, message, confirmLabel: label }))) return;
+    await signOut();
+    if (removesGuests) await forgetGuest();
   });
 
-  if (!isSignedIn && !hasLicenses) return null;
+  if (!isSignedIn && licenses.length === 0) return null;
   return (
     <>
       <Group>

@@ -2,7 +2,7 @@ import { eraseGuest } from '@fishing-permits/domain/api/guests';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { api } from '@/data/api';
-import { forgetOrdersOf } from '@/data/guest-orders';
+import { forgetGuest } from '@/data/guest-orders';
 import {
   type AwaitedCode,
   forgetCode,
@@ -45,7 +45,7 @@ function Confirmation({ awaited }: { awaited: AwaitedCode }): ReactNode {
     defaultValues: { email: awaited.email, code: '' },
     async onSubmit(body) {
       await api(eraseGuest, { body });
-      await forgetOrdersOf(body.email);
+      await forgetGuest(body.email);
       toast(t('erased'));
       router.dismissTo('/licenses');
       forgetCode();
