@@ -54,6 +54,11 @@ test('a holder keeps a license, opens its link offline, and learns that it is re
   await page.goto(passUrl);
   await expect(page.getByText(/^Up to date as of/)).toBeVisible();
   await capture(page, 'pass-page-revoked');
+
+  // On one bar of coverage the server never answers.
+  await page.context().route(passUrl, () => {});
+  await page.goto(passUrl);
+  await expect(page).toHaveURL(`/licenses/${id}`);
 });
 
 test('a buyer hands out each link of an order, and replaces one', async ({

@@ -76,11 +76,19 @@ async function writeServiceWorker(name: string, languages: string[]): Promise<vo
     mode: quick ? 'development' : 'production',
     disableDevLogs: true,
     runtimeCaching: [
-      // Never stored. Without a connection the app opens instead, and shows the pass if it has it.
+      // Never stored. With no answer in time the app opens instead, and shows the pass if it has it.
       {
         urlPattern: /\/pass\/\w+(\?|$)/,
         handler: 'NetworkOnly',
-        options: { precacheFallback: { fallbackURL: '/index.html' } },
+        options: {
+          precacheFallback: { fallbackURL: '/index.html' },
+          plugins: [
+            {
+              requestWillFetch: async ({ request }) =>
+                new Request(request, { signal: AbortSignal.timeout(5000) }),
+            },
+          ],
+        },
       },
       // After a change of language this worker serves until its pages close, offline too.
       {

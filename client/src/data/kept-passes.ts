@@ -3,6 +3,7 @@ import { readPass } from '@fishing-permits/domain/api/passes';
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { upToDate } from '@fishing-permits/domain/documents';
 import { isOver } from '@fishing-permits/domain/pass-look';
+import type { License } from '@fishing-permits/domain/schemas/license';
 import type { Pass } from '@fishing-permits/domain/schemas/pass';
 import { licenseState } from '@fishing-permits/domain/validity';
 import { useMemo } from 'react';
@@ -11,6 +12,7 @@ import { askToKeepStorage } from '@/platform/storage';
 import { deviceValue, useDeviceValue } from './device-value';
 import { apiAs } from './http/send';
 import { mediaUrl } from './http/server-address';
+import { useLicenses } from './licenses';
 import { keepLaterLicense } from './store/later-license';
 
 export type KeptPass = Pass & { token: string; passUrl: string };
@@ -22,7 +24,7 @@ interface Stored {
 }
 
 /** All that stays of a pass whose link has ended, so that its holder can be told. */
-export interface EndedPass {
+interface EndedPass {
   id: string;
   areaName: string;
 }
@@ -42,6 +44,13 @@ export function useKeptPasses(): { kept: KeptPass[]; ended: EndedPass[] } {
     }));
     return { kept: passes, ended };
   }, [kept, ended]);
+}
+
+/** Every license that can be shown on this device, each once. Undefined while the store is read. */
+export function useHeldLicenses(): (License | KeptPass)[] | undefined {
+  const own = useLicenses();
+  const { kept } = useKeptPasses();
+  return own && [...own, ...kept.filter((pass) => !own.some(({ id }) => id === pass.id))];
 }
 
 async function fetchPass(token: string): Promise<Stored> {

@@ -40,7 +40,8 @@ export const sharedStyles: Html = css`
     padding: 0 var(--space-lg) var(--space-xl);
     background: var(--background);
     color: var(--text);
-    font-family: system-ui, sans-serif;
+    font-family:
+      -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
     overflow-wrap: anywhere;
   }
   a {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { type EndedPass, forgetPass } from '@/data/kept-passes';
+import { forgetPass, useHeldLicenses, useKeptPasses } from '@/data/kept-passes';
 import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { useConfirm } from '@/ui/confirm';
@@ -32,14 +32,18 @@ export function RemovePass({ id }: { id: string }): ReactNode {
   );
 }
 
-export function EndedPassBanner({ pass }: { pass: EndedPass }): ReactNode {
+/** Tells of the passes that have left the device. A buyer who replaced their own link needs no telling. */
+export function EndedPasses(): ReactNode {
   const t = useWords('passes');
-  return (
+  const held = useHeldLicenses();
+  const gone = useKeptPasses().ended.filter((pass) => held?.every(({ id }) => id !== pass.id));
+  return gone.map(({ id, areaName }) => (
     <Banner
+      key={id}
       tone="warning"
-      title={t('ended', { area: pass.areaName })}
+      title={t('ended', { area: areaName })}
       message={t('noPassBecause.link_spent')}
-      action={{ label: t('understood'), onPress: () => void forgetPass(pass.id) }}
+      action={{ label: t('understood'), onPress: () => void forgetPass(id) }}
     />
-  );
+  ));
 }

@@ -2,8 +2,7 @@ import type { License } from '@fishing-permits/domain/schemas/license';
 import { useLocalSearchParams } from 'expo-router';
 import { lazy, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type KeptPass, useKeptPasses } from '@/data/kept-passes';
-import { useLicense } from '@/data/licenses';
+import { type KeptPass, useHeldLicenses, useKeptPasses } from '@/data/kept-passes';
 import { syncNow } from '@/data/sync-status';
 import { DemoNotice } from '@/features/shell/demo-notice';
 import { useWords } from '@/i18n/use-words';
@@ -13,7 +12,7 @@ import { VStack } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Failure, Loading } from '@/ui/states';
 import { useIsWide } from '@/ui/use-is-wide';
-import { EndedPassBanner } from './kept-pass';
+import { EndedPasses } from './kept-pass';
 import { MissingLicense } from './missing-license';
 import { PassCard } from './pass-card';
 
@@ -28,15 +27,14 @@ const BelowPass = lazy(() =>
 export function LicenseScreen(): ReactNode {
   const t = useWords('licenses');
   const { id } = useLocalSearchParams<{ id: string }>();
-  const own = useLicense(id);
-  const passes = useKeptPasses();
-  const license = own === null ? (passes.kept.find((pass) => pass.id === id) ?? null) : own;
-  const ended = passes.ended.find((pass) => pass.id === id);
+  const held = useHeldLicenses();
+  const license = held?.find((each) => each.id === id);
+  const hasEnded = useKeptPasses().ended.some((pass) => pass.id === id);
   return (
     <Screen title={t('license')} compact width="page" backTo="/licenses" onRefresh={syncNow}>
-      {license === undefined && <Loading />}
+      {!held && <Loading />}
       {license && <LicenseView license={license} />}
-      {license === null && (ended ? <EndedPassBanner pass={ended} /> : <MissingLicense />)}
+      {held && !license && (hasEnded ? <EndedPasses /> : <MissingLicense />)}
     </Screen>
   );
 }

@@ -32,7 +32,7 @@ export function PassLink({ license, passUrl }: { license: License; passUrl: stri
 
   return (
     <>
-      <Group footer={t('linkHint')}>
+      <Group title={t('link')} footer={t('linkHint')}>
         <Row
           icon={Share}
           title={t('share')}

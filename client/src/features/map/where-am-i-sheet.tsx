@@ -2,7 +2,7 @@ import type { AreaSummary } from '@fishing-permits/domain/schemas/area';
 import type { Point } from '@fishing-permits/domain/schemas/fields';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { type ReactNode, useMemo } from 'react';
-import { useLicenses } from '@/data/licenses';
+import { useHeldLicenses } from '@/data/kept-passes';
 import { useFormat } from '@/i18n/format';
 import { usePeriodWords } from '@/i18n/period-words';
 import { useWords } from '@/i18n/use-words';
@@ -71,7 +71,7 @@ interface AnswerProps {
 function Answer({ areas, position, accuracyMeters }: AnswerProps): ReactNode {
   const t = useWords('map');
   const format = useFormat();
-  const licenses = useLicenses();
+  const licenses = useHeldLicenses();
   const now = useNow();
   const whole = useWholeAreas(
     useMemo(() => areasAround(areas, position, AREA_REACH_METERS), [areas, position]),

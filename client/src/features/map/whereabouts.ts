@@ -7,7 +7,7 @@ import {
 } from '@fishing-permits/domain/geo';
 import type { Area, AreaSummary } from '@fishing-permits/domain/schemas/area';
 import type { Point } from '@fishing-permits/domain/schemas/fields';
-import type { License } from '@fishing-permits/domain/schemas/license';
+import type { Pass } from '@fishing-permits/domain/schemas/pass';
 import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { isClosed, licenseState } from '@fishing-permits/domain/validity';
 
@@ -25,8 +25,7 @@ export interface Bearing {
 }
 
 export type Cover =
-  | { kind: 'covered' | 'closed' | 'upcoming'; license: License }
-  | { kind: 'notCovered' | 'notSold' };
+  { kind: 'covered' | 'closed' | 'upcoming'; license: Pass } | { kind: 'notCovered' | 'notSold' };
 
 /** The areas whose pins lie within `meters` of a point, the nearest first. */
 export function areasAround(
@@ -72,7 +71,7 @@ export function whereabouts(
 }
 
 /** How well the best of `licenses` covers an angler at `area` right now. */
-export function coverAt(area: Area, licenses: readonly License[], now: Date): Cover {
+export function coverAt(area: Area, licenses: readonly Pass[], now: Date): Cover {
   const own = licenses
     .filter(({ areaId }) => areaId === area.id)
     .sort((a, b) => a.validFrom.localeCompare(b.validFrom));

@@ -10,6 +10,7 @@ import sharp from 'sharp';
 import { encode } from 'uqr';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createSeller, createUser, createWater } from '../../../test/factories.ts';
+import { buyAsGuest } from '../../../test/guests.ts';
 import { openLink, tokenIn } from '../../../test/passes.ts';
 import { buy, orderOf } from '../../../test/purchases.ts';
 import { startServer } from '../../../test/server.ts';
@@ -176,6 +177,16 @@ test('replacing a link ends each earlier one, and leaves the rest of the order a
   expect(await Promise.all(urls.map(statusOf))).toEqual([404, 404, 200, 200]);
   await expect(read(passUrl)).rejects.toMatchObject({ code: 'link_spent' });
   expect((await read(third)).pass).toMatchObject({ qrCode: license.qrCode });
+});
+
+test('a guest replaces a link of their own order, and of no other', async () => {
+  const [own, other] = [await buyAsGuest(server, { productId }), await purchase()];
+  const replace = ({ id }: { id: string }) => own.api(replacePassLink, { params: { id } });
+  await expect(replace(other.license)).rejects.toMatchObject({ code: 'not_found' });
+  const { passUrl } = await replace(own.license);
+  const urls = [own.license.passUrl, passUrl, other.passUrl];
+  expect(await Promise.all(urls.map(statusOf))).toEqual([404, 200, 200]);
+  expect((await pageOf(passUrl)) + JSON.stringify(await read(passUrl))).not.toContain(own.token);
 });
 
 test('a link that was replaced after the backup works after a restore, and is never given out twice', async () => {

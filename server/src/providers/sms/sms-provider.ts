@@ -1,4 +1,4 @@
-export interface Sms {
+interface Sms {
   /** The license that it tells of. */
   id: string;
   /** In E.164, such as `+46701740605`. */
