@@ -1,11 +1,10 @@
 import Ticket from 'lucide-react-native/icons/ticket';
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 import { useLicenses } from '@/data/licenses';
 import { useProfile } from '@/data/session';
 import { syncNow } from '@/data/sync-status';
 import { DueReportBanner } from '@/features/catches/license-reports';
 import { GuestRows } from '@/features/guests/guest-rows';
-import { OwedMoney } from '@/features/payments/owed-money';
 import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
@@ -13,13 +12,23 @@ import { Screen } from '@/ui/screen';
 import { Empty, Loading } from '@/ui/states';
 import { LicenseTabs } from './license-tabs';
 
+// It asks the server, and the library for that would add 15 KB to the first page's script.
+const OwedMoney = lazy(() =>
+  import('@/features/payments/owed-money').then(
+    (loaded) => ({ default: loaded.OwedMoney }),
+    () => ({ default: (): ReactNode => null }),
+  ),
+);
+
 const SIGN_IN = '/sign-in?next=/licenses';
 
 export function LicensesScreen(): ReactNode {
   const t = useWords('licenses');
   return (
     <Screen title={t('tabs.licenses')} tab width="page" onRefresh={syncNow}>
-      <OwedMoney />
+      <Suspense>
+        <OwedMoney />
+      </Suspense>
       <Licenses />
     </Screen>
   );
