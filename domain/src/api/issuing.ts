@@ -44,7 +44,7 @@ export type MemberList = InferType<typeof memberList>;
 
 const ofSeller = { access: 'admin', params: orgParams } as const;
 const LICENSE = '/orgs/:orgId/licenses/:id';
-const soldLicense = license.shape({
+const soldLicense = license.omit(['passUrl']).shape({
   isIssuedByBoard: flag,
   issuedTo: plain.nullable(),
   /** All that was bought with the same payment. `leftOre` is what can still be refunded of each. */

@@ -1,6 +1,6 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import { lazy, type ReactNode, Suspense } from 'react';
-import { useLicenses } from '@/data/licenses';
+import { useHeldLicenses } from '@/data/kept-passes';
 import { useProfile } from '@/data/session';
 import { syncNow } from '@/data/sync-status';
 import { DueReportBanner } from '@/features/catches/license-reports';
@@ -10,6 +10,7 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Empty, Loading } from '@/ui/states';
+import { EndedPasses } from './kept-pass';
 import { LicenseTabs } from './license-tabs';
 
 // It asks the server, and the library for that would add 15 KB to the first page's script.
@@ -29,6 +30,7 @@ export function LicensesScreen(): ReactNode {
       <Suspense>
         <OwedMoney />
       </Suspense>
+      <EndedPasses />
       <Licenses />
     </Screen>
   );
@@ -36,7 +38,7 @@ export function LicensesScreen(): ReactNode {
 
 function Licenses(): ReactNode {
   const t = useWords('licenses');
-  const licenses = useLicenses();
+  const licenses = useHeldLicenses();
   const isGuest = useProfile() === null;
   if (!licenses) return <Loading />;
   if (licenses.length === 0) {
@@ -53,12 +55,13 @@ function Licenses(): ReactNode {
       </>
     );
   }
+  const own = licenses.filter((license) => 'userId' in license);
   return (
     <>
-      {isGuest && licenses.some(({ userId }) => userId) && (
+      {isGuest && own.some(({ userId }) => userId) && (
         <Banner message={t('signedOut')} action={{ label: t('signIn'), href: SIGN_IN }} />
       )}
-      {licenses.map((license) => (
+      {own.map((license) => (
         <DueReportBanner key={license.id} license={license} />
       ))}
       <LicenseTabs licenses={licenses} />
