@@ -78,3 +78,11 @@ test.for([
 ])('file %# is refused with its cause', async ([text, code]) => {
   await expect(read(text!)).rejects.toMatchObject({ code });
 });
+
+test('an address at a domain with å is read, and is the same in punycode', async () => {
+  const list = 'Namn;E-post\nBo Ek;bo@Fiskevård.example\nBo Ek;bo@xn--fiskevrd-f0a.example';
+  expect(await read(list)).toMatchObject({
+    holders: [{ email: 'bo@fiskevård.example' }],
+    badRows: [{ field: 'duplicate' }],
+  });
+});
