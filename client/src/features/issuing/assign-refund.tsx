@@ -65,7 +65,7 @@ function AssignSheet({ license, refund, onClose }: AssignSheetProps): ReactNode 
       }
     >
       <Text>{t('intro')}</Text>
-      <Group footer={restOre > 0 ? t('rest', { amount: formatOre(restOre) }) : t('final')}>
+      <Group footer={restOre > 0 ? t('rest', { amount: formatOre(restOre) }) : t('cannotUndo')}>
         {lines.map(({ id, holderName, cardNumber, leftOre }) => {
           const ore = oreOf(shares, id);
           const ifPicked = ore < leftOre ? 'partial' : 'full';
