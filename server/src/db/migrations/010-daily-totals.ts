@@ -1,7 +1,7 @@
 const dayOf = (instant: string): string => `(${instant} at time zone 'Europe/Stockholm')::date`;
 
 /** Totals for the rows that were stored without the triggers. The tables must be empty. */
-const fillDailyTotals = [
+export const fillDailyTotals = [
   `insert into daily_sales
     select org_id, ${dayOf('created_at')}, area_id, status, count(*), sum(price_paid_ore - refunded_ore)
     from licenses where status <> 'pending' group by 1, 2, 3, 4`,
