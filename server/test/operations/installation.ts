@@ -18,7 +18,11 @@ import type { TestServer } from '../server.ts';
 import { startStripe } from '../stripe/stand-in.ts';
 
 const MAIN = join(import.meta.dirname, '../../src/cli/main.ts');
-const PATH = [postgresBinDir, process.env.PATH].join(delimiter);
+const NODE_ENVIRONMENT = {
+  PATH: [postgresBinDir, process.env.PATH].join(delimiter),
+  // Every start would otherwise compile the whole server again.
+  NODE_COMPILE_CACHE: join(import.meta.dirname, '../../../node_modules/.cache/server'),
+};
 const PATIENCE = { timeout: 60_000, interval: 100 };
 
 export type Environment = Record<string, string>;
@@ -28,7 +32,7 @@ export function runCommand(env: Environment, ...args: string[]) {
     execFile(
       process.execPath,
       [MAIN, ...args],
-      { env: { PATH, ...env } },
+      { env: { ...NODE_ENVIRONMENT, ...env } },
       (error, stdout, stderr) => resolve({ code: error?.code ?? 0, output: stdout + stderr }),
     );
   });
@@ -44,7 +48,7 @@ export async function startInstance(env: Environment, ...nodeFlags: string[]) {
   const PORT = env.PORT ?? String(await freePort());
   const url = `http://127.0.0.1:${PORT}`;
   const child = spawn(process.execPath, [...nodeFlags, MAIN, 'serve'], {
-    env: { PATH, ...env, PORT },
+    env: { ...NODE_ENVIRONMENT, ...env, PORT },
   });
   const exited = once(child, 'exit');
   const output: string[] = [];

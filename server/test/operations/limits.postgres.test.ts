@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 import { verifyCard } from '@fishing-permits/domain/api/inspection';
 import { MEGABYTE, UPLOAD_LIMITS } from '@fishing-permits/domain/upload-limits';
 import sharp from 'sharp';
@@ -96,7 +97,10 @@ test.runIf(postgresBinDir && process.platform === 'linux')(
 
     const uploads = { areDone: false };
     async function keepChecking() {
-      while (!uploads.areDone) expect(await check()).toMatchObject({ result: 'valid' });
+      while (!uploads.areDone) {
+        expect(await check()).toMatchObject({ result: 'valid' });
+        await setTimeout(50);
+      }
     }
     await Promise.all([tryEverything().finally(() => (uploads.areDone = true)), keepChecking()]);
     expect(instance.isRunning(), instance.log()).toBe(true);
