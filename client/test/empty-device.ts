@@ -1,5 +1,5 @@
 /** Importing this gives every test in the file an empty device. */
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanup, configure } from '@testing-library/react-native';
 import { firstValueFrom } from 'rxjs';
 import { deviceValuesLoaded$ } from '@/data/device-value';
 import { isOnline$ } from '@/data/http/transport';
@@ -9,6 +9,10 @@ import { syncError$ } from '@/data/sync/sync-state';
 import * as collections from '@/data/store/collections';
 import { fakeApi, fakeFetch } from './fake-fetch';
 import { phone } from './phone';
+
+// The default of one second is too short on a busy machine. This is still less than a request's
+// time limit, so a screen that waits for a hanging network fails its test.
+configure({ asyncUtilTimeout: 5000 });
 
 /** Runs a whole sync, the areas' details included, and lets the screen catch up. */
 export async function sync(): Promise<void> {

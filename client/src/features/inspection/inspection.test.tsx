@@ -185,7 +185,7 @@ test('an answer that comes after the cache’s verdict takes its place, visibly'
   let answer;
   fakeApi.on(verifyCard, () => new Promise((resolve) => (answer = resolve)));
   await type(cached.cardNumber);
-  await screen.findByText('Valid', {}, { timeout: 4000 });
+  await screen.findByText('Valid');
   await userEvent.type(await screen.findByLabelText('Note'), 'Vid bron');
 
   await act(async () =>
