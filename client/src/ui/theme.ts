@@ -1,10 +1,5 @@
-import {
-  type ImageStyle,
-  StyleSheet,
-  type TextStyle,
-  useColorScheme,
-  type ViewStyle,
-} from 'react-native';
+import { type ImageStyle, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
+import { useColorScheme } from '@/platform/color-scheme';
 import { type Colors, palettes } from './tokens';
 
 export function useScheme(): keyof typeof palettes {
