@@ -24,13 +24,15 @@ const STEPS = {
   phones: 'npm run -s export:native -w client',
 };
 
-/** What `npm run check` has time for: the unit tests, and selling, checking and access on PGlite. */
-const CORE_TESTS = 'domain/ .unit. features/access checkout/ settle-payment inspection/ sync/';
+/** What `npm run check` has time for: unit tests, and access, selling and checking on PGlite. */
+const CORE = [
+  'vitest run --maxWorkers=50% --project unit --project pglite',
+  'domain/ .unit. features/access checkout/ settle-payment inspection/ sync/',
+  '--exclude "**/{migrations,operations}/**"',
+].join(' ');
 
-const COMMANDS: Record<string, string> = {
-  ...STEPS,
-  core: `vitest run --maxWorkers=50% --project unit --project pglite ${CORE_TESTS}`,
-};
+const COMMANDS: Record<string, string> = { ...STEPS, core: CORE };
+
 function stepNamed(name: string): { name: string; command: string } {
   const command = COMMANDS[name];
   if (command) return { name, command };

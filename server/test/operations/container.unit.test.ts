@@ -11,7 +11,9 @@ test('the image gets the locked versions of what the server needs, and no second
   const cwd = await temporaryFolder();
   for (const file of ['package.json', 'package-lock.json']) copyFileSync(file, join(cwd, file));
   const [install] = /(?<=^RUN )npm pkg .*npm ci --omit=dev/m.exec(dockerfile)!;
-  const plan = execSync(`${install} --ignore-scripts --dry-run --offline`, { cwd }).toString();
+  // Under `npm test --silent` it would otherwise print nothing.
+  const flags = '--ignore-scripts --dry-run --offline --loglevel=notice';
+  const plan = execSync(`${install} ${flags}`, { cwd }).toString();
 
   const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
   for (const name of ['fastify', 'pg', 'sharp'])
