@@ -272,8 +272,9 @@ test('a log that is dated ahead takes the time of its arrival, says so, and is n
 });
 
 test('a check of a forged code is about somebody else, so the holder neither exports nor erases it', async () => {
-  const angler = await createUser(server);
-  const { qrCode } = await buy(server, angler, { productId: seller.productId });
+  const holderName = 'Åsa Öberg';
+  const angler = await createUser(server, { displayName: holderName });
+  const { qrCode } = await buy(server, angler, { productId: seller.productId, holderName });
   const now = server.context.now();
   await log(qrCode, now, { lat: 58.1111, lon: 15, note: 'Trevlig' });
   const forged = { result: 'not_found', lat: 58.2222, lon: 15, note: 'Man i röd båt' };
