@@ -3,7 +3,14 @@ import { readFile } from 'node:fs/promises';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
-import { capture, doubleText, expectAccessible, goOffline, signIn } from './support/page.ts';
+import {
+  capture,
+  doubleText,
+  expectAccessible,
+  goOffline,
+  shadesOfCode,
+  signIn,
+} from './support/page.ts';
 import { buyThroughApi, buyThroughScreens, demoProduct } from './support/purchase.ts';
 
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -119,10 +126,11 @@ test('acceptance check 6: offline license', async ({ page, api }) => {
     await page.emulateMedia({ colorScheme: 'dark' });
     await doubleText(page);
     await page.reload();
-    await expect(qrCode).toHaveCSS('background-color', 'rgb(255, 255, 255)');
-    await expect(qrCode.locator('path')).toHaveCSS('fill', 'rgb(0, 0, 0)');
     await qrCode.scrollIntoViewIfNeeded();
     await expect(qrCode).toBeInViewport({ ratio: 0.99 });
+    const shades = await shadesOfCode(qrCode);
+    expect(shades[0]).toBe(255);
+    expect(shades).toContain(0);
     await capture(page, 'license-doubled');
   });
 

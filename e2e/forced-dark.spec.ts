@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { expect, test } from './support/fixtures.ts';
-import { capture, signIn } from './support/page.ts';
+import { capture, shadesOfCode, signIn } from './support/page.ts';
 import { buyThroughApi } from './support/purchase.ts';
 
 for (const where of ['in the app', 'on a pass link’s page'])
@@ -14,15 +14,7 @@ for (const where of ['in the app', 'on a pass link’s page'])
     else await page.goto(license.passUrl!);
     const code = page.getByRole('img', { name: /^QR code/ });
 
-    /** Without the rounded corners, but with most of the margin. */
-    async function shadesOfCode() {
-      const picture = sharp(await code.screenshot());
-      const { width } = await picture.metadata();
-      const inside = { left: 8, top: 8, width: width - 16, height: width - 16 };
-      return picture.extract(inside).greyscale().raw().toBuffer();
-    }
-
-    const light = await shadesOfCode();
+    const light = await shadesOfCode(code);
     expect(light[0]).toBe(255);
     expect(light).toContain(0);
     await capture(page, 'license');
@@ -35,5 +27,5 @@ for (const where of ['in the app', 'on a pass link’s page'])
       .raw()
       .toBuffer();
     expect(corner[0], 'the page is darkened').toBeLessThan(64);
-    expect((await shadesOfCode()).equals(light)).toBe(true);
+    expect((await shadesOfCode(code)).equals(light)).toBe(true);
   });

@@ -1,5 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import sharp from 'sharp';
 import { type Account, DEMO_PASSWORD } from './api.ts';
 
 /** Signs in through the screen, and ends on `next`. */
@@ -45,6 +46,14 @@ export async function expectAccessible(page: Page) {
   }
 }
 
+/** A QR code's pixels in grey, without its rounded corners but with most of its margin. */
+export async function shadesOfCode(code: Locator) {
+  const picture = sharp(await code.screenshot());
+  const { width } = await picture.metadata();
+  const inside = { left: 8, top: 8, width: width - 16, height: width - 16 };
+  return picture.extract(inside).greyscale().raw().toBuffer();
+}
+
 /** With `SCREENSHOTS` set to a folder, saves the page there in light, dark and wide. */
 export async function capture(page: Page, name: string) {
   const folder = process.env.SCREENSHOTS;
@@ -57,6 +66,8 @@ export async function capture(page: Page, name: string) {
   ] as const) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
+    await nextFrames(page);
+    // Pictures fade in, and the map draws its tiles.
     await page.waitForTimeout(400);
     await page.screenshot({ path: `${folder}/${name}-${look}.png` });
   }
