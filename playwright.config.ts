@@ -18,6 +18,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
+      // The whole browser. Playwright's default, the headless shell, has no PDF viewer.
+      channel: 'chromium',
       executablePath: findChromium(),
       // No name resolves, for the page or for its workers, so nothing leaves this machine.
       args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
