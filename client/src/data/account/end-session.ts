@@ -41,7 +41,8 @@ export async function clearSession(ending: Ending): Promise<void> {
 
 async function removeOwnRecords(ending: Ending): Promise<void> {
   await ownCheckpoint.reset();
-  await unfinishedPayment.reset();
+  // A guest's payment belongs to the device.
+  await unfinishedPayment.update((begun) => (begun?.userId === null ? begun : null));
   await checkoutDraft.reset();
   await licenses.removeWhere({});
   await catchReports.removeWhere({});

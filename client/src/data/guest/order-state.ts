@@ -4,6 +4,7 @@ import { withSessionLock } from '../account/session-state';
 import { deviceValue } from '../device-value';
 import { noteUnsentCount } from '../outbox/lost-writes';
 import { type GuestOrder, guestOrders, outbox } from '../store/tables';
+import { checkoutDraft, unfinishedPayment } from '../unfinished-payment';
 
 /** The address that was last typed at a purchase without an account. */
 export const lastGuestEmail = deviceValue<string | null>('lastGuestEmail', null);
@@ -38,6 +39,8 @@ export async function forgetTyped(email?: string | null): Promise<void> {
   const isTheirs = (typed?: string | null): boolean =>
     Boolean(typed) && (email === undefined || typed === email);
   await lastGuestEmail.update((last) => (isTheirs(last) ? null : last));
+  await checkoutDraft.update((draft) => (isTheirs(draft?.values.email) ? null : draft));
+  await unfinishedPayment.update((begun) => (isTheirs(begun?.purchase.email) ? null : begun));
 }
 
 /**
