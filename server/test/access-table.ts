@@ -24,8 +24,8 @@ export const ACCESS_TABLE: Record<string, Who[]> = {
   'POST /claim-license': SIGNED_IN,
   'POST /confirm-email': ANYONE,
   'POST /confirm-payment': BUYERS,
-  // It refuses an order's token too, but only once the body has been checked.
-  'POST /create-checkout': ANYONE,
+  // A guest gets in with an address in the body.
+  'POST /create-checkout': SIGNED_IN,
   'GET /demo/accounts': ANYONE,
   'GET /demo/mail': ANYONE,
   'GET /demo/sms': ANYONE,

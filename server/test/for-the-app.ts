@@ -29,7 +29,9 @@ export async function openServerForTheApp(password: string) {
     createLicense: createLicense.bind(null, server),
     buyAsGuest: buyAsGuest.bind(null, server),
     eraseGuest: (email: string) =>
-      db.transaction().execute((trx) => erasePurchases(trx, { userId: null, email })),
+      db
+        .transaction()
+        .execute((trx) => erasePurchases(server.context, trx, { userId: null, email })),
     revokeLicense: (id: string) =>
       db.transaction().execute((trx) => revokeLicense(trx, id, server.clock.now())),
     publishSeller: (orgId: string) => db.transaction().execute((trx) => publishSeller(trx, orgId)),

@@ -35,7 +35,7 @@ export const createCheckout = endpoint({
   path: '/create-checkout',
   summary:
     'Start a purchase, with a session or an email. The same requestId gives the same checkout again',
-  access: 'public',
+  access: 'userOrEmail',
   body: purchaseDetails.shape({
     requestId: id,
     ...whichProduct,
@@ -67,6 +67,7 @@ export const getAvailability = endpoint({
   path: '/products/:id/availability',
   summary: 'Permits left on the days when some are taken. A token’s own unpaid ones count as left',
   access: 'public',
+  readsToken: true,
   params: idParams,
   response: object({
     dailyQuota: count.nullable(),

@@ -5,8 +5,9 @@ import { id } from '../schemas/fields.ts';
  * Who may call. `member` and `admin` mean of the organization in the path's `:orgId`, or of any
  * organization where the path has none; the action must then check the one that it touches.
  * `buyer` is a user, or a guest with an order's token; the action must keep to what they own.
+ * `userOrEmail` is a user, or anyone who sends no token and has an `email` in the body.
  */
-export type Access = 'public' | 'buyer' | 'user' | 'member' | 'admin' | 'operator';
+export type Access = 'public' | 'buyer' | 'userOrEmail' | 'user' | 'member' | 'admin' | 'operator';
 
 /** One route under `/api`. It drives the server's checks, the OpenAPI document and the typed client. */
 export interface Endpoint {
@@ -14,6 +15,8 @@ export interface Endpoint {
   path: `/${string}`;
   summary: string;
   access: Access;
+  /** For a public route whose answer depends on a token, if one is sent. */
+  readsToken?: true;
   params?: AnySchema;
   query?: AnySchema;
   body?: AnySchema;

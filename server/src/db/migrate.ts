@@ -24,6 +24,7 @@ import { guests } from './migrations/021-guests.ts';
 import { passes } from './migrations/022-passes.ts';
 import { codesAndAddresses } from './migrations/023-codes-and-addresses.ts';
 import { receiptsAndHolds } from './migrations/024-receipts-and-holds.ts';
+import { erasedAddresses } from './migrations/025-erased-addresses.ts';
 
 /** A function is for what SQL cannot do. */
 type Step = string | Migration['up'];
@@ -70,6 +71,7 @@ const MIGRATIONS = {
   '022-passes': migration(passes),
   '023-codes-and-addresses': migration(codesAndAddresses),
   '024-receipts-and-holds': migration(receiptsAndHolds),
+  '025-erased-addresses': migration(erasedAddresses),
 };
 
 /**

@@ -18,20 +18,19 @@ const REFUSAL = {
   required: ['code', 'message'],
 };
 
+/** In OpenAPI, an empty requirement says that the token may be left out. */
+function securityOf({ access, readsToken }: Endpoint): Pick<FastifySchema, 'security'> {
+  if (readsToken || access === 'userOrEmail') return { security: [{ session: [] }, {}] };
+  return access === 'public' ? {} : { security: [{ session: [] }] };
+}
+
 /** Documents a route. Fastify also shapes replies by it, which drops any field not meant to leave. */
-export function routeSchema({
-  summary,
-  access,
-  params,
-  query,
-  body,
-  upload,
-  response,
-}: Endpoint): FastifySchema {
+export function routeSchema(endpoint: Endpoint): FastifySchema {
+  const { summary, access, params, query, body, upload, response } = endpoint;
   return {
     summary,
     description: `Access: ${access}`,
-    ...(access !== 'public' && { security: [{ session: [] }] }),
+    ...securityOf(endpoint),
     ...(params && { params: toJsonSchema(params.describe()) }),
     ...(query && { querystring: toJsonSchema(query.describe()) }),
     ...(body && { body: toJsonSchema(body.describe()) }),

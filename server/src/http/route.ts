@@ -1,4 +1,5 @@
 import type { Checked, Endpoint, Reply } from '@fishing-permits/domain/api/endpoint';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { isLanguage, type Language } from '@fishing-permits/domain/languages';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { Context } from '../context.ts';
@@ -16,7 +17,9 @@ export type Call<E extends Endpoint> = Checked<E> & {
     ? undefined
     : E['access'] extends 'buyer'
       ? Caller | Guest
-      : Caller;
+      : E['access'] extends 'userOrEmail'
+        ? Caller | undefined
+        : Caller;
   /** From `Accept-Language`. */
   language: Language;
   /** Its `body` is the text as it was sent. */
@@ -49,8 +52,9 @@ export function route<E extends Endpoint>(endpoint: E, action: NoInfer<Action<E>
       // Before the body is read, so that a stranger cannot make us take an upload.
       onRequest: async (request, reply) => {
         reply.header('cache-control', 'no-store');
-        if (access === 'public') return;
         const { authorization } = request.headers;
+        if (access === 'public' || (access === 'userOrEmail' && authorization === undefined))
+          return;
         if (access === 'buyer')
           return request.setDecorator('caller', await authenticateBuyer(context, authorization));
         const caller = await authenticate(context, authorization);
@@ -58,11 +62,15 @@ export function route<E extends Endpoint>(endpoint: E, action: NoInfer<Action<E>
         request.setDecorator('caller', caller);
       },
       handler: async (request, reply) => {
+        const caller = request.getDecorator('caller');
+        const sent = body && parseJson(request.body);
+        if (access === 'userOrEmail' && !caller && !('email' in Object(sent)))
+          throw new Refusal('unauthenticated', { message: 'Sign in, or give an email.' });
         const call: unknown = {
           params: params && checkInput(params, request.params),
           query: query && checkInput(query, request.query),
-          body: body && checkInput(body, parseJson(request.body)),
-          caller: request.getDecorator('caller'),
+          body: body && checkInput(body, sent),
+          caller,
           language: languageOf(request),
           request,
           reply,

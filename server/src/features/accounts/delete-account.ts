@@ -62,7 +62,7 @@ export const deleteAccount: Action<typeof api.deleteAccount> = async (context, {
       .set({ lat: null, lon: null })
       .where('inspectorId', '=', userId)
       .execute();
-    await erasePurchases(trx, caller);
+    await erasePurchases(context, trx, caller);
     await forgetAddress(trx, email);
     await trx.deleteFrom('users').where('id', '=', userId).execute();
     await trx

@@ -1,7 +1,9 @@
+import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import { isOfHolder } from '../inspection/is-of-holder.ts';
 import { type AddressOwner, isOwnedBy, ownsOrder } from '../licenses/ownership.ts';
 import { forgetMail } from '../mail/queue-mail.ts';
+import { noteErasure } from '../orders/erased-addresses.ts';
 
 /** The owner's licenses, those mailed to the address and never claimed, and the cards that these replaced. */
 async function findLicenses(trx: Trx, owner: AddressOwner): Promise<string[]> {
@@ -49,8 +51,22 @@ async function anonymizeLicenses(trx: Trx, ids: string[]): Promise<void> {
     .execute();
 }
 
+/** An account that outlives the erasure of a guest with its address still gets its own mail. */
+async function cancelMail(trx: Trx, owner: AddressOwner, licenseIds: string[]): Promise<void> {
+  const account = trx.selectFrom('users').select('id').where('email', '=', owner.email);
+  if (owner.userId || !(await account.executeTakeFirst())) return forgetMail(trx, owner.email);
+  await trx
+    .deleteFrom('queuedMail')
+    .where((eb) => eb('permitId', '=', eb.fn.any(eb.val(licenseIds))))
+    .execute();
+}
+
 /** What deleting an account and erasing a guest both do. The orders' tokens end with their address. */
-export async function erasePurchases(trx: Trx, owner: AddressOwner): Promise<void> {
+export async function erasePurchases(
+  context: Context,
+  trx: Trx,
+  owner: AddressOwner,
+): Promise<void> {
   const { userId, email } = owner;
   const licenseIds = await findLicenses(trx, owner);
   // The request's digest was made from the holder's phone number, among other things.
@@ -60,6 +76,12 @@ export async function erasePurchases(trx: Trx, owner: AddressOwner): Promise<voi
     .where(ownsOrder(owner))
     .execute();
   await anonymizeLicenses(trx, licenseIds);
+  // The provider would not cancel these. Without its licenses, such a payment is refunded if it is paid.
+  await trx
+    .deleteFrom('licenses')
+    .where((eb) => eb('id', '=', eb.fn.any(eb.val(licenseIds))))
+    .where('status', '=', 'pending')
+    .execute();
   await trx
     .updateTable('catchReports')
     .set({ licenseId: null, userId: null })
@@ -73,5 +95,6 @@ export async function erasePurchases(trx: Trx, owner: AddressOwner): Promise<voi
     .where('email', '=', email)
     .execute();
   await trx.deleteFrom('emailCodes').where('email', '=', email).execute();
-  await forgetMail(trx, email);
+  await cancelMail(trx, owner, licenseIds);
+  await noteErasure(context, trx, email);
 }

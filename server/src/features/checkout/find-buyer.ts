@@ -3,7 +3,6 @@ import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Context } from '../../context.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Call } from '../../http/route.ts';
-import { authenticate } from '../../http/session.ts';
 import { networkOf } from '../../http/visitor.ts';
 import { checkCode } from '../accounts/email-codes.ts';
 import { accountBuyer, type Buyer } from '../orders/buyer.ts';
@@ -12,18 +11,15 @@ import { throttle } from '../sessions/throttles.ts';
 const CHECKOUTS = { name: 'checkout', tries: 200, perMinutes: 60 };
 const GUEST_CHECKOUTS = { name: 'guest-checkout', perMinutes: 60, perAddress: 40, perNetwork: 600 };
 
-/** A token that is given must be a working session, so that no account's purchase becomes a guest's. */
 export async function findBuyer(
   context: Context,
-  { body: { email, holderName }, language, request }: Call<typeof api.createCheckout>,
+  { body: { email, holderName }, caller, language, request }: Call<typeof api.createCheckout>,
 ): Promise<Buyer> {
-  const { authorization } = request.headers;
-  if (authorization !== undefined) {
-    const caller = await authenticate(context, authorization);
+  if (caller) {
     await countTry(context, CHECKOUTS, caller.userId);
     return accountBuyer(caller);
   }
-  if (!email) throw new Refusal('unauthenticated', { message: 'Sign in, or give an email.' });
+  if (!email) throw new Refusal('unauthenticated');
   await throttle(context, GUEST_CHECKOUTS, { request, email });
   const network = context.keys.signer.hmac(`network:${networkOf(request)}`);
   const networkDigest = Buffer.from(network).toString('base64url');

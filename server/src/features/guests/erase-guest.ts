@@ -11,7 +11,7 @@ export const eraseGuest: Action<typeof api.eraseGuest> = async (context, { body,
   await cancelOpenPayments(context, guest);
   await context.db.transaction().execute(async (trx) => {
     await spendCode(trx);
-    await erasePurchases(trx, guest);
+    await erasePurchases(context, trx, guest);
   });
   return {};
 };

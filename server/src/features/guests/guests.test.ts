@@ -14,6 +14,7 @@ import { buyAsGuest, checkOutAsGuest, guestCode, reportOn } from '../../../test/
 import { latestCode, mailTo } from '../../../test/mailbox.ts';
 import { buy, orderOf, purchaseOf } from '../../../test/purchases.ts';
 import { startServer } from '../../../test/server.ts';
+import { deriveKeys, newSecrets } from '../../keys.ts';
 import { remindOfReports } from '../catch-reports/remind.ts';
 
 const server = await startServer();
@@ -85,6 +86,27 @@ test('a token that is no working session never turns a purchase into a guest’s
   await expect(
     guest.api(createCheckout, { body: purchaseOf(server, { productId }) }),
   ).rejects.toMatchObject({ status: 401 });
+});
+
+test('a checkout with neither a session nor an address gets 401, whatever else its body lacks', async () => {
+  const status = async (caller: typeof guest, body: object) =>
+    (await caller.send({ method: 'POST', url: '/api/create-checkout', body })).statusCode;
+  expect(await status(guest, { productId })).toBe(401);
+  expect(await status(server.as('nonsense'), { email: newAddress() })).toBe(401);
+  expect(await status(guest, { email: newAddress() })).toBe(400);
+  const { paths } = (await guest.send({ url: '/api/openapi.json' })).json();
+  expect(paths['/api/create-checkout'].post.security).toEqual([{ session: [] }, {}]);
+});
+
+test('a sync tells a guest that a change of secret has given the pass a new link', async () => {
+  const order = await buyAsGuest(server, { productId });
+  const heads = () => guest.api(syncHeads, { query: { orders: order.orderId } });
+  const before = await heads();
+  const { keys } = context;
+  context.keys = { ...deriveKeys(newSecrets()), session: keys.session };
+  const after = await heads();
+  context.keys = keys;
+  expect(after.guestOrders).not.toEqual(before.guestOrders);
 });
 
 test('an order joins the account of its address, now or later, and its guest sees no change', async () => {

@@ -13,6 +13,7 @@ export const pruneExpired: Job = {
     await db.deleteFrom('rateCounters').where('resetsAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('emailCodes').where('expiresAt', '<', daysAgo(0)).execute();
     await db.deleteFrom('signUps').where('requestedAt', '<', daysAgo(1)).execute();
+    await db.deleteFrom('erasedAddresses').where('erasedAt', '<', daysAgo(30)).execute();
     await db
       .updateTable('orders')
       .set({ networkDigest: null })

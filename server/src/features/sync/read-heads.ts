@@ -33,7 +33,7 @@ export const readHeads: Action<typeof api.syncHeads> = async (context, { query, 
     catalogue: headOf('catalogue'),
     areaDetails: headOf('area_details'),
     own: own?.digest ?? null,
-    guestOrders: await digestGuestOrders(db, epoch, query.orders?.split(',') ?? []),
+    guestOrders: await digestGuestOrders(context, epoch, query.orders?.split(',') ?? []),
     orgs: orgIds.map((orgId) => ({ orgId, counter: headOf(orgId) })),
   };
 };
