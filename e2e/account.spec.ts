@@ -100,6 +100,7 @@ test('a sign-up outlives a reload, and its address with å then signs in by code
   await button(page, 'Mail me a code instead').click();
   await expect(page.getByText(/^\d{6} is your sign-in code$/)).toBeVisible();
   await page.reload();
+  await expect(field(page, 'Code')).toBeVisible();
   await review(page, 'sign-in-code');
   await enterCode('Sign in');
 });

@@ -61,9 +61,10 @@ export function ReportFields({
 
 function Catches({ form, areaId }: { form: ReportForm; areaId: string }): ReactNode {
   const t = useWords('catches');
-  const { guide, nameOf } = useCatchWords();
+  const { guide, nameOf, speciesOf } = useCatchWords();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'catches' });
-  const local = useStoredArea(areaId)?.speciesIds ?? [];
+  // The water can arrive before the guide that names its species.
+  const local = useStoredArea(areaId)?.speciesIds.filter((id) => speciesOf(id)) ?? [];
   const others = guide
     .filter(({ id }) => !local.includes(id))
     .map(({ id }) => ({ value: id, label: nameOf(id) }))
