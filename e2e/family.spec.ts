@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getArea, listAreas } from '@fishing-permits/domain/api/catalogue';
 import { testApproval } from '@fishing-permits/domain/api/payments';
 import { TEST_CARDS } from '@fishing-permits/domain/test-cards';
 import type { Page } from '@playwright/test';
@@ -77,4 +78,27 @@ test('a guest’s form outlasts a reload, and their payment a redirect to the ba
   await page.goto(returnUrl);
   await expect(page).toHaveURL(/\/orders\/[\w-]+$/);
   await expect(page.getByText(FAMILY[1]).first()).toBeVisible();
+});
+
+test('a guest confirms their address where reports are required, also across a reload', async ({
+  page,
+  api,
+}) => {
+  const { areas } = await api.guest(listAreas, { query: { q: 'älv' } });
+  const details = await Promise.all(areas.map(({ id }) => api.guest(getArea, { params: { id } })));
+  const river = details.find(({ catchReporting }) => catchReporting === 'required')!;
+  const address = newAddress();
+  await page.goto(`/checkout/${river.id}?guest=1`);
+  await page.getByLabel('Holder name').fill(FAMILY[0]);
+  await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
+  await page.getByLabel('Email').fill(address);
+  await button(page, /^Buy for /).click();
+  await expect(page.getByRole('heading', { name: 'Check your mail' })).toBeVisible();
+  await capture(page, 'guest-code');
+
+  await page.reload();
+  await typeInto(page, 'Code', await api.findInMail(address, /\b\d{6}\b/));
+  await page.keyboard.press('Enter');
+  await button(page, 'Apple Pay').click();
+  await expect(page).toHaveURL(/\/licenses\/[\w-]+$/);
 });

@@ -1,5 +1,4 @@
 import { type Language, LANGUAGE_DETAILS } from './languages.ts';
-import { lastDay, type Period } from './validity.ts';
 
 /** A `Date`, an ISO timestamp, or a day as `YYYY-MM-DD`. */
 type Moment = Date | string;
@@ -22,8 +21,6 @@ export interface Format {
   time: (moment: Moment) => string;
   /** 6 Jan 2027, 14:05 */
   dateTime: (moment: Moment) => string;
-  /** 6 Jan 2027 – 12 Jan 2027: the first and the last day that a period covers. */
-  days: (period: Period) => string;
   /** 1,250.5 */
   number: (value: number, maxDecimals?: number) => string;
   /** The point in 1.5 */
@@ -59,10 +56,6 @@ function createFormat(locale: string): Format {
     monthName: inSweden({ month: 'long' }),
     weekday: inSweden({ weekday: 'short' }),
     dateTime: (moment) => `${date(moment)}, ${time(moment)}`,
-    days: (period) =>
-      [period.validFrom, lastDay(period)]
-        .map((day) => date(day).replaceAll(' ', '\u00a0'))
-        .join(' – '),
     distance: (metres) =>
       metres < 995
         ? `${Math.round(metres / 10) * 10}\u00a0m`

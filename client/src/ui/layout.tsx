@@ -1,5 +1,5 @@
 import { Children, isValidElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTextScale } from '@/platform/text-size';
 import { space } from './tokens';
 import { useIsWide } from './use-is-wide';
@@ -44,15 +44,22 @@ export function HStack({
   );
 }
 
+interface ColumnsProps {
+  main: ReactNode;
+  side: ReactNode;
+  /** In a browser, keeps a short `side` in view while `main` scrolls. */
+  sticky?: boolean;
+}
+
 /** Two columns in a wide window. On a phone `side` follows `main`. */
-export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): ReactNode {
+export function Columns({ main, side, sticky }: ColumnsProps): ReactNode {
   const isWide = useIsWide();
   return (
     <VStack gap="xl" style={isWide && styles.columns}>
       <VStack gap="xl" style={isWide && styles.main}>
         {main}
       </VStack>
-      <VStack gap="xl" style={isWide && styles.side}>
+      <VStack gap="xl" style={isWide && [styles.side, sticky && styles.sticky]}>
         {side}
       </VStack>
     </VStack>
@@ -93,6 +100,7 @@ const styles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
   main: { flex: 3 },
   side: { flex: 2 },
+  sticky: { ...Platform.select({ web: { position: 'sticky', top: space.lg } }) },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.md / 2 },
   cell: { padding: space.md / 2 },
 });

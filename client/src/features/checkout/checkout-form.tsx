@@ -139,7 +139,7 @@ export function CheckoutForm({ area, products, licenses, visit }: CheckoutFormPr
       actions={actions}
     >
       <DemoNotice />
-      <Columns main={fields} side={<Summary {...{ area, permits, now }} />} />
+      <Columns sticky main={fields} side={<Summary {...{ area, permits, now }} />} />
       {emailCheck.question}
       {draft?.awaitsCode && values.email && isDrafted(draft, values) && (
         <CodeSheet

@@ -46,7 +46,7 @@ export function freshValues(visit: Visit, products: Products): CheckoutValues {
 }
 
 /** The draft for this visit, if there is one. A guest's is still there after they have signed in. */
-export function draftFor({ profile, areaId, earlier }: Visit): CheckoutDraft | null {
+function draftFor({ profile, areaId, earlier }: Visit): CheckoutDraft | null {
   const draft = checkoutDraft.current();
   const fits =
     draft?.areaId === areaId &&

@@ -1,15 +1,15 @@
 import { MAX_ORDER_LINES } from '@fishing-permits/domain/api/checkout';
-import Trash from 'lucide-react-native/icons/trash';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useWords } from '@/i18n/use-words';
-import { Button, IconButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
-import { HStack, VStack } from '@/ui/layout';
+import { VStack } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { emptyLine } from './draft';
-import { PersonFields, type PersonProps } from './person-fields';
+import type { PersonProps } from './person-edits';
+import { PersonFields } from './person-fields';
 
 /** Everyone in the order. The first is laid out as if there could be no others. */
 export function PeopleFields(props: Omit<PersonProps, 'person'>): ReactNode {
@@ -30,22 +30,10 @@ export function PeopleFields(props: Omit<PersonProps, 'person'>): ReactNode {
       <PersonFields {...props} person={first} />
       {fields.map(({ id }, at) => {
         const person = people[at + 1];
-        const number = at + 2;
         return (
           person && (
             <Card key={id}>
-              <HStack justify="space-between">
-                <Text variant="headline" heading={2}>
-                  {t('person', { number })}
-                </Text>
-                <IconButton
-                  label={t('removePerson', { number })}
-                  icon={Trash}
-                  color="secondaryText"
-                  onPress={() => remove(at)}
-                />
-              </HStack>
-              <PersonFields {...props} person={person} />
+              <PersonFields {...props} person={person} onRemove={() => remove(at)} />
             </Card>
           )
         );

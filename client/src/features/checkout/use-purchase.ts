@@ -9,7 +9,6 @@ import { foldText } from '@fishing-permits/domain/fold-text';
 import type { Area } from '@fishing-permits/domain/schemas/area';
 import type { DeclineReason } from '@fishing-permits/domain/schemas/checkout';
 import type { License } from '@fishing-permits/domain/schemas/license';
-import { swedishDay } from '@fishing-permits/domain/swedish-time';
 import { randomUUID } from 'expo-crypto';
 import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -24,7 +23,6 @@ import {
   watchPayment,
 } from '@/features/payments/follow-payment';
 import { useWords } from '@/i18n/use-words';
-import { serverNow } from '@/platform/clock';
 import { useToast } from '@/ui/toast';
 import { linesIn } from './checkout-values';
 import { noteInDraft } from './draft';
@@ -62,11 +60,10 @@ interface PurchaseFlow {
 
 type Wish = Pick<Line, 'productId' | 'startDate' | 'holderName'>;
 
-/** How much of what is wanted the payment was for. A start that has passed has moved to today. */
+/** How much of what is wanted the payment was for. */
 function shareOf(wanted: Wish[], { purchase }: UnfinishedPayment): 'all' | 'some' | 'none' {
-  const today = swedishDay(serverNow());
   const keyOf = ({ productId, startDate, holderName }: Wish): string =>
-    [productId, startDate < today ? today : startDate, foldText(holderName)].join();
+    [productId, startDate, foldText(holderName)].join();
   const paidFor = new Set(linesIn<Line>(purchase).map(keyOf));
   const { length } = wanted.filter((line) => paidFor.has(keyOf(line)));
   if (length === 0) return 'none';

@@ -13,6 +13,8 @@ export interface BilledPermit {
   amountOre: number;
 }
 
+const breakingAtDash = (period: string): string => period.replace(/(?<!–) /g, '\u00a0');
+
 /** Rows for a group. Permits of the same kind and period share one, so that a large party fits. */
 export function PermitRows({ permits }: { permits: BilledPermit[] }): ReactNode {
   const words = useProductWords();
@@ -30,7 +32,7 @@ export function PermitRows({ permits }: { permits: BilledPermit[] }): ReactNode 
       <Row
         key={key}
         title={alike.length > 1 ? `${alike.length} × ${name}` : name}
-        subtitle={[holders.join(', '), when].filter(Boolean).join('\n')}
+        subtitle={[holders.join(', '), when && breakingAtDash(when)].filter(Boolean).join('\n')}
         value={words.price(totalOre(alike))}
       />
     );
