@@ -88,9 +88,10 @@ test('a guest confirms their address where reports are required, also across a r
   const details = await Promise.all(areas.map(({ id }) => api.guest(getArea, { params: { id } })));
   const river = details.find(({ catchReporting }) => catchReporting === 'required')!;
   const address = newAddress();
-  await page.goto(`/checkout/${river.id}?guest=1`);
+  // A season can be bought also on a day when the river is closed.
+  const season = river.products.find(({ kind }) => kind === 'season')!;
+  await page.goto(`/checkout/${river.id}?productId=${season.id}&guest=1`);
   await page.getByLabel('Holder name').fill(FAMILY[0]);
-  await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
   await page.getByLabel('Email').fill(address);
   await button(page, /^Buy for /).click();
   await expect(page.getByRole('heading', { name: 'Check your mail' })).toBeVisible();

@@ -13,7 +13,8 @@ export interface BilledPermit {
   amountOre: number;
 }
 
-const breakingAtDash = (period: string): string => period.replace(/(?<!–) /g, '\u00a0');
+const breakingAtDash = (period: string): string =>
+  period.replaceAll(' ', '\u00a0').replace('–\u00a0', '– ');
 
 /** Rows for a group. Permits of the same kind and period share one, so that a large party fits. */
 export function PermitRows({ permits }: { permits: BilledPermit[] }): ReactNode {
