@@ -35,7 +35,7 @@ function remember(key: string, value: unknown): void {
 
 /** Emits once the values are in memory, and follows other tabs' writes while it is subscribed to. */
 export const deviceValuesLoaded$: Observable<unknown> = merge(
-  defer(state).pipe(
+  state.opened$.pipe(
     switchMap((collection) => collection.$),
     tap(({ documentId, documentData, operation }) =>
       remember(documentId, operation === 'DELETE' ? undefined : documentData.value),

@@ -3,17 +3,26 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   addRxPlugin,
   createRxDatabase,
+  type MangoQuerySelector,
   type RxCollection,
   type RxDatabase,
   type RxJsonSchema,
 } from 'rxdb';
 import { RxDBCleanupPlugin } from 'rxdb/plugins/cleanup';
+import { type Observable, ReplaySubject } from 'rxjs';
 import { createStorage, exclusively, isSharedByTabs } from '@/platform/storage';
-import { type FormerCollections, moveFormerRows } from './former-collections';
+import { findInPlace, type FormerCollections, moveFormerRows } from './former-collections';
 
 addRxPlugin(RxDBCleanupPlugin);
 
-export type OpenCollection<Row> = () => Promise<RxCollection<Row>>;
+export interface OpenCollection<Row> {
+  /** Rejects while the disk has no room to make the collection, or to move former rows into it. */
+  (): Promise<RxCollection<Row>>;
+  /** Emits once a call has opened it. */
+  opened$: Observable<RxCollection<Row>>;
+  /** Reads its rows until then, so that a full phone still shows a permit. */
+  findUnopened: (selector: MangoQuerySelector<Row>) => Promise<Row[]>;
+}
 
 /** Opens at the first call, and tries again at the next call after a failure. */
 function lazily<Value>(open: () => Promise<Value>): () => Promise<Value> {
@@ -66,11 +75,18 @@ export function defineCollection<Row>(
     if (!collection) throw new Error(`RxDB did not open ${name}`);
     return collection;
   });
-  return lazily(() =>
+  const opened$ = new ReplaySubject<RxCollection<Row>>(1);
+  const open = lazily(() =>
     exclusively(`open ${name}`, async () => {
       const collection = await add();
       await moveFormerRows(collection, former);
+      opened$.next(collection);
       return collection;
     }),
   );
+  const findUnopened = (selector: MangoQuerySelector<Row>): Promise<Row[]> =>
+    exclusively(`open ${name}`, async () =>
+      findInPlace(await databases[databaseName](), { [name]: {}, ...former }, selector),
+    );
+  return Object.assign(open, { opened$, findUnopened });
 }

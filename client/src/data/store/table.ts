@@ -5,7 +5,7 @@ import {
   type RxCollection,
   type RxDocument,
 } from 'rxdb';
-import { defer, map, type Observable, switchMap } from 'rxjs';
+import { catchError, defer, map, type Observable, startWith, switchAll } from 'rxjs';
 import { exclusively } from '@/platform/storage';
 import { checkWritten } from './check-written';
 import type { OpenCollection } from './database';
@@ -58,13 +58,25 @@ export function tableOf<Stored extends { id: string }, Row extends Stored = Stor
   // As a range, since RxDB would answer a plain id from memory even in a new query.
   const withId = (id: string): object => ({ id: mayLag ? id : { $gte: id, $lte: id } });
 
-  const find: Table<Row>['find'] = async (selector) => (await findAnew(selector)).map(rowOf);
+  const findUnopened = async (selector?: object): Promise<Row[]> =>
+    (await open.findUnopened(within(selector))).map(read);
 
-  const watch = (selector?: object): Observable<Row[]> =>
-    defer(open).pipe(
-      switchMap((collection) => collection.find({ selector: within(selector) }).$),
-      map((documents) => documents.map(rowOf)),
+  const find = (selector?: object): Promise<Row[]> =>
+    open().then(
+      async () => (await findAnew(selector)).map(rowOf),
+      () => findUnopened(selector),
     );
+
+  function watch(selector?: object): Observable<Row[]> {
+    const follow = map((collection: RxCollection<Stored>) =>
+      collection.find({ selector: within(selector) }).$.pipe(map((found) => found.map(rowOf))),
+    );
+    return defer(open).pipe(
+      follow,
+      catchError(() => open.opened$.pipe(follow, startWith(defer(() => findUnopened(selector))))),
+      switchAll(),
+    );
+  }
 
   async function write(task: (collection: RxCollection<Stored>) => Promise<void>): Promise<void> {
     const collection = await open();
@@ -101,7 +113,7 @@ export function tableOf<Stored extends { id: string }, Row extends Stored = Stor
     });
 
   return {
-    get: async (id) => (await findAnew(withId(id))).map(rowOf)[0],
+    get: async (id) => (await find(withId(id)))[0],
     find,
     watch,
     watchOne: (id) => watch({ id }).pipe(map(([row]) => row ?? null)),
