@@ -5,7 +5,7 @@ import type { Context } from '../context.ts';
 import { json } from '../db/columns.ts';
 import type { Db } from '../db/database.ts';
 import { notFound } from './errors.ts';
-import { authenticate } from './session.ts';
+import { authenticateBuyer } from './session.ts';
 
 interface Host {
   id: string;
@@ -56,16 +56,23 @@ export async function requireUploadAccess(
     return 'public';
   }
 
-  const { userId, isOperator, memberships } = await authenticate(context, authorization).catch(
-    (error: unknown) => {
-      throw error instanceof Refusal ? notFound() : error;
-    },
-  );
-  if (isOperator || memberships.some(({ orgId }) => orgId === host.orgId)) return 'private';
+  const caller = await authenticateBuyer(context, authorization).catch((error: unknown) => {
+    throw error instanceof Refusal ? notFound() : error;
+  });
+  const isInsider =
+    'userId' in caller &&
+    (caller.isOperator || caller.memberships.some(({ orgId }) => orgId === host.orgId));
+  if (isInsider) return 'private';
   await db
     .selectFrom('licenses')
-    .select('id')
-    .where((eb) => eb.and({ userId, areaId: host.id, status: 'paid' }))
+    .innerJoin('orders', 'orders.id', 'orderId')
+    .select('licenses.id')
+    .where((eb) =>
+      'orderId' in caller
+        ? eb('orderId', '=', caller.orderId)
+        : eb('licenses.userId', '=', caller.userId).or('email', '=', caller.email),
+    )
+    .where((eb) => eb.and({ areaId: host.id, status: 'paid' }))
     .where('validTo', '>', now().toISOString())
     .executeTakeFirstOrThrow(notFound);
   return 'private';

@@ -11,6 +11,7 @@ import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { createLicense, createSeller, createUser } from '../../../test/factories.ts';
+import { buyAsGuest, checkOutAsGuest } from '../../../test/guests.ts';
 import { mailTo } from '../../../test/mailbox.ts';
 import { startServer } from '../../../test/server.ts';
 import { upload } from '../../../test/upload.ts';
@@ -68,6 +69,17 @@ test('a suspended seller’s files stay with holders for as long as their licens
   expect(await seller.statusesFor(holder)).toEqual(SHOWN);
   server.clock.advance(DAY_MS + 1000);
   expect(await seller.statusesFor(holder)).toEqual(HIDDEN);
+});
+
+test('they also stay with a guest, and with the account that the guest’s order has joined', async () => {
+  const { orgId, productId, statusesFor } = await hostFiles();
+  const account = await createUser(server);
+  const guest = await buyAsGuest(server, { productId, email: account.email });
+  const unpaid = await checkOutAsGuest(server, { productId });
+  await review(orgId, 'suspended');
+
+  for (const holder of [guest, account]) expect(await statusesFor(holder)).toEqual(SHOWN);
+  expect(await statusesFor(unpaid)).toEqual(HIDDEN);
 });
 
 test('what a suspended seller writes reaches no holder’s mail', async () => {
