@@ -93,17 +93,22 @@ export function soldOut(reason?: 'held'): Refusal {
   return new Refusal('sold_out', { field: 'startDate', reason });
 }
 
-/** For the transaction in which the board issues licenses of one product, or moves one's dates. */
-export async function requireShares(trx: Trx, productId: string, claims: Claim[]): Promise<void> {
-  // After a restore, the count lacks the lost sales until they have been rebuilt.
-  const uncounted = await trx
+/** After a restore, a quota's count lacks the lost sales until they have been rebuilt. */
+export async function isAnyUncounted(db: Db, productIds: string[]): Promise<boolean> {
+  const uncounted = await db
     .selectFrom('permitProducts')
     .innerJoin('areas', 'areas.id', 'areaId')
     .innerJoin('organizations', 'organizations.id', 'orgId')
     .select('orgId')
-    .where((eb) => eb.and({ 'permitProducts.id': productId, salesWait: true }))
+    .where('permitProducts.id', 'in', productIds)
+    .where('salesWait', '=', true)
     .where('dailyQuota', 'is not', null)
     .executeTakeFirst();
-  if (uncounted) throw new Refusal('sales_wait');
+  return uncounted !== undefined;
+}
+
+/** For the transaction in which the board issues licenses of one product, or moves one's dates. */
+export async function requireShares(trx: Trx, productId: string, claims: Claim[]): Promise<void> {
+  if (await isAnyUncounted(trx, [productId])) throw new Refusal('sales_wait');
   if (await findSoldOut(trx, claims)) throw soldOut();
 }

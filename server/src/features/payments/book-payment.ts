@@ -6,7 +6,7 @@ import { readLines } from '../licenses/write-license.ts';
 import { purchaseMail } from '../receipts/mail-jobs.ts';
 import { queueSms } from '../sms/queue-sms.ts';
 import { applyReturns } from './apply-returns.ts';
-import { oweEverything } from './debts.ts';
+import { oweEverything, wasTurnedDown } from './debts.ts';
 import { fulfilPayment } from './fulfil-payment.ts';
 import { bookSale } from './money-rows.ts';
 import { type PaymentAndLines, type PaymentRow, setStatus, withPayment } from './payment-row.ts';
@@ -25,10 +25,14 @@ async function deliver(
   trx: Trx,
   context: Context,
   payment: PaymentRow,
-  money: Pick<CapturedPayment, 'amountOre' | 'currency' | 'paidAt' | 'paidWith' | 'sealedOrder'>,
+  money: Pick<
+    CapturedPayment,
+    'amountOre' | 'currency' | 'paidAt' | 'paidWith' | 'sealedOrder' | 'returns'
+  >,
 ): Promise<PaymentAndLines> {
   const isExact = money.currency === 'SEK' && money.amountOre === payment.amountOre;
-  const lines = isExact ? await fulfilPayment(trx, context.keys, payment, money) : [];
+  const lines =
+    isExact && !wasTurnedDown(money) ? await fulfilPayment(trx, context.keys, payment, money) : [];
   const [first] = lines;
   if (!first) {
     if (money.amountOre === 0) return closeUnpaid(trx, payment, 'cancelled');
@@ -72,7 +76,14 @@ export function bookPayment(
 
 export function bookFreePayment(context: Context, paymentId: string): Promise<PaymentRow> {
   const paidAt = context.now().toISOString();
-  const nothing = { amountOre: 0, currency: 'SEK', paidAt, paidWith: null, sealedOrder: null };
+  const nothing = {
+    amountOre: 0,
+    currency: 'SEK',
+    paidAt,
+    paidWith: null,
+    sealedOrder: null,
+    returns: [],
+  };
   return withPayment(context, paymentId, async (trx, payment) =>
     payment.status === 'open' ? deliver(trx, context, payment, nothing) : payment,
   );

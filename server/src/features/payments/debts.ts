@@ -7,6 +7,7 @@ import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import type { Context } from '../../context.ts';
 import { json } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
+import type { CapturedPayment, Return } from '../../providers/payment/provider.ts';
 import { readLines } from '../licenses/write-license.ts';
 import type { PaymentAndLines, PaymentRow } from './payment-row.ts';
 import { acceptedOre, isWaiting, lostDisputesOre, sharesOf, type StoredReturn } from './returns.ts';
@@ -20,6 +21,19 @@ const MAX_FAILED_REFUNDS = 3;
 /** The pause doubles after each try, up to a day. */
 export function nextTryAt(tries: number, now: Date): Date {
   return new Date(now.getTime() + Math.min(FIRST_PAUSE_MS * 2 ** tries, DAY_MS));
+}
+
+/** Each failed refund gives the next try a new key, while two tries at once share one. */
+export function debtKey(earlier: Return[], unsentOre: number): string {
+  return `debt-${earlier.length}-${unsentOre}`;
+}
+
+/** Whether we once sent this money back since it bought no permit. No other debt precedes all refunds. */
+export function wasTurnedDown({
+  returns,
+  amountOre,
+}: Pick<CapturedPayment, 'returns' | 'amountOre'>): boolean {
+  return returns.some(({ key }) => key === debtKey([], amountOre));
 }
 
 /** For a locked payment that bought no permit. All of it is owed, and is due at once. */
@@ -75,6 +89,20 @@ async function endDebt(
     });
 }
 
+/** A restore may have lost the record that an admin made up for such a refund by hand. */
+async function isAnyFromBeforeRestore(
+  trx: Trx,
+  orgId: string,
+  failed: StoredReturn[],
+): Promise<boolean> {
+  const { restoredAt } = await trx
+    .selectFrom('organizations')
+    .select('restoredAt')
+    .where('id', '=', orgId)
+    .executeTakeFirstOrThrow();
+  return failed.some(({ createdAt }) => restoredAt && createdAt < restoredAt);
+}
+
 interface Standing {
   returns: StoredReturn[];
   owed: Shares;
@@ -99,18 +127,24 @@ export async function updateDebt(
 
   const line = payment.lines.find(({ id }) => id in owed || id in waiting) ?? payment.lines[0];
   const { holderName } = line ?? openOrder(context.keys, sealedOrder)?.lines[0] ?? {};
-  const debt = { owed: json(owed), unsentOre, waitingOre, licenseId: line?.id, holderName };
-  const tries = returns.filter(
-    ({ kind, status }) => kind === 'refund' && status === 'undone',
-  ).length;
+  const failed = returns.filter(({ kind, status }) => kind === 'refund' && status === 'undone');
+  const tries = failed.length;
+  const debt = {
+    owed: json(owed),
+    unsentOre,
+    waitingOre,
+    licenseId: line?.id,
+    holderName,
+    ...((await isAnyFromBeforeRestore(trx, payment.orgId, failed)) && { retryAt: null }),
+  };
   await trx
     .insertInto('debts')
     .values({
-      ...debt,
       paymentId: payment.id,
       tries,
       retryAt: tries < MAX_FAILED_REFUNDS ? nextTryAt(tries, context.now()) : null,
       createdAt: context.now(),
+      ...debt,
     })
     .onConflict((row) => row.column('paymentId').doUpdateSet(debt))
     .execute();

@@ -1,8 +1,9 @@
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { lastDay, type Period, permitPeriod } from '@fishing-permits/domain/validity';
 import type { Trx } from '../../db/database.ts';
 import type { Keys } from '../../keys.ts';
 import type { CapturedPayment } from '../../providers/payment/provider.ts';
-import { findSoldOut } from '../licenses/quota.ts';
+import { findSoldOut, isAnyUncounted } from '../licenses/quota.ts';
 import { type LicenseRow, markPaid, readLines } from '../licenses/write-license.ts';
 import { addLines, type NewLine } from '../orders/make-order.ts';
 import type { PaymentRow } from './payment-row.ts';
@@ -51,6 +52,13 @@ async function reopen(
   return addLines(trx, keys.signer, { orderId, orgId, userId, paymentRef, createdAt }, lines);
 }
 
+/** Refuses while a repair is under way. The app and the provider then ask again, as after an outage. */
+async function hasRoomFor(trx: Trx, licenses: LicenseRow[]): Promise<boolean> {
+  const productIds = licenses.map(({ productId }) => productId);
+  if (await isAnyUncounted(trx, productIds)) throw new Refusal('payment_unavailable');
+  return !(await findSoldOut(trx, licenses));
+}
+
 /**
  * Makes all of the locked payment's licenses paid, from the moment of payment, and gives them. Gives
  * none when that is no longer possible: a season is over, a quota is full or the buyer is gone.
@@ -71,7 +79,7 @@ export async function fulfilPayment(
   // A payment that ends after midnight can reach a day for which no share was held.
   const heldUntil = pending.map(lastDay);
   const unheld = licenses.filter((each) => isLate || lastDay(each) !== heldUntil[each.line]);
-  if (unheld.length > 0 && (await findSoldOut(trx, unheld))) return [];
+  if (unheld.length > 0 && !(await hasRoomFor(trx, unheld))) return [];
 
   await markPaid(trx, keys.signer, licenses);
   return licenses;

@@ -1,6 +1,6 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type { Context } from '../../context.ts';
-import { nextTryAt } from './debts.ts';
+import { debtKey, nextTryAt } from './debts.ts';
 import type { PaymentRow } from './payment-row.ts';
 import { refunding } from './refunding.ts';
 import { tellOfDebt } from './tell-of-debt.ts';
@@ -19,9 +19,7 @@ export function payDebt(
       .where('paymentId', '=', payment.id)
       .executeTakeFirst();
     if (!debt?.unsentOre) return;
-    // Each failed refund gives the next try a new key, while two tries at once share one.
-    const key = `debt-${returns.length}-${debt.unsentOre}`;
-    await send({ key, amountOre: debt.unsentOre, requestedBy });
+    await send({ key: debtKey(returns, debt.unsentOre), amountOre: debt.unsentOre, requestedBy });
   });
 }
 

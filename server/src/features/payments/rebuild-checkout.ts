@@ -77,7 +77,8 @@ export async function rebuildCheckout(
   for (const line of order.lines) await rebuildProduct(trx, orgId, line);
 
   const paid = paidLines(order.lines, paidAt);
-  const lines = await unsealLines(trx, paid);
+  // With the days that the checkout held, so that settling it sees any further day that it needs.
+  const lines = await unsealLines(trx, paid.length > 0 ? paidLines(order.lines, createdAt) : []);
   // Its holders may be fishing on it, so a sale that cannot be rebuilt is reported, not refunded.
   if (lines.length < paid.length) return;
   const isSoldOut =

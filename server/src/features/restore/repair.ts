@@ -4,7 +4,9 @@ import type { Db } from '../../db/database.ts';
 import type { Job } from '../../jobs/jobs.ts';
 import { mailAdmins } from '../members/mail-admins.ts';
 import { findPayment } from '../payments/find-payment.ts';
+import type { PaymentRow } from '../payments/payment-row.ts';
 import { reconcileSeller } from '../payments/reconcile.ts';
+import { settlePayment } from '../payments/settle-payment.ts';
 import { restoreLetter } from './letters.ts';
 
 const HOUR_MS = 3_600_000;
@@ -34,19 +36,26 @@ function begin(context: Context, orgId: string): Promise<void> {
   });
 }
 
-/** Rejects while the provider may hold a sale that we lack. Other differences cannot oversell. */
+/**
+ * Rejects while the provider may hold a sale that we lack. Gives the payments that we have and could
+ * not settle, such as those that need a share of a quota, which cannot be counted yet.
+ */
 async function rebuildSales(
   context: Context,
   seller: { id: string; account: string },
   from: string,
-): Promise<void> {
+): Promise<PaymentRow[]> {
   // An hour early, to allow for the provider's clock.
   const since = new Date(Date.parse(from) - HOUR_MS);
   const findings = await reconcileSeller(context, seller, { since, repair: true });
+  const unsettled: PaymentRow[] = [];
   for (const { providerRef, problem, isRepaired } of findings ?? []) {
-    if (!isRepaired && !(await findPayment(context.db, { account: seller.account, providerRef })))
-      throw new Error(`Payment ${providerRef} could not be rebuilt: ${problem}`);
+    if (isRepaired) continue;
+    const payment = await findPayment(context.db, { account: seller.account, providerRef });
+    if (!payment) throw new Error(`Payment ${providerRef} could not be rebuilt: ${problem}`);
+    if (payment.status === 'open' || payment.status === 'cancelled') unsettled.push(payment);
   }
+  return unsettled;
 }
 
 export const repairSeller: Job<{ orgId: string }> = {
@@ -65,8 +74,9 @@ export const repairSeller: Job<{ orgId: string }> = {
       .executeTakeFirstOrThrow();
     if (!repairFrom || !repairBegunAt) return;
 
+    let unsettled: PaymentRow[] = [];
     try {
-      if (account) await rebuildSales(context, { id: orgId, account }, repairFrom);
+      if (account) unsettled = await rebuildSales(context, { id: orgId, account }, repairFrom);
     } catch (err) {
       if (now().getTime() - Date.parse(repairBegunAt) < PATIENCE_MS) throw err;
       log.error({ err, orgId }, 'sales were reopened although the repair is incomplete');
@@ -76,6 +86,11 @@ export const repairSeller: Job<{ orgId: string }> = {
       .set({ repairFrom: null })
       .where('id', '=', orgId)
       .execute();
+    for (const payment of unsettled) {
+      await settlePayment(context, payment).catch((err: unknown) =>
+        log.warn({ err, paymentId: payment.id }, 'payment left for the sweep or the catch-up'),
+      );
+    }
   },
 };
 
