@@ -62,7 +62,8 @@ export async function openServerForTheApp(password: string) {
     /** Adds copies of a license, with card numbers from `first` on. */
     copyLicense: (id: string, first: number, count: number) => run`
       insert into licenses select copy.* from licenses, generate_series(0, ${count}::int - 1) as n,
-        jsonb_populate_record(licenses, jsonb_build_object('id', gen_random_uuid(), 'card_number', ${first}::int + n)) as copy
+        jsonb_populate_record(licenses, jsonb_build_object(
+          'id', gen_random_uuid(), 'card_number', ${first}::int + n, 'line', licenses.line + 1 + n)) as copy
       where licenses.id = ${id}`,
 
     /** As a restore from before the sale would. */
