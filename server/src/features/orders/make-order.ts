@@ -15,7 +15,7 @@ export type NewLine = Omit<
 type NewPayment = Pick<
   Selectable<Tables['payments']>,
   'id' | 'amountOre' | 'vatRate' | 'account' | 'providerRef'
->;
+> & { holdsShares?: boolean };
 
 export interface NewOrder extends Pick<
   Insertable<Tables['orders']>,
@@ -64,9 +64,9 @@ export async function makeOrder(
   // A payment goes in with its order, which saves a purchase a round trip.
   const made = await (payment
     ? sql`with made as (${insertOrder})
-        insert into payments (id, order_id, org_id, amount_ore, vat_rate, account, provider_ref, status, created_at)
+        insert into payments (id, order_id, org_id, amount_ore, vat_rate, account, provider_ref, holds_shares, status, created_at)
         select ${payment.id}, id, ${orgId}, ${payment.amountOre}, ${payment.vatRate}, ${payment.account},
-          ${payment.providerRef}, 'open', ${createdAt}
+          ${payment.providerRef}, ${payment.holdsShares ?? false}, 'open', ${createdAt}
         from made returning id`
         .execute(trx)
         .then(({ rows }) => rows)
