@@ -2,7 +2,8 @@ import { createCheckout, getAvailability } from '@fishing-permits/domain/api/che
 import { cancelPayment, confirmPayment } from '@fishing-permits/domain/api/payments';
 import { addDays } from '@fishing-permits/domain/swedish-time';
 import { beforeEach, expect, test } from 'vitest';
-import { createSeller, createUser } from '../../../test/factories.ts';
+import { createSeller, createUser, createWater } from '../../../test/factories.ts';
+import { buyAsGuest, guestCode } from '../../../test/guests.ts';
 import { buy, orderOf, purchaseOf } from '../../../test/purchases.ts';
 import { startServer } from '../../../test/server.ts';
 import { sweepPayments } from '../payments/sweep.ts';
@@ -81,6 +82,22 @@ test('one account takes neither a whole day of a free five-a-day permit, nor som
 
   server.clock.set('2027-06-17T10:00:00Z');
   await buy(server, hoarder, { productId, startDate: '2027-06-25' });
+});
+
+test('a paid line does not let a guest past the limit on free permits', async () => {
+  const { orgId, productId } = await createSeller(server);
+  const free = await createWater(server, orgId, { product: { dailyQuota: 5, priceOre: 0 } });
+  const email = 'hoarder@example.com';
+  const order = (count: number, code?: string) =>
+    buyAsGuest(server, {
+      ...orderOf(server, productId, Array(count).fill(free.productId)),
+      email,
+      code,
+    });
+  await expect(order(4)).rejects.toMatchObject({ code: 'email_unconfirmed' });
+  const code = await guestCode(server, email);
+  await order(4, code);
+  await expect(order(1, code)).rejects.toMatchObject({ code: 'too_many_permits' });
 });
 
 test('a hold cannot be renewed all day', async () => {

@@ -19,6 +19,11 @@ export interface Checkout extends Sale {
   offersSwish: boolean;
 }
 
+/** A report duty follows the buyer, and so does the limit on free permits that have a quota. */
+function dependsOnBuyer({ offer }: CheckedLine): boolean {
+  return offer.requiresReports || (offer.priceOre === 0 && offer.dailyQuota !== null);
+}
+
 async function requireOwedReports(
   context: Context,
   buyer: Buyer,
@@ -61,8 +66,8 @@ export async function openCheckout(
   const now = context.now();
   const lines = await checkPurchase(context.db, purchase, now);
   const amountOre = amountOf(lines);
-  const dependsOnBuyer = amountOre === 0 || lines.some(({ offer }) => offer.requiresReports);
-  if (dependsOnBuyer && !buyer.isConfirmed) throw new Refusal('email_unconfirmed');
+  const mustConfirm = amountOre === 0 || lines.some(dependsOnBuyer);
+  if (mustConfirm && !buyer.isConfirmed) throw new Refusal('email_unconfirmed');
   await requireOwedReports(context, buyer, lines);
   const { orgId, vatRate, payoutAccount, offersSwish } = lines[0].offer;
   const limited = lines.filter(({ offer }) => offer.dailyQuota !== null);
