@@ -56,6 +56,8 @@ export const sendSms: Job<{ licenseId: string }> = {
       .select(['language', 'firstTriedAt'])
       .where('licenses.id', '=', licenseId)
       .where('providerRef', 'is', null)
+      // A buyer who has replaced the link may have typed a stranger's number.
+      .where('passEdition', '=', 0)
       .executeTakeFirst();
     if (!sms || !unsent || isOver(licenseState(unsent, now()))) return;
     const number = mobileNumber(unsent.holderPhone);

@@ -1,5 +1,6 @@
 import { deleteAccount } from '@fishing-permits/domain/api/accounts';
 import { readDemoSms } from '@fishing-permits/domain/api/demo';
+import { replacePassLink } from '@fishing-permits/domain/api/passes';
 import { confirmPayment } from '@fishing-permits/domain/api/payments';
 import { LANGUAGES } from '@fishing-permits/domain/languages';
 import { afterEach, expect, test } from 'vitest';
@@ -82,6 +83,14 @@ test.for([
   ['no real number', '+46123456'],
 ])('nothing is sent to %s', async ([, to = '']) => {
   await buyFor([to]);
+  await server.runJobs();
+  expect(elks.sentTo(to)).toEqual([]);
+});
+
+test('a message that waits is dropped when the buyer replaces the link, as after a wrong number', async () => {
+  const to = newNumber();
+  const [license] = await buyFor([to]);
+  await buyer.api(replacePassLink, { params: license! });
   await server.runJobs();
   expect(elks.sentTo(to)).toEqual([]);
 });
