@@ -93,6 +93,10 @@ test('what a suspended seller writes reaches no holder’s mail', async () => {
   await expect(
     admin.api(correctLicense, { params: { ...params, id }, body: { holderName: 'Vinn en bil' } }),
   ).rejects.toMatchObject({ code: 'seller_not_approved' });
+  const save = (name: string) =>
+    admin.api(api.saveSellerSettings, { params, body: { name, vat: 'non_profit' } });
+  await expect(save('Vinn en bil')).rejects.toMatchObject({ code: 'seller_not_approved' });
+  await save((await admin.api(api.getSeller, { params })).name);
 
   server.clock.advance(DAY_MS + 1000);
   await remindOfReports.run(server.context, {});

@@ -1,3 +1,4 @@
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import type * as api from '@fishing-permits/domain/api/sellers';
 import { VAT_CHOICES, vatChoiceOf } from '@fishing-permits/domain/schemas/seller';
 import { checkEdit } from '../../http/edits.ts';
@@ -53,6 +54,8 @@ export const saveSellerSettings: Action<typeof api.saveSellerSettings> = (
       .executeTakeFirstOrThrow();
     if (!checkEdit(body, { ...org, vat: vatChoiceOf(org) })) return {};
     const { name, vat } = body;
+    // The name goes into the subject of mail to buyers.
+    if (org.status === 'suspended' && name !== org.name) throw new Refusal('seller_not_approved');
     await trx
       .updateTable('organizations')
       .set({ name, ...VAT_CHOICES[vat] })
