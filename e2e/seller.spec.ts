@@ -128,7 +128,7 @@ test('a volunteer goes from a new account to a sale, a check, a refund and an SI
     await angler.getByRole('searchbox').fill('provsjon');
     await angler.getByRole('link', { name: /^Provsjön/ }).click();
     await angler.getByRole('link', { name: 'Buy', exact: true }).click();
-    await shows(angler, '20 places left');
+    await shows(angler, '20 permits left');
     await buyThroughScreens(angler);
     return angler.getByText(/^\d{3} \d{3} \d{3}$/).innerText();
   });

@@ -1,5 +1,6 @@
 import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { Unreachable } from '@fishing-permits/domain/api/unreachable';
+import { HOLD_MINUTES } from '@fishing-permits/domain/checkout-time';
 import { useCallback } from 'react';
 import { useWords } from './use-words';
 
@@ -8,8 +9,10 @@ export function useDescribeError(): (error: unknown) => string {
   const t = useWords('refusals');
   return useCallback(
     (error) => {
-      if (error instanceof Refusal) return t(`codes.${error.code}`);
-      return t(error instanceof Unreachable ? 'unreachable' : 'unexpected');
+      if (!(error instanceof Refusal))
+        return t(error instanceof Unreachable ? 'unreachable' : 'unexpected');
+      if (error.reason === 'held') return t('held', { minutes: HOLD_MINUTES });
+      return t(`codes.${error.code}`);
     },
     [t],
   );

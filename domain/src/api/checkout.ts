@@ -4,10 +4,6 @@ import { code } from '../schemas/credentials.ts';
 import { count, day, email, flag, id, listOf, oneOf, plain } from '../schemas/fields.ts';
 import { endpoint, idParams } from './endpoint.ts';
 
-/** How long a buyer has to pay, and how long if the order holds a share of a quota meanwhile. */
-export const CHECKOUT_MINUTES = 30;
-export const HOLD_MINUTES = 10;
-
 /** What the app's payment sheet needs. */
 const paymentSheet = object({
   provider: oneOf(['local', 'stripe']),

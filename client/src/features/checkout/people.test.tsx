@@ -103,6 +103,21 @@ test('the person for whom no permit is left is told so, before paying', async ()
   expect(await screen.findByText(/^Sold out/)).toBeVisible();
 });
 
+test('a permit that others only hold is not called sold out, before or after trying to buy it', async () => {
+  const days = [{ day: TODAY, placesLeft: 0, held: 1 }];
+  fakeApi.on(getAvailability, () => ({ dailyQuota: 1, days }));
+  await openCheckout({ products: [sampleProduct({ dailyQuota: 1 })] });
+  expect(await screen.findByText(/come back within 10 minutes/)).toBeVisible();
+
+  await userEvent.press(screen.getByRole('checkbox', { name: 'Tomorrow' }));
+  expect(screen.queryByText(/come back/)).toBeNull();
+  const refusal = new Refusal('sold_out', { field: 'startDate', reason: 'held' });
+  fakeApi.on(createCheckout, () => Promise.reject(refusal));
+  await press(/^Buy for/);
+  expect(await screen.findByText(/come back within 10 minutes/)).toBeVisible();
+  expect(screen.queryByText(/^Sold out/)).toBeNull();
+});
+
 test('what was typed is there when the buyer comes back', async () => {
   await openCheckout({ at: '/' });
   await goTo(CHECKOUT);

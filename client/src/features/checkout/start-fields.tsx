@@ -1,3 +1,4 @@
+import { HOLD_MINUTES } from '@fishing-permits/domain/checkout-time';
 import type { PermitProduct } from '@fishing-permits/domain/schemas/product';
 import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import {
@@ -60,12 +61,14 @@ function HourField({ form, index, start, onStart, now }: StartFieldsProps): Reac
 export function StartFields(props: StartFieldsProps): ReactNode {
   const { form, index, product, start, onStart, offerFor, now } = props;
   const t = useWords('checkout');
+  const refusals = useWords('refusals');
   const periodWords = usePeriodWords();
   const { error } = useField({ form, name: `${prefixOf(index)}startDate` });
   const onChange = (startDate: string): void => onStart({ startDate });
 
-  const { quote, permitsLeft } = offerFor(start);
-  const soldOut = permitsLeft === 0 ? t('soldOutHere') : undefined;
+  const { quote, permitsLeft, isHeld } = offerFor(start);
+  const noneLeft = isHeld ? refusals('held', { minutes: HOLD_MINUTES }) : t('soldOutHere');
+  const soldOut = permitsLeft === 0 ? noneLeft : undefined;
   const notes = {
     error: error ?? (quote ? soldOut : t('closedHere')),
     hint: permitsLeft ? t('permitsLeft', { count: permitsLeft }) : undefined,
@@ -86,6 +89,7 @@ export function StartFields(props: StartFieldsProps): ReactNode {
     const offer = offerFor({ ...start, startDate });
     if (!offer.quote) return { disabled: true, note: t('closedDay') };
     if (offer.permitsLeft === null) return {};
+    if (offer.isHeld) return { note: t('heldDay') };
     if (offer.permitsLeft === 0) return { disabled: true, note: t('fullDay') };
     return { note: t('leftDay', { count: offer.permitsLeft }) };
   }

@@ -11,6 +11,8 @@ export interface Offer {
   quote: Quote | null;
   /** On its fullest day. Null without a quota, and until the server has said. */
   permitsLeft: number | null;
+  /** None is left, but one comes back if a checkout that someone has open is not paid. */
+  isHeld?: boolean;
 }
 
 /** What each possible start would give this person, after those higher up in the form have theirs. */
@@ -24,7 +26,7 @@ export function useOffers(
     { params: { id: product.id } },
     { enabled: product.dailyQuota !== null, refetchInterval: REFRESH_MS },
   );
-  const leftOn = new Map(data?.days.map(({ day, placesLeft }) => [day, placesLeft]));
+  const counts = new Map(data?.days.map((count) => [count.day, count]));
   const quota = data?.dailyQuota;
   const ahead = people.slice(0, index).filter((other) => other.product.id === product.id);
   const takenOn = (day: string): number =>
@@ -33,7 +35,12 @@ export function useOffers(
   return (start) => {
     const quote = quotePermit(product, start, now);
     if (!quote || !quota) return { quote, permitsLeft: null };
-    const left = quote.days.map((day) => (leftOn.get(day) ?? quota) - takenOn(day));
-    return { quote, permitsLeft: Math.max(0, Math.min(...left)) };
+    const days = quote.days.map((day) => {
+      const { placesLeft = quota, held = 0 } = counts.get(day) ?? {};
+      return { left: placesLeft - takenOn(day), held };
+    });
+    const permitsLeft = Math.max(0, Math.min(...days.map(({ left }) => left)));
+    const isHeld = permitsLeft === 0 && days.every(({ left, held }) => left + held > 0);
+    return { quote, permitsLeft, isHeld };
   };
 }

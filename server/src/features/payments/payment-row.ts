@@ -1,4 +1,4 @@
-import { CHECKOUT_MINUTES, HOLD_MINUTES } from '@fishing-permits/domain/api/checkout';
+import { CHECKOUT_MINUTES, HOLD_MINUTES } from '@fishing-permits/domain/checkout-time';
 import type { Selectable, SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
@@ -25,7 +25,6 @@ export function selectPayments(
     .select(['orders.userId', 'orders.email']);
 }
 
-/** An order that keeps others from buying gets less time to pay. */
 export function hasLapsed({ createdAt, holdsShares }: PaymentRow, now: Date): boolean {
   const minutes = holdsShares ? HOLD_MINUTES : CHECKOUT_MINUTES;
   return now.getTime() - Date.parse(createdAt) >= minutes * 60_000;
