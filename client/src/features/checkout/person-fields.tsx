@@ -1,7 +1,9 @@
+import { getPassOptions } from '@fishing-permits/domain/api/passes';
 import { space } from '@fishing-permits/domain/tokens';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useApiQuery } from '@/data/api-query';
 import { useProductWords } from '@/features/area/product-words';
 import { useWords } from '@/i18n/use-words';
 import { Banner } from '@/ui/banner';
@@ -63,6 +65,7 @@ export function PersonFields({
   const t = useWords('checkout');
   const at = prefixOf(index);
   const offerFor = useOffers(person, people, now);
+  const getsSms = useApiQuery(getPassOptions, {}).data?.sms && product.priceOre > 0;
   const [isOpen, setIsOpen] = useState(index === 0);
   const isUsual =
     startsWith(person, people[0] ?? person) &&
@@ -100,6 +103,7 @@ export function PersonFields({
             name={`${at}holderPhone`}
             kind="phone"
             label={t('phone')}
+            hint={getsSms ? t('smsHint') : undefined}
             {...(index > 0 && { autoComplete: 'off' })}
           />
           <CompanionFields {...props} />
