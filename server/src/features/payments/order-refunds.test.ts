@@ -144,7 +144,12 @@ describe('a refund from Stripe’s dashboard', () => {
     expect(await order.states()).toEqual(['paid 0', 'paid 667', 'revoked 3333', 'paid 0']);
     expect([await order.problems(), (await order.books()).refundOre]).toEqual([[], -4000]);
     const { receipts } = await admin.api(listReceipts, { params: { id: ids[2]! }, query: {} });
-    expect(receipts.at(-1)!.lines.at(-1)!.value).toMatch(/-33,33/);
+    expect(
+      receipts
+        .at(-1)!
+        .lines.map(({ value }) => value)
+        .join(),
+    ).toMatch(/-6,67.*-33,33.*-40,00/);
     const year = server.clock.now().getFullYear();
     const { areas } = await admin.api(getDashboard, { params: { orgId }, query: { year } });
     expect(areas).toMatchObject([{ ore: 5999 }]);
