@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context.ts';
 import type { Db, Trx } from '../../db/database.ts';
 import type { CapturedPayment, ProviderPayment } from '../../providers/payment/provider.ts';
-import { isErasedSince } from '../orders/erased-addresses.ts';
 import { type PaymentRow, selectPayments } from './payment-row.ts';
 import { rebuildCheckout } from './rebuild-checkout.ts';
 import { openOrder, type SealedOrder } from './sealed-order.ts';
@@ -38,18 +37,6 @@ async function recordDuplicate(trx: Trx, { payment }: SealedOrder, at: AtProvide
     .execute();
 }
 
-/** The order as an erasure would have left it, if its buyer was erased while the order was lost. */
-async function withoutErased(context: Context, trx: Trx, order: SealedOrder): Promise<SealedOrder> {
-  const { userId, email } = order.buyer;
-  if (!email || !(await isErasedSince(context, trx, email, order.payment.createdAt))) return order;
-  // The erasure of a guest spares the account with that address.
-  const account = trx.selectFrom('users').select('id').where('id', '=', userId);
-  if (await account.executeTakeFirst()) return order;
-  const erased = { companions: [], answer: null, passEdition: null };
-  const lines = order.lines.map((line) => ({ ...line, ...erased }));
-  return { ...order, buyer: { userId: null }, lines };
-}
-
 /**
  * Makes a record, ready to be settled, for money that has none: a sale lost to a restore, or a
  * second charge for one order. Gives nothing for money that was not taken through this service.
@@ -80,10 +67,8 @@ async function adoptPayment(
       .where('id', '=', order.payment.id)
       .returning('providerRef')
       .executeTakeFirst();
-    if (!known) {
-      const lost = await withoutErased(context, trx, order);
-      await rebuildCheckout(trx, context, lost, { ...at, paidAt: captured.paidAt });
-    } else if (known.providerRef !== captured.id) await recordDuplicate(trx, order, at);
+    if (!known) await rebuildCheckout(trx, context, order, { ...at, paidAt: captured.paidAt });
+    else if (known.providerRef !== captured.id) await recordDuplicate(trx, order, at);
     return findPayment(trx, at);
   });
 }

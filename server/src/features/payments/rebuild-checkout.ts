@@ -3,6 +3,7 @@ import { nullableJson } from '../../db/columns.ts';
 import type { Trx } from '../../db/database.ts';
 import { publishAreas } from '../catalogue/publish-areas.ts';
 import { findSoldOut } from '../licenses/quota.ts';
+import { isErasedSince } from '../orders/erased-addresses.ts';
 import { makeOrder, type NewOrder } from '../orders/make-order.ts';
 import { paidLines, unsealLines } from './fulfil-payment.ts';
 import type { SealedLine, SealedOrder } from './sealed-order.ts';
@@ -47,11 +48,13 @@ async function hasLostItsShares(trx: Trx, orgId: string, paidAt: string): Promis
   return Date.parse(paidAt) > Date.parse(restoredAt) - CLOCK_DOUBT_MS;
 }
 
-/** An account that the restore lost leaves its address on the order. One that was deleted leaves nothing. */
+/** An account that the restore lost leaves its address on the order. */
 async function findBuyer(
+  context: Context,
   trx: Trx,
-  { userId, email, name = '', language = 'sv', isConfirmed = false }: SealedOrder['buyer'],
-): Promise<NewOrder['buyer']> {
+  { buyer, payment }: SealedOrder,
+): Promise<NewOrder['buyer'] | 'erased'> {
+  const { userId, email, name = '', language = 'sv', isConfirmed = false } = buyer;
   const account = await trx
     .selectFrom('users')
     .select(['id as userId', 'email', 'displayName as name', 'language'])
@@ -63,13 +66,15 @@ async function findBuyer(
     .select('id')
     .where('id', '=', userId)
     .executeTakeFirst();
-  return email && !deleted ? { userId: null, email, name, language, isConfirmed } : null;
+  if (deleted || (email && (await isErasedSince(context, trx, email, payment.createdAt))))
+    return 'erased';
+  return email ? { userId: null, email, name, language, isConfirmed } : null;
 }
 
 /** Makes a lost checkout again from its order, ready to be settled. The seller's row is locked. */
 export async function rebuildCheckout(
   trx: Trx,
-  { keys }: Context,
+  context: Context,
   order: SealedOrder,
   { paidAt, ...at }: { account: string; providerRef: string; paidAt: string },
 ): Promise<void> {
@@ -86,15 +91,16 @@ export async function rebuildCheckout(
     (await hasLostItsShares(trx, orgId, paidAt)) &&
     (await findSoldOut(trx, paid));
 
-  const buyer = await findBuyer(trx, order.buyer);
-  await makeOrder(trx, keys.signer, {
+  const buyer = await findBuyer(context, trx, order);
+  const erased = buyer === 'erased' && { companions: [], answer: null, passEdition: null };
+  await makeOrder(trx, context.keys.signer, {
     id: orderId,
     orgId,
     channel: 'online',
-    buyer,
+    buyer: buyer === 'erased' ? null : buyer,
     createdAt,
     payment: { ...payment, ...at },
     // A payment without pending licenses is refunded when it is settled.
-    lines: isSoldOut ? [] : lines,
+    lines: isSoldOut ? [] : lines.map((line) => ({ ...line, ...erased })),
   });
 }

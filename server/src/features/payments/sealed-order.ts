@@ -33,8 +33,6 @@ export interface SealedLine extends Pick<
   | 'timing'
 > {
   names: Names;
-  /** Never sealed. Null rebuilds the license without a pass link. */
-  passEdition?: null;
 }
 
 export interface SealedOrder {
