@@ -29,5 +29,7 @@ export const declineReason = oneOf([
   'refund_owed',
   // The seller left the provider while the checkout was open.
   'seller_disconnected',
+  // The server does not know the payment, as after a restore. Only the app gives this reason.
+  'lost',
 ]);
 export type DeclineReason = InferType<typeof declineReason>;

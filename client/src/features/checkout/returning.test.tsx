@@ -1,4 +1,5 @@
 import { cancelPayment, confirmPayment, testPayment } from '@fishing-permits/domain/api/payments';
+import { Refusal } from '@fishing-permits/domain/api/refusal';
 import { addDays, swedishDay, swedishInstant } from '@fishing-permits/domain/swedish-time';
 import {
   bodiesOf,
@@ -56,6 +57,14 @@ test.each([
     expect(screen.getByLabelText('Holder name')).toHaveDisplayValue('Bo Ek');
   },
 );
+
+test('a payment that a restored server does not know is never said to have cost nothing', async () => {
+  await openCheckout();
+  fakeApi.on(confirmPayment, () => Promise.reject(new Refusal('not_found')));
+  await buy();
+  expect(await screen.findByText(/check your bank before you pay again/)).toBeVisible();
+  expect(screen.queryByText(/Nothing was charged/)).toBeNull();
+});
 
 describe('when the network is lost between paying and the confirmation', () => {
   async function payAndLoseNetwork(options) {

@@ -117,6 +117,7 @@ export function usePurchase({ area, userId, typed, onAlreadyPaid }: PurchaseOpti
     const last = unfinished && (await askAbout(cancelPayment, unfinished));
     const repeated = unfinished ? shareOf(linesIn<Line>(purchase), unfinished) : 'none';
     if (last?.status === 'pending' && repeated !== 'none') throw new Refusal('payment_in_progress');
+    if (last?.reason === 'lost' && repeated !== 'none') return finish(last);
     if (last?.licenses) {
       if (repeated === 'all') return finish(last);
       setEarlier(last.licenses);

@@ -42,8 +42,9 @@ const FINAL_REASONS: PaymentOutcome['reason'][] = [
   'returned',
   'refund_owed',
   'seller_disconnected',
+  'lost',
 ];
-const LAPSED: PaymentOutcome = { status: 'declined', reason: 'lapsed' };
+const LOST: PaymentOutcome = { status: 'declined', reason: 'lost' };
 
 /** Confirms or cancels, keeps the licenses if there are any, and forgets a payment that is over. */
 export async function askAbout(
@@ -54,7 +55,7 @@ export async function askAbout(
   const outcome = await call(endpoint, { body: { paymentId } }).catch((error: unknown) => {
     const code = error instanceof Refusal && error.code;
     // A guest's token ends with its order.
-    if (code === 'not_found' || (code === 'unauthenticated' && !userId)) return LAPSED;
+    if (code === 'not_found' || (code === 'unauthenticated' && !userId)) return LOST;
     throw error;
   });
   const { licenses, reason } = outcome;

@@ -110,7 +110,13 @@ test('a boundary is drawn corner by corner, and closed', async () => {
 });
 
 test('revoking takes a reason', async () => {
-  const license = { ...sampleLicense(), isIssuedByBoard: false, issuedTo: null };
+  const license = {
+    ...sampleLicense(),
+    isIssuedByBoard: false,
+    issuedTo: null,
+    orderLines: [],
+    unassignedRefunds: [],
+  };
   fakeApi.on(getSoldLicense, () => license);
   fakeApi.on(revokeSoldLicense, ({ body }) =>
     Object.assign(license, body.reason === 'Nät' && { status: 'revoked' }),
