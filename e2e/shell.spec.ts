@@ -1,13 +1,13 @@
 import { expect, test } from './support/fixtures.ts';
 import { doubleText, expectAccessible, goOffline } from './support/page.ts';
 
-const SCRIPT_BUDGET_BYTES = 475_000;
+const SCRIPT_BUDGET_BYTES = 450_000;
 
 test.describe('on a first visit', () => {
   // The service worker fetches the rest of the app afterwards, while the page is in use.
   test.use({ serviceWorkers: 'block' });
 
-  test('the first page’s script is under 475 KB compressed', async ({ page }) => {
+  test('the first page’s script is under 450 KB compressed', async ({ page }) => {
     await page.goto('/');
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
     await page.waitForLoadState('networkidle');
