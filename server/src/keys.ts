@@ -66,3 +66,8 @@ export function deriveKeys({ session, hmac, proof }: Secrets): Keys {
     publicKeys: proof.map((secret) => publicKeyOf(proofKey(secret))),
   };
 }
+
+/** Stands in for personal data that must be recognised later but not kept. */
+export function keyedDigest({ signer }: Keys, purpose: string, text: string): string {
+  return Buffer.from(signer.hmac(`${purpose}:${text}`)).toString('base64url');
+}

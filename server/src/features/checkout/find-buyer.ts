@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import { countTry } from '../../http/rate-limit.ts';
 import type { Call } from '../../http/route.ts';
 import { networkOf } from '../../http/visitor.ts';
+import { keyedDigest } from '../../keys.ts';
 import { checkCode } from '../accounts/email-codes.ts';
 import { accountBuyer, type Buyer } from '../orders/buyer.ts';
 import { throttle } from '../sessions/throttles.ts';
@@ -21,8 +22,7 @@ export async function findBuyer(
   }
   if (!email) throw new Refusal('unauthenticated');
   await throttle(context, GUEST_CHECKOUTS, { request, email });
-  const network = context.keys.signer.hmac(`network:${networkOf(request)}`);
-  const networkDigest = Buffer.from(network).toString('base64url');
+  const networkDigest = keyedDigest(context.keys, 'network', networkOf(request));
   return { userId: null, email, name: holderName, language, isConfirmed: false, networkDigest };
 }
 

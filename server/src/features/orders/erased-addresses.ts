@@ -1,9 +1,10 @@
 /** An erasure cannot reach an order that a restore has lost, so the repair asks about it here. */
 import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
+import { keyedDigest } from '../../keys.ts';
 
 function digestOfAddress({ keys }: Context, email: string): string {
-  return Buffer.from(keys.signer.hmac(`erased:${email}`)).toString('base64url');
+  return keyedDigest(keys, 'erased', email);
 }
 
 export async function noteErasure(context: Context, trx: Trx, email: string): Promise<void> {

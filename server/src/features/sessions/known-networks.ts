@@ -5,6 +5,7 @@ import type { Context } from '../../context.ts';
 import type { Trx } from '../../db/database.ts';
 import { startSession } from '../../http/session.ts';
 import { networkOf } from '../../http/visitor.ts';
+import { keyedDigest } from '../../keys.ts';
 
 /** Longer than a session that is left unused, and than the wait from one season to the next. */
 const KNOWN_MS = 400 * DAY_MS;
@@ -19,16 +20,15 @@ export function addressOnNetwork({ request, email }: Attempt): string {
   return `${networkOf(request)} ${email}`;
 }
 
-function keyedDigest({ keys }: Context, attempt: Attempt): string {
-  const digest = keys.signer.hmac(`known-network:${addressOnNetwork(attempt)}`);
-  return Buffer.from(digest).toString('base64url');
+function digestOfAttempt({ keys }: Context, attempt: Attempt): string {
+  return keyedDigest(keys, 'known-network', addressOnNetwork(attempt));
 }
 
 export async function isKnownNetwork(context: Context, attempt: Attempt): Promise<boolean> {
   const known = await context.db
     .selectFrom('knownNetworks')
     .select('userId')
-    .where('digest', '=', keyedDigest(context, attempt))
+    .where('digest', '=', digestOfAttempt(context, attempt))
     .executeTakeFirst();
   return known !== undefined;
 }
@@ -43,7 +43,7 @@ export async function admit(
   const expiresAt = new Date(context.now().getTime() + KNOWN_MS);
   await trx
     .insertInto('knownNetworks')
-    .values({ digest: keyedDigest(context, attempt), userId, expiresAt })
+    .values({ digest: digestOfAttempt(context, attempt), userId, expiresAt })
     .onConflict((conflict) => conflict.column('digest').doUpdateSet({ expiresAt }))
     .execute();
   return startSession({ ...context, db: trx }, userId);
