@@ -17,6 +17,10 @@ export function totalOre(rows: readonly { amountOre: number }[]): number {
   return toSnapshot(rows.reduce((sum, row) => add(sum, money(row.amountOre)), money(0))).amount;
 }
 
+export function totalPaidOre(licenses: readonly { pricePaidOre: number }[]): number {
+  return totalOre(licenses.map(({ pricePaidOre }) => ({ amountOre: pricePaidOre })));
+}
+
 /** What was paid for a license and has not been given back. */
 export function unrefundedOre(license: { pricePaidOre: number; refundedOre: number }): number {
   return toSnapshot(subtract(money(license.pricePaidOre), money(license.refundedOre))).amount;

@@ -1,7 +1,7 @@
 import type { SoldLicense } from '@fishing-permits/domain/api/issuing';
 import { formatCardNumber } from '@fishing-permits/domain/card-number';
 import { localize } from '@fishing-permits/domain/languages';
-import { formatOre } from '@fishing-permits/domain/money';
+import { formatOre, totalPaidOre } from '@fishing-permits/domain/money';
 import type { ReactNode } from 'react';
 import { useLanguage } from '@/i18n/language';
 import { useWords } from '@/i18n/use-words';
@@ -14,7 +14,7 @@ export function RestOfOrder({ license }: { license: SoldLicense }): ReactNode {
   const language = useLanguage();
   const { orgId, orderLines } = license;
   if (orderLines.length < 2) return null;
-  const paidOre = orderLines.reduce((sum, { pricePaidOre }) => sum + pricePaidOre, 0);
+  const paidOre = totalPaidOre(orderLines);
   return (
     <Group
       title={t('sameOrder')}

@@ -1,4 +1,4 @@
-import { includedVatOre, totalOre } from '@fishing-permits/domain/money';
+import { includedVatOre, totalOre, totalPaidOre } from '@fishing-permits/domain/money';
 import { beyond, NO_LINE, oreOf, type Shares, spread } from '@fishing-permits/domain/shares';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../context.ts';
@@ -116,8 +116,7 @@ export function moneyRowsFor(
 ): MoneyRow[] {
   function vatOfLine(licenseId: string | null, keptOre: number): number {
     const line = lines.findIndex(({ id }) => id === licenseId);
-    const before = lines.slice(0, Math.max(0, line));
-    const beforeOre = before.reduce((sum, { pricePaidOre }) => sum + pricePaidOre, 0);
+    const beforeOre = totalPaidOre(lines.slice(0, Math.max(0, line)));
     return includedVatOre(beforeOre + keptOre, vatRate) - includedVatOre(beforeOre, vatRate);
   }
 

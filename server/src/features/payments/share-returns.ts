@@ -1,4 +1,5 @@
 /** Which lines of an order each refund, repayment and dispute belongs to. */
+import { totalPaidOre } from '@fishing-permits/domain/money';
 import {
   addShares,
   beyond,
@@ -30,7 +31,7 @@ function roomsFor(made: NamedReturn, lines: Line[], all: NamedReturn[]): Room[] 
   const named = [...new Set(made.licenseIds)].flatMap((id) => left.filter(([key]) => key === id));
 
   const priced = lines.filter(({ pricePaidOre }) => pricePaidOre > 0);
-  const paidOre = priced.reduce((sum, { pricePaidOre }) => sum + pricePaidOre, 0);
+  const paidOre = totalPaidOre(priced);
   const isAllGone = acceptedOre(all) >= paidOre || lostDisputesOre(all) > 0;
   if (made.kind !== 'dispute' && priced.length > 1 && !isAllGone) return named;
 
