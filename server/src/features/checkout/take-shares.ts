@@ -1,5 +1,6 @@
 /** How a checkout takes its shares of daily quotas, and why one buyer cannot take them all. */
 import { Refusal } from '@fishing-permits/domain/api/refusal';
+import { overlaps } from '@fishing-permits/domain/purchase';
 import { DAY_MS } from '@fishing-permits/domain/swedish-time';
 import { sql } from 'kysely';
 import type { Context } from '../../context.ts';
@@ -29,9 +30,7 @@ async function requireFairShare(trx: Trx, buyer: Buyer, claim: Claim): Promise<v
     .where('status', '<>', 'revoked')
     .where('validTo', '>', claim.createdAt)
     .execute();
-  const atOnce = held.filter(
-    ({ validFrom, validTo }) => validFrom < claim.validTo && validTo > claim.validFrom,
-  );
+  const atOnce = held.filter((license) => overlaps(license, claim));
   // One share is always left for someone else, unless there is only one.
   const maxAtOnce = Math.min(MAX_FREE.atOnce, Math.max(1, claim.dailyQuota - 1));
   if (atOnce.length > maxAtOnce || held.length > MAX_FREE.unexpired)
